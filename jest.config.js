@@ -1,0 +1,56 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@(dev|domain|server|test|translations)/(.*)$': '<rootDir>/$1/$2',
+};
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  '@rnmapbox',
+  '@shopify/flash-list',
+  'immer',
+  'lucide-react-native',
+  'moti',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  projects: [
+    // Everything that runs without React Native, including the app's runtime and store.
+    {
+      displayName: 'node',
+      moduleNameMapper,
+      testEnvironment: 'node',
+      testMatch: [
+        '<rootDir>/{bench,dev,domain,server,test,translations}/**/*.test.ts',
+        '<rootDir>/src/{data,runtime,sockets,store}/**/*.test.ts',
+      ],
+      transform: {
+        '\\.tsx?$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [
+              ['@babel/preset-env', { targets: { node: 'current' } }],
+              '@babel/preset-typescript',
+            ],
+          },
+        ],
+      },
+    },
+    {
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
+      testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', '<rootDir>/test/**/*.test.tsx'],
+      testPathIgnorePatterns: ['<rootDir>/src/(data|runtime|sockets|store)/'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+    },
+  ],
+  testTimeout: 30_000,
+};
