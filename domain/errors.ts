@@ -1,0 +1,32 @@
+/** Every error code of the API, with its HTTP status. The app translates the code. */
+export const HTTP_STATUS_BY_ERROR_CODE = {
+  email_taken: 409,
+  engagement_closed: 409,
+  forbidden: 403,
+  id_taken: 409,
+  internal_error: 500,
+  invalid_input: 400,
+  last_admin: 409,
+  member_inactive: 403,
+  member_status_conflict: 409,
+  member_unavailable: 409,
+  not_found: 404,
+  operation_closed: 409,
+  payload_too_large: 413,
+  rate_limited: 429,
+  status_backward: 409,
+  status_outdated: 409,
+  storage_unavailable: 503,
+  task_finished: 409,
+  task_not_accepted: 409,
+  task_reassigned: 409,
+  unauthenticated: 401,
+  unknown_organization_code: 400,
+  wrong_credentials: 401,
+} as const;
+
+export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
+
+export interface ErrorBody {
+  error: { code: ErrorCode; field?: string; message: string };
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+/** An instant in UTC as `Date#toISOString` writes it, so that string order is time order. */
+export type Timestamp = string;
+
+/** Columns shared by every row that is replicated to devices. */
+export interface SyncedRow {
+  /** Set on tombstones: rows that devices must stop showing. */
+  deleted_at?: null | Timestamp;
+  id: string;
+  org_id: string;
+  /** The organization's sequence number at the row's last change. The higher value wins. */
+  seq: number;
+}
+
+/** The `seq` of a row that the server has not stored yet. */
+export const UNSYNCED_SEQ = 0;
+
+/** The member who creates a row. */
+export interface Author {
+  id: string;
+  org_id: string;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  next: null | string;
+}
+
+export const DEFAULT_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 1000;
+
+export const idSchema = z.guid().toLowerCase();
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((value): Timestamp => new Date(value).toISOString());
+
+/** Trimmed, NFC-normalized text. Length counts code points, so an emoji is one character. */
+export function createTextSchema(minimum: number, maximum: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .normalize('NFC')
+    .check(({ issues, value: input }) => {
+      const length = countCharacters(input);
+      if (length < minimum) {
+        issues.push({ code: 'too_small', inclusive: true, input, minimum, origin: 'string' });
+      } else if (length > maximum) {
+        issues.push({ code: 'too_big', inclusive: true, input, maximum, origin: 'string' });
+      }
+    });
+}
+
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export const pageQuerySchema = z.object({
+  after: z.string().max(200).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+export type PageQuery = z.output<typeof pageQuerySchema>;

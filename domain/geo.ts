@@ -1,0 +1,35 @@
+import { bearing } from '@turf/bearing';
+import { distance } from '@turf/distance';
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+/** GeoJSON's order. The API uses latitude first; convert only with the functions below. */
+export type GeoJsonPosition = [lng: number, lat: number];
+
+export function toGeoJsonPosition({ lat, lng }: Coordinates): GeoJsonPosition {
+  return [lng, lat];
+}
+
+export function fromGeoJsonPosition(position: readonly number[]): Coordinates {
+  const [lng, lat] = position;
+  if (lng === undefined || lat === undefined) {
+    throw new RangeError(`GeoJSON position needs 2 numbers, received ${position.length}`);
+  }
+  return { lat, lng };
+}
+
+export function getTarget(row: { target_lat: number; target_lng: number }): Coordinates {
+  return { lat: row.target_lat, lng: row.target_lng };
+}
+
+export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
+  return distance(toGeoJsonPosition(from), toGeoJsonPosition(to), { units: 'meters' });
+}
+
+/** Degrees clockwise from north, in [0, 360). */
+export function getBearingDegrees(from: Coordinates, to: Coordinates): number {
+  return (bearing(toGeoJsonPosition(from), toGeoJsonPosition(to)) + 360) % 360;
+}

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+import {
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+  type SyncedRow,
+  type Timestamp,
+} from './fields';
+
+export const ROLES = ['field', 'dispatcher', 'admin'] as const;
+export const MEMBER_STATUSES = ['pending', 'active', 'rejected', 'suspended'] as const;
+export const LOCALES = ['en', 'tr'] as const;
+export const MAX_REASON_LENGTH = 500;
+
+export type Role = (typeof ROLES)[number];
+export type MemberStatus = (typeof MEMBER_STATUSES)[number];
+export type Locale = (typeof LOCALES)[number];
+
+export interface Member extends SyncedRow {
+  created_at: Timestamp;
+  /** Null unless the reader is an admin or this member. */
+  email: null | string;
+  full_name: string;
+  locale: Locale;
+  /** Null unless the reader is this member. */
+  push_token: null | string;
+  role: Role;
+  /** The one device that records fixes. Null unless the reader is this member. */
+  sharing_device_id: null | string;
+  sharing_enabled: boolean;
+  status: MemberStatus;
+  /** Why the member was rejected or suspended. Null unless the reader is an admin or this member. */
+  status_reason: null | string;
+  team_id: null | string;
+}
+
+/** Each role includes the abilities of those before it in `ROLES`. */
+export function hasRole(member: { role: Role }, minimumRole: Role): boolean {
+  return ROLES.indexOf(member.role) >= ROLES.indexOf(minimumRole);
+}
+
+const NEXT_MEMBER_STATUSES: Record<MemberStatus, MemberStatus[]> = {
+  active: ['suspended'],
+  pending: ['active', 'rejected'],
+  rejected: ['active'],
+  suspended: ['active'],
+};
+
+/** Only an applicant can be rejected, and only an approved member suspended. */
+export function canChangeMemberStatus(from: MemberStatus, to: MemberStatus): boolean {
+  return NEXT_MEMBER_STATUSES[from].includes(to);
+}
+
+export const fullNameSchema = createTextSchema(1, 80);
+export const reasonSchema = createTextSchema(0, MAX_REASON_LENGTH);
+
+export const memberPatchSchema = z.object({
+  reason: reasonSchema.nullish(),
+  role: z.enum(ROLES).optional(),
+  status: z.enum(MEMBER_STATUSES).exclude(['pending']).optional(),
+  team_id: idSchema.nullish(),
+});
+export type MemberPatch = z.output<typeof memberPatchSchema>;
+
+export const profilePatchSchema = z.object({
+  /** When `sharing_enabled` was switched on the device. Defaults to the time of arrival. */
+  at: timestampSchema.optional(),
+  locale: z.enum(LOCALES).optional(),
+  push_token: z.string().max(200).nullish(),
+  sharing_device_id: idSchema.optional(),
+  sharing_enabled: z.boolean().optional(),
+});
+export type ProfilePatch = z.output<typeof profilePatchSchema>;

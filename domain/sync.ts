@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import type { Engagement } from './engagements';
+import type { Timestamp } from './fields';
+import type { Member } from './members';
+import type { Operation } from './operations';
+import type { Organization } from './organizations';
+import type { Task } from './tasks';
+import type { Team } from './teams';
+import type { Unit } from './units';
+
+/** Every collection that is replicated to devices, by its table name. */
+export interface RowByCollection {
+  engagements: Engagement;
+  members: Member;
+  operations: Operation;
+  organizations: Organization;
+  tasks: Task;
+  teams: Team;
+  units: Unit;
+}
+
+export type CollectionName = keyof RowByCollection;
+
+/** The socket event that carries a changed row of each collection. */
+export const EVENT_BY_COLLECTION = {
+  engagements: 'engagement:change',
+  members: 'member:change',
+  operations: 'operation:change',
+  organizations: 'organization:change',
+  tasks: 'task:update',
+  teams: 'team:change',
+  units: 'unit:change',
+} as const satisfies Record<CollectionName, string>;
+
+export const COLLECTION_NAMES = Object.keys(EVENT_BY_COLLECTION) as CollectionName[];
+
+export type RowBatch = { [Name in CollectionName]?: RowByCollection[Name][] };
+
+export const syncQuerySchema = z.object({ cursor: z.string().max(200).optional() });
+
+export interface SyncPage extends RowBatch {
+  /** Opaque. Pass it to the next `GET /sync`. */
+  cursor: string;
+  /** Identifies the database's history. A restore changes it, and sequence numbers may then repeat. */
+  epoch: string;
+  more: boolean;
+  /** The sequence number up to which the caller has caught up after applying this page. */
+  seq: number;
+  server_time: Timestamp;
+  /** True if this page replaces the caller's cache rather than adding to it. */
+  snapshot: boolean;
+}

@@ -1,0 +1,46 @@
+import { NO_ETA } from './eta';
+import { UNSYNCED_SEQ, type Author, type Timestamp } from './fields';
+import type { Reassignment, Task, TaskInput } from './tasks';
+
+// The server stores these rows, and a device shows the same ones while the write is in its Outbox.
+
+export function buildOfferedTask(input: TaskInput, author: Author, now: Timestamp): Task {
+  return {
+    ...NO_ETA,
+    accepted_at: null,
+    address: input.address || null,
+    assignee_id: input.assignee_id,
+    backup_of: null,
+    created_at: now,
+    created_by: author.id,
+    description: input.description ?? '',
+    en_route_at: null,
+    finished_at: null,
+    id: input.id,
+    on_scene_at: null,
+    operation_id: input.operation_id ?? null,
+    org_id: author.org_id,
+    priority: input.priority,
+    reassigned_from: null,
+    seq: UNSYNCED_SEQ,
+    status: 'offered',
+    target_lat: input.target_lat,
+    target_lng: input.target_lng,
+    title: input.title,
+    type: input.type,
+    updated_at: now,
+  };
+}
+
+export function buildReplacementTask(
+  task: Task,
+  reassignment: Reassignment,
+  author: Author,
+  now: Timestamp,
+): Task {
+  return {
+    ...buildOfferedTask({ ...task, ...reassignment }, author, now),
+    backup_of: task.backup_of,
+    reassigned_from: task.id,
+  };
+}

@@ -1,0 +1,130 @@
+import { z } from 'zod';
+
+import type { ErrorCode } from './errors';
+import type { EtaFields } from './eta';
+import {
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+  type SyncedRow,
+  type Timestamp,
+} from './fields';
+import { incidentDetailsSchema, type IncidentDetails } from './incidents';
+
+/** The forward order of a task. `declined` and `cancelled` leave it. */
+export const TASK_PROGRESSION = [
+  'offered',
+  'accepted',
+  'en_route',
+  'on_scene',
+  'completed',
+] as const;
+export const TASK_STATUSES = [...TASK_PROGRESSION, 'declined', 'cancelled'] as const;
+export const MAX_DESCRIPTION_LENGTH = 2000;
+
+export type TaskStatus = (typeof TASK_STATUSES)[number];
+
+export interface Task extends EtaFields, IncidentDetails, SyncedRow {
+  accepted_at: null | Timestamp;
+  assignee_id: string;
+  /** The task that requested this one as backup. */
+  backup_of: null | string;
+  created_at: Timestamp;
+  created_by: string;
+  description: string;
+  en_route_at: null | Timestamp;
+  /** When the task was completed, declined or cancelled. */
+  finished_at: null | Timestamp;
+  on_scene_at: null | Timestamp;
+  operation_id: null | string;
+  /** The task that this one replaces. */
+  reassigned_from: null | string;
+  status: TaskStatus;
+  /** The time of the last status change. */
+  updated_at: Timestamp;
+}
+
+const descriptionSchema = createTextSchema(0, MAX_DESCRIPTION_LENGTH);
+
+export const taskInputSchema = incidentDetailsSchema.extend({
+  assignee_id: idSchema,
+  description: descriptionSchema.nullish(),
+  id: idSchema,
+  operation_id: idSchema.nullish(),
+});
+export type TaskInput = z.output<typeof taskInputSchema>;
+
+export const taskPatchSchema = incidentDetailsSchema
+  .extend({ description: descriptionSchema })
+  .partial();
+export type TaskPatch = z.output<typeof taskPatchSchema>;
+
+export const statusChangeSchema = z.object({
+  status: z.enum(['en_route', 'on_scene', 'completed', 'cancelled']),
+  updated_at: timestampSchema.optional(),
+});
+export type StatusChange = z.output<typeof statusChangeSchema>;
+
+export const reassignmentSchema = z.object({ assignee_id: idSchema, id: idSchema });
+export type Reassignment = z.output<typeof reassignmentSchema>;
+
+/** The column that records when a task reached each status. */
+export const TIME_COLUMN_BY_STATUS = {
+  accepted: 'accepted_at',
+  cancelled: 'finished_at',
+  completed: 'finished_at',
+  declined: 'finished_at',
+  en_route: 'en_route_at',
+  offered: 'created_at',
+  on_scene: 'on_scene_at',
+} as const satisfies Record<TaskStatus, keyof Task>;
+
+const NEXT_STATUS: Partial<Record<TaskStatus, StatusChange['status']>> = {
+  accepted: 'en_route',
+  en_route: 'on_scene',
+  on_scene: 'completed',
+};
+
+/** The status that the assignee's main button sets, or null if there is none. */
+export function getNextStatus(status: TaskStatus): null | StatusChange['status'] {
+  return NEXT_STATUS[status] ?? null;
+}
+
+export function isFinalStatus(status: TaskStatus): boolean {
+  return TIME_COLUMN_BY_STATUS[status] === 'finished_at';
+}
+
+/** True while the assignee is heading for the target, which is when a task has an ETA. */
+export function isTravelStatus(status: TaskStatus): boolean {
+  return status === 'accepted' || status === 'en_route';
+}
+
+export function canReassignTask(task: Pick<Task, 'status'>): boolean {
+  return task.status === 'declined' || !isFinalStatus(task.status);
+}
+
+/** The fields that change when a task moves to `status` at `changedAt`. */
+export function createStatusPatch(status: TaskStatus, changedAt: Timestamp): Partial<Task> {
+  return { status, [TIME_COLUMN_BY_STATUS[status]]: changedAt, updated_at: changedAt };
+}
+
+/** Returns why `task` cannot move to a different `status` stamped `changedAt`, or null if it can. */
+export function findStatusChangeError(
+  task: Pick<Task, 'status' | 'updated_at'>,
+  status: StatusChange['status'],
+  changedAt: Timestamp,
+): ErrorCode | null {
+  if (isFinalStatus(task.status)) {
+    return 'task_finished';
+  }
+  if (status === 'cancelled') {
+    return null;
+  }
+  if (task.status === 'offered') {
+    return 'task_not_accepted';
+  }
+  if (TASK_STATUSES.indexOf(status) <= TASK_STATUSES.indexOf(task.status)) {
+    return 'status_backward';
+  }
+  return status !== 'completed' && changedAt < task.updated_at ? 'status_outdated' : null;
+}

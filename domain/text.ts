@@ -1,0 +1,18 @@
+/** Lower-cases without a locale. İ, I and ı all become i, whichever keyboard typed them. */
+export function foldCase(text: string): string {
+  return text.toLowerCase().replaceAll(/ı|i\u0307/g, 'i');
+}
+
+function foldForSearch(text: string): string {
+  return foldCase(text)
+    .normalize('NFD')
+    .replaceAll(/[\u0300-\u036F]/g, '');
+}
+
+/** True if every word of `query` occurs in `text`, ignoring case and accents. */
+export function matchesSearch(text: string, query: string): boolean {
+  const foldedText = foldForSearch(text);
+  return foldForSearch(query)
+    .split(/\s+/)
+    .every((word) => foldedText.includes(word));
+}

@@ -1,0 +1,34 @@
+import type { Coordinates } from '@domain/geo';
+
+export interface LocationReading extends Coordinates {
+  accuracyMeters: number;
+  headingDegrees: null | number;
+  speedMetersPerSecond: null | number;
+  /** When the position was measured, on the device's own clock. */
+  timestampMs: number;
+}
+
+export type LocationError = 'permission_denied' | 'unavailable';
+
+export interface LocationObserver {
+  onError: (error: LocationError) => void;
+  onReading: (reading: LocationReading) => void;
+}
+
+export interface LocationProvider {
+  /**
+   * Delivers a fresh reading as soon as possible and then every few seconds, also while the device
+   * stands still. The caller applies the cadence. Returns the function that stops the watch.
+   */
+  watchLocation: (observer: LocationObserver) => () => void;
+}
+
+/** `foreground` allows positions only while the app is on screen. */
+export type LocationPermission = 'background' | 'denied' | 'foreground' | 'undetermined';
+
+export interface Permissions {
+  getLocationPermission: () => Promise<LocationPermission>;
+  /** Null where an app cannot open the settings that hold its permissions. */
+  openSystemSettings: (() => Promise<void>) | null;
+  requestLocationPermission: () => Promise<LocationPermission>;
+}

@@ -1,0 +1,60 @@
+import type { FeatureCollection } from 'geojson';
+import type { ReactNode } from 'react';
+
+import type { ClientConfig } from '@domain/clientConfig';
+import type { Coordinates } from '@domain/geo';
+
+/** A layer in the style specification that Mapbox and MapLibre share. Adapters set the font. */
+export interface MapLayer {
+  filter?: unknown[];
+  id: string;
+  layout?: Record<string, unknown>;
+  minzoom?: number;
+  paint?: Record<string, unknown>;
+  type: 'circle' | 'fill' | 'line' | 'symbol';
+}
+
+export interface MapSource {
+  /** Adapters redraw a source only when the identity of `data` changes. */
+  data: FeatureCollection;
+  id: string;
+  /** Whether presses report this source's features, by their `properties.id`. */
+  isPressable?: boolean;
+  layers: MapLayer[];
+}
+
+export interface MapViewport {
+  center: Coordinates;
+  northEast: Coordinates;
+  southWest: Coordinates;
+  zoom: number;
+}
+
+export type MapCamera =
+  { center: Coordinates; kind: 'center'; zoom?: number } | { kind: 'fit'; points: Coordinates[] };
+
+export interface MapPress {
+  coordinates: Coordinates;
+  /** Every pressable feature within a finger's width of the press, topmost first, each once. */
+  hits: { featureId: string; sourceId: string }[];
+}
+
+export interface MapViewProps {
+  accessibilityLabel: string;
+  /** The view moves whenever the identity of this object changes. */
+  camera: MapCamera;
+  colorScheme: 'dark' | 'light';
+  config: ClientConfig;
+  /** Shown instead of the map where none can be drawn: no Mapbox token on a phone, or no WebGL. */
+  fallback: ReactNode;
+  /** The parts of the view covered by cards. Cameras and the attribution stay clear of them. */
+  insets?: { bottom: number; top: number };
+  /** False for a mini-map, which ignores gestures. */
+  isInteractive?: boolean;
+  /** A long press, or a right click with a mouse. */
+  onLongPress?: (coordinates: Coordinates) => void;
+  onPress?: (press: MapPress) => void;
+  onViewportChange?: (viewport: MapViewport) => void;
+  /** Drawn in order, the last on top. */
+  sources: MapSource[];
+}

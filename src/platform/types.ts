@@ -1,0 +1,62 @@
+import type { ComponentType } from 'react';
+
+import type { Clock } from '@domain/time';
+
+import type { LocationProvider, Permissions } from './location';
+import type { MapViewProps } from './map';
+
+export type Unsubscribe = () => void;
+
+/** Durable key-value storage. A write that is not stored rejects. */
+export interface KeyValueStorage {
+  getAllKeys: () => Promise<string[]>;
+  getItem: (key: string) => Promise<null | string>;
+  getMany: (keys: string[]) => Promise<Record<string, null | string>>;
+  removeItem: (key: string) => Promise<void>;
+  removeMany: (keys: string[]) => Promise<void>;
+  setItem: (key: string, value: string) => Promise<void>;
+}
+
+/** Holds the session token apart from ordinary app data. */
+export interface SecretStorage {
+  deleteToken: () => Promise<void>;
+  readToken: () => Promise<null | string>;
+  writeToken: (token: string) => Promise<void>;
+}
+
+export interface Connectivity {
+  /** Reports changes in whether `serverUrl` looks reachable. A hint to retry, never a gate. */
+  watchNetwork: (serverUrl: string, listener: (isReachable: boolean) => void) => Unsubscribe;
+}
+
+export interface Lifecycle {
+  isForeground: () => boolean;
+  watchForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
+}
+
+export interface Device {
+  createUuid: () => string;
+  /** BCP 47 tags, most preferred first. */
+  getLanguageTags: () => readonly string[];
+  kind: 'browser' | 'phone';
+}
+
+export interface ServerAddress {
+  /** The origin to use until the member gives another. Null if they must give one. */
+  defaultUrl: null | string;
+  isEditable: boolean;
+}
+
+/** Everything that the app needs from a device. Each entry point passes in its own adapters. */
+export interface Platform {
+  clock: Clock;
+  connectivity: Connectivity;
+  device: Device;
+  lifecycle: Lifecycle;
+  location: LocationProvider;
+  MapView: ComponentType<MapViewProps>;
+  permissions: Permissions;
+  secrets: SecretStorage;
+  server: ServerAddress;
+  storage: KeyValueStorage;
+}
