@@ -1,0 +1,21 @@
+import { pino } from 'pino';
+
+import { parseConfig } from '@server/config';
+import type { Services } from '@server/core/context';
+import { openDatabase } from '@server/dataDirectory';
+import { createServices } from '@server/services';
+
+/** Opens the database for one command. SQLite's locking makes this safe beside a running server. */
+export async function runWithServices<Result>(
+  work: (services: Services) => Promise<Result>,
+): Promise<Result> {
+  const config = parseConfig(process.env);
+  const db = openDatabase(config);
+  try {
+    return await work(
+      createServices({ clock: Date, config, db, logger: pino(process.stderr), router: null }),
+    );
+  } finally {
+    db.close();
+  }
+}

@@ -1,0 +1,106 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { CollectionName, RowByCollection } from '@domain/sync';
+
+import { ApiError } from './apiError';
+import type { MemberWriteContext, WriteContext } from './context';
+import type { RowChange } from './events';
+import { decodeRow, encodeColumns, type SqlRow } from './rowCodec';
+import { createNotFoundError, findRow } from './rowReads';
+
+// Every change to a replicated row goes through this file, so none can miss its sequence number,
+// its change handlers or its socket event. Column names come from code, never from a request.
+
+/** Marks a result as newly inserted, which answers 201 instead of 200. */
+export class Created<Row> {
+  constructor(readonly row: Row) {}
+}
+
+function takeNextSeq({ db, orgId }: WriteContext): number {
+  const seq = db.queryValue<number>(
+    'UPDATE main.sync_states SET last_seq = last_seq + 1 WHERE org_id = ? RETURNING last_seq',
+    orgId,
+  );
+  if (seq === undefined) {
+    throw new Error(`sync_states has no row for org_id ${orgId}`);
+  }
+  return seq;
+}
+
+function storeRow<Name extends CollectionName>(
+  context: WriteContext,
+  name: Name,
+  sql: string,
+  sqlRow: SqlRow,
+  previous: RowChange<Name>['previous'],
+): RowByCollection[Name] {
+  const { changeHandlers, collections, events } = context.services;
+  const storedRow = context.db.queryRow<SqlRow>(`${sql} RETURNING *`, sqlRow) ?? {};
+  const row = decodeRow(collections[name], storedRow);
+  const change = { name, previous, row };
+  context.runAfterCommit(() => events.emit('rowChanged', change));
+  for (const handleChange of changeHandlers) {
+    handleChange(context, change);
+  }
+  // A change handler may have updated this same row.
+  return findRow(context, name, row.id) ?? row;
+}
+
+/** Columns left out of `values` take their SQL default. */
+export function insertRow<Name extends CollectionName>(
+  context: WriteContext,
+  name: Name,
+  values: { id: string } & Partial<RowByCollection[Name]>,
+): RowByCollection[Name] {
+  const sqlRow = encodeColumns({ ...values, org_id: context.orgId, seq: takeNextSeq(context) });
+  const columns = Object.keys(sqlRow);
+  const placeholders = columns.map((column) => `@${column}`);
+  const sql = `INSERT INTO main.${name} (${columns.join(', ')}) VALUES (${placeholders.join(', ')})`;
+  return storeRow(context, name, sql, sqlRow, null);
+}
+
+/** Ignores undefined values, and does nothing if `patch` changes no column. */
+export function updateRow<Name extends CollectionName>(
+  context: WriteContext,
+  name: Name,
+  id: string,
+  patch: Partial<RowByCollection[Name]>,
+): RowByCollection[Name] {
+  const previous = findRow(context, name, id);
+  if (previous === undefined) {
+    throw createNotFoundError(name, id);
+  }
+  const changedEntries = (Object.entries(patch) as [keyof typeof previous, unknown][]).filter(
+    ([column, value]) => value !== undefined && !isDeepStrictEqual(value, previous[column]),
+  );
+  if (changedEntries.length === 0) {
+    return previous;
+  }
+  const sqlRow = encodeColumns({
+    ...Object.fromEntries(changedEntries),
+    seq: takeNextSeq(context),
+  });
+  const assignments = Object.keys(sqlRow).map((column) => `${column} = @${column}`);
+  const sql = `UPDATE main.${name} SET ${assignments.join(', ')} WHERE id = @id`;
+  return storeRow(context, name, sql, { ...sqlRow, id }, previous);
+}
+
+/**
+ * Deduplicates by the client's id: `createRow` runs the first time, and a repeat by the member in
+ * `authorColumn` gets the stored row unchanged.
+ */
+export function createRowOnce<Name extends CollectionName>(
+  context: MemberWriteContext,
+  name: Name,
+  { authorColumn, id }: { authorColumn: keyof RowByCollection[Name]; id: string },
+  createRow: () => RowByCollection[Name],
+): Created<RowByCollection[Name]> | RowByCollection[Name] {
+  const existingRow = findRow(context, name, id);
+  if (existingRow === undefined) {
+    return new Created(createRow());
+  }
+  if (existingRow[authorColumn] !== context.caller.id) {
+    throw new ApiError('id_taken', `id ${id} is already used in ${name}`, 'id');
+  }
+  return existingRow;
+}

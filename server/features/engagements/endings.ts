@@ -1,0 +1,80 @@
+import {
+  createEndPatch,
+  listEngagementsEndedByLeaving,
+  type EndReason,
+  type Engagement,
+  type EngagementEnd,
+} from '@domain/engagements';
+import type { Timestamp } from '@domain/fields';
+import { createStatusPatch } from '@domain/tasks';
+import { clampTimestamp } from '@domain/time';
+import { ApiError } from '@server/core/apiError';
+import { defineChangeHandler } from '@server/core/changeHandlers';
+import type { MemberWriteContext, ReadContext, WriteContext } from '@server/core/context';
+import { getRow, selectRows } from '@server/core/rowReads';
+import { updateRow } from '@server/core/rowWrites';
+
+import { getOwnEngagement } from './offers';
+
+export const OPEN_ENGAGEMENT_CONDITION = "state IN ('offered', 'accepted')";
+
+export function listOpenEngagements(
+  context: ReadContext,
+  column: 'member_id' | 'operation_id' | 'task_id',
+  id: string,
+): Engagement[] {
+  return selectRows(
+    context,
+    'engagements',
+    `WHERE ${column} = ? AND ${OPEN_ENGAGEMENT_CONDITION}`,
+    id,
+  );
+}
+
+/** The one way that consent ends. It also finishes the task of each engagement that has one. */
+export function endEngagements(
+  context: WriteContext,
+  engagements: readonly Engagement[],
+  reason: EndReason,
+  requestedAt: Timestamp = context.now,
+): void {
+  for (const engagement of engagements) {
+    const task = engagement.task_id === null ? null : getRow(context, 'tasks', engagement.task_id);
+    const lastChangeAt = task?.updated_at ?? engagement.accepted_at ?? engagement.offered_at;
+    const endedAt = clampTimestamp(requestedAt, lastChangeAt, context.now);
+    if (task !== null) {
+      const status = reason === 'task_completed' ? 'completed' : 'cancelled';
+      updateRow(context, 'tasks', task.id, createStatusPatch(status, endedAt));
+    }
+    updateRow(context, 'engagements', engagement.id, createEndPatch(reason, endedAt));
+  }
+}
+
+export function leaveEngagement(
+  context: MemberWriteContext,
+  id: string,
+  { at }: EngagementEnd,
+): Engagement {
+  const engagement = getOwnEngagement(context, id);
+  if (engagement.state === 'ended') {
+    return engagement;
+  }
+  if (engagement.state !== 'accepted') {
+    throw new ApiError(
+      'engagement_closed',
+      `Engagement state is ${engagement.state}, expected accepted`,
+    );
+  }
+  const openEngagements = listOpenEngagements(context, 'member_id', engagement.member_id);
+  endEngagements(context, listEngagementsEndedByLeaving(engagement, openEngagements), 'left', at);
+  return getRow(context, 'engagements', id);
+}
+
+export const endEngagementsOnSuspension = defineChangeHandler(
+  'members',
+  (context, { previous, row }) => {
+    if (previous?.status === 'active' && row.status !== 'active') {
+      endEngagements(context, listOpenEngagements(context, 'member_id', row.id), 'suspended');
+    }
+  },
+);

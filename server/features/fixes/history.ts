@@ -1,0 +1,30 @@
+import type { z } from 'zod';
+
+import { idSchema, pageQuerySchema, timestampSchema, type Page } from '@domain/fields';
+import type { PositionFix } from '@domain/fixes';
+import type { MemberReadContext } from '@server/core/context';
+import { requireRole } from '@server/core/sessions';
+
+export const historyQuerySchema = pageQuerySchema.extend({
+  /** A previous `next`, or any time: only later fixes are listed. */
+  after: timestampSchema.optional(),
+  /** Defaults to the caller. */
+  member_id: idSchema.optional(),
+});
+
+export function listFixHistory(
+  { caller, db }: MemberReadContext,
+  { after = '', limit, member_id = caller.id }: z.output<typeof historyQuerySchema>,
+): Page<PositionFix> {
+  if (member_id !== caller.id) {
+    requireRole(caller, 'dispatcher');
+  }
+  const fixes = db.queryRows<PositionFix>(
+    'SELECT * FROM fixes WHERE member_id = ? AND recorded_at > ? ORDER BY recorded_at LIMIT ?',
+    member_id,
+    after,
+    limit + 1,
+  );
+  const items = fixes.slice(0, limit);
+  return { items, next: fixes.length > limit ? (items.at(-1)?.recorded_at ?? null) : null };
+}

@@ -1,0 +1,37 @@
+import { fixBatchSchema, MAX_FIXES_PER_BATCH } from '@domain/fixes';
+import { ApiError } from '@server/core/apiError';
+import { defineRoute } from '@server/http/route';
+
+import type { Feature } from '../feature';
+import { historyQuerySchema, listFixHistory } from './history';
+import { storeFixBatch } from './intake';
+
+export const fixesFeature: Feature = {
+  routes: [
+    defineRoute({
+      method: 'post',
+      path: '/fixes',
+      summary: `Upload up to ${MAX_FIXES_PER_BATCH} of your own position fixes`,
+      access: 'field',
+      body: fixBatchSchema,
+      handle: ({ body: { fixes }, runWrite }) => {
+        if (fixes.length > MAX_FIXES_PER_BATCH) {
+          throw new ApiError(
+            'payload_too_large',
+            `fixes has ${fixes.length} elements, the limit is ${MAX_FIXES_PER_BATCH}`,
+            'fixes',
+          );
+        }
+        return runWrite((context) => storeFixBatch(context, fixes));
+      },
+    }),
+    defineRoute({
+      method: 'get',
+      path: '/fixes',
+      summary: "List a member's position history, oldest first",
+      access: 'field',
+      query: historyQuerySchema,
+      handle: ({ query, runRead }) => runRead((context) => listFixHistory(context, query)),
+    }),
+  ],
+};

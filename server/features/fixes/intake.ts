@@ -1,0 +1,73 @@
+import {
+  fixInputSchema,
+  isAccurateEnough,
+  MAX_FUTURE_SKEW_MS,
+  type FixBatchResult,
+  type FixDropReason,
+  type FixInput,
+} from '@domain/fixes';
+import type { MemberWriteContext } from '@server/core/context';
+import { getTriggerMessage } from '@server/db/sqliteErrors';
+
+import { moveUnit } from '../units/moveUnit';
+
+const CONSENT_REFUSALS: FixDropReason[] = ['not_engaged', 'outside_engagement', 'sharing_off'];
+
+/** The consent rule itself is the trigger `fixes_require_consent`. */
+function insertFix({ caller, db, orgId }: MemberWriteContext, fix: FixInput): FixDropReason | null {
+  try {
+    const insertedCount = db.execute(
+      `INSERT INTO main.fixes
+         (org_id, member_id, engagement_id, lat, lng, accuracy_m, heading, speed_mps, recorded_at)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT DO NOTHING`,
+      orgId,
+      caller.id,
+      fix.engagement_id,
+      fix.lat,
+      fix.lng,
+      fix.accuracy_m,
+      fix.heading ?? null,
+      fix.speed_mps ?? null,
+      fix.recorded_at,
+    );
+    return insertedCount === 0 ? 'duplicate' : null;
+  } catch (error) {
+    const refusal = CONSENT_REFUSALS.find((reason) => reason === getTriggerMessage(error));
+    if (refusal === undefined) {
+      throw error;
+    }
+    return refusal;
+  }
+}
+
+/** Returns why the fix was dropped, or null if it was stored. */
+function storeFix(context: MemberWriteContext, fix: FixInput): FixDropReason | null {
+  if (!isAccurateEnough(fix.accuracy_m)) {
+    return 'inaccurate';
+  }
+  if (Date.parse(fix.recorded_at) - Date.parse(context.now) > MAX_FUTURE_SKEW_MS) {
+    return 'future';
+  }
+  return insertFix(context, fix);
+}
+
+export function storeFixBatch(
+  context: MemberWriteContext,
+  candidates: readonly unknown[],
+): FixBatchResult {
+  const dropped: FixBatchResult['dropped'] = [];
+  let newestFix: FixInput | undefined;
+  for (const [index, candidate] of candidates.entries()) {
+    const { data: fix } = fixInputSchema.safeParse(candidate);
+    const reason = fix ? storeFix(context, fix) : 'invalid';
+    if (reason !== null) {
+      dropped.push({ index, reason });
+    } else if (fix && (!newestFix || fix.recorded_at > newestFix.recorded_at)) {
+      newestFix = fix;
+    }
+  }
+  if (newestFix) {
+    moveUnit(context, newestFix);
+  }
+  return { dropped, stored: candidates.length - dropped.length };
+}

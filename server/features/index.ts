@@ -1,0 +1,38 @@
+import type { CollectionRegistry } from '@server/core/collection';
+
+import { authFeature } from './auth';
+import { engagementsCollection, engagementsFeature } from './engagements';
+import type { Feature } from './feature';
+import { fixesFeature } from './fixes';
+import { membersCollection, membersFeature } from './members';
+import { operationsCollection, operationsFeature } from './operations';
+import { organizationsCollection } from './organizations';
+import { syncFeature } from './sync';
+import { systemFeature } from './system';
+import { tasksCollection, tasksFeature } from './tasks';
+import { teamsCollection, teamsFeature } from './teams';
+import { unitsCollection, unitsFeature } from './units';
+
+export const FEATURES: readonly Feature[] = [
+  // First, because Express tries routes in order and most requests are fixes.
+  fixesFeature,
+  authFeature,
+  engagementsFeature,
+  membersFeature,
+  operationsFeature,
+  syncFeature,
+  systemFeature,
+  tasksFeature,
+  teamsFeature,
+  unitsFeature,
+];
+
+export const COLLECTIONS: CollectionRegistry = {
+  engagements: engagementsCollection,
+  members: membersCollection,
+  operations: operationsCollection,
+  organizations: organizationsCollection,
+  tasks: tasksCollection,
+  teams: teamsCollection,
+  units: unitsCollection,
+};

@@ -1,0 +1,48 @@
+import { memberPatchSchema, profilePatchSchema } from '@domain/members';
+import type { Collection } from '@server/core/collection';
+import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
+import { defineRoute } from '@server/http/route';
+
+import type { Feature } from '../feature';
+import { presentMember } from './presentMember';
+import { getProfile, updateProfile } from './profile';
+import { updateMember } from './updateMember';
+
+export const membersCollection: Collection<'members'> = {
+  name: 'members',
+  audience: { kind: 'organization' },
+  booleanColumns: ['sharing_enabled'],
+  presentRow: presentMember,
+  snapshot: { condition: 'TRUE', recentCount: 0 },
+  sortColumn: 'created_at',
+};
+
+export const membersFeature: Feature = {
+  routes: [
+    defineRoute({
+      method: 'get',
+      path: '/me',
+      summary: 'Read your own profile',
+      access: 'signed_in',
+      handle: ({ runRead }) => runRead(getProfile),
+    }),
+    defineRoute({
+      method: 'patch',
+      path: '/me',
+      summary: 'Change your own settings',
+      access: 'signed_in',
+      body: profilePatchSchema,
+      handle: ({ body, runWrite }) => runWrite((context) => updateProfile(context, body)),
+    }),
+    defineListRoute('members', { path: '/members', filterColumns: ['status', 'team_id'] }),
+    defineGetRoute('members', '/members/:id'),
+    defineRoute({
+      method: 'patch',
+      path: '/members/:id',
+      summary: "Change a member's status, role or team",
+      access: 'admin',
+      body: memberPatchSchema,
+      handle: ({ body, id, runWrite }) => runWrite((context) => updateMember(context, id, body)),
+    }),
+  ],
+};

@@ -1,0 +1,18 @@
+import { syncQuerySchema } from '@domain/sync';
+import { defineRoute } from '@server/http/route';
+
+import type { Feature } from '../feature';
+import { readSyncPage } from './syncPage';
+
+export const syncFeature: Feature = {
+  routes: [
+    defineRoute({
+      method: 'get',
+      path: '/sync',
+      summary: 'Read the rows that changed after a cursor, or a snapshot without one',
+      access: 'field',
+      query: syncQuerySchema,
+      handle: ({ query, runRead }) => runRead((context) => readSyncPage(context, query.cursor)),
+    }),
+  ],
+};

@@ -1,0 +1,95 @@
+import { hash } from 'node:crypto';
+
+import type { SyncedRow } from '@domain/fields';
+import { COLLECTION_NAMES, type CollectionName, type RowBatch, type SyncPage } from '@domain/sync';
+import type { MemberReadContext } from '@server/core/context';
+import { presentRows, selectAudienceRows } from '@server/core/visibleRows';
+
+const MAX_ROWS_PER_COLLECTION = 500;
+
+interface SyncState {
+  epoch: string;
+  last_seq: number;
+}
+
+/** Changes with everything that invalidates a device's cache: a restore, a role or a team. */
+function getAccessKey({ caller }: MemberReadContext, epoch: string): string {
+  return hash('sha256', [epoch, caller.id, caller.role, caller.team_id].join(), 'base64url').slice(
+    0,
+    12,
+  );
+}
+
+/** Returns the cursor's sequence number, or null if the caller needs a snapshot instead. */
+function parseCursor(
+  cursor: string | undefined,
+  accessKey: string,
+  lastSeq: number,
+): null | number {
+  const [, seq, cursorKey] = /^(\d+)\.(.+)$/.exec(cursor ?? '') ?? [];
+  return cursorKey === accessKey && Number(seq) <= lastSeq ? Number(seq) : null;
+}
+
+/** The highest sequence number up to which no collection has more rows than fit in a page. */
+function findPageEnd({ db }: MemberReadContext, fromSeq: number, lastSeq: number): number {
+  const limits = COLLECTION_NAMES.map(
+    (name) =>
+      db.queryValue<number>(
+        `SELECT seq FROM ${name} WHERE seq > ? ORDER BY seq LIMIT 1 OFFSET ?`,
+        fromSeq,
+        MAX_ROWS_PER_COLLECTION - 1,
+      ) ?? lastSeq,
+  );
+  return Math.min(...limits);
+}
+
+function listChangedRows(
+  context: MemberReadContext,
+  name: CollectionName,
+  fromSeq: number,
+  toSeq: number,
+): SyncedRow[] {
+  const filter = { condition: 'seq > ? AND seq <= ?', parameters: [fromSeq, toSeq] };
+  return presentRows(context, name, selectAudienceRows(context, name, filter, 'ORDER BY seq'));
+}
+
+function listSnapshotRows(context: MemberReadContext, name: CollectionName): SyncedRow[] {
+  const { condition, recentCount } = context.services.collections[name].snapshot;
+  const rows = [
+    ...selectAudienceRows(context, name, { condition }),
+    ...selectAudienceRows(
+      context,
+      name,
+      { condition: 'TRUE', parameters: [recentCount] },
+      'ORDER BY seq DESC LIMIT ?',
+    ),
+  ];
+  return presentRows(context, name, [...new Map(rows.map((row) => [row.id, row])).values()]);
+}
+
+export function readSyncPage(context: MemberReadContext, cursor: string | undefined): SyncPage {
+  const state = context.db.queryRow<SyncState>('SELECT epoch, last_seq FROM sync_states');
+  if (state === undefined) {
+    throw new Error(`sync_states has no row for org_id ${context.orgId}`);
+  }
+  const accessKey = getAccessKey(context, state.epoch);
+  const fromSeq = parseCursor(cursor, accessKey, state.last_seq);
+  const toSeq = fromSeq === null ? state.last_seq : findPageEnd(context, fromSeq, state.last_seq);
+  const rows: RowBatch = Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [
+      name,
+      fromSeq === null
+        ? listSnapshotRows(context, name)
+        : listChangedRows(context, name, fromSeq, toSeq),
+    ]),
+  );
+  return {
+    ...rows,
+    cursor: `${toSeq}.${accessKey}`,
+    epoch: state.epoch,
+    more: toSeq < state.last_seq,
+    seq: toSeq,
+    server_time: context.now,
+    snapshot: fromSeq === null,
+  };
+}

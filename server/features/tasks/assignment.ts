@@ -1,0 +1,77 @@
+import { buildOfferedTask, buildReplacementTask } from '@domain/taskRows';
+import {
+  canReassignTask,
+  isFinalStatus,
+  type Reassignment,
+  type Task,
+  type TaskInput,
+  type TaskPatch,
+} from '@domain/tasks';
+import { ApiError } from '@server/core/apiError';
+import type { MemberWriteContext } from '@server/core/context';
+import { getRow, selectRows } from '@server/core/rowReads';
+import { createRowOnce, insertRow, updateRow, type Created } from '@server/core/rowWrites';
+
+import { endEngagements, listOpenEngagements } from '../engagements/endings';
+import { offerEngagement } from '../engagements/offers';
+import { getActiveMember } from '../members/activeMembers';
+import { getOpenOperation } from '../operations/operations';
+
+function offerTask(context: MemberWriteContext, newTask: Task): Task {
+  getActiveMember(context, newTask.assignee_id, 'assignee_id');
+  if (newTask.operation_id !== null) {
+    getOpenOperation(context, newTask.operation_id, 'operation_id');
+  }
+  const task = insertRow(context, 'tasks', newTask);
+  offerEngagement(context, {
+    member_id: task.assignee_id,
+    operation_id: task.operation_id,
+    task_id: task.id,
+  });
+  return task;
+}
+
+export function createTask(context: MemberWriteContext, input: TaskInput): Created<Task> | Task {
+  return createRowOnce(context, 'tasks', { authorColumn: 'created_by', id: input.id }, () =>
+    offerTask(context, buildOfferedTask(input, context.caller, context.now)),
+  );
+}
+
+/** Cancels the task, unless it was declined, and offers a linked copy to the new assignee. */
+export function reassignTask(
+  context: MemberWriteContext,
+  id: string,
+  reassignment: Reassignment,
+): Created<Task> | Task {
+  const task = getRow(context, 'tasks', id);
+  return createRowOnce(
+    context,
+    'tasks',
+    { authorColumn: 'created_by', id: reassignment.id },
+    () => {
+      if (selectRows(context, 'tasks', 'WHERE reassigned_from = ?', id).length > 0) {
+        throw new ApiError('task_reassigned', `Task ${id} has already been reassigned`);
+      }
+      if (!canReassignTask(task)) {
+        throw createFinishedError(task);
+      }
+      endEngagements(context, listOpenEngagements(context, 'task_id', id), 'task_cancelled');
+      return offerTask(
+        context,
+        buildReplacementTask(task, reassignment, context.caller, context.now),
+      );
+    },
+  );
+}
+
+export function updateTask(context: MemberWriteContext, id: string, patch: TaskPatch): Task {
+  const task = getRow(context, 'tasks', id);
+  if (isFinalStatus(task.status)) {
+    throw createFinishedError(task);
+  }
+  return updateRow(context, 'tasks', id, patch);
+}
+
+function createFinishedError({ id, status }: Task): ApiError {
+  return new ApiError('task_finished', `Task ${id} is ${status}, which is final`);
+}

@@ -1,0 +1,64 @@
+import {
+  reassignmentSchema,
+  statusChangeSchema,
+  taskInputSchema,
+  taskPatchSchema,
+} from '@domain/tasks';
+import type { Collection } from '@server/core/collection';
+import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
+import { defineRoute } from '@server/http/route';
+
+import type { Feature } from '../feature';
+import { createTask, reassignTask, updateTask } from './assignment';
+import { changeTaskStatus } from './status';
+
+export const tasksCollection: Collection<'tasks'> = {
+  name: 'tasks',
+  audience: { kind: 'member', column: 'assignee_id' },
+  booleanColumns: ['eta_approx'],
+  snapshot: { condition: 'finished_at IS NULL', recentCount: 200 },
+  sortColumn: 'created_at',
+};
+
+export const tasksFeature: Feature = {
+  routes: [
+    defineListRoute('tasks', {
+      path: '/tasks',
+      filterColumns: ['assignee_id', 'operation_id', 'status'],
+    }),
+    defineGetRoute('tasks', '/tasks/:id'),
+    defineRoute({
+      method: 'post',
+      path: '/tasks',
+      summary: 'Create a task and offer it to its assignee',
+      access: 'dispatcher',
+      body: taskInputSchema,
+      handle: ({ body, runWrite }) => runWrite((context) => createTask(context, body)),
+    }),
+    defineRoute({
+      method: 'patch',
+      path: '/tasks/:id',
+      summary: "Change an unfinished task's details",
+      access: 'dispatcher',
+      body: taskPatchSchema,
+      handle: ({ body, id, runWrite }) => runWrite((context) => updateTask(context, id, body)),
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/tasks/:id/status',
+      summary: 'Move a task forward, or cancel it',
+      access: 'field',
+      body: statusChangeSchema,
+      handle: ({ body, id, runWrite }) =>
+        runWrite((context) => changeTaskStatus(context, id, body)),
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/tasks/:id/reassign',
+      summary: 'Replace a task with a linked one for another member',
+      access: 'dispatcher',
+      body: reassignmentSchema,
+      handle: ({ body, id, runWrite }) => runWrite((context) => reassignTask(context, id, body)),
+    }),
+  ],
+};

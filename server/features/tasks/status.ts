@@ -1,0 +1,53 @@
+import {
+  createStatusPatch,
+  findStatusChangeError,
+  type StatusChange,
+  type Task,
+} from '@domain/tasks';
+import { ApiError } from '@server/core/apiError';
+import type { MemberWriteContext } from '@server/core/context';
+import { getRow } from '@server/core/rowReads';
+import { updateRow } from '@server/core/rowWrites';
+import { requireRole } from '@server/core/sessions';
+import { getVisibleRow } from '@server/core/visibleRows';
+import type { Caller } from '@server/db/unscoped';
+
+import { endEngagements, listOpenEngagements } from '../engagements/endings';
+
+function requireStatusPermission(caller: Caller, task: Task, status: StatusChange['status']): void {
+  if (status === 'cancelled') {
+    requireRole(caller, 'dispatcher');
+  } else if (task.assignee_id !== caller.id) {
+    throw new ApiError('forbidden', `Only the assignee can set status ${status}`);
+  }
+}
+
+export function changeTaskStatus(
+  context: MemberWriteContext,
+  id: string,
+  { status, updated_at = context.now }: StatusChange,
+): Task {
+  const task = getVisibleRow(context, 'tasks', id);
+  requireStatusPermission(context.caller, task, status);
+  if (task.status === status) {
+    return task;
+  }
+
+  const changedAt = updated_at < context.now ? updated_at : context.now;
+  const errorCode = findStatusChangeError(task, status, changedAt);
+  if (errorCode !== null) {
+    const message = `status cannot change from ${task.status} (${task.updated_at}) to ${status} (${changedAt})`;
+    throw new ApiError(errorCode, message, 'status');
+  }
+
+  if (status === 'completed' || status === 'cancelled') {
+    endEngagements(
+      context,
+      listOpenEngagements(context, 'task_id', id),
+      `task_${status}`,
+      changedAt,
+    );
+    return getRow(context, 'tasks', id);
+  }
+  return updateRow(context, 'tasks', id, createStatusPatch(status, changedAt));
+}

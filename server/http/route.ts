@@ -1,0 +1,110 @@
+import type { Request, Response } from 'express';
+import { z } from 'zod';
+
+import { idSchema } from '@domain/fields';
+import { parseInput } from '@server/core/apiError';
+import type { MemberReadContext, MemberWriteContext, Services } from '@server/core/context';
+import {
+  authorizeCaller,
+  hashToken,
+  parseBearerToken,
+  renewSession,
+  type Access,
+} from '@server/core/sessions';
+import { readAsMember, runAsSystem, writeAsMember } from '@server/core/transactions';
+import type { Caller } from '@server/db/unscoped';
+
+import { getIdempotencyKey, runIdempotently } from './idempotency';
+import { readJsonBody } from './requestBody';
+
+const pathParametersSchema = z.object({ id: idSchema.default('') });
+
+interface RouteDescription<Body = unknown, Query = unknown> {
+  /** The JSON body. A route without one leaves the request stream unread. */
+  body?: z.ZodType<Body>;
+  method: 'delete' | 'get' | 'patch' | 'post' | 'put';
+  path: string;
+  query?: z.ZodType<Query>;
+  summary: string;
+}
+
+interface PublicCall<Body, Query> {
+  body: Body;
+  /** The `:id` of the path, or an empty string if it has none. */
+  id: string;
+  query: Query;
+  request: Request;
+  response: Response;
+  services: Services;
+}
+
+interface MemberCall<Body, Query> extends PublicCall<Body, Query> {
+  runRead: <Result>(work: (context: MemberReadContext) => Result) => Result;
+  /** Call once per request: a repeated Idempotency-Key resolves with the first call's result. */
+  runWrite: <Result>(work: (context: MemberWriteContext) => Result) => Promise<Result>;
+}
+
+export interface Route extends RouteDescription {
+  access: 'public' | Access;
+  /** Resolves with the JSON reply, unless the handler has already written the response. */
+  handleRequest: (services: Services, request: Request, response: Response) => Promise<unknown>;
+}
+
+async function parseCall<Body, Query>(
+  description: RouteDescription<Body, Query>,
+  services: Services,
+  request: Request,
+  response: Response,
+): Promise<PublicCall<Body, Query>> {
+  const { id } = parseInput(pathParametersSchema, request.params);
+  const query = description.query && parseInput(description.query, request.query);
+  const body =
+    description.body && parseInput(description.body, await readJsonBody(request, response));
+  return { body: body as Body, id, query: query as Query, request, response, services };
+}
+
+export function definePublicRoute<Body = undefined, Query = undefined>({
+  handle,
+  ...description
+}: { handle: (call: PublicCall<Body, Query>) => unknown } & RouteDescription<Body, Query>): Route {
+  return {
+    ...description,
+    access: 'public',
+    handleRequest: async (services, request, response) =>
+      handle(await parseCall(description, services, request, response)),
+  };
+}
+
+/** Declares a route that needs a session. `access` is checked before the body is read. */
+export function defineRoute<Body = undefined, Query = undefined>({
+  handle,
+  ...description
+}: { access: Access; handle: (call: MemberCall<Body, Query>) => unknown } & RouteDescription<
+  Body,
+  Query
+>): Route {
+  // The guards show an inactive member nothing, so routes about one's own account run as the system.
+  const runInScope = <Result>(context: MemberReadContext, work: () => Result): Result =>
+    description.access === 'signed_in' ? runAsSystem(context, work) : work();
+
+  return {
+    ...description,
+    handleRequest: async (services, request, response) => {
+      const tokenHash = hashToken(parseBearerToken(request.headers.authorization));
+      const loadCaller = (): Caller => authorizeCaller(services, tokenHash, description.access);
+      renewSession(services, loadCaller());
+      const idempotencyKey = getIdempotencyKey(request);
+      return handle({
+        ...(await parseCall(description, services, request, response)),
+        runRead: (work) =>
+          readAsMember(services, loadCaller(), (context) =>
+            runInScope(context, () => work(context)),
+          ),
+        runWrite: (work) =>
+          writeAsMember(services, loadCaller, (context) =>
+            runInScope(context, () => runIdempotently(context, idempotencyKey, work)),
+          ),
+      });
+    },
+  };
+}

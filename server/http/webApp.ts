@@ -1,0 +1,23 @@
+import path from 'node:path';
+import express, { Router } from 'express';
+
+/** Serves the browser build under /app/. Any other path there is a screen's address. */
+export function createWebAppRouter(directory: string): Router {
+  const router = Router({ strict: true });
+  router.get(['/', '/app'], (_request, response) => {
+    response.redirect('/app/');
+  });
+  // Asset names contain a content hash.
+  router.use(
+    '/app/assets',
+    express.static(path.join(directory, 'assets'), { immutable: true, maxAge: '1y' }),
+    (_request, _response, next) => {
+      next('router');
+    },
+  );
+  router.use('/app', express.static(directory, { index: false }));
+  router.get('/app/{*screenPath}', (_request, response) => {
+    response.sendFile('index.html', { headers: { 'Cache-Control': 'no-cache' }, root: directory });
+  });
+  return router;
+}

@@ -1,0 +1,74 @@
+import type { Server as HttpServer } from 'node:http';
+import { Server } from 'socket.io';
+
+import { rooms } from '@server/core/audience';
+import type { Services } from '@server/core/context';
+import { createErrorBody } from '@server/core/errorReplies';
+import { isChangeOf, type RowChange } from '@server/core/events';
+import { authorizeCaller, hashToken, parseBearerToken } from '@server/core/sessions';
+
+import { startFixBroadcast } from './fixBroadcast';
+import { refreshMemberRooms, refreshSocketRooms } from './roomMembership';
+import { broadcastRow } from './rowBroadcast';
+import type { MemberSocket, SocketServer } from './types';
+
+const MAX_EVENT_BYTES = 64 * 1024;
+
+function getHandshakeToken({ handshake }: MemberSocket): string {
+  const token: unknown = handshake.auth.token;
+  return typeof token === 'string' ? token : parseBearerToken(handshake.headers.authorization);
+}
+
+/** The member whose right to read changes with this row, if there is one. */
+function findAffectedMemberId(change: RowChange): null | string {
+  return isChangeOf(change, 'members') ? change.row.id : null;
+}
+
+export function createSocketServer(httpServer: HttpServer, services: Services): SocketServer {
+  const io: SocketServer = new Server(httpServer, {
+    maxHttpBufferSize: MAX_EVENT_BYTES,
+    serveClient: false,
+  });
+
+  io.use((socket, next) => {
+    try {
+      socket.data = { isReceivingFixes: true, tokenHash: hashToken(getHandshakeToken(socket)) };
+      authorizeCaller(services, socket.data.tokenHash, 'signed_in');
+      next();
+    } catch (error) {
+      const body = createErrorBody(error, services.logger);
+      next(Object.assign(new Error(body.error.code), { data: body }));
+    }
+  });
+
+  io.on('connection', (socket) => {
+    const setReceivingFixes = (isReceivingFixes: boolean): void => {
+      socket.data.isReceivingFixes = isReceivingFixes;
+      refreshSocketRooms(services, socket);
+    };
+    refreshSocketRooms(services, socket);
+    socket.on('fix:pause', () => {
+      setReceivingFixes(false);
+    });
+    socket.on('fix:resume', (acknowledge) => {
+      setReceivingFixes(true);
+      if (typeof acknowledge === 'function') {
+        acknowledge();
+      }
+    });
+  });
+
+  services.events.on('rowChanged', (change) => {
+    // Rooms first: a suspended member must not receive what the same commit changes next.
+    const memberId = findAffectedMemberId(change);
+    if (memberId !== null) {
+      refreshMemberRooms(services, io, memberId);
+    }
+    broadcastRow(io, services.collections, change);
+  });
+  services.events.on('sessionEnded', (sessionId) => {
+    io.in(rooms.forSession(sessionId)).disconnectSockets(true);
+  });
+  startFixBroadcast(io, services);
+  return io;
+}

@@ -1,0 +1,15 @@
+import { EventEmitter } from 'node:events';
+
+import type { Dependencies, Services } from './core/context';
+import { WriteQueue } from './db/writeQueue';
+import { COLLECTIONS, FEATURES } from './features';
+
+export function createServices(dependencies: Dependencies): Services {
+  return {
+    ...dependencies,
+    changeHandlers: FEATURES.flatMap(({ changeHandlers = [] }) => changeHandlers),
+    collections: COLLECTIONS,
+    events: new EventEmitter(),
+    writeQueue: new WriteQueue(dependencies.db),
+  };
+}
