@@ -1,0 +1,15 @@
+export const formats = {
+  age: '{{duration}} ago',
+  approximate: 'approx. {{duration}}',
+  days: '{{days}} d',
+  daysAndHours: '{{days}} d {{hours}} h',
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  justNow: 'just now',
+  kilometers: '{{kilometers}} km',
+  meters: '{{meters}} m',
+  minutes: '{{minutes}} min',
+  seconds: '{{seconds}} s',
+  today: 'Today',
+  yesterday: 'Yesterday',
+};

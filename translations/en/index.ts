@@ -1,0 +1,15 @@
+import { common } from './common';
+import { errors } from './errors';
+import { formats } from './formats';
+import { labels } from './labels';
+import { tabs } from './tabs';
+import { validation } from './validation';
+
+export const en = {
+  common,
+  errors,
+  formats,
+  labels,
+  tabs,
+  validation,
+};

@@ -1,0 +1,23 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  add: 'Ekle',
+  all: 'Tümü',
+  appName: 'Kerteriz',
+  back: 'Geri',
+  cancel: 'Vazgeç',
+  clearSearch: 'Aramayı temizle',
+  close: 'Kapat',
+  decrease: 'Azalt',
+  delete: 'Sil',
+  done: 'Bitti',
+  edit: 'Düzenle',
+  hidePassword: 'Şifreyi gizle',
+  increase: 'Artır',
+  loadFailed: 'Yüklenemedi',
+  loading: 'Yükleniyor',
+  retry: 'Tekrar dene',
+  save: 'Kaydet',
+  search: 'Ara',
+  showPassword: 'Şifreyi göster',
+};

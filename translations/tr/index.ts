@@ -1,0 +1,16 @@
+import type { en } from '../en';
+import { common } from './common';
+import { errors } from './errors';
+import { formats } from './formats';
+import { labels } from './labels';
+import { tabs } from './tabs';
+import { validation } from './validation';
+
+export const tr: typeof en = {
+  common,
+  errors,
+  formats,
+  labels,
+  tabs,
+  validation,
+};
