@@ -2,6 +2,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { formats } from './formats';
 import { labels } from './labels';
+import { mapAttribution } from './mapAttribution';
 import { tabs } from './tabs';
 import { validation } from './validation';
 
@@ -10,6 +11,7 @@ export const en = {
   errors,
   formats,
   labels,
+  mapAttribution,
   tabs,
   validation,
 };

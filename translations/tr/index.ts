@@ -3,6 +3,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { formats } from './formats';
 import { labels } from './labels';
+import { mapAttribution } from './mapAttribution';
 import { tabs } from './tabs';
 import { validation } from './validation';
 
@@ -11,6 +12,7 @@ export const tr: typeof en = {
   errors,
   formats,
   labels,
+  mapAttribution,
   tabs,
   validation,
 };

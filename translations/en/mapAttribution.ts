@@ -1,0 +1,5 @@
+export const mapAttribution = {
+  improveMap: 'Improve this map',
+  openStreetMap: '© OpenStreetMap contributors',
+  title: 'Map credits',
+};
