@@ -3,6 +3,9 @@ export type ColorScheme = 'dark' | 'light';
 /** The meaning of a color. `colors[tone]` is its text shade, `colors.tint[tone]` its faint fill. */
 export type Tone = 'accent' | 'danger' | 'neutral' | 'success' | 'warning';
 
+/** The tokens that text and icons may use. */
+export type ForegroundColor = 'mutedText' | 'onFill' | 'text' | Tone;
+
 export interface ThemeColors extends Record<Tone, string> {
   /** A background for `onFill` text. */
   accentFill: string;

@@ -6,7 +6,7 @@ export const RADIUS = { card: 16, control: 12, pill: 999, sheet: 24 } as const;
 export const MIN_TOUCH_SIZE = 48;
 export const MAIN_ACTION_HEIGHT = 56;
 
-export const ICON_SIZE = { large: 24, regular: 20, small: 16 } as const;
+export const ICON_SIZE = { extraLarge: 32, large: 24, regular: 20, small: 16 } as const;
 export const ICON_STROKE_WIDTH = 1.8;
 
 export const MAX_CONTENT_WIDTH = 720;

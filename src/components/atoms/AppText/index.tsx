@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import type { ForegroundColor } from '@/assets/theme/colors';
+import { TYPOGRAPHY } from '@/assets/theme/typography';
+import { useTheme } from '@/hooks/theme/useTheme';
+
+type Props = TextProps & {
+  align?: 'center' | 'right';
+  color?: ForegroundColor;
+  variant?: keyof typeof TYPOGRAPHY;
+};
+
+export function AppText({
+  align,
+  color = 'text',
+  style,
+  variant = 'body',
+  ...textProps
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[styles.text, TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Without this, text in a row overflows instead of wrapping.
+  text: { flexShrink: 1 },
+});

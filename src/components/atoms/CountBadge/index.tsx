@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '@/assets/theme/metrics';
+import { FONT_FAMILY } from '@/assets/theme/typography';
+import { AppText } from '@/components/atoms/AppText';
+import { useTheme } from '@/hooks/theme/useTheme';
+
+type Props = {
+  count: number;
+  tone?: 'accent' | 'danger';
+};
+
+const MAX_DISPLAYED_COUNT = 99;
+
+export function CountBadge({ count, tone = 'danger' }: Props): null | ReactElement {
+  const { colors } = useTheme();
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <View
+      style={[
+        styles.badge,
+        { backgroundColor: tone === 'danger' ? colors.dangerFill : colors.accentFill },
+      ]}
+    >
+      <AppText color="onFill" style={styles.count} variant="caption">
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    borderRadius: RADIUS.pill,
+    justifyContent: 'center',
+    minHeight: 20,
+    minWidth: 20,
+    paddingHorizontal: 6,
+  },
+  count: { fontFamily: FONT_FAMILY.bold },
+});

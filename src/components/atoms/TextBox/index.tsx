@@ -1,0 +1,73 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/assets/theme/metrics';
+import { TYPOGRAPHY } from '@/assets/theme/typography';
+import { useTheme } from '@/hooks/theme/useTheme';
+
+type Props = Omit<TextInputProps, 'style'> & {
+  invalid?: boolean;
+  leading?: ReactNode;
+  ref?: Ref<TextInput>;
+  trailing?: ReactNode;
+};
+
+/** A themed input without a visible label. */
+export function TextBox({
+  invalid = false,
+  leading,
+  onBlur,
+  onFocus,
+  trailing,
+  ...inputProps
+}: Props): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.accent : colors.controlBorder;
+  const borderColor = invalid ? colors.danger : validBorderColor;
+  return (
+    <View
+      style={[
+        styles.box,
+        { backgroundColor: colors.card, borderColor, outlineColor: borderColor },
+        isFocused && styles.focused,
+      ]}
+    >
+      {leading ? <View style={styles.leading}>{leading}</View> : null}
+      <TextInput
+        {...inputProps}
+        aria-invalid={invalid}
+        keyboardAppearance={colorScheme}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        placeholderTextColor={colors.mutedText}
+        style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { alignItems: 'center', borderRadius: RADIUS.control, borderWidth: 1, flexDirection: 'row' },
+  focused: { outlineStyle: 'solid', outlineWidth: 1 },
+  input: {
+    flex: 1,
+    fontFamily: TYPOGRAPHY.bodyLarge.fontFamily,
+    fontSize: TYPOGRAPHY.bodyLarge.fontSize,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: 0,
+    // The box draws the focus ring.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    padding: SPACING.md,
+  },
+  leading: { paddingLeft: SPACING.md },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+});

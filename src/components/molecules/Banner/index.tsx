@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@/assets/theme/colors';
+import { RADIUS, SPACING } from '@/assets/theme/metrics';
+import { AppText } from '@/components/atoms/AppText';
+import { InfoLine } from '@/components/atoms/InfoLine';
+import { Touchable } from '@/components/atoms/Touchable';
+import { useTheme } from '@/hooks/theme/useTheme';
+
+import { ICON_BY_TONE } from './toneIcons';
+
+type Props = {
+  action?: { label: string; onPress: () => void };
+  icon?: LucideIcon;
+  message: string;
+  /** `strip` spans the screen under a header; `rounded` sits among cards or over the map. */
+  shape?: 'rounded' | 'strip';
+  tone?: Tone;
+};
+
+export function Banner({
+  action,
+  icon,
+  message,
+  shape = 'rounded',
+  tone = 'accent',
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    // The tint is translucent, so an opaque layer keeps the text readable over the map.
+    <View
+      style={[
+        shape === 'rounded' && styles.rounded,
+        { backgroundColor: colors.page, borderColor: colors[tone] },
+      ]}
+    >
+      <View style={[styles.content, { backgroundColor: colors.tint[tone] }]}>
+        <View
+          accessible
+          aria-live="polite"
+          role={tone === 'danger' ? 'alert' : 'status'}
+          style={styles.message}
+        >
+          <InfoLine color={tone} icon={icon ?? ICON_BY_TONE[tone]} text={message} />
+        </View>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <AppText color={tone} style={styles.actionLabel} variant="label">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { justifyContent: 'center', maxWidth: '100%' },
+  actionLabel: { textDecorationLine: 'underline' },
+  content: {
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.lg,
+  },
+  message: { flexBasis: 180, flexGrow: 1, paddingVertical: SPACING.md },
+  rounded: { borderRadius: RADIUS.control, borderWidth: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '@/assets/theme/metrics';
+import { Divider } from '@/components/atoms/Divider';
+import { ScrollArea } from '@/components/atoms/ScrollArea';
+import { ScreenHeader } from '@/components/molecules/ScreenHeader';
+import { useTheme } from '@/hooks/theme/useTheme';
+
+type Props = {
+  /** Spans the window under the header. */
+  banner?: ReactNode;
+  children: ReactNode;
+  /** The main action, pinned above the keyboard. */
+  footer?: ReactNode;
+  headerActions?: ReactNode;
+  /** Omit it on a tab's root screen, which gets a large title. */
+  onBack?: () => void;
+  /** Pass false if `children` contains its own list. */
+  scrollable?: boolean;
+  subtitle?: string;
+  title: string;
+};
+
+export function ScreenLayout({
+  banner,
+  children,
+  footer,
+  headerActions,
+  onBack,
+  scrollable = true,
+  subtitle,
+  title,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isTabRoot = onBack === undefined;
+  const safeAreaPadding = {
+    // The tab bar already covers the bottom inset.
+    paddingBottom: isTabRoot ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingTop: insets.top,
+  };
+  const bodyStyle = [styles.column, styles.body, isTabRoot && styles.tabRootBody];
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.page }]}
+    >
+      <View style={[styles.fill, safeAreaPadding]}>
+        <View style={styles.column}>
+          <ScreenHeader actions={headerActions} onBack={onBack} subtitle={subtitle} title={title} />
+        </View>
+        {!isTabRoot && <Divider />}
+        {banner}
+        {scrollable ? (
+          <ScrollArea contentContainerStyle={[bodyStyle, styles.scrollContent]}>
+            {children}
+          </ScrollArea>
+        ) : (
+          <View style={[bodyStyle, styles.fill]}>{children}</View>
+        )}
+        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  column: { alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH, width: '100%' },
+  fill: { flex: 1 },
+  footer: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
+  scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
+  tabRootBody: { paddingTop: SPACING.sm },
+});
