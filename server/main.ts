@@ -3,15 +3,17 @@ import { pino } from 'pino';
 
 import { startServer } from './app';
 import { parseConfig } from './config';
-import { openDatabase } from './dataDirectory';
+import { getRoadGraphDirectory, openDatabase } from './dataDirectory';
 import { exitWithError } from './exitWithError';
+import { loadRouter } from './routing/valhallaRouter';
 
 async function runServer(): Promise<void> {
   const config = parseConfig(process.env);
   const logger = pino();
   const db = openDatabase(config);
+  const router = loadRouter(getRoadGraphDirectory(config), logger);
   const server = await startServer(
-    { clock: Date, config, db, logger, router: null },
+    { clock: Date, config, db, logger, router },
     path.join(__dirname, '../web'),
   );
   logger.info(`Kerteriz is listening on ${server.url}`);

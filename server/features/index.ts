@@ -2,6 +2,7 @@ import type { CollectionRegistry } from '@server/core/collection';
 
 import { authFeature } from './auth';
 import { engagementsCollection, engagementsFeature } from './engagements';
+import { etaFeature } from './eta';
 import type { Feature } from './feature';
 import { fixesFeature } from './fixes';
 import { membersCollection, membersFeature } from './members';
@@ -18,6 +19,7 @@ export const FEATURES: readonly Feature[] = [
   fixesFeature,
   authFeature,
   engagementsFeature,
+  etaFeature,
   membersFeature,
   operationsFeature,
   syncFeature,
