@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { estimateStraightLine, type TravelEstimate } from '@domain/eta';
 import type { Coordinates } from '@domain/geo';
 import { SECOND_MS } from '@domain/time';
@@ -18,12 +20,11 @@ export async function estimateTravel(
   }
 
   const controller = new AbortController();
-  let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => {
-      controller.abort();
-      reject(new Error(`Routing timed out after ${ROUTING_TIMEOUT_MS} ms`));
-    }, ROUTING_TIMEOUT_MS).unref();
+  const timer = setTimeout(() => {
+    controller.abort();
+  }, ROUTING_TIMEOUT_MS);
+  const timeout = once(controller.signal, 'abort').then(() => {
+    throw new Error(`Routing timed out after ${ROUTING_TIMEOUT_MS} ms`);
   });
   try {
     return await Promise.race([router.findRoute(from, to, controller.signal), timeout]);

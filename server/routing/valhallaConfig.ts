@@ -1,5 +1,5 @@
-// Valhalla's own config generator needs Python. Keys without a comment are ones that Valhalla
-// requires even though routing by car does not depend on them.
+// Valhalla's own config generator needs Python, so the configuration is declared here. Valhalla
+// also reads the settings of services that are never called, such as `meili` and `isochrone`.
 
 const MEGABYTE = 1024 * 1024;
 const MAX_ROUTE_DISTANCE_METERS = 2_000_000;
