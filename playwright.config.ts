@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+
+import { getChromiumLaunchOptions } from './test/browser/support/chromium';
+
+export default defineConfig({
+  expect: { timeout: 15_000, toPass: { timeout: 30_000 } },
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  globalSetup: './test/browser/support/globalSetup.ts',
+  reporter: 'list',
+  testDir: 'test/browser',
+  testMatch: '*.spec.ts',
+  timeout: 120_000,
+  use: {
+    actionTimeout: 15_000,
+    launchOptions: getChromiumLaunchOptions(),
+    screenshot: 'only-on-failure',
+    timezoneId: 'UTC',
+  },
+});
