@@ -34,16 +34,33 @@ export const idSchema = z.guid().toLowerCase();
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
-export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .transform((value): Timestamp => new Date(value).toISOString());
+/** ISO 8601 also writes the offset +03:00 as +0300 and +03. */
+function expandUtcOffset(value: string): string {
+  return value.replace(/([+-]\d{2})$/, '$1:00').replace(/([+-]\d{2})(\d{2})$/, '$1:$2');
+}
+
+export const timestampSchema = z
+  .string()
+  .overwrite(expandUtcOffset)
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((value): Timestamp => new Date(value).toISOString())
+  // Other years are written with a sign, which breaks the string order.
+  .refine((timestamp) => /^\d{4}-/.test(timestamp), 'Expected a UTC year from 0000 to 9999');
+
+/** SQLite's text functions stop at NUL, and UTF-8 cannot encode a lone surrogate. */
+const STORABLE_TEXT_PATTERN = /^[^\0\uD800-\uDFFF]*$/u;
+/** NFC composes at most four code points, of up to two code units each, into one. */
+const MAX_CODE_UNITS_PER_CHARACTER = 8;
 
 /** Trimmed, NFC-normalized text. Length counts code points, so an emoji is one character. */
 export function createTextSchema(minimum: number, maximum: number): z.ZodString {
+  // Normalization is quadratic in a run of combining marks, so text that cannot fit skips it.
+  const normalizeText = (text: string): string =>
+    text.length > maximum * MAX_CODE_UNITS_PER_CHARACTER ? text : text.normalize('NFC');
   return z
     .string()
     .trim()
-    .normalize('NFC')
+    .overwrite(normalizeText)
     .check(({ issues, value: input }) => {
       const length = countCharacters(input);
       if (length < minimum) {
@@ -51,7 +68,8 @@ export function createTextSchema(minimum: number, maximum: number): z.ZodString 
       } else if (length > maximum) {
         issues.push({ code: 'too_big', inclusive: true, input, maximum, origin: 'string' });
       }
-    });
+    })
+    .refine((text) => STORABLE_TEXT_PATTERN.test(text), 'Expected no NUL and no lone surrogate');
 }
 
 export function countCharacters(text: string): number {

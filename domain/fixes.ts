@@ -28,14 +28,19 @@ export interface PositionFix extends Coordinates {
   speed_mps: null | number;
 }
 
+/** Location services report an unknown heading or speed as a negative number. */
+function replaceNegativeWithNull(value: null | number | undefined): null | number | undefined {
+  return typeof value === 'number' && value < 0 ? null : value;
+}
+
 export const fixInputSchema = z.object({
   accuracy_m: z.number().min(0),
   engagement_id: idSchema,
-  heading: z.number().min(0).max(360).nullish(),
+  heading: z.number().max(360).nullish().overwrite(replaceNegativeWithNull),
   lat: latitudeSchema,
   lng: longitudeSchema,
   recorded_at: timestampSchema,
-  speed_mps: z.number().min(0).nullish(),
+  speed_mps: z.number().nullish().overwrite(replaceNegativeWithNull),
 });
 export type FixInput = z.output<typeof fixInputSchema>;
 

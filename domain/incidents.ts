@@ -24,7 +24,7 @@ export interface IncidentDetails {
 export const addressSchema = createTextSchema(0, 200);
 
 export const incidentDetailsSchema = z.object({
-  address: addressSchema.nullish(),
+  address: addressSchema.nullish().overwrite((address) => (address === '' ? null : address)),
   priority: z.literal(PRIORITIES),
   target_lat: latitudeSchema,
   target_lng: longitudeSchema,

@@ -67,7 +67,7 @@ export const profilePatchSchema = z.object({
   /** When `sharing_enabled` was switched on the device. Defaults to the time of arrival. */
   at: timestampSchema.optional(),
   locale: z.enum(LOCALES).optional(),
-  push_token: z.string().max(200).nullish(),
+  push_token: createTextSchema(0, 200).nullish(),
   sharing_device_id: idSchema.optional(),
   sharing_enabled: z.boolean().optional(),
 });

@@ -1,0 +1,32 @@
+import fc from 'fast-check';
+
+import { foldCase, matchesSearch } from '../text';
+
+fc.configureGlobal({ numRuns: 500, seed: 1 });
+
+const turkishTexts = fc.string({ unit: fc.constantFrom(...'aAçÇğĞıIiİöÖşŞüÜ ') });
+
+test.each(['en', 'tr'])('folding ignores a change of case in locale %s', (locale) => {
+  fc.assert(
+    fc.property(turkishTexts, (text) => {
+      expect(foldCase(text.toLocaleUpperCase(locale))).toBe(foldCase(text));
+      expect(foldCase(text.toLocaleLowerCase(locale))).toBe(foldCase(text));
+    }),
+  );
+});
+
+test('a text matches any of its substrings, in upper case and decomposed', () => {
+  fc.assert(
+    fc.property(turkishTexts, turkishTexts, turkishTexts, (prefix, query, suffix) =>
+      matchesSearch(prefix + query + suffix, query.toLocaleUpperCase('tr').normalize('NFD')),
+    ),
+  );
+});
+
+test.each([
+  ['isil', true],
+  ['celik IŞIL', true],
+  ['isil kaya', false],
+])('the query %j matches "Işıl Çelik": %s', (query, isMatch) => {
+  expect(matchesSearch('Işıl Çelik', query)).toBe(isMatch);
+});
