@@ -4,7 +4,15 @@ import type { Database as Connection } from 'better-sqlite3';
 
 /** Applies each `NNN_name.sql` file above the database's `user_version`, one transaction each. */
 export function applyMigrations(connection: Connection, migrationsDirectory: string): void {
-  const fileNames = readdirSync(migrationsDirectory).sort();
+  const fileNames = readdirSync(migrationsDirectory)
+    .filter((fileName) => /^\d+_.*\.sql$/.test(fileName))
+    .sort();
+  const latestVersion = Number.parseInt(fileNames.at(-1) ?? '0', 10);
+  if (getSchemaVersion(connection) > latestVersion) {
+    throw new Error(
+      `Database schema version is ${getSchemaVersion(connection)}, but this release supports up to ${latestVersion}`,
+    );
+  }
   const applyMigration = connection.transaction((fileName: string) => {
     const version = Number.parseInt(fileName, 10);
     // Read inside the transaction: the admin command and the server can start at the same time.

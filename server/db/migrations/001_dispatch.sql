@@ -106,7 +106,7 @@ CREATE TABLE operations (
 ) STRICT;
 CREATE INDEX operations_by_seq ON operations (org_id, seq);
 CREATE INDEX operations_by_age ON operations (org_id, opened_at, id);
-CREATE INDEX operations_by_status ON operations (org_id, status);
+CREATE INDEX operations_by_status ON operations (org_id, status, opened_at, id);
 
 CREATE TABLE tasks (
   id TEXT PRIMARY KEY,
@@ -146,9 +146,12 @@ CREATE TABLE tasks (
 ) STRICT;
 CREATE INDEX tasks_by_seq ON tasks (org_id, seq);
 CREATE INDEX tasks_by_age ON tasks (org_id, created_at, id);
-CREATE INDEX tasks_by_assignee ON tasks (org_id, assignee_id, finished_at);
-CREATE INDEX tasks_by_operation ON tasks (org_id, operation_id, finished_at);
-CREATE INDEX tasks_by_finish ON tasks (org_id, finished_at);
+-- A filter's index ends with the sort columns. Otherwise SQLite walks tasks_by_age to avoid a sort.
+CREATE INDEX tasks_by_assignee ON tasks (org_id, assignee_id, created_at, id);
+CREATE INDEX tasks_by_assignee_seq ON tasks (org_id, assignee_id, seq);
+CREATE INDEX tasks_by_operation ON tasks (org_id, operation_id, created_at, id);
+CREATE INDEX tasks_by_status ON tasks (org_id, status, created_at, id);
+CREATE INDEX tasks_by_finish ON tasks (org_id, finished_at, assignee_id);
 
 -- Apart from tasks, so that the geometry is not broadcast with every ETA.
 CREATE TABLE task_routes (
@@ -180,9 +183,11 @@ CREATE TABLE engagements (
 ) STRICT;
 CREATE INDEX engagements_by_seq ON engagements (org_id, seq);
 CREATE INDEX engagements_by_age ON engagements (org_id, offered_at, id);
-CREATE INDEX engagements_by_member ON engagements (org_id, member_id, state);
-CREATE INDEX engagements_by_operation ON engagements (org_id, operation_id, member_id);
-CREATE INDEX engagements_by_state ON engagements (org_id, state);
+CREATE INDEX engagements_by_member ON engagements (org_id, member_id, offered_at, id);
+CREATE INDEX engagements_by_member_seq ON engagements (org_id, member_id, seq);
+CREATE INDEX engagements_by_member_state ON engagements (org_id, member_id, state, offered_at, id);
+CREATE INDEX engagements_by_operation ON engagements (org_id, operation_id, offered_at, id);
+CREATE INDEX engagements_by_state ON engagements (org_id, state, offered_at, id);
 
 -- The intervals in which a member had sharing switched off.
 CREATE TABLE sharing_pauses (
@@ -207,6 +212,7 @@ CREATE TABLE fixes (
   speed_mps REAL,
   recorded_at TEXT NOT NULL,
   UNIQUE (member_id, recorded_at),
+  FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id),
   FOREIGN KEY (org_id, engagement_id) REFERENCES engagements (org_id, id)
 ) STRICT;
 

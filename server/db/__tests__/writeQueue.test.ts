@@ -1,0 +1,86 @@
+import { updateRow } from '@server/core/rowWrites';
+import { writeAsSystem } from '@server/core/transactions';
+import { startTestServer } from '@test/support/testServer';
+
+let server, organization, members;
+beforeAll(async () => {
+  server = await startTestServer();
+  organization = await server.createOrganization();
+});
+beforeEach(async () => {
+  members = await Promise.all([1, 2, 3].map(() => organization.addMember({ full_name: 'Before' })));
+});
+afterAll(() => server.stop());
+
+function submitRename(member, afterUpdate?) {
+  return writeAsSystem(server.services, organization.id, (context) => {
+    updateRow(context, 'members', member.id, { full_name: 'After' });
+    afterUpdate?.();
+  });
+}
+
+function readNames() {
+  return members.map(({ id }) =>
+    server.db.queryValue('SELECT full_name FROM main.members WHERE id = ?', id),
+  );
+}
+
+function throwError() {
+  throw new Error('Job failed');
+}
+
+/** Leaves a deferred foreign key violation, which makes COMMIT fail. */
+function breakCommit() {
+  server.db.execute('PRAGMA defer_foreign_keys = ON');
+  server.db.execute("UPDATE main.members SET team_id = 'missing' WHERE id = ?", members[1].id);
+}
+
+/** Submits three jobs in one turn. Returns their outcomes and the ids of the rows that were announced. */
+async function runBatch(afterSecondUpdate) {
+  const changedIds = [];
+  const recordChange = ({ row }) => changedIds.push(row.id);
+  server.services.events.on('rowChanged', recordChange);
+  const results = await Promise.allSettled([
+    submitRename(members[0]),
+    submitRename(members[1], afterSecondUpdate),
+    submitRename(members[2]),
+  ]);
+  server.services.events.off('rowChanged', recordChange);
+  return { changedIds, statuses: results.map(({ status }) => status) };
+}
+
+test('a failing job is rolled back and the others are stored', async () => {
+  const { statuses } = await runBatch(throwError);
+  expect(statuses).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect(readNames()).toEqual(['After', 'Before', 'After']);
+});
+
+test('a failing job emits no event', async () => {
+  const { changedIds } = await runBatch(throwError);
+  expect(changedIds).toEqual([members[0].id, members[2].id]);
+});
+
+test('a failing commit rejects every job of the turn and emits no event', async () => {
+  expect(await runBatch(breakCommit)).toEqual({
+    changedIds: [],
+    statuses: ['rejected', 'rejected', 'rejected'],
+  });
+  expect(readNames()).toEqual(['Before', 'Before', 'Before']);
+});
+
+test('no job is stored after SQLite rolls back the whole transaction', async () => {
+  const { statuses } = await runBatch(() => {
+    server.db.execute('ROLLBACK');
+    throwError();
+  });
+  expect(statuses).toEqual(['rejected', 'rejected', 'rejected']);
+  expect(readNames()).toEqual(['Before', 'Before', 'Before']);
+});
+
+test('the event and the reply follow the commit', async () => {
+  const transactionStates = [];
+  const recordState = () => transactionStates.push(server.db.isInTransaction());
+  server.services.events.once('rowChanged', recordState);
+  await submitRename(members[0], recordState).then(recordState);
+  expect(transactionStates).toEqual([true, false, false]);
+});
