@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { pageQuerySchema } from '@domain/fields';
+import { idSchema, pageQuerySchema } from '@domain/fields';
 import type { CollectionName, RowByCollection } from '@domain/sync';
 import { createEqualityFilters, getVisibleRow, listVisibleRows } from '@server/core/visibleRows';
 
@@ -19,7 +19,10 @@ export function defineListRoute<Name extends CollectionName>(
   { condition = 'TRUE', filterColumns = [], path }: ListRouteOptions<Name>,
 ): Route {
   const filterShape = Object.fromEntries(
-    filterColumns.map((column) => [column, z.string().max(100).optional()]),
+    filterColumns.map((column) => [
+      column,
+      (column.endsWith('_id') ? idSchema : z.string().max(100)).optional(),
+    ]),
   );
   return defineRoute({
     method: 'get',

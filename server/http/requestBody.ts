@@ -1,9 +1,23 @@
+import { isUtf8 } from 'node:buffer';
 import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 
+import { ApiError } from '@server/core/apiError';
+
 const MAX_JSON_BODY_BYTES = 512 * 1024;
 
-const parseJson = promisify(express.json({ limit: MAX_JSON_BODY_BYTES, type: () => true }));
+const parseJson = promisify(
+  express.json({
+    limit: MAX_JSON_BODY_BYTES,
+    type: () => true,
+    // The decoder would otherwise replace each invalid byte with U+FFFD, corrupting the text.
+    verify: (_request, _response, bytes) => {
+      if (!isUtf8(bytes)) {
+        throw new ApiError('invalid_input', 'body: expected UTF-8', 'body');
+      }
+    },
+  }),
+);
 
 /** A request without a body reads as `{}`. */
 export async function readJsonBody(request: Request, response: Response): Promise<unknown> {

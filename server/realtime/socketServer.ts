@@ -5,7 +5,7 @@ import { rooms } from '@server/core/audience';
 import type { Services } from '@server/core/context';
 import { createErrorBody } from '@server/core/errorReplies';
 import { isChangeOf, type RowChange } from '@server/core/events';
-import { authorizeCaller, hashToken, parseBearerToken } from '@server/core/sessions';
+import { authorizeCaller, hashToken, parseBearerToken, renewSession } from '@server/core/sessions';
 
 import { startFixBroadcast } from './fixBroadcast';
 import { refreshMemberRooms, refreshSocketRooms } from './roomMembership';
@@ -33,7 +33,7 @@ export function createSocketServer(httpServer: HttpServer, services: Services): 
   io.use((socket, next) => {
     try {
       socket.data = { isReceivingFixes: true, tokenHash: hashToken(getHandshakeToken(socket)) };
-      authorizeCaller(services, socket.data.tokenHash, 'signed_in');
+      renewSession(services, authorizeCaller(services, socket.data.tokenHash, 'signed_in'));
       next();
     } catch (error) {
       const body = createErrorBody(error, services.logger);

@@ -4,7 +4,7 @@ import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
-import { presentMember } from './presentMember';
+import { presentMember, VISIBLE_MEMBER_CONDITION } from './presentMember';
 import { getProfile, updateProfile } from './profile';
 import { updateMember } from './updateMember';
 
@@ -34,7 +34,11 @@ export const membersFeature: Feature = {
       body: profilePatchSchema,
       handle: ({ body, runWrite }) => runWrite((context) => updateProfile(context, body)),
     }),
-    defineListRoute('members', { path: '/members', filterColumns: ['status', 'team_id'] }),
+    defineListRoute('members', {
+      path: '/members',
+      condition: VISIBLE_MEMBER_CONDITION,
+      filterColumns: ['status', 'team_id'],
+    }),
     defineGetRoute('members', '/members/:id'),
     defineRoute({
       method: 'patch',

@@ -19,24 +19,32 @@ export function updateProfile(
   { at = context.now, ...patch }: ProfilePatch,
 ): Profile {
   const member = getRow(context, 'members', context.caller.id);
-  if (patch.sharing_enabled !== undefined && patch.sharing_enabled !== member.sharing_enabled) {
+  // A switch-on that waited in another device's Outbox must not undo a later switch-off.
+  const isOutdated = patch.sharing_enabled === true && at < getLastSwitchTime(context, member);
+  const sharing_enabled = isOutdated ? undefined : patch.sharing_enabled;
+  if (sharing_enabled !== undefined && sharing_enabled !== member.sharing_enabled) {
     recordSharingSwitch(context, member, at);
   }
-  updateRow(context, 'members', member.id, patch);
+  updateRow(context, 'members', member.id, { ...patch, sharing_enabled });
   return getProfile(context);
 }
 
-/** Opens or closes the pause that the consent trigger checks late fixes against. */
-function recordSharingSwitch(
-  { db, now, orgId }: MemberWriteContext,
-  member: Member,
-  switchedAt: Timestamp,
-): void {
+function getLastSwitchTime({ db }: MemberReadContext, member: Member): Timestamp {
   const lastSwitchAt = db.queryValue<null | Timestamp>(
     'SELECT max(coalesce(ended_at, started_at)) FROM sharing_pauses WHERE member_id = ?',
     member.id,
   );
-  const at = clampTimestamp(switchedAt, lastSwitchAt ?? member.created_at, now);
+  return lastSwitchAt ?? member.created_at;
+}
+
+/** Opens or closes the pause that the consent trigger checks late fixes against. */
+function recordSharingSwitch(
+  context: MemberWriteContext,
+  member: Member,
+  switchedAt: Timestamp,
+): void {
+  const { db, now, orgId } = context;
+  const at = clampTimestamp(switchedAt, getLastSwitchTime(context, member), now);
   if (member.sharing_enabled) {
     db.execute(
       'INSERT INTO main.sharing_pauses (org_id, member_id, started_at) VALUES (?, ?, ?)',

@@ -16,15 +16,16 @@ export function updateMember(
   if (fields.team_id) {
     getRow(context, 'teams', fields.team_id, 'team_id');
   }
-  if (fields.status !== undefined) {
-    if (fields.status !== member.status && !canChangeMemberStatus(member.status, fields.status)) {
-      throw new ApiError(
-        'member_status_conflict',
-        `status cannot change from ${member.status} to ${fields.status}`,
-        'status',
-      );
-    }
-    patch.status_reason = fields.status === 'active' ? null : reason || null;
+  const { status = member.status } = fields;
+  if (status !== member.status && !canChangeMemberStatus(member.status, status)) {
+    throw new ApiError(
+      'member_status_conflict',
+      `status cannot change from ${member.status} to ${status}`,
+      'status',
+    );
+  }
+  if (status !== member.status || reason !== undefined) {
+    patch.status_reason = status === 'rejected' || status === 'suspended' ? reason || null : null;
   }
   // As the system, because admins may suspend themselves, and their engagements must still end.
   return runAsSystem(context, () => {

@@ -9,7 +9,7 @@ import {
 } from '@domain/tasks';
 import { ApiError } from '@server/core/apiError';
 import type { MemberWriteContext } from '@server/core/context';
-import { getRow, selectRows } from '@server/core/rowReads';
+import { findRow, getRow, selectRows } from '@server/core/rowReads';
 import { createRowOnce, insertRow, updateRow, type Created } from '@server/core/rowWrites';
 
 import { endEngagements, listOpenEngagements } from '../engagements/endings';
@@ -44,6 +44,10 @@ export function reassignTask(
   reassignment: Reassignment,
 ): Created<Task> | Task {
   const task = getRow(context, 'tasks', id);
+  const existingTask = findRow(context, 'tasks', reassignment.id);
+  if (existingTask !== undefined && existingTask.reassigned_from !== id) {
+    throw new ApiError('id_taken', `Task ${reassignment.id} does not replace task ${id}`, 'id');
+  }
   return createRowOnce(
     context,
     'tasks',
@@ -54,6 +58,13 @@ export function reassignTask(
       }
       if (!canReassignTask(task)) {
         throw createFinishedError(task);
+      }
+      if (reassignment.assignee_id === task.assignee_id) {
+        throw new ApiError(
+          'member_unavailable',
+          `assignee_id is already the assignee of task ${id}`,
+          'assignee_id',
+        );
       }
       endEngagements(context, listOpenEngagements(context, 'task_id', id), 'task_cancelled');
       return offerTask(

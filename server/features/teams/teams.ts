@@ -1,20 +1,32 @@
 import type { Team, TeamInput, TeamPatch } from '@domain/teams';
+import { ApiError } from '@server/core/apiError';
 import type { MemberWriteContext } from '@server/core/context';
 import { getRow, selectRows } from '@server/core/rowReads';
 import { createRowOnce, insertRow, updateRow, type Created } from '@server/core/rowWrites';
 
+function requireCompleteStation(team: Team): Team {
+  if ((team.station_lat === null) !== (team.station_lng === null)) {
+    const field = team.station_lat === null ? 'station_lat' : 'station_lng';
+    throw new ApiError('invalid_input', 'Set station_lat and station_lng together', field);
+  }
+  return team;
+}
+
 export function createTeam(context: MemberWriteContext, input: TeamInput): Created<Team> | Team {
   return createRowOnce(context, 'teams', { authorColumn: 'created_by', id: input.id }, () =>
-    insertRow(context, 'teams', {
-      ...input,
-      created_at: context.now,
-      created_by: context.caller.id,
-    }),
+    requireCompleteStation(
+      insertRow(context, 'teams', {
+        ...input,
+        created_at: context.now,
+        created_by: context.caller.id,
+      }),
+    ),
   );
 }
 
 export function updateTeam(context: MemberWriteContext, id: string, patch: TeamPatch): Team {
-  return updateRow(context, 'teams', getRow(context, 'teams', id).id, patch);
+  const team = getRow(context, 'teams', id);
+  return requireCompleteStation(updateRow(context, 'teams', team.id, patch));
 }
 
 /** The team's members stay in the organization, without a team. */

@@ -1,0 +1,77 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import { parseConfig } from '@server/config';
+import { openDatabase } from '@server/dataDirectory';
+import { listOrgIds } from '@server/db/unscoped';
+import { createApiClient } from '@test/support/apiClient';
+import { PASSWORD, startTestServer } from '@test/support/testServer';
+
+// Each test starts npm and compiles the command.
+jest.setTimeout(90_000);
+
+let server, environment;
+beforeAll(async () => {
+  environment = { DATA_DIR: mkdtempSync(path.join(tmpdir(), 'kerteriz-test-')) };
+  server = await startTestServer({ db: openDatabase(parseConfig(environment)), environment });
+});
+afterAll(async () => {
+  await server.stop();
+  rmSync(environment.DATA_DIR, { recursive: true });
+});
+
+function runCreateOrg(email, standardInput) {
+  const options = [
+    '--name',
+    'İzmir İtfaiyesi',
+    '--admin-name',
+    'Deniz Aksoy',
+    '--admin-email',
+    email,
+  ];
+  const execution = promisify(execFile)(
+    'npm',
+    ['run', '-s', 'admin', '--', 'create-org', '--json', ...options],
+    { env: { ...process.env, ...environment } },
+  );
+  execution.child.stdin.end(standardInput);
+  return execution;
+}
+
+test('the new admin can sign in to the running server', async () => {
+  const email = `${randomUUID()}@example.org`;
+  const { stdout } = await runCreateOrg(email, `${PASSWORD}\r\n`);
+  const {
+    body: { token },
+  } = await server.anonymous.post('/auth/login', { email, password: PASSWORD });
+  const { body: profile } = await createApiClient(server.url, token).get('/me');
+  expect(profile).toMatchObject({
+    member: { role: 'admin', status: 'active' },
+    organization: { name: 'İzmir İtfaiyesi' },
+  });
+  expect(JSON.parse(stdout)).toEqual({
+    id: profile.organization.id,
+    join_code: profile.organization.join_code,
+  });
+});
+
+test('a taken e-mail address fails and creates no organization', async () => {
+  const { admin } = await server.createOrganization();
+  const orgIds = listOrgIds(server.db);
+  await expect(runCreateOrg(admin.email, PASSWORD)).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('email is already registered'),
+  });
+  expect(listOrgIds(server.db)).toEqual(orgIds);
+});
+
+test('an empty standard input fails and names the password', async () => {
+  await expect(runCreateOrg('deniz@example.org', '')).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('password:'),
+  });
+});
