@@ -21,7 +21,7 @@ export async function runJob(services: Services, job: Job): Promise<void> {
 
 /** Runs `job` now and `intervalMs` after each run. The returned function stops it and awaits the last run. */
 export function scheduleJob(services: Services, job: Job): () => Promise<void> {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: NodeJS.Timeout | number | undefined;
   let currentRun: Promise<void>;
   const startRun = (): void => {
     currentRun = runJob(services, job).then(() => {

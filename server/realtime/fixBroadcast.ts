@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { encodeFixFrame, type UnitPosition } from '@domain/fixFrames';
 import type { Services } from '@server/core/context';
 import { isChangeOf } from '@server/core/events';
@@ -28,7 +30,7 @@ export function startFixBroadcast(io: SocketServer, { clock, events }: Services)
     if (pendingPositions === undefined) {
       pendingPositions = new Map();
       pendingByOrgId.set(orgId, pendingPositions);
-      setTimeout(sendFrame, FRAME_INTERVAL_MS, orgId).unref();
+      void sleep(FRAME_INTERVAL_MS, orgId, { ref: false }).then(sendFrame);
     }
     pendingPositions.set(memberId, position);
   });
