@@ -1,0 +1,30 @@
+import { deviceClock } from '../shared/clock';
+import { appStateLifecycle } from '../shared/lifecycle';
+import { APP_DATABASE_NAME, createStorage } from '../shared/storage';
+import type { Platform } from '../types';
+import { browserConnectivity } from './connectivity';
+import { browserLocation } from './location';
+import { createConfiguredBaseMap } from './map/baseMap';
+import { createMapView } from './map/createMapView';
+import { createBrowserPermissions } from './permissions';
+import { createBrowserSecrets } from './secrets';
+
+/** Apps on one origin share their session and cache unless their `databaseName` differs. */
+export function createBrowserPlatform(databaseName = APP_DATABASE_NAME): Platform {
+  return {
+    clock: deviceClock,
+    connectivity: browserConnectivity,
+    device: {
+      createUuid: () => crypto.randomUUID(),
+      getLanguageTags: () => navigator.languages,
+      kind: 'browser',
+    },
+    lifecycle: appStateLifecycle,
+    location: browserLocation,
+    MapView: createMapView(createConfiguredBaseMap),
+    permissions: createBrowserPermissions(),
+    secrets: createBrowserSecrets(databaseName),
+    server: { defaultUrl: location.origin, isEditable: false },
+    storage: createStorage(databaseName),
+  };
+}
