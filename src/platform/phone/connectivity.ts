@@ -1,0 +1,34 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import type { Connectivity } from '../types';
+
+/** NetInfo has one global configuration, so a new watch ends the previous one. */
+export const phoneConnectivity: Connectivity = {
+  watchNetwork: (serverUrl, listener) => {
+    let isWatching = true;
+    let wasReachable: boolean | undefined;
+
+    // Configured before the first listener, because the default probe goes to Google.
+    NetInfo.configure({
+      reachabilityMethod: 'HEAD',
+      reachabilityShouldRun: () => isWatching,
+      reachabilityTest: (response) => Promise.resolve(response.ok),
+      reachabilityUrl: `${serverUrl}/health`,
+      useNativeReachability: false,
+    });
+    const removeListener = NetInfo.addEventListener(({ isInternetReachable }) => {
+      // The value is not a boolean while a probe is pending.
+      if (typeof isInternetReachable === 'boolean' && isInternetReachable !== wasReachable) {
+        wasReachable = isInternetReachable;
+        listener(isInternetReachable);
+      }
+    });
+
+    return () => {
+      isWatching = false;
+      removeListener();
+      // Probing continues without listeners until a refresh consults `reachabilityShouldRun`.
+      void NetInfo.refresh();
+    };
+  },
+};

@@ -1,0 +1,42 @@
+// Hermes has no crypto.getRandomValues, which uuid needs.
+import 'react-native-get-random-values';
+
+import { Platform as NativePlatform } from 'react-native';
+import { getLocales } from 'react-native-localize';
+import { v4 as createUuid } from 'uuid';
+
+import appConfig from '../../../app.json';
+import { deviceClock } from '../shared/clock';
+import { appStateLifecycle } from '../shared/lifecycle';
+import { APP_DATABASE_NAME, createStorage } from '../shared/storage';
+import type { Platform } from '../types';
+import { phoneConnectivity } from './connectivity';
+import { createPhoneLocation } from './location';
+import { PhoneMapView } from './map/PhoneMapView';
+import { createAndroidPermissions } from './permissions/android';
+import { iosPermissions } from './permissions/ios';
+import { createPhoneSecrets } from './secrets';
+
+export function createPhonePlatform(): Platform {
+  // The adapters' own state, which signing out does not clear.
+  const installationStorage = createStorage(`${APP_DATABASE_NAME}-installation`);
+  const serverUrl = appConfig.serverUrl as null | string;
+
+  return {
+    clock: deviceClock,
+    connectivity: phoneConnectivity,
+    device: {
+      createUuid: () => createUuid(),
+      getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
+      kind: 'phone',
+    },
+    lifecycle: appStateLifecycle,
+    location: createPhoneLocation(),
+    MapView: PhoneMapView,
+    permissions:
+      NativePlatform.OS === 'ios' ? iosPermissions : createAndroidPermissions(installationStorage),
+    secrets: createPhoneSecrets(installationStorage),
+    server: { defaultUrl: serverUrl, isEditable: serverUrl === null },
+    storage: createStorage(APP_DATABASE_NAME),
+  };
+}
