@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
     borderRadius: RADIUS.control,
+    outlineOffset: SPACING.xs,
     flexDirection: 'row',
     gap: SPACING.md,
     paddingVertical: SPACING.xs,

@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
     borderRadius: RADIUS.control,
+    outlineOffset: SPACING.xs,
     flexDirection: 'row',
     gap: SPACING.md,
   },

@@ -6,6 +6,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/assets/theme/metrics';
 import { Divider } from '@/components/atoms/Divider';
 import { ScrollArea } from '@/components/atoms/ScrollArea';
 import { ScreenHeader } from '@/components/molecules/ScreenHeader';
+import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 import { useTheme } from '@/hooks/theme/useTheme';
 
 type Props = {
@@ -14,6 +15,8 @@ type Props = {
   children: ReactNode;
   /** The main action, pinned above the keyboard. */
   footer?: ReactNode;
+  /** Pass false outside the tabs, where the screen must clear the home indicator itself. */
+  hasTabBar?: boolean;
   headerActions?: ReactNode;
   /** Omit it on a tab's root screen, which gets a large title. */
   onBack?: () => void;
@@ -27,6 +30,7 @@ export function ScreenLayout({
   banner,
   children,
   footer,
+  hasTabBar = true,
   headerActions,
   onBack,
   scrollable = true,
@@ -35,10 +39,11 @@ export function ScreenLayout({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideWindow();
   const isTabRoot = onBack === undefined;
   const safeAreaPadding = {
-    // The tab bar already covers the bottom inset.
-    paddingBottom: isTabRoot ? 0 : insets.bottom,
+    // On a narrow window, the tab bar already covers the bottom inset.
+    paddingBottom: hasTabBar && !isWide ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
     paddingTop: insets.top,
