@@ -1,0 +1,12 @@
+import type { Profile } from '@domain/auth';
+import type { ProfilePatch } from '@domain/members';
+
+import type { ApiClient } from '../apiClient';
+
+export function fetchProfile(api: ApiClient): Promise<Profile> {
+  return api.sendRequest({ url: '/me' });
+}
+
+export function patchProfile(api: ApiClient, data: ProfilePatch): Promise<Profile> {
+  return api.sendRequest({ data, method: 'patch', url: '/me' });
+}

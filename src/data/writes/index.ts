@@ -1,0 +1,24 @@
+import * as engagements from './engagements';
+import * as operations from './operations';
+import * as profile from './profile';
+import * as tasks from './tasks';
+import type { WriteDefinition } from './writeDefinition';
+
+// Each export's name is the `kind` that devices store with an Outbox item. Do not rename one.
+const WRITE_DEFINITIONS = {
+  ...engagements,
+  ...operations,
+  ...profile,
+  ...tasks,
+};
+
+export type WriteKind = keyof typeof WRITE_DEFINITIONS;
+
+export type WritePayload<Kind extends WriteKind> = Parameters<
+  (typeof WRITE_DEFINITIONS)[Kind]['listChangedIds']
+>[0];
+
+/** The payload type is erased here, as it is in storage. `Outbox#enqueueWrite` checks it on entry. */
+export function getWriteDefinition(kind: WriteKind): WriteDefinition<unknown> {
+  return WRITE_DEFINITIONS[kind] as WriteDefinition<unknown>;
+}

@@ -1,0 +1,65 @@
+import { UNSYNCED_SEQ } from '@domain/fields';
+import type { OperationInput, OperationPatch, Recipients } from '@domain/operations';
+
+import {
+  patchOperation,
+  postOperation,
+  postOperationClose,
+  postRecipients,
+} from '../services/operations';
+import { overlayEndedEngagements } from './endingOverlay';
+import type { WriteDefinition } from './writeDefinition';
+
+export const openOperation: WriteDefinition<OperationInput> = {
+  priority: 'urgent',
+  isTimeSensitive: true,
+  listChangedIds: ({ id }) => [id],
+  sendWrite: async (api, input) => ({ operations: [await postOperation(api, input)] }),
+  applyOverlay: (rows, input, { author, queuedAt }) => {
+    rows.operations[input.id] ??= {
+      ...input,
+      address: input.address ?? null,
+      closed_at: null,
+      opened_at: queuedAt,
+      opened_by: author.id,
+      org_id: author.org_id,
+      seq: UNSYNCED_SEQ,
+      status: 'open',
+    };
+  },
+};
+
+export const updateOperation: WriteDefinition<{ id: string; patch: OperationPatch }> = {
+  priority: 'urgent',
+  listChangedIds: ({ id }) => [id],
+  sendWrite: async (api, { id, patch }) => ({ operations: [await patchOperation(api, id, patch)] }),
+  applyOverlay: (rows, { id, patch }) => {
+    Object.assign(rows.operations[id] ?? {}, patch);
+  },
+};
+
+export const addRecipients: WriteDefinition<{ id: string; recipients: Recipients }> = {
+  priority: 'urgent',
+  isTimeSensitive: true,
+  listChangedIds: ({ id }) => [id],
+  sendWrite: async (api, { id, recipients }) => ({
+    operations: [await postRecipients(api, id, recipients)],
+  }),
+};
+
+export const closeOperation: WriteDefinition<{ id: string }> = {
+  priority: 'urgent',
+  hasSideEffects: true,
+  listChangedIds: ({ id }) => [id],
+  sendWrite: async (api, { id }) => ({ operations: [await postOperationClose(api, id)] }),
+  applyOverlay: (rows, { id }, { queuedAt }) => {
+    const operation = rows.operations[id];
+    if (operation?.status === 'open') {
+      Object.assign(operation, { closed_at: queuedAt, status: 'closed' });
+      const engagements = Object.values(rows.engagements).filter(
+        ({ operation_id }) => operation_id === id,
+      );
+      overlayEndedEngagements(rows, engagements, 'operation_closed', queuedAt);
+    }
+  },
+};

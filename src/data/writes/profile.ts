@@ -1,0 +1,16 @@
+import type { ProfilePatch } from '@domain/members';
+
+import { patchProfile } from '../services/profile';
+import type { WriteDefinition } from './writeDefinition';
+
+export const updateProfile: WriteDefinition<{ memberId: string; patch: ProfilePatch }> = {
+  priority: 'urgent',
+  listChangedIds: ({ memberId }) => [memberId],
+  sendWrite: async (api, { patch }) => {
+    const { member } = await patchProfile(api, patch);
+    return { members: [member] };
+  },
+  applyOverlay: (rows, { memberId, patch }) => {
+    Object.assign(rows.members[memberId] ?? {}, patch);
+  },
+};

@@ -1,0 +1,69 @@
+import { buildOfferedTask, buildReplacementTask } from '@domain/taskRows';
+import {
+  canReassignTask,
+  createStatusPatch,
+  findStatusChangeError,
+  type Reassignment,
+  type StatusChange,
+  type TaskInput,
+  type TaskPatch,
+} from '@domain/tasks';
+
+import { patchTask, postReassignment, postTask, postTaskStatus } from '../services/tasks';
+import { overlayFinishedTask } from './endingOverlay';
+import type { WriteDefinition } from './writeDefinition';
+
+export const createTask: WriteDefinition<TaskInput> = {
+  priority: 'urgent',
+  isTimeSensitive: true,
+  listChangedIds: ({ id }) => [id],
+  listReferencedIds: ({ operation_id }) => [operation_id],
+  sendWrite: async (api, input) => ({ tasks: [await postTask(api, input)] }),
+  applyOverlay: (rows, input, { author, queuedAt }) => {
+    rows.tasks[input.id] ??= buildOfferedTask(input, author, queuedAt);
+  },
+};
+
+export const updateTask: WriteDefinition<{ id: string; patch: TaskPatch }> = {
+  priority: 'urgent',
+  listChangedIds: ({ id }) => [id],
+  sendWrite: async (api, { id, patch }) => ({ tasks: [await patchTask(api, id, patch)] }),
+  applyOverlay: (rows, { id, patch }) => {
+    Object.assign(rows.tasks[id] ?? {}, patch);
+  },
+};
+
+export const changeTaskStatus: WriteDefinition<{ change: Required<StatusChange>; id: string }> = {
+  priority: 'urgent',
+  hasSideEffects: true,
+  listChangedIds: ({ id }) => [id],
+  sendWrite: async (api, { change, id }) => ({ tasks: [await postTaskStatus(api, id, change)] }),
+  applyOverlay: (rows, { change: { status, updated_at }, id }) => {
+    const task = rows.tasks[id];
+    if (!task || findStatusChangeError(task, status, updated_at) !== null) {
+      return;
+    }
+    if (status === 'completed' || status === 'cancelled') {
+      overlayFinishedTask(rows, id, status, updated_at);
+    } else {
+      Object.assign(task, createStatusPatch(status, updated_at));
+    }
+  },
+};
+
+export const reassignTask: WriteDefinition<{ id: string; reassignment: Reassignment }> = {
+  priority: 'urgent',
+  hasSideEffects: true,
+  isTimeSensitive: true,
+  listChangedIds: ({ id, reassignment }) => [id, reassignment.id],
+  sendWrite: async (api, { id, reassignment }) => ({
+    tasks: [await postReassignment(api, id, reassignment)],
+  }),
+  applyOverlay: (rows, { id, reassignment }, { author, queuedAt }) => {
+    const task = rows.tasks[id];
+    if (task && canReassignTask(task)) {
+      rows.tasks[reassignment.id] ??= buildReplacementTask(task, reassignment, author, queuedAt);
+      overlayFinishedTask(rows, id, 'cancelled', queuedAt);
+    }
+  },
+};

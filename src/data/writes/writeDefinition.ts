@@ -1,0 +1,33 @@
+import type { Author, Timestamp } from '@domain/fields';
+import type { RowBatch } from '@domain/sync';
+import type { RowTables } from '@/types/rows';
+
+import type { ApiClient } from '../apiClient';
+
+/** Highest first. */
+export const WRITE_PRIORITIES = ['urgent', 'position', 'normal', 'bulk'] as const;
+export type WritePriority = (typeof WRITE_PRIORITIES)[number];
+
+/**
+ * Everything that the Outbox needs to know about one kind of write. Payloads are stored on devices,
+ * so a released payload type may gain optional fields but must not change otherwise.
+ */
+export interface WriteDefinition<Payload> {
+  /** Lays the expected result over a draft of the server's rows, unless they already contradict it. */
+  applyOverlay?: (
+    rows: RowTables,
+    payload: Payload,
+    origin: { author: Author; queuedAt: Timestamp },
+  ) => void;
+  /** True if the server also changes rows that its reply does not carry, so a sync must follow. */
+  hasSideEffects?: boolean;
+  /** True for offers and alerts, which ask their author again before going out late. */
+  isTimeSensitive?: boolean;
+  /** The rows that this write changes. It waits for earlier writes that change any of them. */
+  listChangedIds: (payload: Payload) => string[];
+  /** Further rows whose earlier writes must go first. */
+  listReferencedIds?: (payload: Payload) => (null | string | undefined)[];
+  priority: WritePriority;
+  /** Resolves with the stored rows. */
+  sendWrite: (api: ApiClient, payload: Payload) => Promise<RowBatch>;
+}

@@ -1,0 +1,37 @@
+import type { Runtime } from '../createRuntime';
+import * as engagements from './engagements';
+import * as operations from './operations';
+import * as profile from './profile';
+import * as tasks from './tasks';
+import * as unsentItems from './unsentItems';
+
+// What a member can do. Each command stamps its input and queues it in the Outbox.
+const COMMANDS = {
+  ...engagements,
+  ...operations,
+  ...profile,
+  ...tasks,
+  ...unsentItems,
+};
+
+export type CommandName = keyof typeof COMMANDS;
+
+/** Each command's parameters after the runtime. */
+export type CommandInput = {
+  [Name in CommandName]: Parameters<(typeof COMMANDS)[Name]> extends [Runtime, ...infer Input]
+    ? Input
+    : never;
+};
+
+type CommandTable = {
+  [Name in CommandName]: (runtime: Runtime, ...input: CommandInput[Name]) => Promise<void>;
+};
+
+export function runCommand<Name extends CommandName>(
+  runtime: Runtime,
+  name: Name,
+  ...input: CommandInput[Name]
+): Promise<void> {
+  const commands: CommandTable = COMMANDS;
+  return commands[name](runtime, ...input);
+}

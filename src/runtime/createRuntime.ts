@@ -1,0 +1,77 @@
+import type { i18n as I18n } from 'i18next';
+
+import type { Locale } from '@domain/members';
+import type { Clock } from '@domain/time';
+import { createI18n } from '@translations/index';
+import type { Platform } from '@/platform/types';
+import { createStore, type AppStore, type RootState } from '@/store/createStore';
+import { selectLocale } from '@/store/selectors/locale';
+import { deviceStatusActions } from '@/store/slices/deviceStatus';
+import { sessionActions } from '@/store/slices/session';
+import { watchSelector } from '@/store/watchSelector';
+
+import { createServerClock } from './serverClock';
+import { SessionManager } from './sessionManager';
+
+/** The part of the app that runs without React, and so also with no screen mounted. */
+export interface Runtime {
+  /** The server's time, for every stamp and every age. */
+  clock: Clock;
+  /** Follows the member's language. */
+  i18n: I18n;
+  platform: Platform;
+  /** Resolves once stored state is loaded and the stored session, if any, is running. */
+  ready: Promise<void>;
+  sessions: SessionManager;
+  store: AppStore;
+}
+
+/** Permissions can change in the system settings, so they are read again on each return. */
+async function handleForegroundChange(
+  { permissions }: Platform,
+  store: AppStore,
+  isForeground: boolean,
+): Promise<void> {
+  store.dispatch(deviceStatusActions.changed({ isForeground }));
+  if (!isForeground) {
+    await store.flushState();
+  }
+  store.dispatch(
+    deviceStatusActions.changed({ locationPermission: await permissions.getLocationPermission() }),
+  );
+}
+
+async function startRuntime(
+  platform: Platform,
+  store: AppStore,
+  sessions: SessionManager,
+): Promise<void> {
+  platform.lifecycle.watchForeground(
+    (isForeground) => void handleForegroundChange(platform, store, isForeground),
+  );
+  await Promise.allSettled([
+    store.rehydrated,
+    handleForegroundChange(platform, store, platform.lifecycle.isForeground()),
+  ]);
+  if (store.getState().session.deviceId === '') {
+    store.dispatch(sessionActions.deviceIdCreated(platform.device.createUuid()));
+  }
+  // If the session cannot be restored, signing in again is the way forward. The Outbox is kept.
+  await sessions.restoreSession().catch(() => store.dispatch(sessionActions.ended('expired')));
+}
+
+function createStoreI18n({ device }: Platform, store: AppStore): I18n {
+  const languageTags = device.getLanguageTags();
+  const selectLanguage = (state: RootState): Locale => selectLocale(state, languageTags);
+  const i18n = createI18n(selectLanguage(store.getState()));
+  watchSelector(store, selectLanguage, (locale) => void i18n.changeLanguage(locale));
+  return i18n;
+}
+
+export function createRuntime(platform: Platform): Runtime {
+  const store = createStore(platform.storage);
+  const clock = createServerClock(platform.clock, store);
+  const i18n = createStoreI18n(platform, store);
+  const sessions = new SessionManager(platform, store, clock);
+  return { clock, i18n, platform, ready: startRuntime(platform, store, sessions), sessions, store };
+}

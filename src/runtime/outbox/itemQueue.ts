@@ -1,0 +1,149 @@
+import { getBackoffMs } from '@domain/backoff';
+import { MINUTE_MS, toTimestamp } from '@domain/time';
+import { withRequestOptions, type ApiClient } from '@/data/apiClient';
+import { toRequestError, type RequestError } from '@/data/requestError';
+import { getWriteDefinition } from '@/data/writes';
+import { cacheActions } from '@/store/slices/cache';
+import { outboxActions, type OutboxItem } from '@/store/slices/outbox';
+
+import type { SessionContext } from '../sessionContext';
+import type { Synchronizer } from '../sync/synchronizer';
+import { listUnblockedItems } from './itemOrder';
+import { RecordStorage } from './recordStorage';
+import type { Upload } from './upload';
+
+const MAX_UNCONFIRMED_WAIT_MS = 10 * MINUTE_MS;
+
+/** Every queued write except fixes. */
+export class ItemQueue {
+  private isStopped = false;
+  private items: OutboxItem[] = [];
+  private lastOrdinal = 0;
+  private readonly storage: RecordStorage<OutboxItem>;
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly synchronizer: Synchronizer,
+  ) {
+    this.storage = new RecordStorage(context, 'items');
+    context.addCleanup(() => {
+      this.isStopped = true;
+    });
+  }
+
+  /** Resolves once the item is on the device's disk. Until then nothing shows or sends it. */
+  async addItem(fields: Pick<OutboxItem, 'kind' | 'payload' | 'summary'>): Promise<void> {
+    this.lastOrdinal += 1;
+    const item = {
+      ...fields,
+      ...this.createWaitingFields(),
+      id: this.context.platform.device.createUuid(),
+      ordinal: this.lastOrdinal,
+    };
+    await this.storage.saveRecord(item);
+    this.setItems([...this.items, item]);
+  }
+
+  async deleteItems(isSelected: (item: OutboxItem) => boolean): Promise<void> {
+    const selectedItems = this.items.filter(isSelected);
+    this.setItems(this.items.filter((item) => !isSelected(item)));
+    // The cache goes to disk first. Otherwise a restart could bring back a state that an item ended.
+    await this.context.store.flushState();
+    await this.storage.deleteRecords(selectedItems);
+  }
+
+  listUploads(): Upload[] {
+    return listUnblockedItems(this.items).map((item) => ({
+      dueAtMs: item.next_try_at === null ? 0 : Date.parse(item.next_try_at),
+      key: item.id,
+      priority: getWriteDefinition(item.kind).priority,
+      runUpload: (api) => this.sendItem(api, item),
+    }));
+  }
+
+  async loadItems(): Promise<void> {
+    this.setItems(await this.storage.loadRecords());
+    this.lastOrdinal = this.items.at(-1)?.ordinal ?? 0;
+  }
+
+  /** Sends a refused or unconfirmed item after all. */
+  async requeueItem(id: string): Promise<void> {
+    await this.saveChange(id, this.createWaitingFields());
+  }
+
+  resetBackoff(): void {
+    this.setItems(this.items.map((item) => ({ ...item, attempts: 0, next_try_at: null })));
+  }
+
+  private createWaitingFields(): Pick<
+    OutboxItem,
+    'attempts' | 'error_code' | 'next_try_at' | 'queued_at' | 'state'
+  > {
+    return {
+      attempts: 0,
+      error_code: null,
+      next_try_at: null,
+      queued_at: toTimestamp(this.context.clock.now()),
+      state: 'waiting',
+    };
+  }
+
+  private async recordFailure(item: OutboxItem, error: RequestError): Promise<void> {
+    // These two refuse the session, not the write, which goes out once the member is back.
+    const isSessionRefused = error.code === 'unauthenticated' || error.code === 'member_inactive';
+    if (error.isRetryable || isSessionRefused) {
+      const attempts = item.attempts + 1;
+      const next_try_at = toTimestamp(this.context.clock.now() + getBackoffMs(attempts));
+      this.updateItem(item.id, { attempts, error_code: error.code, next_try_at });
+    } else {
+      await this.saveChange(item.id, { error_code: error.code, state: 'refused' });
+    }
+  }
+
+  private async saveChange(id: string, patch: Partial<OutboxItem>): Promise<void> {
+    const item = this.updateItem(id, patch);
+    if (item) {
+      // If this fails the previous record remains, and after a restart it reaches this state again.
+      await this.storage.saveRecord(item).catch(() => undefined);
+    }
+  }
+
+  private async sendItem(api: ApiClient, item: OutboxItem): Promise<void> {
+    const { clock, store } = this.context;
+    const { hasSideEffects, isTimeSensitive, sendWrite } = getWriteDefinition(item.kind);
+    if (isTimeSensitive && clock.now() - Date.parse(item.queued_at) > MAX_UNCONFIRMED_WAIT_MS) {
+      await this.saveChange(item.id, { state: 'unconfirmed' });
+      return;
+    }
+
+    const deleteItem = (): void => void this.deleteItems(({ id }) => id === item.id);
+    try {
+      const rows = await sendWrite(
+        withRequestOptions(api, { headers: { 'Idempotency-Key': item.id } }),
+        item.payload,
+      );
+      if (hasSideEffects) {
+        // The reply alone would show half of the change, such as a completed task that still shares.
+        this.updateItem(item.id, { state: 'stored' });
+        this.synchronizer.runAfterSync(deleteItem);
+      } else {
+        store.dispatch(cacheActions.rowsReceived(rows));
+        deleteItem();
+      }
+    } catch (error) {
+      await this.recordFailure(item, toRequestError(error));
+    }
+  }
+
+  private setItems(items: OutboxItem[]): void {
+    this.items = items.sort((a, b) => a.ordinal - b.ordinal);
+    if (!this.isStopped) {
+      this.context.store.dispatch(outboxActions.itemsChanged(this.items));
+    }
+  }
+
+  private updateItem(id: string, patch: Partial<OutboxItem>): OutboxItem | undefined {
+    this.setItems(this.items.map((item) => (item.id === id ? { ...item, ...patch } : item)));
+    return this.items.find((item) => item.id === id);
+  }
+}

@@ -1,0 +1,85 @@
+import type { FixInput } from '@domain/fixes';
+import type { WriteKind, WritePayload } from '@/data/writes';
+import { selectIsOnlineAndActive } from '@/store/selectors/connection';
+import { watchSelector } from '@/store/watchSelector';
+
+import type { SessionContext } from '../sessionContext';
+import type { Synchronizer } from '../sync/synchronizer';
+import { FixQueue, selectCanUploadFixes } from './fixQueue';
+import { ItemQueue } from './itemQueue';
+import { UploadScheduler } from './uploadScheduler';
+
+/** The one path of every operational write, online or not: stored first, then sent until it is answered. */
+export class Outbox {
+  private readonly fixes: FixQueue;
+  private readonly items: ItemQueue;
+  private readonly scheduler: UploadScheduler;
+
+  constructor(
+    private readonly context: SessionContext,
+    synchronizer: Synchronizer,
+  ) {
+    this.fixes = new FixQueue(context);
+    this.items = new ItemQueue(context, synchronizer);
+    this.scheduler = new UploadScheduler(context, () => [
+      ...this.items.listUploads(),
+      ...this.fixes.listUploads(),
+    ]);
+  }
+
+  async discardEverything(): Promise<void> {
+    await Promise.all([this.items.deleteItems(() => true), this.fixes.deleteAllFixes()]);
+  }
+
+  async discardItem(id: string): Promise<void> {
+    await this.items.deleteItems((item) => item.id === id);
+    this.scheduler.startDueUploads();
+  }
+
+  /** Rejects with `device_storage` if the fix could not be stored. */
+  async enqueueFix(fix: FixInput): Promise<void> {
+    await this.fixes.addFix(fix);
+    this.scheduler.startDueUploads();
+  }
+
+  /** Rejects with `device_storage` if the write could not be stored. */
+  async enqueueWrite<Kind extends WriteKind>(
+    kind: Kind,
+    payload: WritePayload<Kind>,
+    summary: string,
+  ): Promise<void> {
+    await this.items.addItem({ kind, payload, summary });
+    this.scheduler.startDueUploads();
+  }
+
+  async retryItem(id: string): Promise<void> {
+    await this.items.requeueItem(id);
+    this.scheduler.startDueUploads();
+  }
+
+  /** Loads what an earlier run left, and retries at once whenever the connection returns. */
+  async startSending(): Promise<void> {
+    const { addCleanup, socket, store } = this.context;
+    await Promise.all([this.items.loadItems(), this.fixes.loadFixes()]);
+    const retryNow = (): void => {
+      this.items.resetBackoff();
+      this.fixes.resetBackoff();
+      this.scheduler.startDueUploads();
+    };
+    socket.on('connect', retryNow);
+    // A request on a dead connection would otherwise hold up the queue until it times out.
+    socket.on('disconnect', () => {
+      this.scheduler.abortUploads();
+    });
+    for (const selectCanSend of [selectIsOnlineAndActive, selectCanUploadFixes]) {
+      addCleanup(
+        watchSelector(store, selectCanSend, (canSend) => {
+          if (canSend) {
+            retryNow();
+          }
+        }),
+      );
+    }
+    retryNow();
+  }
+}

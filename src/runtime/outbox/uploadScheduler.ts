@@ -1,0 +1,90 @@
+import { withRequestOptions } from '@/data/apiClient';
+import { WRITE_PRIORITIES, type WritePriority } from '@/data/writes/writeDefinition';
+
+import type { SessionContext } from '../sessionContext';
+import type { Upload } from './upload';
+
+const MAX_CONCURRENT_UPLOADS: Record<WritePriority, number> = {
+  bulk: 1,
+  normal: 2,
+  position: 1,
+  urgent: 3,
+};
+
+function getRank({ priority }: Upload): number {
+  return WRITE_PRIORITIES.indexOf(priority);
+}
+
+/** Starts uploads in priority order. One waits for more urgent ones, never for less urgent ones. */
+export class UploadScheduler {
+  private isStopped = false;
+  private readonly running = new Map<
+    string,
+    { abortController: AbortController; upload: Upload }
+  >();
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly listUploads: () => Upload[],
+  ) {
+    context.addCleanup(() => {
+      this.isStopped = true;
+      clearTimeout(this.timer);
+      this.abortUploads();
+    });
+  }
+
+  /** An aborted upload fails like a lost connection, and its queue retries it. */
+  abortUploads(): void {
+    for (const { abortController } of this.running.values()) {
+      abortController.abort();
+    }
+  }
+
+  startDueUploads(): void {
+    if (this.isStopped) {
+      return;
+    }
+    const nowMs = this.context.clock.now();
+    const uploads = this.listUploads().sort((a, b) => getRank(a) - getRank(b));
+    for (const upload of uploads) {
+      if (upload.dueAtMs <= nowMs && this.canStartUpload(upload)) {
+        void this.runUpload(upload);
+      }
+    }
+
+    clearTimeout(this.timer);
+    const futureTimesMs = uploads
+      .map(({ dueAtMs }) => dueAtMs)
+      .filter((dueAtMs) => dueAtMs > nowMs);
+    if (futureTimesMs.length > 0) {
+      this.timer = setTimeout(
+        () => {
+          this.startDueUploads();
+        },
+        Math.min(...futureTimesMs) - nowMs,
+      );
+    }
+  }
+
+  private canStartUpload(upload: Upload): boolean {
+    const runningRanks = [...this.running.values()].map((entry) => getRank(entry.upload));
+    return (
+      !this.running.has(upload.key) &&
+      runningRanks.every((rank) => rank >= getRank(upload)) &&
+      runningRanks.filter((rank) => rank === getRank(upload)).length <
+        MAX_CONCURRENT_UPLOADS[upload.priority]
+    );
+  }
+
+  private async runUpload(upload: Upload): Promise<void> {
+    const abortController = new AbortController();
+    this.running.set(upload.key, { abortController, upload });
+    await upload.runUpload(
+      withRequestOptions(this.context.api, { signal: abortController.signal }),
+    );
+    this.running.delete(upload.key);
+    this.startDueUploads();
+  }
+}

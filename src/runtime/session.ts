@@ -1,0 +1,87 @@
+import { createApiClient, type ApiClient, type ApiRequest } from '@/data/apiClient';
+import { RequestError, toRequestError } from '@/data/requestError';
+import { createSocket } from '@/sockets/createSocket';
+
+import { Outbox } from './outbox/outbox';
+import type { SessionContext } from './sessionContext';
+import { startConnection } from './sync/connection';
+import { PositionFeed } from './sync/positionFeed';
+import { Synchronizer } from './sync/synchronizer';
+import { Tracker } from './tracker';
+
+/** Everything that runs while one member is signed in. */
+export interface Session {
+  api: ApiClient;
+  memberId: string;
+  outbox: Outbox;
+  positionFeed: PositionFeed;
+  stop: () => void;
+  synchronizer: Synchronizer;
+  tracker: Tracker;
+}
+
+interface SessionOptions extends Pick<
+  SessionContext,
+  'clock' | 'memberId' | 'platform' | 'serverUrl' | 'store'
+> {
+  onExpired: () => void;
+  token: string;
+}
+
+export async function startSession({
+  onExpired,
+  token,
+  ...options
+}: SessionOptions): Promise<Session> {
+  const cleanups: (() => void)[] = [];
+  let isStopped = false;
+
+  const handleRequestError = ({ code }: RequestError): void => {
+    const isBelievedOnline = options.store.getState().deviceStatus.connection === 'online';
+    if (code === 'unauthenticated') {
+      onExpired();
+    } else if (code === 'member_inactive' || (code === 'no_connection' && isBelievedOnline)) {
+      void synchronizer.requestSync();
+    }
+  };
+  const throwIfStopped = (): void => {
+    if (isStopped) {
+      throw new RequestError('no_connection');
+    }
+  };
+  const client = createApiClient(options.serverUrl, token);
+  const api: ApiClient = {
+    sendRequest: async <Reply>(request: ApiRequest) => {
+      throwIfStopped();
+      const reply = await client.sendRequest<Reply>(request).catch((error: unknown) => {
+        throwIfStopped();
+        handleRequestError(toRequestError(error));
+        throw error;
+      });
+      throwIfStopped();
+      return reply;
+    },
+  };
+
+  const context: SessionContext = {
+    ...options,
+    addCleanup: (cleanUp) => cleanups.push(cleanUp),
+    api,
+    socket: createSocket(options.serverUrl, token),
+  };
+  const synchronizer = new Synchronizer(context);
+  const outbox = new Outbox(context, synchronizer);
+  // Before the tracker: a queued Leave or switch-off must count from the first moment.
+  await outbox.startSending();
+  const tracker = new Tracker(context, outbox);
+  const positionFeed = new PositionFeed(context);
+  startConnection(context, synchronizer);
+
+  const stop = (): void => {
+    isStopped = true;
+    for (const cleanUp of cleanups.splice(0).reverse()) {
+      cleanUp();
+    }
+  };
+  return { api, memberId: options.memberId, outbox, positionFeed, stop, synchronizer, tracker };
+}

@@ -1,0 +1,95 @@
+import type { SessionGrant } from '@domain/auth';
+import type { Clock } from '@domain/time';
+import { createApiClient } from '@/data/apiClient';
+import { RequestError } from '@/data/requestError';
+import { postLogout } from '@/data/services/auth';
+import { fetchProfile } from '@/data/services/profile';
+import type { Platform } from '@/platform/types';
+import type { AppStore } from '@/store/createStore';
+import { cacheActions } from '@/store/slices/cache';
+import { sessionActions } from '@/store/slices/session';
+
+import { startSession, type Session } from './session';
+
+/** Starts, restores and ends the device's one session. */
+export class SessionManager {
+  private current: { serverUrl: string; session: Session; token: string } | null = null;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly store: AppStore,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Null while nobody is signed in. */
+  findSession(): null | Session {
+    return this.current?.session ?? null;
+  }
+
+  getSession(): Session {
+    if (this.current === null) {
+      throw new RequestError('unauthenticated');
+    }
+    return this.current.session;
+  }
+
+  /** Resumes the stored session. With the member's id stored as well, this needs no network. */
+  async restoreSession(): Promise<void> {
+    const { secrets, server } = this.platform;
+    const stored = this.store.getState().session;
+    const token = await secrets.readToken();
+    // An iOS keychain outlives the app's data. Its token must not go to a server that did not issue it.
+    const serverUrl = stored.serverUrl ?? (server.isEditable ? null : server.defaultUrl);
+    if (token === null || serverUrl === null) {
+      this.store.dispatch(sessionActions.ended('signed_out'));
+    } else if (stored.memberId === null) {
+      const { member } = await fetchProfile(createApiClient(serverUrl, token));
+      await this.signIn(serverUrl, { member, token });
+    } else {
+      await this.openSession(serverUrl, stored.memberId, token);
+    }
+  }
+
+  async signIn(serverUrl: string, { member, token }: SessionGrant): Promise<void> {
+    await this.platform.secrets.writeToken(token);
+    this.store.dispatch(cacheActions.resetToMember(member));
+    await this.openSession(serverUrl, member.id, token);
+    await this.store.flushState();
+  }
+
+  /** Wipes the cache and the member's unsent items. Works offline. */
+  async signOut(): Promise<void> {
+    if (this.current !== null) {
+      const { serverUrl, session, token } = this.current;
+      session.stop();
+      // If this fails, the token is gone from the device anyway, and expires unused on the server.
+      postLogout(createApiClient(serverUrl, token)).catch(() => undefined);
+      await session.outbox.discardEverything();
+    }
+    await this.closeSession('signed_out');
+  }
+
+  private async closeSession(phase: 'expired' | 'signed_out'): Promise<void> {
+    this.current?.session.stop();
+    this.current = null;
+    this.store.dispatch(sessionActions.ended(phase));
+    await Promise.all([this.platform.secrets.deleteToken(), this.store.flushState()]);
+  }
+
+  private async openSession(serverUrl: string, memberId: string, token: string): Promise<void> {
+    const { clock, platform, store } = this;
+    // Unsent items stay on the device, and go out when the same member signs in again.
+    const onExpired = (): void => void this.closeSession('expired');
+    const session = await startSession({
+      clock,
+      memberId,
+      onExpired,
+      platform,
+      serverUrl,
+      store,
+      token,
+    });
+    this.current = { serverUrl, session, token };
+    store.dispatch(sessionActions.started({ memberId, serverUrl }));
+  }
+}

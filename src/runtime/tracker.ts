@@ -1,0 +1,115 @@
+import { pickRecordingEngagement } from '@domain/engagements';
+import { isAccurateEnough, isFixDue, type FixInput, type TimedCoordinates } from '@domain/fixes';
+import { toTimestamp } from '@domain/time';
+import type { LocationError, LocationReading } from '@/platform/location';
+import type { Unsubscribe } from '@/platform/types';
+import type { RootState } from '@/store/createStore';
+import {
+  selectAcceptedEngagements,
+  selectIsEnRoute,
+  selectSharingState,
+} from '@/store/selectors/sharing';
+import { deviceStatusActions, type DeviceStatus } from '@/store/slices/deviceStatus';
+import { watchSelector } from '@/store/watchSelector';
+
+import type { Outbox } from './outbox/outbox';
+import type { SessionContext } from './sessionContext';
+
+const selectIsSharing = (state: RootState): boolean => selectSharingState(state) === 'sharing';
+
+/** Watches the device's location exactly while consent holds, and queues fixes on the cadence. */
+export class Tracker {
+  private lastQueued: null | TimedCoordinates = null;
+  private stopWatch: null | Unsubscribe = null;
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly outbox: Outbox,
+  ) {
+    context.addCleanup(
+      watchSelector(context.store, selectIsSharing, (isSharing) => {
+        this.stopTracking();
+        if (isSharing) {
+          this.startTracking();
+        }
+      }),
+    );
+    context.addCleanup(() => {
+      this.stopTracking();
+    });
+  }
+
+  private handleError(error: LocationError): void {
+    this.setStatus(
+      error === 'permission_denied' ? { locationPermission: 'denied' } : { gps: 'unavailable' },
+    );
+  }
+
+  private async handleReading(reading: LocationReading): Promise<void> {
+    const state = this.context.store.getState();
+    const engagement = pickRecordingEngagement(selectAcceptedEngagements(state));
+    const recordedAtMs = Math.round(reading.timestampMs) + state.session.clockOffsetMs;
+    if (
+      !selectIsSharing(state) ||
+      !engagement?.accepted_at ||
+      recordedAtMs < Date.parse(engagement.accepted_at)
+    ) {
+      return;
+    }
+    if (!isAccurateEnough(reading.accuracyMeters)) {
+      this.setStatus({ gps: 'inaccurate' });
+      return;
+    }
+
+    const candidate = { lat: reading.lat, lng: reading.lng, recordedAtMs };
+    // After the clock steps backward, the cadence would otherwise wait for it to catch up.
+    const hasClockSteppedBack =
+      this.lastQueued !== null && recordedAtMs < this.lastQueued.recordedAtMs;
+    try {
+      if (hasClockSteppedBack || isFixDue(this.lastQueued, candidate, selectIsEnRoute(state))) {
+        this.lastQueued = candidate;
+        await this.outbox.enqueueFix(toFixInput(reading, engagement.id, recordedAtMs));
+      }
+      this.setStatus({ gps: 'ok' });
+    } catch {
+      this.lastQueued = null;
+      this.setStatus({ gps: 'storage_full' });
+    }
+  }
+
+  private setStatus(status: Partial<DeviceStatus>): void {
+    this.context.store.dispatch(deviceStatusActions.changed(status));
+  }
+
+  private startTracking(): void {
+    this.setStatus({ gps: 'searching' });
+    this.stopWatch = this.context.platform.location.watchLocation({
+      onError: (error) => {
+        this.handleError(error);
+      },
+      onReading: (reading) => void this.handleReading(reading),
+    });
+  }
+
+  private stopTracking(): void {
+    this.stopWatch?.();
+    this.stopWatch = null;
+    this.lastQueued = null;
+  }
+}
+
+function toFixInput(
+  reading: LocationReading,
+  engagementId: string,
+  recordedAtMs: number,
+): FixInput {
+  return {
+    accuracy_m: reading.accuracyMeters,
+    engagement_id: engagementId,
+    heading: reading.headingDegrees,
+    lat: reading.lat,
+    lng: reading.lng,
+    recorded_at: toTimestamp(recordedAtMs),
+    speed_mps: reading.speedMetersPerSecond,
+  };
+}

@@ -1,0 +1,72 @@
+import {
+  combineReducers,
+  configureStore,
+  Tuple,
+  type Reducer,
+  type StateFromReducersMapObject,
+  type Store,
+} from '@reduxjs/toolkit';
+import { persistReducer, persistStore, type PersistConfig } from 'redux-persist';
+
+import type { KeyValueStorage } from '@/platform/types';
+
+import { cacheReducer } from './slices/cache';
+import { deviceStatusReducer } from './slices/deviceStatus';
+import { livePositionsReducer } from './slices/livePositions';
+import { outboxReducer } from './slices/outbox';
+import { preferencesReducer } from './slices/preferences';
+import { sessionReducer } from './slices/session';
+
+/** Raise this, with a migration, when a released shape of a persisted slice changes. */
+const STORED_STATE_VERSION = 1;
+const CACHE_WRITE_INTERVAL_MS = 1000;
+
+const reducers = {
+  cache: cacheReducer,
+  deviceStatus: deviceStatusReducer,
+  livePositions: livePositionsReducer,
+  outbox: outboxReducer,
+  preferences: preferencesReducer,
+  session: sessionReducer,
+};
+
+export type RootState = StateFromReducersMapObject<typeof reducers>;
+
+export interface AppStore extends Store<RootState> {
+  /** Writes the persisted slices now instead of on their timer. */
+  flushState: () => Promise<unknown>;
+  rehydrated: Promise<void>;
+}
+
+export function createStore(storage: KeyValueStorage): AppStore {
+  const persistSlice = <State>(
+    key: string,
+    reducer: Reducer<State>,
+    options?: Partial<PersistConfig<State>>,
+  ): Reducer<State> =>
+    persistReducer(
+      // With a timeout, a slow read counts as empty and the next write overwrites the saved state.
+      { key, storage, timeout: 0, version: STORED_STATE_VERSION, ...options },
+      reducer,
+    ) as Reducer<State>;
+
+  const persistedReducers = {
+    cache: persistSlice('cache', cacheReducer, { throttle: CACHE_WRITE_INTERVAL_MS }),
+    preferences: persistSlice('preferences', preferencesReducer),
+    session: persistSlice('session', sessionReducer, { blacklist: ['phase'] }),
+  };
+  const store = configureStore({
+    middleware: () => new Tuple(),
+    reducer: combineReducers({ ...reducers, ...persistedReducers }),
+  });
+
+  const persistor = persistStore(store);
+  const rehydrated = new Promise<void>((resolve) => {
+    persistor.subscribe(() => {
+      if (persistor.getState().bootstrapped) {
+        resolve();
+      }
+    });
+  });
+  return { ...store, flushState: () => persistor.flush(), rehydrated };
+}

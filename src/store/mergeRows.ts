@@ -1,0 +1,50 @@
+import type { SyncedRow } from '@domain/fields';
+import { COLLECTION_NAMES, type RowBatch } from '@domain/sync';
+import type { Unit } from '@domain/units';
+import type { RowTables } from '@/types/rows';
+
+type VersionedRow = Partial<Pick<Unit, 'recorded_at'>> & SyncedRow;
+
+/** The higher `seq` wins. A unit moves without a new `seq`, so its position's time breaks a tie. */
+function isNewerRow(row: VersionedRow, knownRow: undefined | VersionedRow): boolean {
+  if (knownRow?.seq === row.seq) {
+    return (row.recorded_at ?? '') > (knownRow.recorded_at ?? '');
+  }
+  return knownRow === undefined || row.seq > knownRow.seq;
+}
+
+export function createEmptyTables(): RowTables {
+  return Object.fromEntries(COLLECTION_NAMES.map((name) => [name, {}])) as RowTables;
+}
+
+/** Tables that gain nothing keep their identity, so that their screens do not render again. */
+export function mergeRows(tables: RowTables, batch: RowBatch): RowTables {
+  let mergedTables = tables;
+  for (const name of COLLECTION_NAMES) {
+    const newerRows = (batch[name] ?? []).filter((row) => isNewerRow(row, tables[name][row.id]));
+    if (newerRows.length > 0) {
+      const table = {
+        ...tables[name],
+        ...Object.fromEntries(newerRows.map((row) => [row.id, row])),
+      };
+      mergedTables = { ...mergedTables, [name]: table };
+    }
+  }
+  return mergedTables;
+}
+
+export function listRowsAfterSeq(tables: RowTables, seq: number): RowBatch {
+  return Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [
+      name,
+      Object.values<SyncedRow>(tables[name]).filter((row) => row.seq > seq),
+    ]),
+  );
+}
+
+export function countRows(tables: RowTables): number {
+  return COLLECTION_NAMES.reduce(
+    (rowCount, name) => rowCount + Object.keys(tables[name]).length,
+    0,
+  );
+}

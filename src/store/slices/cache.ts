@@ -1,0 +1,81 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import type { Timestamp } from '@domain/fields';
+import type { Member } from '@domain/members';
+import type { RowBatch, SyncPage } from '@domain/sync';
+import type { RowTables } from '@/types/rows';
+
+import { countRows, createEmptyTables, listRowsAfterSeq, mergeRows } from '../mergeRows';
+import { sessionActions } from './session';
+
+interface Replica {
+  cursor: null | string;
+  epoch: null | string;
+  /** The last moment at which the rows are known to have been current. */
+  lastSyncAt: null | Timestamp;
+  rows: RowTables;
+  snapshotAt: null | Timestamp;
+  snapshotRowCount: number;
+}
+
+/** One key, so that redux-persist always stores the cursor together with the rows that it covers. */
+interface CacheState {
+  replica: Replica;
+}
+
+const EMPTY_REPLICA: Replica = {
+  cursor: null,
+  epoch: null,
+  lastSyncAt: null,
+  rows: createEmptyTables(),
+  snapshotAt: null,
+  snapshotRowCount: 0,
+};
+
+export const cacheActions = {
+  /** Drops all organization data and keeps only the member's own row. */
+  resetToMember: createAction<Member>('cache/resetToMember'),
+  rowsReceived: createAction<RowBatch>('cache/rowsReceived'),
+  syncPageReceived: createAction<SyncPage>('cache/syncPageReceived'),
+};
+
+function applySyncPage(replica: Replica, page: SyncPage): Replica {
+  const progress = {
+    cursor: page.cursor,
+    epoch: page.epoch,
+    lastSyncAt: page.more ? replica.lastSyncAt : page.server_time,
+  };
+  if (!page.snapshot) {
+    return { ...replica, ...progress, rows: mergeRows(replica.rows, page) };
+  }
+  // Socket events can overtake a snapshot. After a restore, though, a higher seq means nothing.
+  const overtakingRows =
+    replica.epoch === null || replica.epoch === page.epoch
+      ? listRowsAfterSeq(replica.rows, page.seq)
+      : {};
+  const rows = mergeRows(mergeRows(createEmptyTables(), page), overtakingRows);
+  return { ...progress, rows, snapshotAt: page.server_time, snapshotRowCount: countRows(rows) };
+}
+
+function reduceReplica(replica: Replica, action: UnknownAction): Replica {
+  if (cacheActions.rowsReceived.match(action)) {
+    const rows = mergeRows(replica.rows, action.payload);
+    return rows === replica.rows ? replica : { ...replica, rows };
+  }
+  if (cacheActions.syncPageReceived.match(action)) {
+    return applySyncPage(replica, action.payload);
+  }
+  if (cacheActions.resetToMember.match(action)) {
+    return { ...EMPTY_REPLICA, rows: mergeRows(EMPTY_REPLICA.rows, { members: [action.payload] }) };
+  }
+  return sessionActions.ended.match(action) ? EMPTY_REPLICA : replica;
+}
+
+// A plain reducer: Immer would walk and freeze thousands of rows on every event.
+export function cacheReducer(
+  state: CacheState = { replica: EMPTY_REPLICA },
+  action: UnknownAction,
+): CacheState {
+  const replica = reduceReplica(state.replica, action);
+  return replica === state.replica ? state : { replica };
+}

@@ -1,0 +1,22 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Locale } from '@domain/members';
+
+/** Settings of this device, which outlast a sign-out. */
+export interface Preferences {
+  colorScheme: 'dark' | 'light';
+  /** The language while signed out. Null follows the device. */
+  locale: Locale | null;
+}
+
+const initialState: Preferences = { colorScheme: 'dark', locale: null };
+
+export const { actions: preferencesActions, reducer: preferencesReducer } = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    changed: (state, { payload }: PayloadAction<Partial<Preferences>>) => {
+      Object.assign(state, payload);
+    },
+  },
+});
