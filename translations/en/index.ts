@@ -1,4 +1,5 @@
 import { common } from './common';
+import { connection } from './connection';
 import { errors } from './errors';
 import { formats } from './formats';
 import { labels } from './labels';
@@ -8,6 +9,7 @@ import { validation } from './validation';
 
 export const en = {
   common,
+  connection,
   errors,
   formats,
   labels,

@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import { common } from './common';
+import { connection } from './connection';
 import { errors } from './errors';
 import { formats } from './formats';
 import { labels } from './labels';
@@ -9,6 +10,7 @@ import { validation } from './validation';
 
 export const tr: typeof en = {
   common,
+  connection,
   errors,
   formats,
   labels,

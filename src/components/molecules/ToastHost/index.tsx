@@ -5,10 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
 import { Banner } from '@/components/molecules/Banner';
-
-import { registerToastHost, type Toast } from './toasts';
-
-export { showToast } from './toasts';
+import { registerToastHost, type Toast } from '@/hooks/toasts/showToast';
 
 function ToastMessage({ message: toast }: { message: Toast }): ReactElement {
   const insets = useSafeAreaInsets();

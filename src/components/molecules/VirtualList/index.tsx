@@ -1,0 +1,39 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { Activity, type ReactElement, type Ref } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/assets/theme/metrics';
+import { useIsScreenVisible } from '@/hooks/navigation/useIsScreenVisible';
+
+type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+
+function RowGap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+function getItemId({ id }: { id: string }): string {
+  return id;
+}
+
+/** A recycling list of cards. */
+export function VirtualList<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  // A covered browser screen measures each row as 0 high, and FlashList would render all of them.
+  const isPaused = !useIsScreenVisible() && Platform.OS === 'web';
+  return (
+    <Activity mode={isPaused ? 'hidden' : 'visible'}>
+      <FlashList
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={RowGap}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={getItemId}
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
+      />
+    </Activity>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.lg },
+  gap: { height: SPACING.md },
+});

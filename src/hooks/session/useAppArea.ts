@@ -1,0 +1,16 @@
+import { selectCurrentMember } from '@/store/selectors/rows';
+
+import { useAppSelector } from '../runtime/useAppSelector';
+
+type AppArea = 'active' | 'inactive' | 'signed_out' | 'starting';
+
+/** Which set of screens the member may see. */
+export function useAppArea(): AppArea {
+  return useAppSelector((state) => {
+    const { phase } = state.session;
+    if (phase === 'signed_in') {
+      return selectCurrentMember(state)?.status === 'active' ? 'active' : 'inactive';
+    }
+    return phase === 'starting' ? 'starting' : 'signed_out';
+  });
+}

@@ -1,0 +1,22 @@
+import { shallowEqual } from 'react-redux';
+
+import type { Timestamp } from '@domain/fields';
+import type { DeviceStatus } from '@/store/slices/deviceStatus';
+
+import { useAppSelector } from '../runtime/useAppSelector';
+
+interface Connection {
+  /** Null until the first sync. Until then an empty list means "not loaded", not "none". */
+  lastSyncAt: null | Timestamp;
+  status: DeviceStatus['connection'];
+}
+
+export function useConnection(): Connection {
+  return useAppSelector(
+    (state) => ({
+      lastSyncAt: state.cache.replica.lastSyncAt,
+      status: state.deviceStatus.connection,
+    }),
+    shallowEqual,
+  );
+}

@@ -1,0 +1,24 @@
+import { hasRole, type Member, type Role } from '@domain/members';
+import type { Organization } from '@domain/organizations';
+import { selectCurrentMember, selectRow } from '@/store/selectors/rows';
+
+import { useAppSelector } from '../runtime/useAppSelector';
+
+/** Undefined while nobody is signed in. */
+export function useCurrentMember(): Member | undefined {
+  return useAppSelector(selectCurrentMember);
+}
+
+export function useHasRole(minimumRole: Role): boolean {
+  return useAppSelector((state) => {
+    const member = selectCurrentMember(state);
+    return member !== undefined && hasRole(member, minimumRole);
+  });
+}
+
+/** Undefined until the first sync, and for a member who is not active. */
+export function useOrganization(): Organization | undefined {
+  return useAppSelector((state) =>
+    selectRow(state, 'organizations', selectCurrentMember(state)?.org_id),
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { TabNavigator } from './TabNavigator';
+
+/** The tabs, and whatever can appear over any of them. */
+export function ActiveMemberArea(): ReactElement {
+  return <TabNavigator />;
+}

@@ -1,0 +1,24 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { DETAIL_SCREENS, TABS } from './screens';
+import { ScreenStack } from './ScreenStack';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      {TABS.map((tab) => (
+        <Tabs.Screen key={tab.path} name={tab.path}>
+          {() => <ScreenStack screens={[tab, ...DETAIL_SCREENS]} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}

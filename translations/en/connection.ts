@@ -1,0 +1,10 @@
+export const connection = {
+  connecting: 'Connecting — last sync {{time}}',
+  needsDecision_one: '{{count}} item was not sent',
+  needsDecision_other: '{{count}} items were not sent',
+  offline: 'Offline — last sync {{time}}',
+  offlineWithoutSync: 'Offline — not synced yet',
+  review: 'Review',
+  sendingDelayed: 'Sending is delayed',
+  waiting: '{{itemCount}} waiting',
+};
