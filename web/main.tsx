@@ -1,0 +1,5 @@
+import { createBrowserPlatform } from '@/platform/browser';
+
+import { mountApp } from './mountApp';
+
+mountApp(createBrowserPlatform());
