@@ -3,8 +3,10 @@ import { connection } from './connection';
 import { errors } from './errors';
 import { formats } from './formats';
 import { labels } from './labels';
+import { map } from './map';
 import { mapAttribution } from './mapAttribution';
 import { tabs } from './tabs';
+import { units } from './units';
 import { validation } from './validation';
 
 export const en = {
@@ -13,7 +15,9 @@ export const en = {
   errors,
   formats,
   labels,
+  map,
   mapAttribution,
   tabs,
+  units,
   validation,
 };

@@ -4,8 +4,10 @@ import { connection } from './connection';
 import { errors } from './errors';
 import { formats } from './formats';
 import { labels } from './labels';
+import { map } from './map';
 import { mapAttribution } from './mapAttribution';
 import { tabs } from './tabs';
+import { units } from './units';
 import { validation } from './validation';
 
 export const tr: typeof en = {
@@ -14,7 +16,9 @@ export const tr: typeof en = {
   errors,
   formats,
   labels,
+  map,
   mapAttribution,
   tabs,
+  units,
   validation,
 };

@@ -1,0 +1,46 @@
+import { SECOND_MS } from '@domain/time';
+import { getPositionState, type PositionState } from '@domain/unitPositions';
+import type { Unit } from '@domain/units';
+import { useRow } from '@/hooks/rows/useRows';
+import { useFormatters } from '@/hooks/text/useFormatters';
+import { useTheme } from '@/hooks/theme/useTheme';
+import { useNow } from '@/hooks/time/useNow';
+
+import { getUnitColor } from './unitColor';
+import { useLiveUnit } from './useLiveUnits';
+
+interface UnitDetails {
+  color: string;
+  fullName: string;
+  /** Formatted for display. Null while the unit has no position. */
+  lastFix: null | { age: string; time: string };
+  positionState: PositionState;
+  teamName: string | undefined;
+  unit: Unit;
+}
+
+/** Undefined if the member is not engaged. Renders its component again every second. */
+export function useUnitDetails(memberId: string): undefined | UnitDetails {
+  const { colors } = useTheme();
+  const { formatAge, formatClockTime } = useFormatters();
+  const unit = useLiveUnit(memberId);
+  const member = useRow('members', memberId);
+  const team = useRow('teams', member?.team_id);
+  const nowMs = useNow(SECOND_MS);
+  if (unit === undefined || member === undefined) {
+    return undefined;
+  }
+
+  const positionState = getPositionState(unit, nowMs);
+  const recordedAt = unit.sharing_enabled ? unit.recorded_at : null;
+  return {
+    color: getUnitColor(positionState, team, colors),
+    fullName: member.full_name,
+    lastFix: recordedAt
+      ? { age: formatAge(nowMs - Date.parse(recordedAt)), time: formatClockTime(recordedAt) }
+      : null,
+    positionState,
+    teamName: team?.name,
+    unit,
+  };
+}

@@ -1,0 +1,15 @@
+export const units = {
+  button: 'Units: {{unitCount}}',
+  count_one: '{{count}} unit',
+  count_other: '{{count}} units',
+  empty: 'No units',
+  emptyHint: 'Members appear here once they accept an operation or a task.',
+  eta: 'ETA {{eta}}',
+  lastFix: 'Last fix {{time}} · {{age}}',
+  noTask: 'No task',
+  noTeam: 'No team',
+  notEngaged: 'This member is no longer on an operation or a task.',
+  openTask: 'Open task',
+  positionState: { no_position: 'No position yet', sharing_off: 'Sharing off', stale: 'Stale' },
+  title: 'Units',
+};

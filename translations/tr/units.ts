@@ -1,0 +1,21 @@
+import type { units as english } from '../en/units';
+
+export const units: typeof english = {
+  button: 'Birimler: {{unitCount}}',
+  count_one: '{{count}} birim',
+  count_other: '{{count}} birim',
+  empty: 'Birim yok',
+  emptyHint: 'Üyeler bir operasyonu veya görevi kabul edince burada görünür.',
+  eta: 'Tahmini varış {{eta}}',
+  lastFix: 'Son konum {{time}} · {{age}}',
+  noTask: 'Görev yok',
+  noTeam: 'Ekip yok',
+  notEngaged: 'Bu üye artık bir operasyonda veya görevde değil.',
+  openTask: 'Görevi aç',
+  positionState: {
+    no_position: 'Henüz konum yok',
+    sharing_off: 'Konum paylaşımı kapalı',
+    stale: 'Güncel değil',
+  },
+  title: 'Birimler',
+};
