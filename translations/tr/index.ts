@@ -6,8 +6,14 @@ import { formats } from './formats';
 import { labels } from './labels';
 import { map } from './map';
 import { mapAttribution } from './mapAttribution';
+import { offers } from './offers';
+import { sharing } from './sharing';
 import { tabs } from './tabs';
+<<<<<<< Updated upstream
 import { units } from './units';
+=======
+import { tasks } from './tasks';
+>>>>>>> Stashed changes
 import { validation } from './validation';
 
 export const tr: typeof en = {
@@ -18,7 +24,13 @@ export const tr: typeof en = {
   labels,
   map,
   mapAttribution,
+  offers,
+  sharing,
   tabs,
+<<<<<<< Updated upstream
   units,
+=======
+  tasks,
+>>>>>>> Stashed changes
   validation,
 };

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { MotiView } from 'moti';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, MAX_DIALOG_WIDTH, RADIUS, SPACING } from '@/assets/theme/metrics';
@@ -13,7 +13,12 @@ import { ToastHost } from '@/components/molecules/ToastHost';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 import { useTheme } from '@/hooks/theme/useTheme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { SheetWindow } from './SheetWindow';
+
 type Props = {
+  /** For a sheet that opens by itself, possibly while another is showing. */
+  alwaysOnTop?: boolean;
   children: ReactNode;
   /** Pinned under the scrolling content. */
   footer?: ReactNode;
@@ -26,6 +31,7 @@ type Props = {
 };
 
 export function BottomSheet({
+  alwaysOnTop = false,
   children,
   footer,
   header,
@@ -41,14 +47,7 @@ export function BottomSheet({
     return null;
   }
   return (
-    <Modal
-      aria-label={title}
-      navigationBarTranslucent
-      onRequestClose={() => onClose?.()}
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      transparent
-    >
+    <SheetWindow alwaysOnTop={alwaysOnTop} label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -92,8 +91,9 @@ export function BottomSheet({
           {footer ? <View style={styles.section}>{footer}</View> : null}
         </MotiView>
       </KeyboardAvoidingView>
+      <DoubleTapGuard contentKey={title} />
       <ToastHost />
-    </Modal>
+    </SheetWindow>
   );
 }
 

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+type Props = {
+  alwaysOnTop: boolean;
+  children: ReactNode;
+  label: string;
+  onRequestClose?: () => void;
+};
+
+export function SheetWindow({ alwaysOnTop, children, label, onRequestClose }: Props): ReactElement {
+  // An iOS view controller presents one Modal or system picker at a time, and drops a second.
+  // The overlay is a subview of the window, so it needs no presentation and covers both.
+  if (alwaysOnTop && Platform.OS === 'ios') {
+    return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  }
+  return (
+    <Modal
+      aria-label={label}
+      navigationBarTranslucent
+      onRequestClose={() => onRequestClose?.()}
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+    >
+      {children}
+    </Modal>
+  );
+}

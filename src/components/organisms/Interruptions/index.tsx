@@ -1,0 +1,21 @@
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useOfferInterruption } from './useOfferInterruption';
+
+/** Shows the one most urgent thing that needs the member's answer, over any screen or sheet. */
+export function Interruptions(): null | ReactElement {
+  // Most urgent first. Each hook returns null, or a keyed element whose sheet is `alwaysOnTop`.
+  const candidates = [useOfferInterruption()];
+  const interruption = candidates.find((candidate) => candidate !== null) ?? null;
+  const isInterrupting = interruption !== null;
+
+  // The keyboard of the screen underneath would cover the answer buttons.
+  useEffect(() => {
+    if (isInterrupting) {
+      Keyboard.dismiss();
+    }
+  }, [isInterrupting]);
+
+  return interruption;
+}
