@@ -1,3 +1,7 @@
+import { discard } from './discard';
+import { dispatch } from './dispatch';
+import { operations } from './operations';
+import { recipients } from './recipients';
 import { common } from './common';
 import { connection } from './connection';
 import { errors } from './errors';
@@ -18,18 +22,22 @@ import { validation } from './validation';
 export const en = {
   common,
   connection,
+  discard,
+  dispatch,
   errors,
   formats,
   labels,
   map,
   mapAttribution,
   offers,
+  operations,
+  recipients,
   sharing,
   tabs,
-<<<<<<< Updated upstream
-  units,
-=======
   tasks,
->>>>>>> Stashed changes
+  units,
   validation,
+<<<<<<< Updated upstream
+=======
+>>>>>>> Stashed changes
 };

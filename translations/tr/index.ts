@@ -1,3 +1,7 @@
+import { discard } from './discard';
+import { dispatch } from './dispatch';
+import { operations } from './operations';
+import { recipients } from './recipients';
 import type { en } from '../en';
 import { common } from './common';
 import { connection } from './connection';
@@ -19,18 +23,22 @@ import { validation } from './validation';
 export const tr: typeof en = {
   common,
   connection,
+  discard,
+  dispatch,
   errors,
   formats,
   labels,
   map,
   mapAttribution,
   offers,
+  operations,
+  recipients,
   sharing,
   tabs,
-<<<<<<< Updated upstream
-  units,
-=======
   tasks,
->>>>>>> Stashed changes
+  units,
   validation,
+<<<<<<< Updated upstream
+=======
+>>>>>>> Stashed changes
 };

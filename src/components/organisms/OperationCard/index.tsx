@@ -1,0 +1,53 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Operation } from '@domain/operations';
+import { HOUR_MS, SECOND_MS } from '@domain/time';
+import { Card } from '@/components/atoms/Card';
+import { InfoLine } from '@/components/atoms/InfoLine';
+import { Pill } from '@/components/atoms/Pill';
+import { IncidentIcon } from '@/components/molecules/IncidentIcon';
+import { ListRow } from '@/components/molecules/ListRow';
+import { PriorityPill } from '@/components/molecules/PriorityPill';
+import { useOperationUnitCount } from '@/hooks/operations/useOperationUnitCount';
+import { useIsUnsent } from '@/hooks/outbox/useIsUnsent';
+import { useFormatters } from '@/hooks/text/useFormatters';
+import { useNow } from '@/hooks/time/useNow';
+
+type Props = { onPress?: () => void; operation: Operation };
+
+export function OperationCard({ onPress, operation }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime, formatDuration } = useFormatters();
+  const nowMs = useNow(operation.status === 'open' ? SECOND_MS : HOUR_MS);
+  const unitCount = useOperationUnitCount(operation.id);
+  const isUnsent = useIsUnsent(operation.id);
+  const subtitle =
+    operation.closed_at === null
+      ? t('operations.summary', {
+          count: unitCount,
+          duration: formatDuration(Math.max(0, nowMs - Date.parse(operation.opened_at))),
+        })
+      : formatDateTime(operation.closed_at);
+
+  return (
+    <Card onPress={onPress}>
+      <ListRow
+        leading={<IncidentIcon type={operation.type} />}
+        subtitle={subtitle}
+        title={operation.title}
+        trailing={
+          operation.status === 'open' ? (
+            <PriorityPill priority={operation.priority} />
+          ) : (
+            <Pill label={t('operations.closed')} />
+          )
+        }
+      />
+      {isUnsent && (
+        <InfoLine color="warning" icon={Clock} size="small" text={t('operations.unsent')} />
+      )}
+    </Card>
+  );
+}

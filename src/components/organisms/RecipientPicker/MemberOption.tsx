@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Member } from '@domain/members';
+import { Avatar } from '@/components/atoms/Avatar';
+import { Pill } from '@/components/atoms/Pill';
+import { CheckRow } from '@/components/molecules/CheckRow';
+import { toggleMember } from '@/hooks/dispatch/recipientSelection';
+import type { RecipientSelection } from '@/hooks/dispatch/useRecipientSelection';
+import { useRow } from '@/hooks/rows/useRows';
+
+type Props = { isSingleChoice: boolean; member: Member; selection: RecipientSelection };
+
+export function MemberOption({ isSingleChoice, member, selection }: Props): ReactElement {
+  const { t } = useTranslation();
+  const team = useRow('teams', member.team_id);
+  const unit = useRow('units', member.id);
+  const operation = useRow('operations', unit?.operation_ids[0]);
+  const { members, recipients, selectedMemberIds, setRecipients } = selection;
+
+  function selectMember(): void {
+    setRecipients(
+      isSingleChoice
+        ? { member_ids: [member.id], team_ids: [] }
+        : toggleMember(recipients, member, members),
+    );
+  }
+
+  return (
+    <CheckRow
+      checked={selectedMemberIds.has(member.id)}
+      leading={<Avatar name={member.full_name} ringColor={team?.color} />}
+      onPress={selectMember}
+      role={isSingleChoice ? 'radio' : 'checkbox'}
+      subtitle={[team?.name ?? t('recipients.noTeam'), unit?.task_title ?? operation?.title]
+        .filter(Boolean)
+        .join(' · ')}
+      title={member.full_name}
+      trailing={unit && <Pill label={t('recipients.busy')} tone="warning" />}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Member } from '@domain/members';
+import type { Team } from '@domain/teams';
+import { matchesSearch } from '@domain/text';
+import { SectionTitle } from '@/components/atoms/SectionTitle';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { SearchField } from '@/components/molecules/SearchField';
+import { VirtualList } from '@/components/molecules/VirtualList';
+import type { RecipientSelection } from '@/hooks/dispatch/useRecipientSelection';
+import { useRowTable } from '@/hooks/rows/useRows';
+
+import { MemberOption } from './MemberOption';
+import { TeamOption } from './TeamOption';
+
+type Props = {
+  /** `single` lists no teams, and selects one member. */
+  mode?: 'multiple' | 'single';
+  selection: RecipientSelection;
+};
+
+type PickerItem = { heading: string; id: string } | Member | Team;
+
+function buildSection(heading: string, items: readonly PickerItem[]): PickerItem[] {
+  return items.length === 0 ? [] : [{ heading, id: heading }, ...items];
+}
+
+/** Contains its own list, so its screen must not scroll. */
+export function RecipientPicker({ mode = 'multiple', selection }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const teamsById = useRowTable('teams');
+
+  const teams =
+    mode === 'single' ? [] : selection.teams.filter(({ name }) => matchesSearch(name, query));
+  const members =
+    query === ''
+      ? selection.members
+      : selection.members.filter(({ full_name, team_id }) => {
+          const team = team_id === null ? undefined : teamsById[team_id];
+          return matchesSearch(`${full_name} ${team?.name ?? ''}`, query);
+        });
+
+  function renderItem({ item }: { item: PickerItem }): ReactElement {
+    if ('heading' in item) {
+      return <SectionTitle title={item.heading} />;
+    }
+    return 'full_name' in item ? (
+      <MemberOption isSingleChoice={mode === 'single'} member={item} selection={selection} />
+    ) : (
+      <TeamOption selection={selection} team={item} />
+    );
+  }
+
+  return (
+    <>
+      <SearchField label={t('recipients.search')} onChangeText={setQuery} value={query} />
+      <VirtualList
+        data={[
+          ...buildSection(t('recipients.teams'), teams),
+          ...buildSection(t('recipients.members'), members),
+        ]}
+        ItemSeparatorComponent={null}
+        ListEmptyComponent={
+          <EmptyState
+            hint={t(query === '' ? 'recipients.emptyHint' : 'recipients.noMatchHint')}
+            icon={Users}
+            title={t('recipients.empty')}
+          />
+        }
+        renderItem={renderItem}
+      />
+    </>
+  );
+}

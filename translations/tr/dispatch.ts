@@ -1,0 +1,35 @@
+import type { dispatch as english } from '../en/dispatch';
+
+export const dispatch: typeof english = {
+  addPeople: 'Kişi ekle',
+  choosePeople: 'Kişileri seç',
+  editOperation: 'Operasyonu düzenle',
+  editTask: 'Görevi düzenle',
+  fields: {
+    address: 'Adres (isteğe bağlı)',
+    description: 'Açıklama (isteğe bağlı)',
+    operation: 'Operasyon (isteğe bağlı)',
+    priority: 'Öncelik',
+    title: 'Başlık',
+    type: 'Tür',
+  },
+  forbidden: 'Rolünüz için uygun değil',
+  forbiddenHint:
+    'Bunu yalnızca sevk görevlileri ve yöneticiler yapabilir. Yetki için yöneticinize başvurun.',
+  incomplete: 'Yukarıdaki işaretli alanları kontrol edin.',
+  newOperation: 'Yeni operasyon',
+  newTask: 'Yeni görev',
+  noOperation: 'Operasyon yok',
+  page_one: '{{count}} kişiyi çağır',
+  page_other: '{{count}} kişiyi çağır',
+  priorities: { level1: '1 · Yüksek', level2: '2 · Orta', level3: '3 · Düşük' },
+  reassignTask: 'Görevi yeniden ata',
+  selectionRequired: 'Çağrılacak kişiyi seç',
+  skip: {
+    action: 'Kimseyi çağırmadan aç',
+    confirm: 'Operasyonu aç',
+    message: 'Kimseye çağrı gitmeyecek. Daha sonra kişi ve görev ekleyebilirsiniz.',
+    title: 'Kimse çağrılmadan açılsın mı?',
+  },
+  targetRequired: 'Hedefi haritadan seçin.',
+};
