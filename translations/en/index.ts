@@ -12,11 +12,8 @@ import { mapAttribution } from './mapAttribution';
 import { offers } from './offers';
 import { sharing } from './sharing';
 import { tabs } from './tabs';
-<<<<<<< Updated upstream
 import { units } from './units';
-=======
 import { tasks } from './tasks';
->>>>>>> Stashed changes
 import { validation } from './validation';
 
 export const en = {
@@ -37,7 +34,4 @@ export const en = {
   tasks,
   units,
   validation,
-<<<<<<< Updated upstream
-=======
->>>>>>> Stashed changes
 };

@@ -13,11 +13,8 @@ import { mapAttribution } from './mapAttribution';
 import { offers } from './offers';
 import { sharing } from './sharing';
 import { tabs } from './tabs';
-<<<<<<< Updated upstream
 import { units } from './units';
-=======
 import { tasks } from './tasks';
->>>>>>> Stashed changes
 import { validation } from './validation';
 
 export const tr: typeof en = {
@@ -38,7 +35,4 @@ export const tr: typeof en = {
   tasks,
   units,
   validation,
-<<<<<<< Updated upstream
-=======
->>>>>>> Stashed changes
 };
