@@ -11,7 +11,6 @@ export async function buildTestEntry() {
     build: { outDir: TEST_BUILD_DIRECTORY },
     configFile: path.join(PROJECT_DIRECTORY, 'vite.config.mts'),
     logLevel: 'error',
-    publicDir: path.join(PROJECT_DIRECTORY, 'web/public'),
     root: path.join(PROJECT_DIRECTORY, 'test/browser/entry'),
   });
 }
