@@ -1,12 +1,40 @@
+import Settings from 'lucide-react-native/icons/settings';
+
+import { RegisterScreen } from '@/screens/Auth/RegisterScreen';
+import { SignInScreen } from '@/screens/Auth/SignInScreen';
+import { WaitingScreen } from '@/screens/Auth/WaitingScreen';
+import { MemberScreen } from '@/screens/Members/MemberScreen';
+import { MembersScreen } from '@/screens/Members/MembersScreen';
+import { SettingsBadge } from '@/screens/Settings/SettingsBadge';
+import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
+import { UnsentItemsScreen } from '@/screens/Settings/UnsentItemsScreen';
+
 import type { ScreenEntry, TabEntry } from './screenEntry';
 
 /** The first is where the app opens. */
-export const SIGNED_OUT_SCREENS: ScreenEntry[] = [];
+export const SIGNED_OUT_SCREENS: ScreenEntry[] = [
+  { component: SignInScreen, name: 'SignIn', path: 'sign-in' },
+  { component: RegisterScreen, name: 'Register', path: 'register' },
+];
 
-export const INACTIVE_MEMBER_SCREENS: ScreenEntry[] = [];
+export const INACTIVE_MEMBER_SCREENS: ScreenEntry[] = [
+  { component: WaitingScreen, name: 'Waiting', path: 'waiting' },
+];
 
 /** In the order of the tab bar. */
-export const TABS: TabEntry[] = [];
+export const TABS: TabEntry[] = [
+  {
+    Badge: SettingsBadge,
+    component: SettingsScreen,
+    icon: Settings,
+    name: 'Settings',
+    path: 'settings',
+  },
+];
 
 /** These open on top of whichever tab is current, at `/<tab>/<path>`. */
-export const DETAIL_SCREENS: ScreenEntry[] = [];
+export const DETAIL_SCREENS: ScreenEntry[] = [
+  { component: MembersScreen, name: 'Members', path: 'members' },
+  { component: MemberScreen, name: 'Member', path: 'members/:memberId' },
+  { component: UnsentItemsScreen, name: 'UnsentItems', path: 'unsent' },
+];

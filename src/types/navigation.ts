@@ -11,7 +11,7 @@ export type ScreenParams = {
   Operation: { operationId: string };
   Operations: undefined;
   ReassignTask: { taskId: string };
-  Register: undefined;
+  Register: { server?: string } | undefined;
   Settings: undefined;
   SignIn: undefined;
   Task: { taskId: string };

@@ -1,22 +1,27 @@
-import { discard } from './discard';
-import { dispatch } from './dispatch';
-import { operations } from './operations';
-import { recipients } from './recipients';
+import { auth } from './auth';
 import { common } from './common';
 import { connection } from './connection';
+import { discard } from './discard';
+import { dispatch } from './dispatch';
 import { errors } from './errors';
 import { formats } from './formats';
 import { labels } from './labels';
 import { map } from './map';
 import { mapAttribution } from './mapAttribution';
+import { members } from './members';
 import { offers } from './offers';
+import { operations } from './operations';
+import { recipients } from './recipients';
+import { settings } from './settings';
 import { sharing } from './sharing';
 import { tabs } from './tabs';
-import { units } from './units';
 import { tasks } from './tasks';
+import { units } from './units';
+import { unsentItems } from './unsentItems';
 import { validation } from './validation';
 
 export const en = {
+  auth,
   common,
   connection,
   discard,
@@ -26,12 +31,15 @@ export const en = {
   labels,
   map,
   mapAttribution,
+  members,
   offers,
   operations,
   recipients,
+  settings,
   sharing,
   tabs,
   tasks,
   units,
+  unsentItems,
   validation,
 };

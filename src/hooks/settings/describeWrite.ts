@@ -1,0 +1,48 @@
+import type { TFunction } from 'i18next';
+
+import type { ProfilePatch } from '@domain/members';
+import { LANGUAGE_NAMES } from '@translations/languageNames';
+import type { WriteKind, WritePayload } from '@/data/writes';
+
+function describeProfilePatch(t: TFunction, patch: ProfilePatch): string {
+  if (patch.sharing_enabled !== undefined) {
+    return t(
+      `unsentItems.kinds.updateProfile.${patch.sharing_enabled ? 'sharingOn' : 'sharingOff'}`,
+    );
+  }
+  if (patch.locale !== undefined) {
+    return t('unsentItems.kinds.updateProfile.language', {
+      language: LANGUAGE_NAMES[patch.locale],
+    });
+  }
+  return t(
+    `unsentItems.kinds.updateProfile.${patch.sharing_device_id ? 'sharingDevice' : 'other'}`,
+  );
+}
+
+const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Kind>) => string } = {
+  addRecipients: (t) => t('unsentItems.kinds.addRecipients'),
+  changeTaskStatus: (t, { change }) =>
+    t('unsentItems.kinds.changeTaskStatus', { status: t(`labels.taskStatus.${change.status}`) }),
+  closeOperation: (t) => t('unsentItems.kinds.closeOperation'),
+  createTask: (t) => t('unsentItems.kinds.createTask'),
+  leaveEngagement: (t) => t('unsentItems.kinds.leaveEngagement'),
+  openOperation: (t) => t('unsentItems.kinds.openOperation'),
+  reassignTask: (t) => t('unsentItems.kinds.reassignTask'),
+  respondToOffer: (t, { response }) =>
+    t('unsentItems.kinds.respondToOffer', {
+      answer: t(`labels.engagementState.${response.accept ? 'accepted' : 'declined'}`),
+    }),
+  updateOperation: (t) => t('unsentItems.kinds.updateOperation'),
+  updateProfile: (t, { patch }) => describeProfilePatch(t, patch),
+  updateTask: (t) => t('unsentItems.kinds.updateTask'),
+};
+
+/** Says what a queued write does, such as "Task status: On scene". */
+export function describeWrite<Kind extends WriteKind>(
+  t: TFunction,
+  kind: Kind,
+  payload: WritePayload<Kind>,
+): string {
+  return DESCRIBERS[kind](t, payload);
+}

@@ -1,0 +1,35 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/atoms/Card';
+import { InfoLine } from '@/components/atoms/InfoLine';
+import { SwitchRow } from '@/components/molecules/SwitchRow';
+import { useCommand } from '@/hooks/outbox/useCommand';
+import { useCurrentMember } from '@/hooks/session/useCurrentMember';
+import { useIsSettingUnsent } from '@/hooks/settings/useIsSettingUnsent';
+import { useHasJustChanged } from '@/hooks/time/useHasJustChanged';
+
+export function SharingSection(): ReactElement {
+  const { t } = useTranslation();
+  const isEnabled = useCurrentMember()?.sharing_enabled ?? false;
+  const isUnsent = useIsSettingUnsent('sharing_enabled');
+  const setSharingEnabled = useCommand('setSharingEnabled');
+  // A double tap must not switch sharing back on.
+  const hasJustChanged = useHasJustChanged(isEnabled);
+
+  return (
+    <Card>
+      <SwitchRow
+        disabled={hasJustChanged && !isEnabled}
+        onValueChange={(value) => void setSharingEnabled(value)}
+        subtitle={t('settings.sharingHint')}
+        title={t('settings.sharing')}
+        value={isEnabled}
+      />
+      {isUnsent && (
+        <InfoLine color="warning" icon={Clock} size="small" text={t('settings.unsent')} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/atoms/Card';
+import { EmergencyNotice } from '@/components/molecules/EmergencyNotice';
+import { SignOutButton } from '@/components/organisms/SignOutButton';
+import { AppScreen } from '@/components/templates/AppScreen';
+
+import { AdministrationSection } from './AdministrationSection';
+import { LanguageSection } from './LanguageSection';
+import { ProfileSection } from './ProfileSection';
+import { SharingSection } from './SharingSection';
+import { ThemeSection } from './ThemeSection';
+import { UnsentSection } from './UnsentSection';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AppScreen title={t('tabs.settings')}>
+      <ProfileSection />
+      <SharingSection />
+      <AdministrationSection />
+      <UnsentSection />
+      <LanguageSection />
+      <ThemeSection />
+      <Card>
+        <EmergencyNotice />
+      </Card>
+      <SignOutButton />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,48 @@
+export const members = {
+  adminOnly: 'For admins only',
+  adminOnlyHint: 'Ask an admin to change a role or a team.',
+  approved: {
+    action: 'Approve',
+    done: '{{name}} was approved.',
+  },
+  everyone: 'Everyone · {{memberCount}}',
+  member: 'Member',
+  noMatches: 'No members found',
+  noMatchesHint: 'Try another name, email or team.',
+  noTeam: 'No team',
+  ownRoleWarning: 'You will no longer manage members. Only another admin can undo this.',
+  pendingCount_one: '{{count}} request is waiting',
+  pendingCount_other: '{{count}} requests are waiting',
+  reason: 'Reason (optional)',
+  reasonHint: 'They will see this text.',
+  reinstated: {
+    action: 'Reinstate',
+    done: '{{name}} was reinstated.',
+  },
+  rejected: {
+    action: 'Reject',
+    done: '{{name}} was rejected.',
+    message: 'They get no access to your organization. You can still approve them later.',
+    title: 'Reject {{name}}?',
+  },
+  requestedAt: 'Requested: {{day}}, {{time}}',
+  requests: 'Pending requests · {{memberCount}}',
+  role: 'Role',
+  roleHints: {
+    admin: 'Also manages members and teams',
+    dispatcher: 'Also opens operations and gives tasks',
+    field: 'Accepts and carries out tasks',
+  },
+  saved: 'Changes saved.',
+  search: 'Search members',
+  statusReason: 'Reason: {{reason}}',
+  suspended: {
+    action: 'Suspend',
+    done: '{{name}} was suspended.',
+    message:
+      'They lose access at once. Their unfinished tasks are cancelled, and their position is no longer shared.',
+    title: 'Suspend {{name}}?',
+  },
+  team: 'Team',
+  title: 'Members',
+};

@@ -1,0 +1,43 @@
+import type { unsentItems as english } from '../en/unsentItems';
+
+export const unsentItems: typeof english = {
+  discard: 'Sil',
+  discardMessage: 'Hiçbir zaman gönderilmeyecek. Bu işlem geri alınamaz.',
+  discardTitle: 'Bu öğe silinsin mi?',
+  empty: 'Bekleyen öğe yok',
+  emptyHint: 'Çevrimdışıyken yaptıklarınız bağlantı gelene kadar burada bekler.',
+  fixCount_one: '{{count}} konum',
+  fixCount_other: '{{count}} konum',
+  fixesPaused: 'Konum paylaşımı kapalıyken gönderilmez',
+  fixesWaiting: 'Gönderilmeyi bekliyor',
+  itemCount_one: '{{count}} öğe',
+  itemCount_other: '{{count}} öğe',
+  kinds: {
+    addRecipients: 'Operasyona kişi ekleme',
+    changeTaskStatus: 'Görev durumu: {{status}}',
+    closeOperation: 'Operasyonu kapatma',
+    createTask: 'Yeni görev',
+    leaveEngagement: 'Görevlendirmeden ayrılma',
+    openOperation: 'Yeni operasyon',
+    reassignTask: 'Görevi yeniden atama',
+    respondToOffer: 'Yanıtınız: {{answer}}',
+    updateOperation: 'Operasyonu düzenleme',
+    updateProfile: {
+      language: 'Dil: {{language}}',
+      other: 'Ayar değişikliği',
+      sharingDevice: 'Bu cihazdan paylaşma',
+      sharingOff: 'Konum paylaşımı: kapalı',
+      sharingOn: 'Konum paylaşımı: açık',
+    },
+    updateTask: 'Görevi düzenleme',
+  },
+  lastAttempt: 'Son deneme: {{reason}}',
+  send: 'Gönder',
+  states: {
+    refused: 'Reddedildi',
+    unconfirmed: 'Onay bekliyor',
+    waiting: 'Bekliyor',
+  },
+  stillSend: 'Uzun süre bekledi, güncelliğini yitirmiş olabilir. Yine de gönderilsin mi?',
+  title: 'Gönderilmemiş öğeler',
+};
