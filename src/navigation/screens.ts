@@ -3,8 +3,16 @@ import Settings from 'lucide-react-native/icons/settings';
 import { RegisterScreen } from '@/screens/Auth/RegisterScreen';
 import { SignInScreen } from '@/screens/Auth/SignInScreen';
 import { WaitingScreen } from '@/screens/Auth/WaitingScreen';
+import { AddRecipientsScreen } from '@/screens/Dispatch/AddRecipientsScreen';
+import { EditOperationScreen } from '@/screens/Dispatch/EditOperationScreen';
+import { EditTaskScreen } from '@/screens/Dispatch/EditTaskScreen';
+import { NewOperationScreen } from '@/screens/Dispatch/NewOperationScreen';
+import { NewTaskScreen } from '@/screens/Dispatch/NewTaskScreen';
+import { ReassignTaskScreen } from '@/screens/Dispatch/ReassignTaskScreen';
 import { MemberScreen } from '@/screens/Members/MemberScreen';
 import { MembersScreen } from '@/screens/Members/MembersScreen';
+import { OperationScreen } from '@/screens/Operations/OperationScreen';
+import { OperationsScreen } from '@/screens/Operations/OperationsScreen';
 import { SettingsBadge } from '@/screens/Settings/SettingsBadge';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { UnsentItemsScreen } from '@/screens/Settings/UnsentItemsScreen';
@@ -34,6 +42,18 @@ export const TABS: TabEntry[] = [
 
 /** These open on top of whichever tab is current, at `/<tab>/<path>`. */
 export const DETAIL_SCREENS: ScreenEntry[] = [
+  { component: OperationsScreen, name: 'Operations', path: 'operations' },
+  { component: OperationScreen, name: 'Operation', path: 'operation/:operationId' },
+  { component: NewOperationScreen, name: 'NewOperation', path: 'new-operation' },
+  { component: EditOperationScreen, name: 'EditOperation', path: 'operation/:operationId/edit' },
+  {
+    component: AddRecipientsScreen,
+    name: 'AddRecipients',
+    path: 'operation/:operationId/add-people',
+  },
+  { component: NewTaskScreen, name: 'NewTask', path: 'new-task' },
+  { component: EditTaskScreen, name: 'EditTask', path: 'task/:taskId/edit' },
+  { component: ReassignTaskScreen, name: 'ReassignTask', path: 'task/:taskId/reassign' },
   { component: MembersScreen, name: 'Members', path: 'members' },
   { component: MemberScreen, name: 'Member', path: 'members/:memberId' },
   { component: UnsentItemsScreen, name: 'UnsentItems', path: 'unsent' },

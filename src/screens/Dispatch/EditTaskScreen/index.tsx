@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isFinalStatus } from '@domain/tasks';
+import { RowLoader } from '@/components/templates/RowLoader';
+import { useCommand } from '@/hooks/outbox/useCommand';
+import type { ScreenProps } from '@/types/navigation';
+
+import { DispatcherGate } from '../DispatcherGate';
+import { EditForm } from '../EditForm';
+
+export function EditTaskScreen({ route }: ScreenProps<'EditTask'>): ReactElement {
+  const { t } = useTranslation();
+  const updateTask = useCommand('updateTask');
+  const title = t('dispatch.editTask');
+  return (
+    <DispatcherGate title={title}>
+      <RowLoader collection="tasks" id={route.params.taskId} title={title}>
+        {(task) => (
+          <EditForm
+            blockingError={isFinalStatus(task.status) ? t('errors.task_finished') : undefined}
+            key={task.id}
+            onSave={(patch) => updateTask(task, patch)}
+            row={task}
+            title={title}
+          />
+        )}
+      </RowLoader>
+    </DispatcherGate>
+  );
+}

@@ -1,0 +1,97 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Operation } from '@domain/operations';
+import { SPACING } from '@/assets/theme/metrics';
+import { Button } from '@/components/atoms/Button';
+import { AppScreen } from '@/components/templates/AppScreen';
+import { RowLoader } from '@/components/templates/RowLoader';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useHasRole } from '@/hooks/session/useCurrentMember';
+import type { ScreenProps } from '@/types/navigation';
+
+import { ActivityList } from './ActivityList';
+import { CloseAction } from './CloseAction';
+import { LeaveAction } from './LeaveAction';
+import { OperationSummary } from './OperationSummary';
+
+function OperationDetail({ operation }: { operation: Operation }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canDispatch = useHasRole('dispatcher') && operation.status === 'open';
+  const params = { operationId: operation.id };
+
+  return (
+    <AppScreen
+      scrollable={false}
+      title={t('operations.detailTitle')}
+      headerActions={
+        canDispatch && (
+          <Button
+            label={t('common.edit')}
+            onPress={() => {
+              navigation.navigate('EditOperation', params);
+            }}
+            variant="ghost"
+          />
+        )
+      }
+      footer={
+        canDispatch && (
+          <View style={styles.actions}>
+            <Button
+              label={t('dispatch.addPeople')}
+              onPress={() => {
+                navigation.navigate('AddRecipients', params);
+              }}
+              size="large"
+              style={styles.action}
+              variant="secondary"
+            />
+            <Button
+              icon={Plus}
+              label={t('dispatch.newTask')}
+              onPress={() => {
+                navigation.navigate('NewTask', params);
+              }}
+              size="large"
+              style={styles.action}
+            />
+          </View>
+        )
+      }
+    >
+      <ActivityList
+        operation={operation}
+        header={
+          <View style={styles.summary}>
+            <OperationSummary operation={operation} />
+            <LeaveAction operation={operation} />
+            {canDispatch && <CloseAction operation={operation} />}
+          </View>
+        }
+      />
+    </AppScreen>
+  );
+}
+
+export function OperationScreen({ route }: ScreenProps<'Operation'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RowLoader
+      collection="operations"
+      id={route.params.operationId}
+      title={t('operations.detailTitle')}
+    >
+      {(operation) => <OperationDetail key={operation.id} operation={operation} />}
+    </RowLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  summary: { gap: SPACING.md, paddingBottom: SPACING.md },
+});
