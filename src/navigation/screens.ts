@@ -1,3 +1,4 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { RegisterScreen } from '@/screens/Auth/RegisterScreen';
@@ -16,6 +17,8 @@ import { OperationsScreen } from '@/screens/Operations/OperationsScreen';
 import { SettingsBadge } from '@/screens/Settings/SettingsBadge';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { UnsentItemsScreen } from '@/screens/Settings/UnsentItemsScreen';
+import { TaskScreen } from '@/screens/Tasks/TaskScreen';
+import { TasksScreen } from '@/screens/Tasks/TasksScreen';
 
 import type { ScreenEntry, TabEntry } from './screenEntry';
 
@@ -31,6 +34,7 @@ export const INACTIVE_MEMBER_SCREENS: ScreenEntry[] = [
 
 /** In the order of the tab bar. */
 export const TABS: TabEntry[] = [
+  { component: TasksScreen, icon: ClipboardList, name: 'Tasks', path: 'tasks' },
   {
     Badge: SettingsBadge,
     component: SettingsScreen,
@@ -42,6 +46,7 @@ export const TABS: TabEntry[] = [
 
 /** These open on top of whichever tab is current, at `/<tab>/<path>`. */
 export const DETAIL_SCREENS: ScreenEntry[] = [
+  { component: TaskScreen, name: 'Task', path: 'task/:taskId' },
   { component: OperationsScreen, name: 'Operations', path: 'operations' },
   { component: OperationScreen, name: 'Operation', path: 'operation/:operationId' },
   { component: NewOperationScreen, name: 'NewOperation', path: 'new-operation' },

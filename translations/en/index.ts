@@ -15,6 +15,8 @@ import { recipients } from './recipients';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { tabs } from './tabs';
+import { taskDetail } from './taskDetail';
+import { taskList } from './taskList';
 import { tasks } from './tasks';
 import { units } from './units';
 import { unsentItems } from './unsentItems';
@@ -38,6 +40,8 @@ export const en = {
   settings,
   sharing,
   tabs,
+  taskDetail,
+  taskList,
   tasks,
   units,
   unsentItems,

@@ -16,6 +16,8 @@ import { recipients } from './recipients';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { tabs } from './tabs';
+import { taskDetail } from './taskDetail';
+import { taskList } from './taskList';
 import { tasks } from './tasks';
 import { units } from './units';
 import { unsentItems } from './unsentItems';
@@ -39,6 +41,8 @@ export const tr: typeof en = {
   settings,
   sharing,
   tabs,
+  taskDetail,
+  taskList,
   tasks,
   units,
   unsentItems,

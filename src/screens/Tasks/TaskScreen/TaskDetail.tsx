@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getTarget } from '@domain/geo';
+import { getNextStatus, type Task } from '@domain/tasks';
+import { TaskStatusPill } from '@/components/molecules/TaskStatusPill';
+import { MiniMap } from '@/components/organisms/MiniMap';
+import { NextStatusButton } from '@/components/organisms/NextStatusButton';
+import { SharingNotice } from '@/components/organisms/SharingNotice';
+import { AppScreen } from '@/components/templates/AppScreen';
+import { useCurrentMember, useHasRole } from '@/hooks/session/useCurrentMember';
+import { useIsReassignable } from '@/hooks/tasks/useIsReassignable';
+
+import { DetailsCard } from './DetailsCard';
+import { DispatcherActions } from './DispatcherActions';
+import { LeaveButton } from './LeaveButton';
+import { SummaryCard } from './SummaryCard';
+import { Timeline } from './Timeline';
+
+type Props = { task: Task };
+
+export function TaskDetail({ task }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isDispatcher = useHasRole('dispatcher');
+  const isAssignee = useCurrentMember()?.id === task.assignee_id;
+  const canAdvance = isAssignee && getNextStatus(task.status) !== null;
+  const isReassignable = useIsReassignable(task);
+  const dispatcherActions = isDispatcher && isReassignable && <DispatcherActions task={task} />;
+
+  return (
+    <AppScreen
+      footer={
+        canAdvance ? (
+          <>
+            <SharingNotice />
+            <NextStatusButton task={task} />
+          </>
+        ) : (
+          dispatcherActions
+        )
+      }
+      headerActions={<TaskStatusPill status={task.status} />}
+      title={t('taskDetail.title')}
+    >
+      <MiniMap target={getTarget(task)} task={task} />
+      <SummaryCard task={task} />
+      <DetailsCard task={task} />
+      <Timeline task={task} />
+      {canAdvance && dispatcherActions}
+      {isAssignee && <LeaveButton task={task} />}
+    </AppScreen>
+  );
+}

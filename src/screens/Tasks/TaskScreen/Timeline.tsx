@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Task } from '@domain/tasks';
+import { Card } from '@/components/atoms/Card';
+import { useTaskEngagement } from '@/hooks/engagements/useTaskEngagement';
+import { useHasRole } from '@/hooks/session/useCurrentMember';
+import { useReplacementTask } from '@/hooks/tasks/useReplacementTask';
+
+import { LinkedTaskRow } from './LinkedTaskRow';
+import { TimelineRow } from './TimelineRow';
+import { listTimelineSteps } from './timelineSteps';
+
+type Props = { task: Task };
+
+export function Timeline({ task }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isDispatcher = useHasRole('dispatcher');
+  const engagement = useTaskEngagement(task);
+  const replacement = useReplacementTask(task.id);
+  const endReason = engagement?.end_reason;
+  const abortReason =
+    endReason && endReason !== 'task_completed'
+      ? t(`taskDetail.endReason.${endReason}`)
+      : (engagement?.decline_reason ?? null);
+
+  return (
+    <Card aria-label={t('taskDetail.timeline')}>
+      {/* A field member cannot read the previous assignee's task. */}
+      {isDispatcher && task.reassigned_from !== null && (
+        <LinkedTaskRow label={t('taskDetail.reassignedFrom')} taskId={task.reassigned_from} />
+      )}
+      {listTimelineSteps(task).map((step) => (
+        <TimelineRow
+          key={step.status}
+          note={step.state === 'aborted' ? abortReason : null}
+          step={step}
+        />
+      ))}
+      {replacement && (
+        <LinkedTaskRow label={t('taskDetail.reassignedTo')} taskId={replacement.id} />
+      )}
+    </Card>
+  );
+}

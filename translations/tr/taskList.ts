@@ -1,0 +1,18 @@
+import type { taskList as english } from '../en/taskList';
+
+export const taskList: typeof english = {
+  empty: 'Görev yok',
+  emptyHint: {
+    dispatcher: 'Birini olaya göndermek için Yeni görev’e dokunun.',
+    field: 'Sevk görevlisi size görev verdiğinde kabul etmeniz istenir.',
+    filtered: 'Diğer görevleri görmek için başka bir filtre seçin.',
+  },
+  filter: 'Duruma göre filtrele',
+  finished: 'Bitenler',
+  historyFailed: 'Eski görevler yüklenemedi.',
+  loadOlder: 'Eski görevleri yükle',
+  newTask: 'Yeni görev',
+  notSynced: 'Görevler bağlantı gelince yüklenecek.',
+  open: 'Açık',
+  operations: 'Operasyonlar',
+};
