@@ -8,7 +8,6 @@ export const units = {
   lastFix: 'Last fix {{time}} · {{age}}',
   noTask: 'No task',
   noTeam: 'No team',
-  notEngaged: 'This member is no longer on an operation or a task.',
   openTask: 'Open task',
   positionState: { no_position: 'No position yet', sharing_off: 'Sharing off', stale: 'Stale' },
   title: 'Units',

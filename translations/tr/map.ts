@@ -35,4 +35,5 @@ export const map: typeof english = {
   recenter: 'Haritayı ortala',
   targetKind: { operation: 'Operasyon', task: 'Görev' },
   unavailable: 'Harita bu cihazda gösterilemiyor.',
+  unsent: 'Henüz gönderilmedi',
 };

@@ -10,7 +10,6 @@ export const units: typeof english = {
   lastFix: 'Son konum {{time}} · {{age}}',
   noTask: 'Görev yok',
   noTeam: 'Ekip yok',
-  notEngaged: 'Bu üye artık bir operasyonda veya görevde değil.',
   openTask: 'Görevi aç',
   positionState: {
     no_position: 'Henüz konum yok',

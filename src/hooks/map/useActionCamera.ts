@@ -1,13 +1,17 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { getUnitPosition } from '@domain/unitPositions';
 import { useAppSelector } from '@/hooks/runtime/useAppSelector';
 import { useRuntime } from '@/hooks/runtime/useRuntime';
 import type { MapCamera } from '@/platform/map';
 import { selectActionCamera, selectActionCameraKey } from '@/store/selectors/mapCamera';
 import { selectCurrentTask } from '@/store/selectors/sharing';
+import { selectLiveUnit } from '@/store/selectors/units';
 
 interface ActionCamera {
   camera: MapCamera;
+  /** Leaves the camera unchanged if the unit has no position. */
+  centerOnUnit: (memberId: string) => void;
   recenterCamera: () => void;
   /** Stops automatic moves until the member re-centers or accepts a task. */
   suspendAutoFit: () => void;
@@ -28,14 +32,22 @@ export function useActionCamera(coveredHeight: number): ActionCamera {
     }
   }, [acceptedAt, cameraKey, coveredHeight, store]);
 
-  return {
-    camera,
-    recenterCamera: () => {
-      suspendedAtMsRef.current = null;
-      setCamera(selectActionCamera(store.getState()));
-    },
-    suspendAutoFit: () => {
-      suspendedAtMsRef.current = clock.now();
-    },
-  };
+  function suspendAutoFit(): void {
+    suspendedAtMsRef.current = clock.now();
+  }
+
+  function recenterCamera(): void {
+    suspendedAtMsRef.current = null;
+    setCamera(selectActionCamera(store.getState()));
+  }
+
+  function centerOnUnit(memberId: string): void {
+    suspendAutoFit();
+    const center = getUnitPosition(selectLiveUnit(store.getState(), memberId));
+    if (center) {
+      setCamera({ center, kind: 'center' });
+    }
+  }
+
+  return { camera, centerOnUnit, recenterCamera, suspendAutoFit };
 }

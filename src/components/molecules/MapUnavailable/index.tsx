@@ -30,7 +30,7 @@ export function MapUnavailable({ hint }: Props): ReactElement {
 const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
-    flex: 1,
+    flexGrow: 1,
     gap: SPACING.xs,
     justifyContent: 'center',
     padding: SPACING.lg,

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Task } from '@domain/tasks';
+import { MapCanvas } from '@/components/organisms/MapCanvas';
+import { useRouteSource } from '@/hooks/map/sources/useRouteSource';
+import { useTargetsSource } from '@/hooks/map/sources/useTargetsSource';
+import { useUnitsSource } from '@/hooks/map/sources/useUnitsSource';
+import { useTaskRoute } from '@/hooks/map/useTaskRoute';
+import { useLiveUnits } from '@/hooks/units/useLiveUnits';
+import type { MapSource, MapViewProps } from '@/platform/map';
+
+import { BearingList } from './BearingList';
+
+type Props = Pick<
+  MapViewProps,
+  'camera' | 'insets' | 'onLongPress' | 'onPress' | 'onViewportChange'
+> & {
+  /** Drawn over the targets and under the units. */
+  extraSources?: readonly MapSource[];
+  /** The task whose route is drawn. */
+  routeTask?: Task;
+};
+
+export function CommandMap({ extraSources = [], routeTask, ...viewProps }: Props): ReactElement {
+  const { t } = useTranslation();
+  const units = useLiveUnits();
+  const path = useTaskRoute(routeTask);
+  // In drawing order. Each hook keeps its source's identity until its own data changes.
+  const sources = [
+    useRouteSource(path),
+    useTargetsSource(),
+    ...extraSources,
+    useUnitsSource(units),
+  ];
+
+  return (
+    <MapCanvas
+      {...viewProps}
+      accessibilityLabel={t('map.commandMap')}
+      fallback={<BearingList insets={viewProps.insets} onPress={viewProps.onPress} units={units} />}
+      sources={sources}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { LucideIcon } from 'lucide-react-native';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Siren from 'lucide-react-native/icons/siren';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/assets/theme/metrics';
+import { CountBadge } from '@/components/atoms/CountBadge';
+import { IconButton } from '@/components/atoms/IconButton';
+import { useOpenOperationCount } from '@/hooks/map/useActiveOperation';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useRows } from '@/hooks/rows/useRows';
+
+type Props = {
+  onOpenUnits: () => void;
+  onRecenter: () => void;
+};
+
+type CountButtonProps = { count: number; icon: LucideIcon; label: string; onPress: () => void };
+
+function CountButton({ count, ...buttonProps }: CountButtonProps): ReactElement {
+  return (
+    <View>
+      <IconButton {...buttonProps} variant="surface" />
+      <View aria-hidden style={styles.badge}>
+        <CountBadge count={count} tone="accent" />
+      </View>
+    </View>
+  );
+}
+
+export function MapButtons({ onOpenUnits, onRecenter }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const unitCount = useRows('units').length;
+  const operationCount = useOpenOperationCount();
+
+  return (
+    <View style={styles.column}>
+      <IconButton
+        icon={LocateFixed}
+        label={t('map.recenter')}
+        onPress={onRecenter}
+        variant="surface"
+      />
+      <CountButton
+        count={unitCount}
+        icon={Users}
+        label={t('units.button', { unitCount })}
+        onPress={onOpenUnits}
+      />
+      {operationCount > 0 && (
+        <CountButton
+          count={operationCount}
+          icon={Siren}
+          label={t('map.operationsButton', { operationCount })}
+          onPress={() => navigation.navigate('Operations')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { pointerEvents: 'none', position: 'absolute', right: -6, top: -6 },
+  column: {
+    alignSelf: 'flex-end',
+    flex: 1,
+    gap: SPACING.md,
+    marginRight: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+});

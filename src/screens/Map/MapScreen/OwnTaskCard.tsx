@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isTravelStatus, type Task } from '@domain/tasks';
+import { Card } from '@/components/atoms/Card';
+import { ListRow } from '@/components/molecules/ListRow';
+import { TaskStatusPill } from '@/components/molecules/TaskStatusPill';
+import { NextStatusButton } from '@/components/organisms/NextStatusButton';
+import { SharingNotice } from '@/components/organisms/SharingNotice';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useIsUnsent } from '@/hooks/outbox/useIsUnsent';
+import { useTravelSummary } from '@/hooks/units/useTravelSummary';
+
+type Props = {
+  task: Task;
+};
+
+export function OwnTaskCard({ task }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isUnsent = useIsUnsent(task.id);
+  // The row keeps its ETA while an arrival is unsent.
+  const travelSummary = useTravelSummary(isTravelStatus(task.status) ? task : undefined);
+  const subtitleParts = [travelSummary ?? task.address, isUnsent && t('map.unsent')];
+
+  return (
+    <Card aria-label={task.title}>
+      <ListRow
+        onPress={() => navigation.navigate('Task', { taskId: task.id })}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        title={task.title}
+        trailing={<TaskStatusPill status={task.status} />}
+      />
+      <NextStatusButton task={task} />
+      <SharingNotice />
+    </Card>
+  );
+}
