@@ -1,4 +1,5 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { RegisterScreen } from '@/screens/Auth/RegisterScreen';
@@ -10,6 +11,7 @@ import { EditTaskScreen } from '@/screens/Dispatch/EditTaskScreen';
 import { NewOperationScreen } from '@/screens/Dispatch/NewOperationScreen';
 import { NewTaskScreen } from '@/screens/Dispatch/NewTaskScreen';
 import { ReassignTaskScreen } from '@/screens/Dispatch/ReassignTaskScreen';
+import { MapScreen } from '@/screens/Map/MapScreen';
 import { MemberScreen } from '@/screens/Members/MemberScreen';
 import { MembersScreen } from '@/screens/Members/MembersScreen';
 import { OperationScreen } from '@/screens/Operations/OperationScreen';
@@ -34,6 +36,7 @@ export const INACTIVE_MEMBER_SCREENS: ScreenEntry[] = [
 
 /** In the order of the tab bar. */
 export const TABS: TabEntry[] = [
+  { component: MapScreen, icon: MapIcon, name: 'Map', path: 'map' },
   { component: TasksScreen, icon: ClipboardList, name: 'Tasks', path: 'tasks' },
   {
     Badge: SettingsBadge,
