@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+
+import { START } from '../apiClient';
+import { createMemoryStorage } from './memoryStorage';
+
+function subscribe(listeners, listener) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** A phone's state and the controls that a test changes it with. `createPlatform` starts a process on it. */
+export function createTestHardware(
+  serverClock,
+  serverUrl,
+  { clockSkewMs = 0, locationPermission = 'background', permissionAnswer = 'background' },
+) {
+  const state = { clockSkewMs, isForeground: true, locationPermission, processId: 0, token: null };
+  const foregroundListeners = new Set();
+  const locationObservers = new Set();
+  const networkListeners = new Set();
+  const storage = createMemoryStorage();
+  const clock = { now: () => serverClock.now() + state.clockSkewMs };
+
+  const createPlatform = () => {
+    const { processId } = state;
+    return {
+      clock,
+      connectivity: { watchNetwork: (_url, listener) => subscribe(networkListeners, listener) },
+      device: { createUuid: randomUUID, getLanguageTags: () => ['en-GB'], kind: 'phone' },
+      lifecycle: {
+        isForeground: () => state.isForeground,
+        watchForeground: (listener) => subscribe(foregroundListeners, listener),
+      },
+      location: { watchLocation: (observer) => subscribe(locationObservers, observer) },
+      MapView: () => null,
+      permissions: {
+        getLocationPermission: async () => state.locationPermission,
+        openSystemSettings: null,
+        requestLocationPermission: async () => (state.locationPermission = permissionAnswer),
+      },
+      secrets: {
+        deleteToken: async () => void (state.token = null),
+        readToken: async () => state.token,
+        writeToken: async (token) => void (state.token = token),
+      },
+      server: { defaultUrl: serverUrl, isEditable: true },
+      storage: storage.openAdapter(() => state.processId === processId),
+    };
+  };
+
+  return {
+    controls: {
+      emitLocationError: (error) => locationObservers.forEach(({ onError }) => onError(error)),
+      /** Delivers one GPS reading, if the app is watching. */
+      emitReading: (overrides = {}) =>
+        locationObservers.forEach(({ onReading }) =>
+          onReading({
+            accuracyMeters: 8,
+            headingDegrees: null,
+            speedMetersPerSecond: null,
+            timestampMs: clock.now(),
+            ...START,
+            ...overrides,
+          }),
+        ),
+      getStoredToken: () => state.token,
+      isWatchingLocation: () => locationObservers.size > 0,
+      /** Sets the device's clock to the server's plus `skewMs`. */
+      setClockSkew: (skewMs) => {
+        state.clockSkewMs = skewMs;
+      },
+      setForeground: (isForeground) => {
+        state.isForeground = isForeground;
+        foregroundListeners.forEach((listener) => listener(isForeground));
+      },
+      /** As in the system settings: the app finds out when it returns to the foreground. */
+      setLocationPermission: (permission) => {
+        state.locationPermission = permission;
+      },
+      storage,
+    },
+    createPlatform,
+    killProcess: () => {
+      state.processId += 1;
+      [foregroundListeners, locationObservers, networkListeners].forEach((set) => set.clear());
+    },
+    reportReachability: (isReachable) =>
+      networkListeners.forEach((listener) => listener(isReachable)),
+  };
+}
