@@ -1,0 +1,28 @@
+import { createBrowserPlatform } from '@/platform/browser';
+
+import { mountApp } from '../../web/mountApp';
+import { createStreetMapView } from '../streetMap/createStreetMapView';
+import { followAccountRequests } from './accountSwitch';
+import { createConnectivityStandIn } from './connectivity';
+import { connectFrame } from './frameLink';
+import { GpsStandIn } from './gps';
+import { createPermissionStandIns } from './permissions';
+
+async function startFrame(): Promise<void> {
+  const link = await connectFrame();
+  // Storage is per dataset, so that nothing cached or unsent outlives a reset.
+  const browserPlatform = createBrowserPlatform(`kerteriz-demo-${link.datasetId}`);
+  const gps = new GpsStandIn(link);
+  const runtime = mountApp({
+    ...browserPlatform,
+    ...createPermissionStandIns(link, browserPlatform),
+    connectivity: createConnectivityStandIn(link),
+    location: gps,
+    MapView: createStreetMapView(`${location.origin}/demo/streets`),
+  });
+  await runtime.ready;
+  followAccountRequests(link, runtime);
+  gps.startSampling(runtime.store);
+}
+
+void startFrame();

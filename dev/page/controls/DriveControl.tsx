@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { patchFrame } from '../../control/controlClient';
+import type { DriveStatus } from '../../control/demoState';
+import type { FrameControlProps } from './frameControl';
+
+const LABELS: Record<DriveStatus, string> = {
+  arrived: 'At the target',
+  driving: 'Driving…',
+  no_target: 'Drive to target',
+  parked: 'Drive to target',
+};
+
+export function DriveControl({ frame: { driveStatus }, name }: FrameControlProps): ReactElement {
+  return (
+    <button
+      disabled={driveStatus !== 'parked'}
+      onClick={() => void patchFrame(name, { isDriveRequested: true })}
+      title={driveStatus === 'no_target' ? 'Accept a task or an operation first' : undefined}
+      type="button"
+    >
+      {LABELS[driveStatus]}
+    </button>
+  );
+}
