@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/atoms/Card';
 import { InfoLine } from '@/components/atoms/InfoLine';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
+import { SharingNotice } from '@/components/organisms/SharingNotice';
 import { useCommand } from '@/hooks/outbox/useCommand';
 import { useCurrentMember } from '@/hooks/session/useCurrentMember';
 import { useIsSettingUnsent } from '@/hooks/settings/useIsSettingUnsent';
@@ -30,6 +31,7 @@ export function SharingSection(): ReactElement {
       {isUnsent && (
         <InfoLine color="warning" icon={Clock} size="small" text={t('settings.unsent')} />
       )}
+      <SharingNotice />
     </Card>
   );
 }
