@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/atoms/BrandMark';
 import { useAppArea } from '@/hooks/session/useAppArea';
@@ -39,7 +39,6 @@ export function RootNavigator(): ReactElement {
       linking={LINKING}
       theme={theme}
     >
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {area === 'signed_out' && <ScreenStack screens={SIGNED_OUT_SCREENS} />}
       {area === 'inactive' && <ScreenStack screens={INACTIVE_MEMBER_SCREENS} />}
       {area === 'active' && <ActiveMemberArea />}

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { DETAIL_SCREENS, TABS } from './screens';
 import { ScreenStack } from './ScreenStack';
@@ -7,13 +8,20 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
+// A browser's Back retraces every visited tab. Android's returns to the first.
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
+
 function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+    <Tabs.Navigator
+      backBehavior={BACK_BEHAVIOR}
+      screenOptions={{ headerShown: false }}
+      tabBar={renderTabBar}
+    >
       {TABS.map((tab) => (
         <Tabs.Screen key={tab.path} name={tab.path}>
           {() => <ScreenStack screens={[tab, ...DETAIL_SCREENS]} />}

@@ -7,6 +7,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Banner } from '@/components/molecules/Banner';
@@ -52,10 +53,7 @@ export function WaitingScreen(): ReactElement {
       )}
       {!member && !isOffline && <SkeletonList rowCount={1} />}
       {member?.status_reason ? (
-        <Banner
-          message={t('members.statusReason', { reason: member.status_reason })}
-          tone="neutral"
-        />
+        <AppText>{t('members.statusReason', { reason: member.status_reason })}</AppText>
       ) : null}
       {isOffline && <Banner icon={CloudOff} message={t('auth.waiting.offline')} tone="warning" />}
       {unsentCount > 0 && (

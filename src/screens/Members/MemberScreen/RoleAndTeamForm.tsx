@@ -49,18 +49,22 @@ export function RoleAndTeamForm({ member }: Props): ReactElement {
   };
 
   return (
-    <Card>
+    <>
       <SectionTitle title={t('members.role')} />
-      <View aria-label={t('members.role')} role="radiogroup" style={styles.roles}>
-        {roleOptions}
-      </View>
+      <Card>
+        <View aria-label={t('members.role')} role="radiogroup" style={styles.roles}>
+          {roleOptions}
+        </View>
+      </Card>
       <SectionTitle title={t('members.team')} />
-      <ChipGroup<null | string>
-        label={t('members.team')}
-        onChange={(value) => setPatch({ ...patch, team_id: value })}
-        options={[{ label: t('members.noTeam'), value: null }, ...teamOptions]}
-        value={team_id}
-      />
+      <Card>
+        <ChipGroup<null | string>
+          label={t('members.team')}
+          onChange={(value) => setPatch({ ...patch, team_id: value })}
+          options={[{ label: t('members.noTeam'), value: null }, ...teamOptions]}
+          value={team_id}
+        />
+      </Card>
       {isOwnAccount && role !== 'admin' && (
         <Banner message={t('members.ownRoleWarning')} tone="warning" />
       )}
@@ -72,7 +76,7 @@ export function RoleAndTeamForm({ member }: Props): ReactElement {
         onPress={() => void savePatch()}
         size="large"
       />
-    </Card>
+    </>
   );
 }
 

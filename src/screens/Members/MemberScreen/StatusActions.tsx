@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { canChangeMemberStatus, type Member } from '@domain/members';
 import { Button } from '@/components/atoms/Button';
 import { FieldError } from '@/components/atoms/FieldError';
+import { useIsDoubleTapWindow } from '@/hooks/gestures/useIsDoubleTapWindow';
 import { useMemberUpdate } from '@/hooks/members/useMemberUpdate';
-import { useHasJustChanged } from '@/hooks/time/useHasJustChanged';
 
 import { DeactivationSheet } from '../DeactivationSheet';
 
@@ -21,7 +21,7 @@ export function StatusActions({ member }: Props): ReactElement {
     null,
   );
   const { errorMessage, isPending, updateMember } = useMemberUpdate(member.id);
-  const hasStatusJustChanged = useHasJustChanged(member.status);
+  const isDoubleTapWindow = useIsDoubleTapWindow(member.status);
   const activation = member.status === 'suspended' ? 'reinstated' : 'approved';
   const inactiveStatus = INACTIVE_STATUSES.find((status) =>
     canChangeMemberStatus(member.status, status),
@@ -39,7 +39,7 @@ export function StatusActions({ member }: Props): ReactElement {
       <FieldError message={errorMessage} />
       {canChangeMemberStatus(member.status, 'active') && (
         <Button
-          disabled={hasStatusJustChanged}
+          disabled={isDoubleTapWindow}
           icon={UserCheck}
           label={t(`members.${activation}.action`)}
           loading={isPending}
@@ -49,7 +49,7 @@ export function StatusActions({ member }: Props): ReactElement {
       )}
       {inactiveStatus && (
         <Button
-          disabled={hasStatusJustChanged}
+          disabled={isDoubleTapWindow}
           icon={Ban}
           label={t(`members.${inactiveStatus}.action`)}
           onPress={() => setStatusToConfirm(inactiveStatus)}

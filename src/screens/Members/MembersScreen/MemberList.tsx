@@ -9,9 +9,9 @@ import { SectionTitle } from '@/components/atoms/SectionTitle';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { SearchField } from '@/components/molecules/SearchField';
 import { VirtualList } from '@/components/molecules/VirtualList';
+import { useIsDoubleTapWindow } from '@/hooks/gestures/useIsDoubleTapWindow';
 import { useMemberList } from '@/hooks/members/useMemberList';
 import { usePendingMemberCount } from '@/hooks/members/usePendingMemberCount';
-import { useHasJustChanged } from '@/hooks/time/useHasJustChanged';
 
 import { DeactivationSheet } from '../DeactivationSheet';
 import { ApplicantCard } from './ApplicantCard';
@@ -22,7 +22,7 @@ export function MemberList(): ReactElement {
   const [query, setQuery] = useState('');
   const [memberToReject, setMemberToReject] = useState<Member | null>(null);
   const members = useMemberList(query);
-  const hasListShifted = useHasJustChanged(usePendingMemberCount());
+  const isDoubleTapWindow = useIsDoubleTapWindow(String(usePendingMemberCount()));
   const applicantCount = members.filter(({ status }) => status === 'pending').length;
 
   const renderMember = ({ index, item }: { index: number; item: Member }): ReactElement => (
@@ -38,7 +38,7 @@ export function MemberList(): ReactElement {
       {item.status === 'pending' ? (
         // The key keeps a recycled row from showing another applicant's error.
         <ApplicantCard
-          disabled={hasListShifted}
+          disabled={isDoubleTapWindow}
           key={item.id}
           member={item}
           onReject={() => setMemberToReject(item)}

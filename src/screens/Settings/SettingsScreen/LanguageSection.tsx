@@ -2,9 +2,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/atoms/AppText';
 import { Card } from '@/components/atoms/Card';
 import { InfoLine } from '@/components/atoms/InfoLine';
-import { SectionTitle } from '@/components/atoms/SectionTitle';
 import { LanguagePicker } from '@/components/organisms/LanguagePicker';
 import { useIsSettingUnsent } from '@/hooks/settings/useIsSettingUnsent';
 
@@ -13,7 +13,7 @@ export function LanguageSection(): ReactElement {
   const isUnsent = useIsSettingUnsent('locale');
   return (
     <Card>
-      <SectionTitle title={t('settings.language')} />
+      <AppText variant="subheading">{t('settings.language')}</AppText>
       <LanguagePicker />
       {isUnsent && (
         <InfoLine color="warning" icon={Clock} size="small" text={t('settings.unsent')} />

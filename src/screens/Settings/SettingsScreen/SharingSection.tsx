@@ -6,10 +6,10 @@ import { Card } from '@/components/atoms/Card';
 import { InfoLine } from '@/components/atoms/InfoLine';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { SharingNotice } from '@/components/organisms/SharingNotice';
+import { useIsDoubleTapWindow } from '@/hooks/gestures/useIsDoubleTapWindow';
 import { useCommand } from '@/hooks/outbox/useCommand';
 import { useCurrentMember } from '@/hooks/session/useCurrentMember';
 import { useIsSettingUnsent } from '@/hooks/settings/useIsSettingUnsent';
-import { useHasJustChanged } from '@/hooks/time/useHasJustChanged';
 
 export function SharingSection(): ReactElement {
   const { t } = useTranslation();
@@ -17,12 +17,12 @@ export function SharingSection(): ReactElement {
   const isUnsent = useIsSettingUnsent('sharing_enabled');
   const setSharingEnabled = useCommand('setSharingEnabled');
   // A double tap must not switch sharing back on.
-  const hasJustChanged = useHasJustChanged(isEnabled);
+  const isDoubleTapWindow = useIsDoubleTapWindow(String(isEnabled));
 
   return (
     <Card>
       <SwitchRow
-        disabled={hasJustChanged && !isEnabled}
+        disabled={isDoubleTapWindow && !isEnabled}
         onValueChange={(value) => void setSharingEnabled(value)}
         subtitle={t('settings.sharingHint')}
         title={t('settings.sharing')}

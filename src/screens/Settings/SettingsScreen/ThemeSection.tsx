@@ -3,8 +3,8 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/atoms/AppText';
 import { Card } from '@/components/atoms/Card';
-import { SectionTitle } from '@/components/atoms/SectionTitle';
 import { ChipGroup } from '@/components/molecules/ChipGroup';
 import { usePreferences } from '@/hooks/session/usePreferences';
 
@@ -13,7 +13,7 @@ export function ThemeSection(): ReactElement {
   const { changePreferences, preferences } = usePreferences();
   return (
     <Card>
-      <SectionTitle title={t('settings.theme')} />
+      <AppText variant="subheading">{t('settings.theme')}</AppText>
       <ChipGroup
         label={t('settings.theme')}
         onChange={(colorScheme) => changePreferences({ colorScheme })}

@@ -7,10 +7,10 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
 import { VirtualList } from '@/components/molecules/VirtualList';
 import { AppScreen } from '@/components/templates/AppScreen';
+import { useIsDoubleTapWindow } from '@/hooks/gestures/useIsDoubleTapWindow';
 import { useCommand } from '@/hooks/outbox/useCommand';
 import { useUnsentFixCount } from '@/hooks/outbox/useUnsentItems';
 import { useDescribedUnsentItems } from '@/hooks/settings/useDescribedUnsentItems';
-import { useHasJustChanged } from '@/hooks/time/useHasJustChanged';
 
 import { QueuedFixesCard } from './QueuedFixesCard';
 import { UnsentItemCard } from './UnsentItemCard';
@@ -20,7 +20,7 @@ export function UnsentItemsScreen(): ReactElement {
   const items = useDescribedUnsentItems();
   const fixCount = useUnsentFixCount();
   const discardItem = useCommand('discardUnsentItem');
-  const hasListShifted = useHasJustChanged(items.map(({ state }) => state).join());
+  const isDoubleTapWindow = useIsDoubleTapWindow(items.map(({ state }) => state).join());
   const [idToDiscard, setIdToDiscard] = useState<null | string>(null);
   const itemToDiscard = items.find(({ id }) => id === idToDiscard);
 
@@ -39,7 +39,7 @@ export function UnsentItemsScreen(): ReactElement {
           data={items}
           renderItem={({ item }) => (
             <UnsentItemCard
-              disabled={hasListShifted}
+              disabled={isDoubleTapWindow}
               item={item}
               onDiscard={() => setIdToDiscard(item.id)}
             />
