@@ -1,6 +1,7 @@
 import type { Server as HttpServer } from 'node:http';
 import { Server } from 'socket.io';
 
+import { SECOND_MS } from '@domain/time';
 import { rooms } from '@server/core/audience';
 import type { Services } from '@server/core/context';
 import { createErrorBody } from '@server/core/errorReplies';
@@ -13,6 +14,9 @@ import { broadcastRow } from './rowBroadcast';
 import type { MemberSocket, SocketServer } from './types';
 
 const MAX_EVENT_BYTES = 64 * 1024;
+// An app notices a silent connection after the sum of these. The timeout must outlast a weak link's delays.
+const PING_INTERVAL_MS = 10 * SECOND_MS;
+const PING_TIMEOUT_MS = 12 * SECOND_MS;
 
 function getHandshakeToken({ handshake }: MemberSocket): string {
   const token: unknown = handshake.auth.token;
@@ -27,6 +31,8 @@ function findAffectedMemberId(change: RowChange): null | string {
 export function createSocketServer(httpServer: HttpServer, services: Services): SocketServer {
   const io: SocketServer = new Server(httpServer, {
     maxHttpBufferSize: MAX_EVENT_BYTES,
+    pingInterval: PING_INTERVAL_MS,
+    pingTimeout: PING_TIMEOUT_MS,
     serveClient: false,
   });
 

@@ -55,6 +55,10 @@ export function withRequestOptions(
 ): ApiClient {
   return {
     sendRequest: (request) =>
-      api.sendRequest({ signal, ...request, headers: { ...headers, ...request.headers } }),
+      api.sendRequest({
+        ...request,
+        headers: { ...headers, ...request.headers },
+        signal: request.signal ?? signal,
+      }),
   };
 }

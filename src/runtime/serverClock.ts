@@ -8,6 +8,7 @@ export function createServerClock(deviceClock: Clock, store: AppStore): Clock {
 /**
  * The server read its clock at some moment between sending and receiving, which bounds the offset.
  * Moving only as far as those bounds demand keeps a slow reply from disturbing a good estimate.
+ * If the device's clock was set back in between, the bounds cross and the one at receipt wins.
  */
 export function refineClockOffset(
   offsetMs: number,
@@ -17,5 +18,5 @@ export function refineClockOffset(
     serverTimeMs,
   }: { receivedAtMs: number; sentAtMs: number; serverTimeMs: number },
 ): number {
-  return Math.min(Math.max(offsetMs, serverTimeMs - receivedAtMs), serverTimeMs - sentAtMs);
+  return Math.max(Math.min(offsetMs, serverTimeMs - sentAtMs), serverTimeMs - receivedAtMs);
 }

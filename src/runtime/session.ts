@@ -4,7 +4,9 @@ import { createSocket } from '@/sockets/createSocket';
 
 import { Outbox } from './outbox/outbox';
 import type { SessionContext } from './sessionContext';
+import { ClockMonitor } from './sync/clockMonitor';
 import { startConnection } from './sync/connection';
+import { recordHeartbeats } from './sync/heartbeats';
 import { PositionFeed } from './sync/positionFeed';
 import { Synchronizer } from './sync/synchronizer';
 import { Tracker } from './tracker';
@@ -73,8 +75,9 @@ export async function startSession({
   const outbox = new Outbox(context, synchronizer);
   // Before the tracker: a queued Leave or switch-off must count from the first moment.
   await outbox.startSending();
-  const tracker = new Tracker(context, outbox);
+  const tracker = new Tracker(context, outbox, new ClockMonitor(context, synchronizer));
   const positionFeed = new PositionFeed(context);
+  recordHeartbeats(context);
   startConnection(context, synchronizer);
 
   const stop = (): void => {

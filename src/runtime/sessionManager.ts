@@ -6,6 +6,7 @@ import { postLogout } from '@/data/services/auth';
 import { fetchProfile } from '@/data/services/profile';
 import type { Platform } from '@/platform/types';
 import type { AppStore } from '@/store/createStore';
+import { selectCurrentMember } from '@/store/selectors/rows';
 import { cacheActions } from '@/store/slices/cache';
 import { sessionActions } from '@/store/slices/session';
 
@@ -46,12 +47,16 @@ export class SessionManager {
       const { member } = await fetchProfile(createApiClient(serverUrl, token));
       await this.signIn(serverUrl, { member, token });
     } else {
+      if (stored.fallbackMember && !selectCurrentMember(this.store.getState())) {
+        this.store.dispatch(cacheActions.resetToMember(stored.fallbackMember));
+      }
       await this.openSession(serverUrl, stored.memberId, token);
     }
   }
 
   async signIn(serverUrl: string, { member, token }: SessionGrant): Promise<void> {
     await this.platform.secrets.writeToken(token);
+    this.current?.session.stop();
     this.store.dispatch(cacheActions.resetToMember(member));
     await this.openSession(serverUrl, member.id, token);
     await this.store.flushState();
@@ -89,6 +94,8 @@ export class SessionManager {
       store,
       token,
     });
+    // Of two overlapping sign-ins the later one stays. The other's tracker must not outlive it.
+    this.current?.session.stop();
     this.current = { serverUrl, session, token };
     store.dispatch(sessionActions.started({ memberId, serverUrl }));
   }

@@ -14,6 +14,7 @@ import { watchSelector } from '@/store/watchSelector';
 
 import type { Outbox } from './outbox/outbox';
 import type { SessionContext } from './sessionContext';
+import type { ClockMonitor } from './sync/clockMonitor';
 
 const selectIsSharing = (state: RootState): boolean => selectSharingState(state) === 'sharing';
 
@@ -25,12 +26,16 @@ export class Tracker {
   constructor(
     private readonly context: SessionContext,
     private readonly outbox: Outbox,
+    private readonly clockMonitor: ClockMonitor,
   ) {
     context.addCleanup(
       watchSelector(context.store, selectIsSharing, (isSharing) => {
         this.stopTracking();
         if (isSharing) {
           this.startTracking();
+        } else {
+          // If the app were killed before the cache's next write, it would start tracking again.
+          void context.store.flushState();
         }
       }),
     );
@@ -46,6 +51,8 @@ export class Tracker {
   }
 
   private async handleReading(reading: LocationReading): Promise<void> {
+    // Timers may not run in the background, and this reading needs the right offset.
+    this.clockMonitor.checkClock();
     const state = this.context.store.getState();
     const engagement = pickRecordingEngagement(selectAcceptedEngagements(state));
     const recordedAtMs = Math.round(reading.timestampMs) + state.session.clockOffsetMs;

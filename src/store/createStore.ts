@@ -6,11 +6,12 @@ import {
   type StateFromReducersMapObject,
   type Store,
 } from '@reduxjs/toolkit';
-import { persistReducer, persistStore, type PersistConfig } from 'redux-persist';
+import { persistReducer, persistStore, purgeStoredState, type PersistConfig } from 'redux-persist';
 
 import type { KeyValueStorage } from '@/platform/types';
 
-import { cacheReducer } from './slices/cache';
+import { fillMissingKeys } from './fillMissingKeys';
+import { cacheReducer, restoreCache } from './slices/cache';
 import { deviceStatusReducer } from './slices/deviceStatus';
 import { livePositionsReducer } from './slices/livePositions';
 import { outboxReducer } from './slices/outbox';
@@ -33,6 +34,8 @@ const reducers = {
 export type RootState = StateFromReducersMapObject<typeof reducers>;
 
 export interface AppStore extends Store<RootState> {
+  /** Frees the cache's space on the device. The next change stores it again. Never rejects. */
+  deleteStoredCache: () => Promise<void>;
   /** Writes the persisted slices now instead of on their timer. */
   flushState: () => Promise<unknown>;
   rehydrated: Promise<void>;
@@ -46,12 +49,28 @@ export function createStore(storage: KeyValueStorage): AppStore {
   ): Reducer<State> =>
     persistReducer(
       // With a timeout, a slow read counts as empty and the next write overwrites the saved state.
-      { key, storage, timeout: 0, version: STORED_STATE_VERSION, ...options },
+      {
+        key,
+        stateReconciler: fillMissingKeys,
+        storage,
+        timeout: 0,
+        version: STORED_STATE_VERSION,
+        ...options,
+      },
       reducer,
     ) as Reducer<State>;
 
+  const deleteStoredCache = async (): Promise<void> => {
+    await Promise.allSettled([purgeStoredState({ key: 'cache', storage })]);
+  };
+
   const persistedReducers = {
-    cache: persistSlice('cache', cacheReducer, { throttle: CACHE_WRITE_INTERVAL_MS }),
+    cache: persistSlice('cache', cacheReducer, {
+      stateReconciler: restoreCache,
+      throttle: CACHE_WRITE_INTERVAL_MS,
+      // After a restart, an outdated copy would resume tracking for an engagement that has ended.
+      writeFailHandler: () => void deleteStoredCache(),
+    }),
     preferences: persistSlice('preferences', preferencesReducer),
     session: persistSlice('session', sessionReducer, { blacklist: ['phase'] }),
   };
@@ -68,5 +87,5 @@ export function createStore(storage: KeyValueStorage): AppStore {
       }
     });
   });
-  return { ...store, flushState: () => persistor.flush(), rehydrated };
+  return { ...store, deleteStoredCache, flushState: () => persistor.flush(), rehydrated };
 }

@@ -1,7 +1,6 @@
 import {
   createResponsePatch,
   listEngagementsEndedByLeaving,
-  type Engagement,
   type EngagementResponse,
 } from '@domain/engagements';
 import type { Timestamp } from '@domain/fields';
@@ -9,21 +8,21 @@ import { createStatusPatch } from '@domain/tasks';
 
 import { postEngagementEnd, postEngagementResponse } from '../services/engagements';
 import { overlayEndedEngagements } from './endingOverlay';
+import { listEngagementRowIds, type EngagementReference } from './engagementReference';
 import type { WriteDefinition } from './writeDefinition';
-
-type EngagementReference = Pick<Engagement, 'id' | 'task_id'>;
-
-function listEngagementRowIds({ id, task_id }: EngagementReference): string[] {
-  return task_id === null ? [id] : [id, task_id];
-}
 
 export const respondToOffer: WriteDefinition<{
   engagement: EngagementReference;
+  memberId: string;
   response: { at: Timestamp } & EngagementResponse;
 }> = {
   priority: 'urgent',
   hasSideEffects: true,
-  listChangedIds: ({ engagement }) => listEngagementRowIds(engagement),
+  // Accepting also sets the member's `sharing_device_id`.
+  listChangedIds: ({ engagement, memberId, response }) => [
+    ...listEngagementRowIds(engagement),
+    ...(response.accept ? [memberId] : []),
+  ],
   sendWrite: async (api, { engagement, response }) => ({
     engagements: [await postEngagementResponse(api, engagement.id, response)],
   }),
@@ -55,6 +54,7 @@ export const leaveEngagement: WriteDefinition<{
 }> = {
   priority: 'urgent',
   hasSideEffects: true,
+  withdrawsConsent: () => true,
   listChangedIds: ({ affected }) => affected.flatMap(listEngagementRowIds),
   sendWrite: async (api, { at, id }) => ({
     engagements: [await postEngagementEnd(api, id, { at })],

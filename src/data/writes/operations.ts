@@ -8,6 +8,7 @@ import {
   postRecipients,
 } from '../services/operations';
 import { overlayEndedEngagements } from './endingOverlay';
+import { listEngagementRowIds, type EngagementReference } from './engagementReference';
 import type { WriteDefinition } from './writeDefinition';
 
 export const openOperation: WriteDefinition<OperationInput> = {
@@ -47,10 +48,17 @@ export const addRecipients: WriteDefinition<{ id: string; recipients: Recipients
   }),
 };
 
-export const closeOperation: WriteDefinition<{ id: string }> = {
+/** Lists the operation's open engagements and all its tasks, so that their earlier writes go first. */
+export const closeOperation: WriteDefinition<{
+  engagements: EngagementReference[];
+  id: string;
+  taskIds: string[];
+}> = {
   priority: 'urgent',
   hasSideEffects: true,
-  listChangedIds: ({ id }) => [id],
+  withdrawsConsent: () => true,
+  listChangedIds: ({ engagements, id }) => [id, ...engagements.flatMap(listEngagementRowIds)],
+  listReferencedIds: ({ taskIds }) => taskIds,
   sendWrite: async (api, { id }) => ({ operations: [await postOperationClose(api, id)] }),
   applyOverlay: (rows, { id }, { queuedAt }) => {
     const operation = rows.operations[id];

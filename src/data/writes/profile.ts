@@ -5,6 +5,7 @@ import type { WriteDefinition } from './writeDefinition';
 
 export const updateProfile: WriteDefinition<{ memberId: string; patch: ProfilePatch }> = {
   priority: 'urgent',
+  withdrawsConsent: ({ patch }) => patch.sharing_enabled === false,
   listChangedIds: ({ memberId }) => [memberId],
   sendWrite: async (api, { patch }) => {
     const { member } = await patchProfile(api, patch);

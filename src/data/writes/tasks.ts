@@ -3,6 +3,7 @@ import {
   canReassignTask,
   createStatusPatch,
   findStatusChangeError,
+  isFinalStatus,
   type Reassignment,
   type StatusChange,
   type TaskInput,
@@ -36,6 +37,7 @@ export const updateTask: WriteDefinition<{ id: string; patch: TaskPatch }> = {
 export const changeTaskStatus: WriteDefinition<{ change: Required<StatusChange>; id: string }> = {
   priority: 'urgent',
   hasSideEffects: true,
+  withdrawsConsent: ({ change }) => isFinalStatus(change.status),
   listChangedIds: ({ id }) => [id],
   sendWrite: async (api, { change, id }) => ({ tasks: [await postTaskStatus(api, id, change)] }),
   applyOverlay: (rows, { change: { status, updated_at }, id }) => {

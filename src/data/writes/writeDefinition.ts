@@ -30,4 +30,6 @@ export interface WriteDefinition<Payload> {
   priority: WritePriority;
   /** Resolves with the stored rows. */
   sendWrite: (api: ApiClient, payload: Payload) => Promise<RowBatch>;
+  /** True if the write can stop position sharing. It then applies even if it cannot be stored. */
+  withdrawsConsent?: (payload: Payload) => boolean;
 }

@@ -4,6 +4,7 @@ import {
   type EngagementResponse,
 } from '@domain/engagements';
 import { createLaterTimestamp } from '@domain/time';
+import { toEngagementReference } from '@/data/writes/engagementReference';
 import { selectEngagementSubject, selectOwnEngagements } from '@/store/selectors/sharing';
 
 import type { Runtime } from '../createRuntime';
@@ -15,7 +16,8 @@ function respondToOffer(
   response: EngagementResponse,
 ): Promise<void> {
   const payload = {
-    engagement: { id: offer.id, task_id: offer.task_id },
+    engagement: toEngagementReference(offer),
+    memberId: offer.member_id,
     response: { ...response, at: createLaterTimestamp(offer.offered_at, clock.now()) },
   };
   return sessions
@@ -47,7 +49,7 @@ export function leaveEngagement(
   const state = store.getState();
   const payload = {
     affected: listEngagementsEndedByLeaving(engagement, selectOwnEngagements(state)).map(
-      ({ id, task_id }) => ({ id, task_id }),
+      toEngagementReference,
     ),
     at: createLaterTimestamp(engagement.accepted_at ?? engagement.offered_at, clock.now()),
     id: engagement.id,

@@ -1,4 +1,7 @@
+import { isOpenEngagement } from '@domain/engagements';
 import type { Operation, OperationInput, OperationPatch, Recipients } from '@domain/operations';
+import { toEngagementReference } from '@/data/writes/engagementReference';
+import { selectRows } from '@/store/selectors/rows';
 
 import type { Runtime } from '../createRuntime';
 
@@ -22,6 +25,18 @@ export function addRecipients(
   return sessions.getSession().outbox.enqueueWrite('addRecipients', { id, recipients }, title);
 }
 
-export function closeOperation({ sessions }: Runtime, { id, title }: Operation): Promise<void> {
-  return sessions.getSession().outbox.enqueueWrite('closeOperation', { id }, title);
+export function closeOperation(
+  { sessions, store }: Runtime,
+  { id, title }: Operation,
+): Promise<void> {
+  const state = store.getState();
+  const engagements = selectRows(state, 'engagements')
+    .filter((engagement) => engagement.operation_id === id && isOpenEngagement(engagement))
+    .map(toEngagementReference);
+  const taskIds = selectRows(state, 'tasks')
+    .filter((task) => task.operation_id === id)
+    .map((task) => task.id);
+  return sessions
+    .getSession()
+    .outbox.enqueueWrite('closeOperation', { engagements, id, taskIds }, title);
 }

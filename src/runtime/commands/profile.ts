@@ -1,5 +1,7 @@
+import type { Timestamp } from '@domain/fields';
 import type { Locale, ProfilePatch } from '@domain/members';
 import { toTimestamp } from '@domain/time';
+import type { WritePayload } from '@/data/writes';
 import { deviceStatusActions } from '@/store/slices/deviceStatus';
 import { preferencesActions } from '@/store/slices/preferences';
 
@@ -10,9 +12,19 @@ function updateProfile({ sessions }: Runtime, patch: ProfilePatch): Promise<void
   return outbox.enqueueWrite('updateProfile', { memberId, patch }, '');
 }
 
+/** Later than every queued switch, because the server ignores a switch-on that is not the newest. */
+function createSwitchTimestamp({ clock, store }: Runtime): Timestamp {
+  const earliestTimesMs = store
+    .getState()
+    .outbox.items.filter(({ kind }) => kind === 'updateProfile')
+    .flatMap(({ payload }) => (payload as WritePayload<'updateProfile'>).patch.at ?? [])
+    .map((switchedAt) => Date.parse(switchedAt) + 1);
+  return toTimestamp(Math.max(clock.now(), ...earliestTimesMs));
+}
+
 export function setSharingEnabled(runtime: Runtime, isEnabled: boolean): Promise<void> {
   return updateProfile(runtime, {
-    at: toTimestamp(runtime.clock.now()),
+    at: createSwitchTimestamp(runtime),
     sharing_enabled: isEnabled,
   });
 }

@@ -5,7 +5,7 @@ import { postFixes } from '@/data/services/fixes';
 import type { RootState } from '@/store/createStore';
 import { selectIsOnlineAndActive } from '@/store/selectors/connection';
 import { selectUnsentRowIds } from '@/store/selectors/outbox';
-import { selectCurrentMember } from '@/store/selectors/rows';
+import { selectCurrentMember, selectRow } from '@/store/selectors/rows';
 import { outboxActions } from '@/store/slices/outbox';
 
 import type { SessionContext } from '../sessionContext';
@@ -31,6 +31,17 @@ export function selectCanUploadFixes(state: RootState): boolean {
   return selectIsOnlineAndActive(state) && selectIsSharingSettled(state);
 }
 
+/** False if the fix's Accept was refused, or it was recorded after an ending that we learned of later. */
+function selectIsFixConsented(state: RootState, { engagement_id, recorded_at }: FixInput): boolean {
+  const engagement = selectRow(state, 'engagements', engagement_id);
+  // The server decides about an engagement that is too old for the cache.
+  if (engagement === undefined) {
+    return true;
+  }
+  const { accepted_at, ended_at } = engagement;
+  return accepted_at !== null && (ended_at === null || recorded_at <= ended_at);
+}
+
 /** Queued fixes. The newest goes first and alone; the backlog follows in batches. */
 export class FixQueue {
   private backlog: FixRecord[] = [];
@@ -54,8 +65,8 @@ export class FixQueue {
     this.publishCount();
   }
 
-  deleteAllFixes(): Promise<void> {
-    return this.deleteRecords(this.newest ? [...this.backlog, this.newest] : this.backlog);
+  deleteStoredFixes(): Promise<void> {
+    return this.storage.deleteAllRecords();
   }
 
   listUploads(): Upload[] {
@@ -113,10 +124,12 @@ export class FixQueue {
       this.inFlight.add(record);
     }
     try {
-      await postFixes(
-        api,
-        records.map(({ fix }) => fix),
-      );
+      const fixes = records
+        .map(({ fix }) => fix)
+        .filter((fix) => selectIsFixConsented(store.getState(), fix));
+      if (fixes.length > 0) {
+        await postFixes(api, fixes);
+      }
       this.resetBackoff();
       // A switch-off may have overtaken this request and made the server drop it. Then it waits.
       if (selectIsSharingSettled(store.getState())) {

@@ -31,7 +31,7 @@ export class ItemQueue {
     });
   }
 
-  /** Resolves once the item is on the device's disk. Until then nothing shows or sends it. */
+  /** Resolves once the item is on the device's disk. If that fails, only a withdrawal of consent is queued. */
   async addItem(fields: Pick<OutboxItem, 'kind' | 'payload' | 'summary'>): Promise<void> {
     this.lastOrdinal += 1;
     const item = {
@@ -40,16 +40,26 @@ export class ItemQueue {
       id: this.context.platform.device.createUuid(),
       ordinal: this.lastOrdinal,
     };
-    await this.storage.saveRecord(item);
+    try {
+      await this.storage.saveRecord(item);
+    } catch (error) {
+      if (getWriteDefinition(item.kind).withdrawsConsent?.(item.payload)) {
+        this.setItems([...this.items, item]);
+      }
+      throw error;
+    }
     this.setItems([...this.items, item]);
   }
 
-  async deleteItems(isSelected: (item: OutboxItem) => boolean): Promise<void> {
-    const selectedItems = this.items.filter(isSelected);
-    this.setItems(this.items.filter((item) => !isSelected(item)));
+  async deleteItem(id: string): Promise<void> {
+    this.setItems(this.items.filter((item) => item.id !== id));
     // The cache goes to disk first. Otherwise a restart could bring back a state that an item ended.
     await this.context.store.flushState();
-    await this.storage.deleteRecords(selectedItems);
+    await this.storage.deleteRecords([{ id }]);
+  }
+
+  deleteStoredItems(): Promise<void> {
+    return this.storage.deleteAllRecords();
   }
 
   listUploads(): Upload[] {
@@ -94,15 +104,18 @@ export class ItemQueue {
     if (error.isRetryable || isSessionRefused) {
       const attempts = item.attempts + 1;
       const next_try_at = toTimestamp(this.context.clock.now() + getBackoffMs(attempts));
-      this.updateItem(item.id, { attempts, error_code: error.code, next_try_at });
+      await this.saveChange(item.id, { attempts, error_code: error.code, next_try_at });
     } else {
       await this.saveChange(item.id, { error_code: error.code, state: 'refused' });
+      // A refusal usually means that the cache is behind the server.
+      void this.synchronizer.requestSync();
     }
   }
 
   private async saveChange(id: string, patch: Partial<OutboxItem>): Promise<void> {
     const item = this.updateItem(id, patch);
-    if (item) {
+    // Signing out aborts requests, and their failures must not store the deleted items again.
+    if (item && !this.isStopped) {
       // If this fails the previous record remains, and after a restart it reaches this state again.
       await this.storage.saveRecord(item).catch(() => undefined);
     }
@@ -116,7 +129,7 @@ export class ItemQueue {
       return;
     }
 
-    const deleteItem = (): void => void this.deleteItems(({ id }) => id === item.id);
+    const deleteItem = (): void => void this.deleteItem(item.id);
     try {
       const rows = await sendWrite(
         withRequestOptions(api, { headers: { 'Idempotency-Key': item.id } }),

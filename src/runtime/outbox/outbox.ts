@@ -27,12 +27,13 @@ export class Outbox {
     ]);
   }
 
+  /** For a session that has stopped. */
   async discardEverything(): Promise<void> {
-    await Promise.all([this.items.deleteItems(() => true), this.fixes.deleteAllFixes()]);
+    await Promise.all([this.items.deleteStoredItems(), this.fixes.deleteStoredFixes()]);
   }
 
   async discardItem(id: string): Promise<void> {
-    await this.items.deleteItems((item) => item.id === id);
+    await this.items.deleteItem(id);
     this.scheduler.startDueUploads();
   }
 
@@ -42,14 +43,17 @@ export class Outbox {
     this.scheduler.startDueUploads();
   }
 
-  /** Rejects with `device_storage` if the write could not be stored. */
+  /** Rejects with `device_storage` if the write could not be stored. A withdrawal of consent still applies. */
   async enqueueWrite<Kind extends WriteKind>(
     kind: Kind,
     payload: WritePayload<Kind>,
     summary: string,
   ): Promise<void> {
-    await this.items.addItem({ kind, payload, summary });
-    this.scheduler.startDueUploads();
+    try {
+      await this.items.addItem({ kind, payload, summary });
+    } finally {
+      this.scheduler.startDueUploads();
+    }
   }
 
   async retryItem(id: string): Promise<void> {
@@ -66,11 +70,9 @@ export class Outbox {
       this.fixes.resetBackoff();
       this.scheduler.startDueUploads();
     };
-    socket.on('connect', retryNow);
     // A request on a dead connection would otherwise hold up the queue until it times out.
-    socket.on('disconnect', () => {
-      this.scheduler.abortUploads();
-    });
+    socket.on('disconnect', () => void this.scheduler.abortUploads());
+    socket.on('connect', () => void this.scheduler.abortUploads().then(retryNow));
     for (const selectCanSend of [selectIsOnlineAndActive, selectCanUploadFixes]) {
       addCleanup(
         watchSelector(store, selectCanSend, (canSend) => {

@@ -1,5 +1,6 @@
 import { RequestError } from '@/data/requestError';
 import type { KeyValueStorage } from '@/platform/types';
+import type { AppStore } from '@/store/createStore';
 
 import type { SessionContext } from '../sessionContext';
 
@@ -10,34 +11,49 @@ const RECORD_FORMAT_VERSION = 1;
 export class RecordStorage<Value extends { id: string }> {
   private readonly keyPrefix: string;
   private readonly storage: KeyValueStorage;
+  private readonly store: AppStore;
 
-  constructor({ memberId, platform, serverUrl }: SessionContext, queueName: string) {
+  constructor({ memberId, platform, serverUrl, store }: SessionContext, queueName: string) {
     this.keyPrefix = `outbox:${RECORD_FORMAT_VERSION}:${serverUrl}:${memberId}:${queueName}:`;
     this.storage = platform.storage;
+    this.store = store;
+  }
+
+  /** Goes by the stored keys, so that it includes a record that its queue has not listed yet. */
+  async deleteAllRecords(): Promise<void> {
+    await this.storage.removeMany(await this.listKeys());
   }
 
   /** Never rejects. A record that outlives its deletion is sent again, and the server deduplicates it. */
-  async deleteRecords(values: readonly Value[]): Promise<void> {
+  async deleteRecords(values: readonly Pick<Value, 'id'>[]): Promise<void> {
     await this.storage
       .removeMany(values.map(({ id }) => this.keyPrefix + id))
       .catch(() => undefined);
   }
 
   async loadRecords(): Promise<Value[]> {
-    const allKeys = await this.storage.getAllKeys();
-    const jsonByKey = await this.storage.getMany(
-      allKeys.filter((key) => key.startsWith(this.keyPrefix)),
-    );
+    const jsonByKey = await this.storage.getMany(await this.listKeys());
     return Object.values(jsonByKey).flatMap((json) =>
       json === null ? [] : [JSON.parse(json) as Value],
     );
   }
 
+  /** On a full device the record takes the space of the cache, which the server can replace. */
   async saveRecord(value: Value): Promise<void> {
+    const writeRecord = (): Promise<void> =>
+      this.storage.setItem(this.keyPrefix + value.id, JSON.stringify(value));
     try {
-      await this.storage.setItem(this.keyPrefix + value.id, JSON.stringify(value));
+      await writeRecord();
     } catch {
-      throw new RequestError('device_storage');
+      await this.store.deleteStoredCache();
+      await writeRecord().catch(() => {
+        throw new RequestError('device_storage');
+      });
     }
+  }
+
+  private async listKeys(): Promise<string[]> {
+    const allKeys = await this.storage.getAllKeys();
+    return allKeys.filter((key) => key.startsWith(this.keyPrefix));
   }
 }

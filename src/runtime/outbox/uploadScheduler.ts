@@ -20,7 +20,7 @@ export class UploadScheduler {
   private isStopped = false;
   private readonly running = new Map<
     string,
-    { abortController: AbortController; upload: Upload }
+    { abortController: AbortController; finished: Promise<void>; upload: Upload }
   >();
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -31,15 +31,17 @@ export class UploadScheduler {
     context.addCleanup(() => {
       this.isStopped = true;
       clearTimeout(this.timer);
-      this.abortUploads();
+      void this.abortUploads();
     });
   }
 
-  /** An aborted upload fails like a lost connection, and its queue retries it. */
-  abortUploads(): void {
-    for (const { abortController } of this.running.values()) {
+  /** An aborted upload fails like a lost connection, and its queue retries it. Resolves once all have ended. */
+  async abortUploads(): Promise<void> {
+    const entries = [...this.running.values()];
+    for (const { abortController } of entries) {
       abortController.abort();
     }
+    await Promise.all(entries.map(({ finished }) => finished));
   }
 
   startDueUploads(): void {
@@ -80,10 +82,11 @@ export class UploadScheduler {
 
   private async runUpload(upload: Upload): Promise<void> {
     const abortController = new AbortController();
-    this.running.set(upload.key, { abortController, upload });
-    await upload.runUpload(
+    const finished = upload.runUpload(
       withRequestOptions(this.context.api, { signal: abortController.signal }),
     );
+    this.running.set(upload.key, { abortController, finished, upload });
+    await finished;
     this.running.delete(upload.key);
     this.startDueUploads();
   }

@@ -28,6 +28,19 @@ function applyRowEvents({ socket, store }: SessionContext): void {
   }
 }
 
+/** A member who is no longer active loses the cache at once, even if no request succeeds afterwards. */
+function applyAccessChange({ memberId, store }: SessionContext): void {
+  const member = store.getState().cache.replica.rows.members[memberId];
+  if (member === undefined) {
+    return;
+  }
+  store.dispatch(sessionActions.fallbackMemberChanged(member));
+  if (member.status !== 'active') {
+    store.dispatch(cacheActions.resetToMember(member));
+    void store.flushState();
+  }
+}
+
 function loadClientConfigWhenOnline({ addCleanup, api, store }: SessionContext): void {
   addCleanup(
     watchSelector(store, selectIsOnlineAndActive, (isOnline) => {
@@ -53,11 +66,12 @@ export function startConnection(context: SessionContext, synchronizer: Synchroni
       requestSync();
     }
   };
-  const checkConnection = (): void => {
-    if (socket.connected) {
+  const checkConnection = (isReachable = true): void => {
+    if (socket.connected && isReachable) {
       requestSync();
     } else {
-      // Starting over skips what is left of Socket.IO's reconnection delay.
+      synchronizer.abortRun();
+      // Starting over skips what is left of Socket.IO's ping timeout or reconnection delay.
       socket.disconnect().connect();
     }
   };
@@ -66,7 +80,12 @@ export function startConnection(context: SessionContext, synchronizer: Synchroni
   loadClientConfigWhenOnline(context);
   socket.on('connect', requestSync).on('connect_error', markOffline).on('disconnect', markOffline);
   addCleanup(() => socket.off().disconnect());
-  addCleanup(watchSelector(store, selectAccessKey, requestSync));
+  addCleanup(
+    watchSelector(store, selectAccessKey, () => {
+      applyAccessChange(context);
+      requestSync();
+    }),
+  );
   addCleanup(platform.connectivity.watchNetwork(serverUrl, checkConnection));
   addCleanup(
     platform.lifecycle.watchForeground((isForeground) => {

@@ -21,12 +21,17 @@ export class Synchronizer {
     context.addCleanup(() => {
       this.isStopped = true;
       clearTimeout(this.retryTimer);
+      this.abortRun();
     });
   }
 
-  /** Also abandons the current run, which would otherwise hold up the next until it times out. */
-  markOffline(): void {
+  /** A run on a dead connection would otherwise hold up the next until it times out. */
+  abortRun(): void {
     this.abortController.abort();
+  }
+
+  markOffline(): void {
+    this.abortRun();
     this.setConnection('offline');
   }
 
@@ -50,22 +55,27 @@ export class Synchronizer {
     const callbacks = this.successCallbacks.splice(0);
     this.nextRun = null;
     this.abortController = new AbortController();
+    const { signal } = this.abortController;
+    // A run that began before the socket connected misses what changed in between.
+    const wasConnected = socket.connected;
     clearTimeout(this.retryTimer);
     try {
       await catchUpCache({
         ...this.context,
-        api: withRequestOptions(api, { signal: this.abortController.signal }),
+        api: withRequestOptions(api, { signal }),
       });
     } catch {
       this.successCallbacks.unshift(...callbacks);
-      this.setConnection('offline');
+      if (!signal.aborted) {
+        this.setConnection('offline');
+      }
       // While the socket is down, its next connect starts the next run.
       if (socket.connected) {
         this.retryTimer = setTimeout(() => void this.requestSync(), RETRY_DELAY_MS);
       }
       return false;
     }
-    if (socket.connected) {
+    if (wasConnected && socket.connected) {
       this.setConnection('online');
     }
     for (const callback of callbacks) {

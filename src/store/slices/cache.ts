@@ -2,9 +2,10 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { Timestamp } from '@domain/fields';
 import type { Member } from '@domain/members';
-import type { RowBatch, SyncPage } from '@domain/sync';
+import { COLLECTION_NAMES, type RowBatch, type SyncPage } from '@domain/sync';
 import type { RowTables } from '@/types/rows';
 
+import { fillMissingKeys } from '../fillMissingKeys';
 import { countRows, createEmptyTables, listRowsAfterSeq, mergeRows } from '../mergeRows';
 import { sessionActions } from './session';
 
@@ -33,6 +34,8 @@ const EMPTY_REPLICA: Replica = {
 };
 
 export const cacheActions = {
+  /** The socket was alive at this time, so every earlier event has been applied. */
+  heartbeatRecorded: createAction<Timestamp>('cache/heartbeatRecorded'),
   /** Drops all organization data and keeps only the member's own row. */
   resetToMember: createAction<Member>('cache/resetToMember'),
   rowsReceived: createAction<RowBatch>('cache/rowsReceived'),
@@ -65,10 +68,21 @@ function reduceReplica(replica: Replica, action: UnknownAction): Replica {
   if (cacheActions.syncPageReceived.match(action)) {
     return applySyncPage(replica, action.payload);
   }
+  if (cacheActions.heartbeatRecorded.match(action)) {
+    const isAfterSync = replica.lastSyncAt !== null && action.payload > replica.lastSyncAt;
+    return isAfterSync ? { ...replica, lastSyncAt: action.payload } : replica;
+  }
   if (cacheActions.resetToMember.match(action)) {
     return { ...EMPTY_REPLICA, rows: mergeRows(EMPTY_REPLICA.rows, { members: [action.payload] }) };
   }
   return sessionActions.ended.match(action) ? EMPTY_REPLICA : replica;
+}
+
+/** A cursor stored without some collection has passed that collection's rows, so it is dropped. */
+export function restoreCache(stored: CacheState): CacheState {
+  const replica = fillMissingKeys(stored.replica, EMPTY_REPLICA);
+  const hasEveryCollection = COLLECTION_NAMES.every((name) => name in stored.replica.rows);
+  return { replica: hasEveryCollection ? replica : { ...replica, cursor: null } };
 }
 
 // A plain reducer: Immer would walk and freeze thousands of rows on every event.

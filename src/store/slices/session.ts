@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ClientConfig } from '@domain/clientConfig';
+import type { Member } from '@domain/members';
 
 interface SessionState {
   clientConfig: ClientConfig;
@@ -8,6 +9,8 @@ interface SessionState {
   clockOffsetMs: number;
   /** A random id of this installation. Empty until the first start has created it. */
   deviceId: string;
+  /** A copy of the member's own row, which opens the app offline if the stored cache is gone. */
+  fallbackMember: Member | null;
   memberId: null | string;
   organizationName: null | string;
   /** `expired` is signed out by the server rather than by the member. Not persisted. */
@@ -20,6 +23,7 @@ const initialState: SessionState = {
   clientConfig: { map_style_url: null, mapbox_token: null },
   clockOffsetMs: 0,
   deviceId: '',
+  fallbackMember: null,
   memberId: null,
   organizationName: null,
   phase: 'starting',
@@ -49,6 +53,9 @@ export const { actions: sessionActions, reducer: sessionReducer } = createSlice(
       phase,
       serverUrl,
     }),
+    fallbackMemberChanged: (state, { payload }: PayloadAction<Member>) => {
+      state.fallbackMember = payload;
+    },
     organizationNameReceived: (state, { payload }: PayloadAction<string>) => {
       state.organizationName = payload;
     },

@@ -60,7 +60,7 @@ export async function startFaultProxy(serverUrl) {
   const getReply = async (request) => {
     const body = await buffer(request);
     const line = `${request.method} ${request.url}`;
-    if (mode === 'online') {
+    if (mode !== 'offline') {
       const isJson = body.length > 0 && request.headers['content-type']?.includes('json');
       requests.push({ body: isJson ? JSON.parse(body.toString()) : body, line });
     }
@@ -124,7 +124,7 @@ export async function startFaultProxy(serverUrl) {
       addFault(pattern, (forward) => hold.waitForRelease().then(forward));
       return hold;
     },
-    /** The `{ line, body }` of each matching request that arrived while online, oldest first. */
+    /** The `{ line, body }` of each matching request except those made offline, oldest first. */
     listRequests: (pattern) => requests.filter(({ line }) => pattern.test(line)),
     /** `online`, `offline`, `captive_portal`, or `unresponsive`, which closes no connection. */
     setMode: (nextMode) => {

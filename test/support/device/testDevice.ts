@@ -42,6 +42,8 @@ export async function startTestDevice(server, { adapters = {}, ...hardwareOption
     killApp: () => {
       hardware.killProcess();
       device.runtime.sessions.findSession()?.stop();
+      // Stores nothing now, but lets redux-persist's timer end.
+      void device.runtime.store.flushState();
     },
     launchApp: async () => {
       device.runtime = createRuntime({ ...hardware.createPlatform(), ...adapters });

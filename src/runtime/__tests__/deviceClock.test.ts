@@ -1,0 +1,62 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/time';
+import { setUpDeviceFixture } from '@test/support/device/deviceFixture';
+import { waitUntil } from '@test/support/waitUntil';
+
+const fixture = setUpDeviceFixture();
+const SKEWS_MS = [3 * HOUR_MS, -3 * HOUR_MS];
+const getErrorMs = (timeMs) => Math.abs(timeMs - fixture.server.clock.now());
+
+async function getStoredFixErrorMs(device) {
+  await device.waitForEmptyOutbox();
+  const [fix] = await fixture.listStoredFixes();
+  return getErrorMs(Date.parse(fix.recorded_at));
+}
+
+test.each(SKEWS_MS)(
+  "a clock that is off by %d ms gives fixes the server's time",
+  async (clockSkewMs) => {
+    const { device } = await fixture.startEngagedDevice({ clockSkewMs });
+    await device.emitReadingAfter(SECOND_MS);
+    expect(await getStoredFixErrorMs(device)).toBeLessThan(MINUTE_MS);
+  },
+);
+
+test.each(SKEWS_MS)('a clock changed by %d ms in the background is corrected', async (skewMs) => {
+  const { device } = await fixture.startEngagedDevice();
+  device.setForeground(false);
+  device.setClockSkew(skewMs);
+  await device.emitReadingAfter(SECOND_MS);
+  await waitUntil(() => getErrorMs(device.runtime.clock.now()) < MINUTE_MS);
+  await device.emitReadingAfter(SECOND_MS);
+  expect(await getStoredFixErrorMs(device)).toBeLessThan(MINUTE_MS);
+});
+
+test('a clock set back while offline loses no fix', async () => {
+  const { device } = await fixture.startEngagedDevice();
+  await device.goOffline();
+  await device.emitReadingAfter(SECOND_MS);
+  device.setClockSkew(-3 * HOUR_MS);
+  await device.emitReadingAfter(SECOND_MS);
+  await device.emitReadingAfter(MINUTE_MS + SECOND_MS);
+  await device.goOnline();
+  await device.waitForEmptyOutbox();
+  expect(await fixture.listStoredFixes()).toHaveLength(2);
+});
+
+test('the clock offset survives an offline restart', async () => {
+  const device = await fixture.startDevice(fixture.member, { clockSkewMs: 3 * HOUR_MS });
+  await device.goOffline();
+  await device.restartApp();
+  expect(getErrorMs(device.runtime.clock.now())).toBeLessThan(MINUTE_MS);
+});
+
+test('a switch-on counts although the clock was set back after the switch-off', async () => {
+  const device = await fixture.startDevice();
+  await device.goOffline();
+  await device.runCommand('setSharingEnabled', false);
+  device.setClockSkew(-HOUR_MS);
+  await device.runCommand('setSharingEnabled', true);
+  await device.goOnline();
+  await device.waitForEmptyOutbox();
+  expect((await fixture.member.get('/me')).body.member.sharing_enabled).toBe(true);
+});
