@@ -13,7 +13,8 @@ type Props = { offer: Offer; offerCount: number };
 export function OfferHeader({ offer: { subject, task }, offerCount }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
+    // Takes a browser's initial focus. On Accept, a space typed for the screen below would consent.
+    <View style={[styles.row, styles.noFocusRing]} tabIndex={-1}>
       <IncidentIcon type={subject.type} />
       <View style={styles.texts}>
         <AppText color="mutedText">
@@ -33,6 +34,7 @@ export function OfferHeader({ offer: { subject, task }, offerCount }: Props): Re
 }
 
 const styles = StyleSheet.create({
+  noFocusRing: { outlineStyle: 'solid', outlineWidth: 0 },
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1 },
 });
