@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import type { Coordinates } from '@domain/geo';
 import { getUnitPosition } from '@domain/unitPositions';
 import { useAppSelector } from '@/hooks/runtime/useAppSelector';
 import { useRuntime } from '@/hooks/runtime/useRuntime';
@@ -24,19 +25,31 @@ export function useActionCamera(coveredHeight: number): ActionCamera {
   const cameraKey = useAppSelector(selectActionCameraKey);
   const acceptedAt = useAppSelector((state) => selectCurrentTask(state)?.accepted_at);
   const suspendedAtMsRef = useRef<number>(null);
+  const unitPositionRef = useRef<Coordinates>(null);
 
   useEffect(() => {
     const suspendedAtMs = suspendedAtMsRef.current;
     if (suspendedAtMs === null || (acceptedAt && Date.parse(acceptedAt) > suspendedAtMs)) {
+      unitPositionRef.current = null;
       setCamera(selectActionCamera(store.getState()));
     }
   }, [acceptedAt, cameraKey, coveredHeight, store]);
 
+  // A unit's card is measured only after the camera has started to move to the unit.
+  useEffect(() => {
+    if (unitPositionRef.current) {
+      setCamera({ center: unitPositionRef.current, kind: 'center' });
+      unitPositionRef.current = null;
+    }
+  }, [coveredHeight]);
+
   function suspendAutoFit(): void {
+    unitPositionRef.current = null;
     suspendedAtMsRef.current = clock.now();
   }
 
   function recenterCamera(): void {
+    unitPositionRef.current = null;
     suspendedAtMsRef.current = null;
     setCamera(selectActionCamera(store.getState()));
   }
@@ -45,6 +58,7 @@ export function useActionCamera(coveredHeight: number): ActionCamera {
     suspendAutoFit();
     const center = getUnitPosition(selectLiveUnit(store.getState(), memberId));
     if (center) {
+      unitPositionRef.current = center;
       setCamera({ center, kind: 'center' });
     }
   }
