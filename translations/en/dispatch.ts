@@ -8,6 +8,7 @@ export const dispatch = {
     description: 'Description (optional)',
     operation: 'Operation (optional)',
     priority: 'Priority',
+    target: 'Target',
     title: 'Title',
     type: 'Type',
   },

@@ -10,6 +10,7 @@ export const dispatch: typeof english = {
     description: 'Açıklama (isteğe bağlı)',
     operation: 'Operasyon (isteğe bağlı)',
     priority: 'Öncelik',
+    target: 'Hedef',
     title: 'Başlık',
     type: 'Tür',
   },

@@ -32,7 +32,6 @@ export function DetailsStep({
 
   return (
     <AppScreen
-      title={title}
       footer={
         <>
           <FieldError message={blockingError ?? validationError} />
@@ -45,6 +44,7 @@ export function DetailsStep({
           />
         </>
       }
+      title={title}
     >
       {children}
     </AppScreen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { INCIDENT_TYPES, MAX_TITLE_LENGTH, PRIORITIES } from '@domain/incidents';
 import { MAX_DESCRIPTION_LENGTH } from '@domain/tasks';
+import { AppText } from '@/components/atoms/AppText';
 import { FormChipGroup } from '@/components/molecules/FormChipGroup';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { APPEARANCE_BY_INCIDENT_TYPE } from '@/components/molecules/IncidentIcon';
@@ -47,6 +48,9 @@ export function IncidentFields({ hasDescription = false }: Props): ReactElement 
         name="priority"
         options={priorityOptions}
       />
+      <AppText color="mutedText" variant="label">
+        {t('dispatch.fields.target')}
+      </AppText>
       <TargetField />
       <FormTextField control={control} label={t('dispatch.fields.address')} name="address" />
       {hasDescription && (

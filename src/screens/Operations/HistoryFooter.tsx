@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Banner } from '@/components/molecules/Banner';
-import { useRowHistory } from '@/hooks/rows/useRowHistory';
+import type { useRowHistory } from '@/hooks/rows/useRowHistory';
 
 type Props = { history: ReturnType<typeof useRowHistory> };
 

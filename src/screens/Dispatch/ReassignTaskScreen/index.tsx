@@ -7,8 +7,8 @@ import { useRecipientSelection } from '@/hooks/dispatch/useRecipientSelection';
 import { useSubmitOnce } from '@/hooks/dispatch/useSubmitOnce';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useCommand } from '@/hooks/outbox/useCommand';
-import { useRows } from '@/hooks/rows/useRows';
 import { useCreateId } from '@/hooks/runtime/useCreateId';
+import { useReplacementTask } from '@/hooks/tasks/useReplacementTask';
 import type { ScreenProps } from '@/types/navigation';
 
 import { DispatcherGate } from '../DispatcherGate';
@@ -19,7 +19,7 @@ function ReassignTaskForm({ task }: { task: Task }): ReactElement {
   const navigation = useAppNavigation();
   const reassignTask = useCommand('reassignTask');
   const [replacementId] = useState(useCreateId());
-  const isReassigned = useRows('tasks').some(({ reassigned_from }) => reassigned_from === task.id);
+  const isReassigned = useReplacementTask(task.id) !== undefined;
   const selection = useRecipientSelection([task.assignee_id]);
   const { isSubmitting, submitOnce } = useSubmitOnce(() => {
     navigation.popTo('Task', { taskId: replacementId });

@@ -25,19 +25,6 @@ function OperationDetail({ operation }: { operation: Operation }): ReactElement 
 
   return (
     <AppScreen
-      scrollable={false}
-      title={t('operations.detailTitle')}
-      headerActions={
-        canDispatch && (
-          <Button
-            label={t('common.edit')}
-            onPress={() => {
-              navigation.navigate('EditOperation', params);
-            }}
-            variant="ghost"
-          />
-        )
-      }
       footer={
         canDispatch && (
           <View style={styles.actions}>
@@ -62,9 +49,21 @@ function OperationDetail({ operation }: { operation: Operation }): ReactElement 
           </View>
         )
       }
+      headerActions={
+        canDispatch && (
+          <Button
+            label={t('common.edit')}
+            onPress={() => {
+              navigation.navigate('EditOperation', params);
+            }}
+            variant="ghost"
+          />
+        )
+      }
+      scrollable={false}
+      title={t('operations.detailTitle')}
     >
       <ActivityList
-        operation={operation}
         header={
           <View style={styles.summary}>
             <OperationSummary operation={operation} />
@@ -72,6 +71,7 @@ function OperationDetail({ operation }: { operation: Operation }): ReactElement 
             {canDispatch && <CloseAction operation={operation} />}
           </View>
         }
+        operation={operation}
       />
     </AppScreen>
   );
