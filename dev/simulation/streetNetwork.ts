@@ -24,14 +24,15 @@ const SIDE_STREET_COST_FACTOR = 1.6;
 const WRONG_WAY_COST_FACTOR = 20;
 
 export class StreetNetwork {
-  // Built on first use, as it is too slow to be part of the demo's start.
-  private graph: StreetGraph | undefined;
+  private readonly graph: StreetGraph;
 
-  constructor(private readonly streets: Streets) {}
+  // Built before the server starts: blocking the event loop later would time out its road ETAs.
+  constructor(streets: Streets) {
+    this.graph = buildGraph(streets);
+  }
 
   /** A path from `from` to the street vertex nearest to `to`. It has at least two positions. */
   findPath(from: Coordinates, to: Coordinates): Position[] {
-    this.graph ??= buildGraph(this.streets);
     const start = findNearestVertex(this.graph, from);
     const finish = findNearestVertex(this.graph, to);
     const path = this.graph.pathFinder.findPath(start, finish)?.path ?? [];
