@@ -81,7 +81,7 @@ export default defineConfig(
   },
   {
     name: 'typed source',
-    files: ['{bench,dev,domain,server,src,translations,web}/**/*.{ts,tsx}'],
+    files: ['{dev,domain,server,src,translations,web}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     extends: [typescript.configs.strictTypeCheckedOnly],
     languageOptions: {

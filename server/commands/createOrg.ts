@@ -42,6 +42,6 @@ export const createOrgCommand = new Command('create-org')
     const { id, join_code, name } = organization;
     const output = options.json
       ? JSON.stringify({ id, join_code })
-      : `Created ${name}. Members register with the code ${join_code}.`;
+      : `Created ${name}. Members register with the code ${String(join_code)}.`;
     process.stdout.write(`${output}\n`);
   });
