@@ -18,4 +18,6 @@ export const common = {
   save: 'Save',
   search: 'Search',
   showPassword: 'Show password',
+  unsent: 'Not sent yet',
+  formerMember: 'Former member',
 };

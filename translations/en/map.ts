@@ -33,5 +33,4 @@ export const map = {
   recenter: 'Re-center the map',
   targetKind: { operation: 'Operation', task: 'Task' },
   unavailable: 'The map cannot be shown on this device.',
-  unsent: 'Not sent yet',
 };

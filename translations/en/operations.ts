@@ -15,7 +15,6 @@ export const operations = {
   emptyDispatcherHint: 'Choose New to open one and page your teams.',
   emptyFieldHint: 'You will be asked when an operation needs you.',
   endings: { left: 'Left', took_part: 'Took part', unanswered: 'No answer' },
-  formerMember: 'Former member',
   historyFailed: 'Older entries could not be loaded.',
   leave: {
     action: 'Leave operation',
@@ -38,5 +37,4 @@ export const operations = {
     field: { empty: 'You have no tasks in this operation.', title: 'Your tasks' },
   },
   title: 'Operations',
-  unsent: 'Not sent yet',
 };

@@ -11,6 +11,4 @@ export const tasks = {
     stale: 'outdated ETA {{duration}}',
     unknown: 'no ETA yet',
   },
-  formerMember: 'Former member',
-  unsent: 'Not sent yet',
 };

@@ -20,4 +20,6 @@ export const common: typeof english = {
   save: 'Kaydet',
   search: 'Ara',
   showPassword: 'Şifreyi göster',
+  unsent: 'Henüz gönderilmedi',
+  formerMember: 'Eski üye',
 };

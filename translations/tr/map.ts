@@ -35,5 +35,4 @@ export const map: typeof english = {
   recenter: 'Haritayı ortala',
   targetKind: { operation: 'Operasyon', task: 'Görev' },
   unavailable: 'Harita bu cihazda gösterilemiyor.',
-  unsent: 'Henüz gönderilmedi',
 };

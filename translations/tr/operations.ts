@@ -17,7 +17,6 @@ export const operations: typeof english = {
   emptyDispatcherHint: 'Operasyon açıp ekiplerinizi çağırmak için Yeni’yi seçin.',
   emptyFieldHint: 'Bir operasyonda size ihtiyaç olduğunda çağrılırsınız.',
   endings: { left: 'Ayrıldı', took_part: 'Katıldı', unanswered: 'Yanıt vermedi' },
-  formerMember: 'Eski üye',
   historyFailed: 'Eski kayıtlar yüklenemedi.',
   leave: {
     action: 'Operasyondan ayrıl',
@@ -40,5 +39,4 @@ export const operations: typeof english = {
     field: { empty: 'Bu operasyonda göreviniz yok.', title: 'Görevleriniz' },
   },
   title: 'Operasyonlar',
-  unsent: 'Henüz gönderilmedi',
 };

@@ -13,6 +13,4 @@ export const tasks: typeof english = {
     stale: 'eski tahmin {{duration}}',
     unknown: 'henüz tahmin yok',
   },
-  formerMember: 'Eski üye',
-  unsent: 'Henüz gönderilmedi',
 };

@@ -12,11 +12,20 @@ import type { Feature } from '../feature';
 import { createTask, reassignTask, updateTask } from './assignment';
 import { changeTaskStatus } from './status';
 
+/** Unfinished tasks, and declined ones that an open operation still needs someone for. */
+const OPEN_TASK_CONDITION = `id IN (
+  SELECT id FROM tasks WHERE finished_at IS NULL
+  UNION ALL
+  SELECT declined.id FROM operations CROSS JOIN tasks AS declined ON declined.operation_id = operations.id
+  WHERE operations.status = 'open' AND declined.status = 'declined'
+    AND NOT EXISTS (SELECT 1 FROM tasks WHERE reassigned_from = declined.id)
+)`;
+
 export const tasksCollection: Collection<'tasks'> = {
   name: 'tasks',
   audience: { kind: 'member', column: 'assignee_id' },
   booleanColumns: ['eta_approx'],
-  snapshot: { condition: 'finished_at IS NULL', recentCount: 200 },
+  snapshot: { condition: OPEN_TASK_CONDITION, recentCount: 200 },
   sortColumn: 'created_at',
 };
 

@@ -1,7 +1,8 @@
 import type { BrowserContext } from '@playwright/test';
 
 // Chromium logs these itself, also when the app handles the failure.
-const FAILED_REQUEST_PATTERN = /^(Failed to load resource|WebSocket connection to .* failed)/;
+const FAILED_REQUEST_PATTERN =
+  /^(Failed to load resource|WebSocket connection to .* failed|WebSocket is already in CLOSING)/;
 
 /** Calls `onError` with the text of each uncaught error and each console error in `context`. */
 export function watchPageErrors(context: BrowserContext, onError: (text: string) => void) {

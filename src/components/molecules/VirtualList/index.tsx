@@ -3,9 +3,10 @@ import { Activity, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/assets/theme/metrics';
+import { useHeldWhileCovered } from '@/hooks/navigation/useHeldWhileCovered';
 import { useIsScreenVisible } from '@/hooks/navigation/useIsScreenVisible';
 
-type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+type Props<Item> = FlashListProps<Item> & { data: readonly Item[]; ref?: Ref<FlashListRef<Item>> };
 
 function RowGap(): ReactElement {
   return <View style={styles.gap} />;
@@ -19,6 +20,8 @@ function getItemId({ id }: { id: string }): string {
 export function VirtualList<Item extends { id: string }>(props: Props<Item>): ReactElement {
   // A covered browser screen measures each row as 0 high, and FlashList would render all of them.
   const isPaused = !useIsScreenVisible() && Platform.OS === 'web';
+  // A paused FlashList keeps its row indexes, and throws if its data shrinks.
+  const data = useHeldWhileCovered(props.data);
   return (
     <Activity mode={isPaused ? 'hidden' : 'visible'}>
       <FlashList
@@ -28,6 +31,7 @@ export function VirtualList<Item extends { id: string }>(props: Props<Item>): Re
         keyExtractor={getItemId}
         maintainVisibleContentPosition={{ disabled: true }}
         {...props}
+        data={data}
       />
     </Activity>
   );

@@ -45,9 +45,7 @@ export function OperationCard({ onPress, operation }: Props): ReactElement {
           )
         }
       />
-      {isUnsent && (
-        <InfoLine color="warning" icon={Clock} size="small" text={t('operations.unsent')} />
-      )}
+      {isUnsent && <InfoLine color="warning" icon={Clock} size="small" text={t('common.unsent')} />}
     </Card>
   );
 }

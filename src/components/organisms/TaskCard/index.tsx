@@ -36,11 +36,11 @@ export function TaskCard({ task }: Props): ReactElement {
     <Card onPress={() => navigation.navigate('Task', { taskId: task.id })}>
       <ListRow
         leading={<IncidentIcon type={task.type} />}
-        subtitle={`${assignee?.full_name ?? t('tasks.formerMember')} · ${timing}`}
+        subtitle={`${assignee?.full_name ?? t('common.formerMember')} · ${timing}`}
         title={task.title}
         trailing={<TaskStatusPill status={task.status} />}
       />
-      {isUnsent && <InfoLine color="warning" icon={Clock} size="small" text={t('tasks.unsent')} />}
+      {isUnsent && <InfoLine color="warning" icon={Clock} size="small" text={t('common.unsent')} />}
     </Card>
   );
 }

@@ -31,7 +31,7 @@ export function OperationBanner(): null | ReactElement {
     const subtitleParts = [
       duration,
       t('units.count', { count: unitCount }),
-      isUnsent && t('map.unsent'),
+      isUnsent && t('common.unsent'),
     ];
     return (
       <Card

@@ -21,7 +21,7 @@ export function OwnTaskCard({ task }: Props): ReactElement {
   const isUnsent = useIsUnsent(task.id);
   // The row keeps its ETA while an arrival is unsent.
   const travelSummary = useTravelSummary(isTravelStatus(task.status) ? task : undefined);
-  const subtitleParts = [travelSummary ?? task.address, isUnsent && t('map.unsent')];
+  const subtitleParts = [travelSummary ?? task.address, isUnsent && t('common.unsent')];
 
   return (
     <Card aria-label={task.title}>

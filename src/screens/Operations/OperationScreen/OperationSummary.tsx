@@ -36,7 +36,7 @@ export function OperationSummary({ operation }: Props): ReactElement {
         <InfoLine
           icon={CalendarClock}
           text={t('operations.opened', {
-            name: opener?.full_name ?? t('operations.formerMember'),
+            name: opener?.full_name ?? t('common.formerMember'),
             time: formatDateTime(operation.opened_at),
           })}
         />

@@ -30,7 +30,7 @@ export function PersonRow({ engagement }: Props): ReactElement {
   const member = useRow('members', engagement.member_id);
   const team = useRow('teams', member?.team_id);
   const isUnsent = useIsUnsent(engagement.id);
-  const name = member?.full_name ?? t('operations.formerMember');
+  const name = member?.full_name ?? t('common.formerMember');
   const answer = getAnswer(engagement);
   const isEnding = answer === 'left' || answer === 'took_part' || answer === 'unanswered';
   const changedAt = engagement.ended_at ?? engagement.responded_at ?? engagement.offered_at;
@@ -40,7 +40,7 @@ export function PersonRow({ engagement }: Props): ReactElement {
       leading={<Avatar name={name} ringColor={team?.color} />}
       subtitle={[
         team?.name,
-        isUnsent ? t('operations.unsent') : formatClockTime(changedAt),
+        isUnsent ? t('common.unsent') : formatClockTime(changedAt),
         engagement.decline_reason,
       ]
         .filter(Boolean)

@@ -23,7 +23,7 @@ export function SummaryCard({ task }: Props): ReactElement {
   const team = useRow('teams', assignee?.team_id);
   const eta = useTaskEta(task);
   const isUnsent = useIsUnsent(task.id);
-  const assigneeName = assignee?.full_name ?? t('tasks.formerMember');
+  const assigneeName = assignee?.full_name ?? t('common.formerMember');
   const isStale = eta?.kind === 'stale';
 
   const estimate = (isStale || eta?.kind === 'current') && (
@@ -69,7 +69,7 @@ export function SummaryCard({ task }: Props): ReactElement {
           text={t(`taskDetail.noEta.${eta.kind}`)}
         />
       )}
-      {isUnsent && <InfoLine color="warning" icon={Clock} size="small" text={t('tasks.unsent')} />}
+      {isUnsent && <InfoLine color="warning" icon={Clock} size="small" text={t('common.unsent')} />}
     </Card>
   );
 }

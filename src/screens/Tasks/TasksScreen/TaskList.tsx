@@ -6,7 +6,6 @@ import type { Task } from '@domain/tasks';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { VirtualList } from '@/components/molecules/VirtualList';
 import { TaskCard } from '@/components/organisms/TaskCard';
-import { useHeldWhileCovered } from '@/hooks/navigation/useHeldWhileCovered';
 import { useRowHistory } from '@/hooks/rows/useRowHistory';
 import { useHasRole } from '@/hooks/session/useCurrentMember';
 import type { TaskFilter } from '@/hooks/tasks/taskFilters';
@@ -24,8 +23,6 @@ export function TaskList(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<TaskFilter>('open');
   const tasksByFilter = useTasksByFilter();
-  // A paused FlashList keeps its row indexes, and throws if its data shrinks.
-  const tasks = useHeldWhileCovered(tasksByFilter[filter]);
   const audience = useHasRole('dispatcher') ? 'dispatcher' : 'field';
   const history = useRowHistory('tasks', {}, filter === 'finished');
   const hasOlderTasks = filter === 'finished' && history.hasMore;
@@ -35,7 +32,7 @@ export function TaskList(): ReactElement {
       <OperationsLink />
       <FilterChips filter={filter} onChange={setFilter} tasksByFilter={tasksByFilter} />
       <VirtualList
-        data={tasks}
+        data={tasksByFilter[filter]}
         key={filter}
         ListEmptyComponent={
           hasOlderTasks ? null : (
