@@ -1,6 +1,7 @@
 import { pickRecordingEngagement } from '@domain/engagements';
 import { isAccurateEnough, isFixDue, type FixInput, type TimedCoordinates } from '@domain/fixes';
 import { toTimestamp } from '@domain/time';
+import { isPositionStale } from '@domain/units';
 import type { LocationError, LocationReading } from '@/platform/location';
 import type { Unsubscribe } from '@/platform/types';
 import type { RootState } from '@/store/createStore';
@@ -21,6 +22,7 @@ const selectIsSharing = (state: RootState): boolean => selectSharingState(state)
 /** Watches the device's location exactly while consent holds, and queues fixes on the cadence. */
 export class Tracker {
   private lastQueued: null | TimedCoordinates = null;
+  private latestFix: FixInput | null = null;
   private stopWatch: null | Unsubscribe = null;
 
   constructor(
@@ -42,6 +44,14 @@ export class Tracker {
     context.addCleanup(() => {
       this.stopTracking();
     });
+  }
+
+  /** The last accurate reading, queued or not. Null unless the member is sharing and it is fresh. */
+  findLatestFix(): FixInput | null {
+    const fix = this.latestFix;
+    return fix && !isPositionStale(Date.parse(fix.recorded_at), this.context.clock.now())
+      ? fix
+      : null;
   }
 
   private handleError(error: LocationError): void {
@@ -68,6 +78,8 @@ export class Tracker {
       return;
     }
 
+    const fix = toFixInput(reading, engagement.id, recordedAtMs);
+    this.latestFix = fix;
     const candidate = { lat: reading.lat, lng: reading.lng, recordedAtMs };
     // After the clock steps backward, the cadence would otherwise wait for it to catch up.
     const hasClockSteppedBack =
@@ -75,7 +87,7 @@ export class Tracker {
     try {
       if (hasClockSteppedBack || isFixDue(this.lastQueued, candidate, selectIsEnRoute(state))) {
         this.lastQueued = candidate;
-        await this.outbox.enqueueFix(toFixInput(reading, engagement.id, recordedAtMs));
+        await this.outbox.enqueueFix(fix);
       }
       this.setStatus({ gps: 'ok' });
     } catch {
@@ -101,6 +113,7 @@ export class Tracker {
   private stopTracking(): void {
     this.stopWatch?.();
     this.stopWatch = null;
+    this.latestFix = null;
     this.lastQueued = null;
   }
 }
