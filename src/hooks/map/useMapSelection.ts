@@ -5,10 +5,12 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRow } from '@/hooks/rows/useRows';
 import type { MapPress } from '@/platform/map';
 
-import { UNITS_SOURCE_ID } from './sources/useUnitsSource';
-import { useMapTargets } from './useMapTargets';
-
 export type MapHit = MapPress['hits'][number];
+
+export interface HitAction {
+  /** Omitted for a feature that is selected instead, which shows its card over the map. */
+  openScreen?: (navigation: ReturnType<typeof useAppNavigation>, featureId: string) => void;
+}
 
 interface MapSelection {
   /** The features under the last press, while it hit several and none has been chosen. */
@@ -21,9 +23,8 @@ interface MapSelection {
   selectUnit: (memberId: string) => void;
 }
 
-export function useMapSelection(): MapSelection {
+export function useMapSelection(actionsBySourceId: Record<string, HitAction>): MapSelection {
   const navigation = useAppNavigation();
-  const targets = useMapTargets();
   const [ambiguousHits, setAmbiguousHits] = useState<readonly MapHit[]>([]);
   const [selectedUnitId, setSelectedUnitId] = useState<null | string>(null);
   const selectedUnit = useRow('units', selectedUnitId);
@@ -40,13 +41,11 @@ export function useMapSelection(): MapSelection {
 
   function openHit({ featureId, sourceId }: MapHit): void {
     clearSelection();
-    const targetKind = targets.find(({ id }) => id === featureId)?.kind;
-    if (sourceId === UNITS_SOURCE_ID) {
+    const openScreen = actionsBySourceId[sourceId]?.openScreen;
+    if (openScreen) {
+      openScreen(navigation, featureId);
+    } else {
       setSelectedUnitId(featureId);
-    } else if (targetKind === 'operation') {
-      navigation.navigate('Operation', { operationId: featureId });
-    } else if (targetKind === 'task') {
-      navigation.navigate('Task', { taskId: featureId });
     }
   }
 

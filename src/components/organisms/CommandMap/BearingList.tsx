@@ -8,18 +8,19 @@ import type { Unit } from '@domain/units';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/assets/theme/metrics';
 import { MapUnavailable } from '@/components/molecules/MapUnavailable';
 import { VirtualList } from '@/components/molecules/VirtualList';
-import { TargetRow } from '@/components/organisms/TargetRow';
-import { UnitRow } from '@/components/organisms/UnitRow';
-import { TARGETS_SOURCE_ID } from '@/hooks/map/sources/useTargetsSource';
+import { OPERATIONS_SOURCE_ID } from '@/hooks/map/sources/useOperationsSource';
+import { TASKS_SOURCE_ID } from '@/hooks/map/sources/useTasksSource';
 import { UNITS_SOURCE_ID } from '@/hooks/map/sources/useUnitsSource';
 import { useBearingFormatter } from '@/hooks/map/useBearingFormatter';
-import { useMapTargets, type MapTarget } from '@/hooks/map/useMapTargets';
+import { useMapTargets } from '@/hooks/map/useMapTargets';
 import { useCurrentMember } from '@/hooks/session/useCurrentMember';
 import type { MapViewProps } from '@/platform/map';
 
+import { renderHitRow } from './pressableSources';
+
 type Props = Pick<MapViewProps, 'insets' | 'onPress'> & { units: readonly Unit[] };
 
-type ListItem = MapTarget | { coordinates: Coordinates; id: string; kind: 'unit' };
+type ListItem = { coordinates: Coordinates; id: string; sourceId: string };
 
 /** Replaces the map where none can be drawn. A press on a row is reported as a press on its feature. */
 export function BearingList({ insets, onPress, units }: Props): ReactElement {
@@ -31,9 +32,14 @@ export function BearingList({ insets, onPress, units }: Props): ReactElement {
   const [firstTarget] = targets;
   const ownPosition = getUnitPosition(units.find(({ id }) => id === memberId));
   const referencePoint = ownPosition ?? firstTarget?.coordinates;
+  const targetItems = targets.map(({ coordinates, id, kind }) => ({
+    coordinates,
+    id,
+    sourceId: kind === 'operation' ? OPERATIONS_SOURCE_ID : TASKS_SOURCE_ID,
+  }));
   const unitItems = units.flatMap((unit): ListItem[] => {
     const coordinates = getUnitPosition(unit);
-    return coordinates ? [{ coordinates, id: unit.id, kind: 'unit' }] : [];
+    return coordinates ? [{ coordinates, id: unit.id, sourceId: UNITS_SOURCE_ID }] : [];
   });
 
   function describeReferencePoint(): string {
@@ -45,24 +51,19 @@ export function BearingList({ insets, onPress, units }: Props): ReactElement {
       : t('units.emptyHint');
   }
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
-    const { coordinates, id, kind } = item;
-    const sourceId = kind === 'unit' ? UNITS_SOURCE_ID : TARGETS_SOURCE_ID;
-    const rowProps = {
+  function renderItem({ item }: { item: ListItem }): null | ReactElement {
+    const { coordinates, id, sourceId } = item;
+    const hit = { featureId: id, sourceId };
+    return renderHitRow(hit, {
       bearing: referencePoint && formatBearing(referencePoint, coordinates),
-      onPress: () => onPress?.({ coordinates, hits: [{ featureId: id, sourceId }] }),
-    };
-    return kind === 'unit' ? (
-      <UnitRow {...rowProps} memberId={id} />
-    ) : (
-      <TargetRow {...rowProps} target={item} />
-    );
+      onPress: () => onPress?.({ coordinates, hits: [hit] }),
+    });
   }
 
   return (
     <View style={[styles.container, { paddingBottom: insets?.bottom, paddingTop: insets?.top }]}>
       <VirtualList
-        data={[...targets, ...unitItems]}
+        data={[...targetItems, ...unitItems]}
         ListHeaderComponent={<MapUnavailable hint={describeReferencePoint()} />}
         renderItem={renderItem}
       />

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@domain/tasks';
 import { MapCanvas } from '@/components/organisms/MapCanvas';
+import { useOperationsSource } from '@/hooks/map/sources/useOperationsSource';
 import { useRouteSource } from '@/hooks/map/sources/useRouteSource';
-import { useTargetsSource } from '@/hooks/map/sources/useTargetsSource';
+import { useTasksSource } from '@/hooks/map/sources/useTasksSource';
 import { useUnitsSource } from '@/hooks/map/sources/useUnitsSource';
 import { useTaskRoute } from '@/hooks/map/useTaskRoute';
 import { useLiveUnits } from '@/hooks/units/useLiveUnits';
@@ -27,9 +28,11 @@ export function CommandMap({ extraSources = [], routeTask, ...viewProps }: Props
   const units = useLiveUnits();
   const path = useTaskRoute(routeTask);
   // In drawing order. Each hook keeps its source's identity until its own data changes.
+  // A pressable source also needs an entry in PRESSABLE_SOURCES.
   const sources = [
     useRouteSource(path),
-    useTargetsSource(),
+    useOperationsSource(),
+    useTasksSource(),
     ...extraSources,
     useUnitsSource(units),
   ];

@@ -3,17 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { IncidentIcon } from '@/components/molecules/IncidentIcon';
 import { ListRow } from '@/components/molecules/ListRow';
-import type { MapTarget } from '@/hooks/map/useMapTargets';
+import { useMapTargets } from '@/hooks/map/useMapTargets';
 
 type Props = {
   /** A formatted distance and direction. */
   bearing?: string;
   onPress: () => void;
-  target: MapTarget;
+  /** The id of an open operation or an unfinished task. */
+  targetId: string;
 };
 
-export function TargetRow({ bearing, onPress, target }: Props): ReactElement {
+export function TargetRow({ bearing, onPress, targetId }: Props): null | ReactElement {
   const { t } = useTranslation();
+  const target = useMapTargets().find(({ id }) => id === targetId);
+  if (target === undefined) {
+    return null;
+  }
 
   return (
     <ListRow

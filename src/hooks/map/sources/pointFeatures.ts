@@ -4,6 +4,9 @@ import { toGeoJsonPosition, type Coordinates } from '@domain/geo';
 import type { ThemeColors } from '@/assets/theme/colors';
 import type { MapLayer } from '@/platform/map';
 
+/** Below this zoom, only units, operations and perimeters are labelled. */
+export const DETAIL_LABEL_MIN_ZOOM = 15;
+
 export function createPointFeature(
   coordinates: Coordinates,
   properties: GeoJsonProperties,
@@ -15,6 +18,10 @@ export function createPointFeature(
   };
 }
 
+export function createLabelPaint(textColor: string, colors: ThemeColors): MapLayer['paint'] {
+  return { 'text-color': textColor, 'text-halo-color': colors.page, 'text-halo-width': 1.5 };
+}
+
 /** A dot inside a ring, so that a target differs from a unit by shape as well as by color. */
 export function createTargetLayers(sourceId: string, colors: ThemeColors): MapLayer[] {
   return [
@@ -23,7 +30,7 @@ export function createTargetLayers(sourceId: string, colors: ThemeColors): MapLa
       paint: {
         'circle-color': colors.dangerMark,
         'circle-opacity': 0.2,
-        'circle-radius': ['case', ['==', ['get', 'kind'], 'task'], 14, 20],
+        'circle-radius': 20,
         'circle-stroke-color': colors.dangerMark,
         'circle-stroke-width': 2,
       },

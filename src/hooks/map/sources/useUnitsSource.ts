@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/time/useNow';
 import { getUnitColor } from '@/hooks/units/unitColor';
 import type { MapLayer, MapSource } from '@/platform/map';
 
-import { createPointFeature } from './pointFeatures';
+import { createLabelPaint, createPointFeature } from './pointFeatures';
 
 export const UNITS_SOURCE_ID = 'units';
 
@@ -41,7 +41,7 @@ function createLayers(colors: ThemeColors): MapLayer[] {
         'text-size': 13,
         'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
       },
-      paint: { 'text-color': colors.text, 'text-halo-color': colors.page, 'text-halo-width': 1.5 },
+      paint: createLabelPaint(colors.text, colors),
       type: 'symbol',
     },
   ];

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
 import { ScrollArea } from '@/components/atoms/ScrollArea';
 import { CommandMap } from '@/components/organisms/CommandMap';
+import { PRESSABLE_SOURCES } from '@/components/organisms/CommandMap/pressableSources';
 import { ConnectionBanner } from '@/components/organisms/ConnectionBanner';
 import { UnitCard } from '@/components/organisms/UnitCard';
 import { useActionCamera } from '@/hooks/map/useActionCamera';
@@ -30,7 +31,7 @@ export function MapScreen(): ReactElement {
     topHeight + bottomHeight,
   );
   const { ambiguousHits, clearSelection, handlePress, openHit, selectedUnit, selectUnit } =
-    useMapSelection();
+    useMapSelection(PRESSABLE_SOURCES);
   const { ownTask } = useOwnAssignment();
   const selectedTask = useRow('tasks', selectedUnit?.task_id);
 

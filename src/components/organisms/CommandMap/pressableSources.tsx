@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { TargetRow } from '@/components/organisms/TargetRow';
+import { UnitRow } from '@/components/organisms/UnitRow';
+import { OPERATIONS_SOURCE_ID } from '@/hooks/map/sources/useOperationsSource';
+import { TASKS_SOURCE_ID } from '@/hooks/map/sources/useTasksSource';
+import { UNITS_SOURCE_ID } from '@/hooks/map/sources/useUnitsSource';
+import type { HitAction, MapHit } from '@/hooks/map/useMapSelection';
+
+interface RowProps {
+  /** A formatted distance and direction. */
+  bearing?: string;
+  onPress: () => void;
+}
+
+interface PressableSource extends HitAction {
+  /** Names a feature in the list of overlapping hits, and in the list that replaces the map. */
+  renderRow: (featureId: string, props: RowProps) => ReactElement;
+}
+
+/** Has an entry for each source of the command map that sets `isPressable`, by source id. */
+export const PRESSABLE_SOURCES: Record<string, PressableSource> = {
+  [OPERATIONS_SOURCE_ID]: {
+    openScreen: (navigation, operationId) => navigation.navigate('Operation', { operationId }),
+    renderRow: (operationId, props) => <TargetRow {...props} targetId={operationId} />,
+  },
+  [TASKS_SOURCE_ID]: {
+    openScreen: (navigation, taskId) => navigation.navigate('Task', { taskId }),
+    renderRow: (taskId, props) => <TargetRow {...props} targetId={taskId} />,
+  },
+  [UNITS_SOURCE_ID]: {
+    renderRow: (memberId, props) => <UnitRow {...props} memberId={memberId} />,
+  },
+};
+
+export function renderHitRow(
+  { featureId, sourceId }: MapHit,
+  props: RowProps,
+): null | ReactElement {
+  return PRESSABLE_SOURCES[sourceId]?.renderRow(featureId, props) ?? null;
+}

@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+
+import { getTarget } from '@domain/geo';
+import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useTheme } from '@/hooks/theme/useTheme';
+import type { MapSource } from '@/platform/map';
+import { selectOpenOperations } from '@/store/selectors/mapTargets';
+
+import { createLabelPaint, createPointFeature, createTargetLayers } from './pointFeatures';
+
+export const OPERATIONS_SOURCE_ID = 'operations';
+
+export function useOperationsSource(): MapSource {
+  const { colors } = useTheme();
+  const operations = useAppSelector(selectOpenOperations);
+
+  return useMemo(() => {
+    const features = operations.map((operation) =>
+      createPointFeature(getTarget(operation), { id: operation.id, label: operation.title }),
+    );
+    return {
+      data: { features, type: 'FeatureCollection' },
+      id: OPERATIONS_SOURCE_ID,
+      isPressable: true,
+      layers: [
+        ...createTargetLayers(OPERATIONS_SOURCE_ID, colors),
+        {
+          id: 'operations-label',
+          layout: {
+            'text-field': ['get', 'label'],
+            'text-radial-offset': 2,
+            'text-size': 12,
+            'text-variable-anchor': ['bottom', 'left', 'right', 'top'],
+          },
+          paint: createLabelPaint(colors.danger, colors),
+          type: 'symbol',
+        },
+      ],
+    };
+  }, [colors, operations]);
+}

@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+
+import { getTarget } from '@domain/geo';
+import { isFinalStatus } from '@domain/tasks';
+import type { ThemeColors } from '@/assets/theme/colors';
+import { useRows } from '@/hooks/rows/useRows';
+import { useTheme } from '@/hooks/theme/useTheme';
+import type { MapLayer, MapSource } from '@/platform/map';
+
+import { createLabelPaint, createPointFeature, DETAIL_LABEL_MIN_ZOOM } from './pointFeatures';
+
+export const TASKS_SOURCE_ID = 'tasks';
+
+function createLayers(colors: ThemeColors): MapLayer[] {
+  return [
+    {
+      id: 'tasks-ring',
+      paint: {
+        'circle-color': colors.page,
+        'circle-radius': 4,
+        'circle-stroke-color': colors.dangerMark,
+        'circle-stroke-width': 2.5,
+      },
+      type: 'circle',
+    },
+    {
+      id: 'tasks-label',
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-radial-offset': 0.9,
+        'text-size': 12,
+        'text-variable-anchor': ['bottom', 'left', 'right', 'top'],
+      },
+      minzoom: DETAIL_LABEL_MIN_ZOOM,
+      paint: createLabelPaint(colors.mutedText, colors),
+      type: 'symbol',
+    },
+  ];
+}
+
+/** The targets that a unit has yet to reach. On scene, the unit itself marks the spot. */
+export function useTasksSource(): MapSource {
+  const { colors } = useTheme();
+  const tasks = useRows('tasks');
+
+  return useMemo(() => {
+    const features = tasks
+      .filter(({ status }) => status !== 'on_scene' && !isFinalStatus(status))
+      .map((task) => createPointFeature(getTarget(task), { id: task.id, label: task.title }));
+    return {
+      data: { features, type: 'FeatureCollection' },
+      id: TASKS_SOURCE_ID,
+      isPressable: true,
+      layers: createLayers(colors),
+    };
+  }, [colors, tasks]);
+}
