@@ -1,5 +1,6 @@
 /** Every error code of the API, with its HTTP status. The app translates the code. */
 export const HTTP_STATUS_BY_ERROR_CODE = {
+  backup_request_cancelled: 409,
   email_taken: 409,
   engagement_closed: 409,
   forbidden: 403,

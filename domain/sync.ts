@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { BackupRequest } from './backupRequests';
 import type { Engagement } from './engagements';
 import type { Timestamp } from './fields';
 import type { Member } from './members';
@@ -11,6 +12,7 @@ import type { Unit } from './units';
 
 /** Every collection that is replicated to devices, by its table name. */
 export interface RowByCollection {
+  backup_requests: BackupRequest;
   engagements: Engagement;
   members: Member;
   operations: Operation;
@@ -24,6 +26,7 @@ export type CollectionName = keyof RowByCollection;
 
 /** The socket event that carries a changed row of each collection. */
 export const EVENT_BY_COLLECTION = {
+  backup_requests: 'backup:change',
   engagements: 'engagement:change',
   members: 'member:change',
   operations: 'operation:change',

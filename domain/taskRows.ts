@@ -1,3 +1,4 @@
+import type { BackupRequest } from './backupRequests';
 import { NO_ETA } from './eta';
 import { UNSYNCED_SEQ, type Author, type Timestamp } from './fields';
 import type { Reassignment, Task, TaskInput } from './tasks';
@@ -11,6 +12,7 @@ export function buildOfferedTask(input: TaskInput, author: Author, now: Timestam
     address: input.address || null,
     assignee_id: input.assignee_id,
     backup_of: null,
+    backup_request_id: null,
     created_at: now,
     created_by: author.id,
     description: input.description ?? '',
@@ -32,6 +34,16 @@ export function buildOfferedTask(input: TaskInput, author: Author, now: Timestam
   };
 }
 
+/** A backup task joins the requester's operation, unless it names one itself. */
+export function linkBackupTask(task: Task, request: BackupRequest): Task {
+  return {
+    ...task,
+    backup_of: request.task_id,
+    backup_request_id: request.id,
+    operation_id: task.operation_id ?? request.operation_id,
+  };
+}
+
 export function buildReplacementTask(
   task: Task,
   reassignment: Reassignment,
@@ -41,6 +53,7 @@ export function buildReplacementTask(
   return {
     ...buildOfferedTask({ ...task, ...reassignment }, author, now),
     backup_of: task.backup_of,
+    backup_request_id: task.backup_request_id,
     reassigned_from: task.id,
   };
 }

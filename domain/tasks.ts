@@ -29,6 +29,7 @@ export interface Task extends EtaFields, IncidentDetails, SyncedRow {
   assignee_id: string;
   /** The task that requested this one as backup. */
   backup_of: null | string;
+  backup_request_id: null | string;
   created_at: Timestamp;
   created_by: string;
   description: string;
@@ -48,6 +49,7 @@ const descriptionSchema = createTextSchema(0, MAX_DESCRIPTION_LENGTH);
 
 export const taskInputSchema = incidentDetailsSchema.extend({
   assignee_id: idSchema,
+  backup_request_id: idSchema.nullish(),
   description: descriptionSchema.nullish(),
   id: idSchema,
   operation_id: idSchema.nullish(),

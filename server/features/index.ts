@@ -1,6 +1,7 @@
 import type { CollectionRegistry } from '@server/core/collection';
 
 import { authFeature } from './auth';
+import { backupRequestsCollection, backupRequestsFeature } from './backupRequests';
 import { engagementsCollection, engagementsFeature } from './engagements';
 import { etaFeature } from './eta';
 import type { Feature } from './feature';
@@ -18,6 +19,7 @@ export const FEATURES: readonly Feature[] = [
   // First, because Express tries routes in order and most requests are fixes.
   fixesFeature,
   authFeature,
+  backupRequestsFeature,
   engagementsFeature,
   etaFeature,
   membersFeature,
@@ -30,6 +32,7 @@ export const FEATURES: readonly Feature[] = [
 ];
 
 export const COLLECTIONS: CollectionRegistry = {
+  backup_requests: backupRequestsCollection,
   engagements: engagementsCollection,
   members: membersCollection,
   operations: operationsCollection,

@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@domain/errors';
 
 export const errors = {
+  backup_request_cancelled: 'This backup request has been cancelled.',
   device_storage: 'Could not save on this device. Free up some space and try again.',
   email_taken: 'An account with this email already exists.',
   engagement_closed: 'This assignment was already answered or has ended.',

@@ -1,6 +1,7 @@
 import type { errors as english } from '../en/errors';
 
 export const errors: typeof english = {
+  backup_request_cancelled: 'Bu destek talebi iptal edildi.',
   device_storage: 'Bu cihaza kaydedilemedi. Yer açıp tekrar deneyin.',
   email_taken: 'Bu e-posta adresiyle kayıtlı bir hesap zaten var.',
   engagement_closed: 'Bu görevlendirme zaten yanıtlandı veya sona erdi.',

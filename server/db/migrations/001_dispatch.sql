@@ -129,6 +129,7 @@ CREATE TABLE tasks (
   eta_approx INTEGER,
   eta_updated_at TEXT,
   backup_of TEXT,
+  backup_request_id TEXT,
   reassigned_from TEXT UNIQUE,
   created_by TEXT NOT NULL,
   created_at TEXT NOT NULL,
@@ -142,6 +143,7 @@ CREATE TABLE tasks (
   FOREIGN KEY (org_id, assignee_id) REFERENCES members (org_id, id),
   FOREIGN KEY (org_id, created_by) REFERENCES members (org_id, id),
   FOREIGN KEY (org_id, backup_of) REFERENCES tasks (org_id, id),
+  FOREIGN KEY (org_id, backup_request_id) REFERENCES backup_requests (org_id, id),
   FOREIGN KEY (org_id, reassigned_from) REFERENCES tasks (org_id, id)
 ) STRICT;
 CREATE INDEX tasks_by_seq ON tasks (org_id, seq);
@@ -151,6 +153,7 @@ CREATE INDEX tasks_by_assignee ON tasks (org_id, assignee_id, created_at, id);
 CREATE INDEX tasks_by_assignee_seq ON tasks (org_id, assignee_id, seq);
 CREATE INDEX tasks_by_operation ON tasks (org_id, operation_id, created_at, id);
 CREATE INDEX tasks_by_status ON tasks (org_id, status, created_at, id);
+CREATE INDEX tasks_by_backup_request ON tasks (org_id, backup_request_id);
 CREATE INDEX tasks_by_finish ON tasks (org_id, finished_at, assignee_id);
 
 -- Apart from tasks, so that the geometry is not broadcast with every ETA.

@@ -1,4 +1,4 @@
-import { buildOfferedTask, buildReplacementTask } from '@domain/taskRows';
+import { buildOfferedTask, buildReplacementTask, linkBackupTask } from '@domain/taskRows';
 import {
   canReassignTask,
   isFinalStatus,
@@ -12,6 +12,7 @@ import type { MemberWriteContext } from '@server/core/context';
 import { findRow, getRow, selectRows } from '@server/core/rowReads';
 import { createRowOnce, insertRow, updateRow, type Created } from '@server/core/rowWrites';
 
+import { getAssignableRequest } from '../backupRequests/linkedTasks';
 import { endEngagements, listOpenEngagements } from '../engagements/endings';
 import { offerEngagement } from '../engagements/offers';
 import { getActiveMember } from '../members/activeMembers';
@@ -32,9 +33,14 @@ function offerTask(context: MemberWriteContext, newTask: Task): Task {
 }
 
 export function createTask(context: MemberWriteContext, input: TaskInput): Created<Task> | Task {
-  return createRowOnce(context, 'tasks', { authorColumn: 'created_by', id: input.id }, () =>
-    offerTask(context, buildOfferedTask(input, context.caller, context.now)),
-  );
+  return createRowOnce(context, 'tasks', { authorColumn: 'created_by', id: input.id }, () => {
+    const task = buildOfferedTask(input, context.caller, context.now);
+    if (!input.backup_request_id) {
+      return offerTask(context, task);
+    }
+    const request = getAssignableRequest(context, input.backup_request_id);
+    return offerTask(context, linkBackupTask(task, request));
+  });
 }
 
 /** Cancels the task, unless it was declined, and offers a linked copy to the new assignee. */
@@ -66,11 +72,13 @@ export function reassignTask(
           'assignee_id',
         );
       }
-      endEngagements(context, listOpenEngagements(context, 'task_id', id), 'task_cancelled');
-      return offerTask(
+      // Offered first, so that a linked backup request does not reopen in between.
+      const replacement = offerTask(
         context,
         buildReplacementTask(task, reassignment, context.caller, context.now),
       );
+      endEngagements(context, listOpenEngagements(context, 'task_id', id), 'task_cancelled');
+      return replacement;
     },
   );
 }

@@ -1,0 +1,119 @@
+import { z } from 'zod';
+
+import type { ErrorCode } from './errors';
+import {
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+  UNSYNCED_SEQ,
+  type SyncedRow,
+  type Timestamp,
+} from './fields';
+import { fixInputSchema, type FixInput } from './fixes';
+import { getTarget, type Coordinates } from './geo';
+import { isFinalStatus, type Task } from './tasks';
+
+export const MIN_BACKUP_COUNT = 1;
+export const MAX_BACKUP_COUNT = 10;
+export const MAX_BACKUP_NOTE_LENGTH = 500;
+
+export interface BackupPosition extends Coordinates {
+  /** The engagement of the fix that was copied. Its end starts the retention period. */
+  position_engagement_id: null | string;
+  position_recorded_at: null | Timestamp;
+  /** `target` means that the coordinates are the task's, not the requester's. */
+  position_source: 'fix' | 'target';
+}
+
+export interface BackupRequest extends BackupPosition, SyncedRow {
+  /** The number of linked tasks that are neither declined nor cancelled. */
+  assigned_count: number;
+  cancelled_at: null | Timestamp;
+  cancelled_by: null | string;
+  count: number;
+  created_at: Timestamp;
+  note: string;
+  operation_id: null | string;
+  requester_id: string;
+  status: 'assigned' | 'cancelled' | 'open';
+  task_id: string;
+}
+
+export const backupDetailsSchema = z.object({
+  count: z.number().int().min(MIN_BACKUP_COUNT).max(MAX_BACKUP_COUNT),
+  note: createTextSchema(0, MAX_BACKUP_NOTE_LENGTH).nullish(),
+});
+export type BackupDetails = z.output<typeof backupDetailsSchema>;
+
+export const backupRequestInputSchema = backupDetailsSchema.extend({
+  at: timestampSchema.optional(),
+  // An invalid fix never fails the request.
+  fix: fixInputSchema.nullish().catch(null),
+  id: idSchema,
+  task_id: idSchema,
+});
+export type BackupRequestInput = z.output<typeof backupRequestInputSchema>;
+
+/** Returns why the assignee of `task` cannot request backup, or null if they can. */
+export function findBackupRequestError({ status }: Task): ErrorCode | null {
+  if (isFinalStatus(status)) {
+    return 'task_finished';
+  }
+  return status === 'offered' ? 'task_not_accepted' : null;
+}
+
+/** The position of `fix`, or the target of `task` without one. */
+export function buildBackupPosition(task: Task, fix: FixInput | null): BackupPosition {
+  const { lat, lng } = fix ?? getTarget(task);
+  return {
+    lat,
+    lng,
+    position_engagement_id: fix?.engagement_id ?? null,
+    position_recorded_at: fix?.recorded_at ?? null,
+    position_source: fix ? 'fix' : 'target',
+  };
+}
+
+export function buildBackupRequest(
+  input: BackupRequestInput,
+  task: Task,
+  createdAt: Timestamp,
+): BackupRequest {
+  return {
+    ...buildBackupPosition(task, input.fix ?? null),
+    assigned_count: 0,
+    cancelled_at: null,
+    cancelled_by: null,
+    count: input.count,
+    created_at: createdAt,
+    id: input.id,
+    note: input.note ?? '',
+    operation_id: task.operation_id,
+    org_id: task.org_id,
+    requester_id: task.assignee_id,
+    seq: UNSYNCED_SEQ,
+    status: 'open',
+    task_id: task.id,
+  };
+}
+
+/** The fields that change when `request` has `assignedCount` linked tasks. Cancelled is final. */
+export function createAssignmentPatch(
+  request: BackupRequest,
+  assignedCount: number,
+): Partial<BackupRequest> {
+  if (request.status === 'cancelled') {
+    return { assigned_count: assignedCount };
+  }
+  return {
+    assigned_count: assignedCount,
+    status: assignedCount >= request.count ? 'assigned' : 'open',
+  };
+}
+
+export function createCancellationPatch(
+  memberId: null | string,
+  cancelledAt: Timestamp,
+): Partial<BackupRequest> {
+  return { cancelled_at: cancelledAt, cancelled_by: memberId, status: 'cancelled' };
+}

@@ -1,0 +1,60 @@
+import { buildBackupPosition, type BackupRequest } from '@domain/backupRequests';
+import type { Timestamp } from '@domain/fields';
+import { FIX_RETENTION_MS, type FixInput, type PositionFix } from '@domain/fixes';
+import { HOUR_MS, toTimestamp } from '@domain/time';
+import type { MemberWriteContext, WriteContext } from '@server/core/context';
+import type { Job } from '@server/core/jobs';
+import { findRow, getRow, selectRows } from '@server/core/rowReads';
+import { updateRow } from '@server/core/rowWrites';
+import { writeAsSystem } from '@server/core/transactions';
+
+import { storeFixBatch } from '../fixes/intake';
+
+/** Returns the `recorded_at` of `fix` if intake stored it, now or earlier, and null if it was refused. */
+function storeAttachedFix(context: MemberWriteContext, fix: FixInput): null | Timestamp {
+  const { dropped } = storeFixBatch(context, [fix]);
+  return dropped.every(({ reason }) => reason === 'duplicate') ? fix.recorded_at : null;
+}
+
+/** The attached fix if it passes the consent rule, otherwise the fix behind the caller's marker. */
+export function resolveRequesterFix(
+  context: MemberWriteContext,
+  attachedFix: FixInput | null | undefined,
+): null | PositionFix {
+  const { caller, db } = context;
+  const attachedAt = attachedFix ? storeAttachedFix(context, attachedFix) : null;
+  const recordedAt = attachedAt ?? findRow(context, 'units', caller.id)?.recorded_at;
+  if (!recordedAt) {
+    return null;
+  }
+  // Not an equality: for a fix dated in the future, the unit holds the time of arrival.
+  const fix = db.queryRow<PositionFix>(
+    'SELECT * FROM fixes WHERE member_id = ? AND recorded_at >= ? ORDER BY recorded_at LIMIT 1',
+    caller.id,
+    recordedAt,
+  );
+  return fix ?? null;
+}
+
+function resetPositionsToTarget(context: WriteContext, requests: readonly BackupRequest[]): void {
+  for (const { id, task_id } of requests) {
+    const task = getRow(context, 'tasks', task_id);
+    updateRow(context, 'backup_requests', id, buildBackupPosition(task, null));
+  }
+}
+
+export const positionRetentionJob: Job = {
+  name: 'clear-expired-backup-request-positions',
+  intervalMs: HOUR_MS,
+  run: (services, orgId) =>
+    writeAsSystem(services, orgId, (context) => {
+      const expiredRequests = selectRows(
+        context,
+        'backup_requests',
+        `WHERE position_source = 'fix'
+           AND (SELECT ended_at FROM engagements WHERE id = position_engagement_id) < ?`,
+        toTimestamp(services.clock.now() - FIX_RETENTION_MS),
+      );
+      resetPositionsToTarget(context, expiredRequests);
+    }),
+};
