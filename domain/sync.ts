@@ -4,6 +4,7 @@ import type { BackupRequest } from './backupRequests';
 import type { Engagement } from './engagements';
 import type { Timestamp } from './fields';
 import type { Member } from './members';
+import type { Channel, Message, ReadMarker } from './messages';
 import type { Operation } from './operations';
 import type { Organization } from './organizations';
 import type { Task } from './tasks';
@@ -13,10 +14,13 @@ import type { Unit } from './units';
 /** Every collection that is replicated to devices, by its table name. */
 export interface RowByCollection {
   backup_requests: BackupRequest;
+  channels: Channel;
   engagements: Engagement;
   members: Member;
+  messages: Message;
   operations: Operation;
   organizations: Organization;
+  read_markers: ReadMarker;
   tasks: Task;
   teams: Team;
   units: Unit;
@@ -27,10 +31,13 @@ export type CollectionName = keyof RowByCollection;
 /** The socket event that carries a changed row of each collection. */
 export const EVENT_BY_COLLECTION = {
   backup_requests: 'backup:change',
+  channels: 'channel:change',
   engagements: 'engagement:change',
   members: 'member:change',
+  messages: 'message:new',
   operations: 'operation:change',
   organizations: 'organization:change',
+  read_markers: 'read_marker:change',
   tasks: 'task:update',
   teams: 'team:change',
   units: 'unit:change',

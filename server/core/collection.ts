@@ -1,10 +1,15 @@
 import type { Role } from '@domain/members';
+import type { Channel } from '@domain/messages';
 import type { CollectionName, RowByCollection } from '@domain/sync';
 
 type ColumnName<Name extends CollectionName> = Extract<keyof RowByCollection[Name], string>;
 
-/** Which field members may read a row. Dispatchers and admins read every row of their organization. */
-export type Audience = { column: string; kind: 'member' } | { kind: 'organization' };
+/**
+ * Who may read a row: everyone, the members of the channel in `column`, or the member in `column`.
+ * Dispatchers and admins read every row of their organization, except another `owner`'s.
+ */
+export type Audience =
+  { column: string; kind: 'channel' | 'member' | 'owner' } | { kind: 'organization' };
 
 /** Who a row is presented to. `id` is null when one copy goes to every member of a role. */
 export interface Viewer {
@@ -16,6 +21,8 @@ export interface Viewer {
 export interface Collection<Name extends CollectionName> {
   audience: Audience;
   booleanColumns?: ColumnName<Name>[];
+  /** With each channel that `/sync` sends go this many of its rows, highest `sortColumn` first. */
+  getRowCountPerChannel?: (channel: Channel) => number;
   jsonColumns?: ColumnName<Name>[];
   /** The table name. */
   name: Name;

@@ -22,7 +22,7 @@ export function selectAudienceRows<Name extends CollectionName>(
   suffix = '',
 ): RowByCollection[Name][] {
   const audienceCondition = getAudienceCondition(
-    context.services.collections[name].audience,
+    context.services.collections[name],
     context.caller.role,
   );
   return selectRows(

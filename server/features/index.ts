@@ -7,6 +7,12 @@ import { etaFeature } from './eta';
 import type { Feature } from './feature';
 import { fixesFeature } from './fixes';
 import { membersCollection, membersFeature } from './members';
+import {
+  channelsCollection,
+  messagesCollection,
+  messagesFeature,
+  readMarkersCollection,
+} from './messages';
 import { operationsCollection, operationsFeature } from './operations';
 import { organizationsCollection } from './organizations';
 import { syncFeature } from './sync';
@@ -23,6 +29,7 @@ export const FEATURES: readonly Feature[] = [
   engagementsFeature,
   etaFeature,
   membersFeature,
+  messagesFeature,
   operationsFeature,
   syncFeature,
   systemFeature,
@@ -33,10 +40,13 @@ export const FEATURES: readonly Feature[] = [
 
 export const COLLECTIONS: CollectionRegistry = {
   backup_requests: backupRequestsCollection,
+  channels: channelsCollection,
   engagements: engagementsCollection,
   members: membersCollection,
+  messages: messagesCollection,
   operations: operationsCollection,
   organizations: organizationsCollection,
+  read_markers: readMarkersCollection,
   tasks: tasksCollection,
   teams: teamsCollection,
   units: unitsCollection,

@@ -25,6 +25,10 @@ function getHandshakeToken({ handshake }: MemberSocket): string {
 
 /** The member whose right to read changes with this row, if there is one. */
 function findAffectedMemberId(change: RowChange): null | string {
+  // Accepting opens the operation's channel.
+  if (isChangeOf(change, 'engagements') && change.row.state === 'accepted') {
+    return change.row.member_id;
+  }
   return isChangeOf(change, 'members') ? change.row.id : null;
 }
 

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 
 import type { SyncedRow } from '@domain/fields';
+import type { Channel } from '@domain/messages';
 import { COLLECTION_NAMES, type CollectionName, type RowBatch, type SyncPage } from '@domain/sync';
 import type { MemberReadContext } from '@server/core/context';
 import { presentRows, selectAudienceRows } from '@server/core/visibleRows';
@@ -53,6 +54,42 @@ function listChangedRows(
   return presentRows(context, name, selectAudienceRows(context, name, filter, 'ORDER BY seq'));
 }
 
+function deduplicateRows<Row extends SyncedRow>(rows: Row[]): Row[] {
+  return [...new Map(rows.map((row) => [row.id, row])).values()];
+}
+
+/** A device may be receiving a channel for the first time, so these rows go whatever their `seq`. */
+function listChannelRows(
+  context: MemberReadContext,
+  name: CollectionName,
+  channels: Channel[],
+): SyncedRow[] {
+  const { getRowCountPerChannel, sortColumn } = context.services.collections[name];
+  if (getRowCountPerChannel === undefined) {
+    return [];
+  }
+  return channels.flatMap((channel) =>
+    selectAudienceRows(
+      context,
+      name,
+      { condition: 'channel_id = ?', parameters: [channel.id, getRowCountPerChannel(channel)] },
+      `ORDER BY ${sortColumn} DESC LIMIT ?`,
+    ),
+  );
+}
+
+function addChannelRows(context: MemberReadContext, rows: RowBatch): RowBatch {
+  return Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [
+      name,
+      deduplicateRows([
+        ...(rows[name] ?? []),
+        ...listChannelRows(context, name, rows.channels ?? []),
+      ]),
+    ]),
+  );
+}
+
 function listSnapshotRows(context: MemberReadContext, name: CollectionName): SyncedRow[] {
   const { condition, recentCount } = context.services.collections[name].snapshot;
   const rows = [
@@ -64,7 +101,7 @@ function listSnapshotRows(context: MemberReadContext, name: CollectionName): Syn
       'ORDER BY seq DESC LIMIT ?',
     ),
   ];
-  return presentRows(context, name, [...new Map(rows.map((row) => [row.id, row])).values()]);
+  return presentRows(context, name, deduplicateRows(rows));
 }
 
 export function readSyncPage(context: MemberReadContext, cursor: string | undefined): SyncPage {
@@ -84,7 +121,7 @@ export function readSyncPage(context: MemberReadContext, cursor: string | undefi
     ]),
   );
   return {
-    ...rows,
+    ...addChannelRows(context, rows),
     cursor: `${toSeq}.${accessKey}`,
     epoch: state.epoch,
     more: toSeq < state.last_seq,
