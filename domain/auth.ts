@@ -32,6 +32,31 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.output<typeof credentialsSchema>;
 
+export const passwordChangeSchema = z.object({
+  current_password: credentialsSchema.shape.password,
+  new_password: newPasswordSchema,
+});
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
+
+export const SIGN_IN_CODE_LENGTH = 8;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+export const MAX_CODE_ATTEMPTS = 5;
+/** Per account. Together with `MAX_CODE_ATTEMPTS` it bounds the guesses in an hour. */
+export const MAX_CODES_PER_HOUR = 5;
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+export const codeSignInSchema = z.object({
+  code: z
+    .string()
+    .overwrite((code) => code.replaceAll(/[\s-]/g, ''))
+    .min(SIGN_IN_CODE_LENGTH)
+    .max(SIGN_IN_CODE_LENGTH),
+  email: emailSchema,
+  new_password: newPasswordSchema,
+});
+export type CodeSignIn = z.output<typeof codeSignInSchema>;
+
 export interface SessionGrant {
   member: Member;
   token: string;

@@ -51,6 +51,7 @@ export const fixBatchSchema = z.object({ fixes: z.array(z.unknown()) });
 
 export type FixDropReason =
   | 'duplicate'
+  | 'expired'
   | 'future'
   | 'inaccurate'
   | 'invalid'

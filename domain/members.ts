@@ -40,6 +40,11 @@ export function hasRole(member: { role: Role }, minimumRole: Role): boolean {
   return ROLES.indexOf(member.role) >= ROLES.indexOf(minimumRole);
 }
 
+/** True for someone who was never approved. */
+export function isApplicant({ status }: { status: MemberStatus }): boolean {
+  return status === 'pending' || status === 'rejected';
+}
+
 const NEXT_MEMBER_STATUSES: Record<MemberStatus, MemberStatus[]> = {
   active: ['suspended'],
   pending: ['active', 'rejected'],

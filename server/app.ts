@@ -7,6 +7,7 @@ import { scheduleJob } from './core/jobs';
 import { FEATURES } from './features';
 import { createExpressApp } from './http/expressApp';
 import { createHttpServer } from './http/httpServer';
+import { requireTls } from './http/requireTls';
 import { createSocketServer } from './realtime/socketServer';
 import { createServices } from './services';
 
@@ -28,6 +29,10 @@ export async function startServer(
   const routes = FEATURES.flatMap((feature) => feature.routes);
   const httpServer = createHttpServer(createExpressApp(services, routes, webAppDirectory), config);
   const io = createSocketServer(httpServer, services);
+  if (config.isTlsRequired) {
+    // Handshakes bypass Express's middleware, but createHttpServer makes them Express requests too.
+    io.engine.use(requireTls);
+  }
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
 
   const stopCallbacks = FEATURES.flatMap(({ jobs = [], startListeners }) => [

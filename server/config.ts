@@ -2,13 +2,24 @@ import { BlockList, isIPv6 } from 'node:net';
 import path from 'node:path';
 import { z } from 'zod';
 
+import { parseServerAddress } from '@domain/serverAddress';
+
 const loopbackAddresses = new BlockList();
 loopbackAddresses.addSubnet('127.0.0.0', 8);
 loopbackAddresses.addAddress('::1', 'ipv6');
 
-function isLoopbackHost(host: string): boolean {
+export function isLoopbackHost(host: string): boolean {
   return host === 'localhost' || loopbackAddresses.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
 }
+
+const publicUrlSchema = z.string().transform((text, context) => {
+  const address = parseServerAddress(text);
+  if ('error' in address) {
+    context.addIssue(`Expected an https:// address, received one that is ${address.error}`);
+    return z.NEVER;
+  }
+  return address.origin;
+});
 
 const configSchema = z
   .object({
@@ -18,12 +29,18 @@ const configSchema = z
       .default('data')
       .transform((directory) => path.resolve(directory)),
     HOST: z.string().default('127.0.0.1'),
+    /** The sender of sign-in codes: an address, or `Name <address>`. */
+    MAIL_FROM: z.string().includes('@').optional(),
     /** A map style to draw instead of Mapbox's own. */
     MAP_STYLE_URL: z.url().optional(),
     /** A public Mapbox token. Members' devices receive it, so a secret (sk.) token is refused. */
     MAPBOX_TOKEN: z.string().startsWith('pk.').optional(),
     /** 0 picks a free port. */
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    /** The origin at which members reach the server. Invite links use it. */
+    PUBLIC_URL: publicUrlSchema.optional(),
+    /** `smtps://user:password@host`, or `smtp://…`, which must offer STARTTLS unless it is on loopback. */
+    SMTP_URL: z.url({ hostname: /./, protocol: /^smtps?$/ }).optional(),
     /** PEM files. With both set, the server speaks HTTPS and WSS itself. */
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
@@ -31,6 +48,9 @@ const configSchema = z
     TRUST_PROXY: z
       .union([z.coerce.number().int().min(0), z.stringbool().transform(Number), z.string()])
       .optional(),
+  })
+  .refine((config) => !config.SMTP_URL || Boolean(config.MAIL_FROM), {
+    error: 'SMTP_URL is set, so set MAIL_FROM',
   })
   .refine((config) => Boolean(config.TLS_CERT_FILE) === Boolean(config.TLS_KEY_FILE), {
     error: 'Set TLS_CERT_FILE and TLS_KEY_FILE together',
@@ -42,7 +62,8 @@ const configSchema = z
       error:
         'HOST is not a loopback address, so set TLS_CERT_FILE and TLS_KEY_FILE, or TRUST_PROXY for a proxy that provides TLS',
     },
-  );
+  )
+  .transform((config) => ({ ...config, isTlsRequired: !isLoopbackHost(config.HOST) }));
 
 export type Config = z.output<typeof configSchema>;
 

@@ -5,6 +5,7 @@ import { startServer } from './app';
 import { parseConfig } from './config';
 import { getRoadGraphDirectory, openDatabase } from './dataDirectory';
 import { exitWithError } from './exitWithError';
+import { createSmtpMailer } from './mail/smtpMailer';
 import { loadRouter } from './routing/valhallaRouter';
 
 async function runServer(): Promise<void> {
@@ -13,7 +14,7 @@ async function runServer(): Promise<void> {
   const db = openDatabase(config);
   const router = loadRouter(getRoadGraphDirectory(config), logger);
   const server = await startServer(
-    { clock: Date, config, db, logger, router },
+    { clock: Date, config, db, logger, mailer: createSmtpMailer(config), router },
     path.join(__dirname, '../web'),
   );
   logger.info(`Kerteriz is listening on ${server.url}`);

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@domain/geo';
 import type { LocationReading } from '@/platform/location';
+import type { Mail } from '@server/mail/mailer';
 
 export const FRAME_NAMES = ['desk', 'phone'] as const;
 export type FrameName = (typeof FRAME_NAMES)[number];
@@ -26,6 +27,8 @@ export interface DemoState {
   /** Each frame has its own port, and so its own origin and browser storage. */
   framePorts: Record<FrameName, number>;
   frames: Record<FrameName, FrameState>;
+  /** What the server has sent, newest first. */
+  mails: ({ id: string } & Mail)[];
 }
 
 export interface GpsRequest {

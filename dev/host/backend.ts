@@ -17,6 +17,7 @@ import { startSimulation } from '../simulation/startSimulation';
 import { StreetNetwork } from '../simulation/streetNetwork';
 import type { Streets } from '../streets/loadStreets';
 import { createInitialFrames, type DemoStore } from './demoStore';
+import { createMailboxMailer } from './mailbox';
 
 const logger = pino({ level: 'warn' });
 
@@ -60,10 +61,17 @@ export class Backend {
 
     const clock = new SeedClock();
     const db = openDatabase(config);
-    const server = await startServer({ clock, config, db, logger, router: await this.router });
+    const server = await startServer({
+      clock,
+      config,
+      db,
+      logger,
+      mailer: createMailboxMailer(store),
+      router: await this.router,
+    });
     if (needsSeeding) {
       const dataset = await seedDemoData(server, clock);
-      store.updateState({ dataset, frames: createInitialFrames() });
+      store.updateState({ dataset, frames: createInitialFrames(), mails: [] });
     }
     const stopSimulation = startSimulation({
       fleet,

@@ -17,6 +17,7 @@ export class DemoStore {
       dataset: null,
       framePorts: { desk: 0, phone: 0 },
       frames: createInitialFrames(),
+      mails: [],
       ...(readJsonFile(filePath) as Partial<DemoState> | undefined),
     };
   }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FRAME_NAMES } from '../control/demoState';
 import { ResetControl } from './controls/ResetControl';
 import { FramePanel } from './FramePanel';
+import { Mailbox } from './Mailbox';
 import { useDemoState } from './useDemoState';
 
 export function DemoPage(): ReactElement {
@@ -19,6 +20,7 @@ export function DemoPage(): ReactElement {
         ) : (
           <p>Accept the task on the phone, tap En route, and watch the unit drive on the map.</p>
         )}
+        <Mailbox mails={state?.mails ?? []} />
         <ResetControl isDisabled={!dataset || isStopped} />
       </header>
       {dataset ? (

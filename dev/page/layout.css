@@ -56,6 +56,26 @@ p {
 .page-header > p {
   flex: 1;
 }
+.mailbox {
+  width: min(420px, 100vw - 32px);
+  max-height: 70dvh;
+  margin-top: 56px;
+  padding: 16px;
+  border: 1px solid var(--controlBorder);
+  border-radius: 16px;
+  background: var(--card);
+  color: var(--text);
+}
+.mailbox article {
+  display: grid;
+  gap: 8px;
+  white-space: pre-line;
+}
+.mailbox article + article {
+  margin-top: 16px;
+  padding-top: 16px;
+  border-top: 1px solid var(--line);
+}
 .loading {
   margin: auto;
 }

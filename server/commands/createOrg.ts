@@ -1,14 +1,14 @@
 import { Command } from 'commander';
 import { z } from 'zod';
 
-import { emailSchema, newPasswordSchema } from '@domain/auth';
+import { emailSchema } from '@domain/auth';
 import { fullNameSchema } from '@domain/members';
 import { organizationNameSchema } from '@domain/organizations';
 import { parseInput } from '@server/core/apiError';
 import { hashPassword } from '@server/features/auth/passwords';
 import { createOrganization } from '@server/features/organizations/createOrganization';
 
-import { readPassword } from './readPassword';
+import { readNewPassword } from './readPassword';
 import { runWithServices } from './runWithServices';
 
 const optionsSchema = z.object({
@@ -28,9 +28,7 @@ export const createOrgCommand = new Command('create-org')
   .option('--json', 'print {id, join_code} as JSON')
   .action(async (rawOptions: unknown) => {
     const options = parseInput(optionsSchema, rawOptions);
-    const { password } = parseInput(z.object({ password: newPasswordSchema }), {
-      password: await readPassword("Admin's password"),
-    });
+    const password = await readNewPassword("Admin's password");
     const account = {
       email: options.adminEmail,
       full_name: options.adminName,

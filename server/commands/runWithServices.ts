@@ -13,7 +13,14 @@ export async function runWithServices<Result>(
   const db = openDatabase(config);
   try {
     return await work(
-      createServices({ clock: Date, config, db, logger: pino(process.stderr), router: null }),
+      createServices({
+        clock: Date,
+        config,
+        db,
+        logger: pino(process.stderr),
+        mailer: null,
+        router: null,
+      }),
     );
   } finally {
     db.close();

@@ -7,6 +7,7 @@ import type { Config } from '@server/config';
 import type { Database } from '@server/db/database';
 import type { Caller } from '@server/db/unscoped';
 import type { WriteQueue } from '@server/db/writeQueue';
+import type { Mailer } from '@server/mail/mailer';
 import type { Router } from '@server/routing/router';
 
 import type { CollectionRegistry } from './collection';
@@ -18,6 +19,8 @@ export interface Dependencies {
   config: Config;
   db: Database;
   logger: Logger;
+  /** Null without a mail server. */
+  mailer: Mailer | null;
   /** Null without a road graph. */
   router: null | Router;
 }

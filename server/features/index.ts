@@ -14,7 +14,7 @@ import {
   readMarkersCollection,
 } from './messages';
 import { operationsCollection, operationsFeature } from './operations';
-import { organizationsCollection } from './organizations';
+import { organizationsCollection, organizationsFeature } from './organizations';
 import { syncFeature } from './sync';
 import { systemFeature } from './system';
 import { tasksCollection, tasksFeature } from './tasks';
@@ -31,6 +31,7 @@ export const FEATURES: readonly Feature[] = [
   membersFeature,
   messagesFeature,
   operationsFeature,
+  organizationsFeature,
   syncFeature,
   systemFeature,
   tasksFeature,

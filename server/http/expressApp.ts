@@ -6,6 +6,7 @@ import type { Services } from '@server/core/context';
 import { createErrorBody } from '@server/core/errorReplies';
 import { Created } from '@server/core/rowWrites';
 
+import { requireTls } from './requireTls';
 import type { Route } from './route';
 import { createWebAppRouter } from './webApp';
 
@@ -29,6 +30,9 @@ export function createExpressApp(
   app.disable('x-powered-by');
   app.disable('etag');
   app.set('trust proxy', services.config.TRUST_PROXY ?? false);
+  if (services.config.isTlsRequired) {
+    app.use(requireTls);
+  }
 
   for (const route of routes) {
     app[route.method](route.path, async (request, response) => {

@@ -48,6 +48,7 @@ export async function startTestServer({
     config: parseConfig({ DATA_DIR: dataDirectory, PORT: '0', ...environment }),
     db: new Database(':memory:'),
     logger: pino({ level: 'error' }, process.stderr),
+    mailer: null,
     router: null,
     ...overrides,
   };

@@ -10,6 +10,11 @@ export const errors = {
   internal_error: 'Something went wrong on the server. Try again.',
   invalid_input: 'Some details are not valid. Check them and try again.',
   last_admin: 'The organization needs an admin. Make someone else an admin first.',
+  mail_unavailable:
+    'The server cannot send email right now. Try again later, or contact your admin.',
+  tls_required: 'This connection is not encrypted. Use the address that starts with https://.',
+  wrong_password: 'This is not your current password.',
+  wrong_sign_in_code: 'This code is wrong or no longer valid. Check it, or ask for a new one.',
   member_inactive: 'Your account is not active. Contact your admin.',
   member_status_conflict: 'This member’s status has changed in the meantime.',
   member_unavailable: 'This member cannot be assigned. Choose someone else.',

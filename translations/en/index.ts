@@ -1,3 +1,4 @@
+import { account } from './account';
 import { auth } from './auth';
 import { common } from './common';
 import { connection } from './connection';
@@ -23,6 +24,7 @@ import { unsentItems } from './unsentItems';
 import { validation } from './validation';
 
 export const en = {
+  account,
   auth,
   common,
   connection,

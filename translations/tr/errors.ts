@@ -10,6 +10,12 @@ export const errors: typeof english = {
   internal_error: 'Sunucuda bir sorun oluştu. Tekrar deneyin.',
   invalid_input: 'Bazı bilgiler geçersiz. Kontrol edip tekrar deneyin.',
   last_admin: 'Kurumda en az bir yönetici olmalı. Önce başka birini yönetici yapın.',
+  mail_unavailable:
+    'Sunucu şu anda e-posta gönderemiyor. Daha sonra deneyin veya yöneticinize başvurun.',
+  tls_required: 'Bu bağlantı şifreli değil. https:// ile başlayan adresi kullanın.',
+  wrong_password: 'Mevcut şifreniz bu değil.',
+  wrong_sign_in_code:
+    'Bu kod yanlış veya artık geçerli değil. Kontrol edin ya da yeni kod isteyin.',
   member_inactive: 'Hesabınız etkin değil. Yöneticinize başvurun.',
   member_status_conflict: 'Bu üyenin durumu bu arada değişti.',
   member_unavailable: 'Bu üye görevlendirilemiyor. Başka birini seçin.',

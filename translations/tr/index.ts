@@ -1,4 +1,5 @@
 import type { en } from '../en';
+import { account } from './account';
 import { auth } from './auth';
 import { common } from './common';
 import { connection } from './connection';
@@ -24,6 +25,7 @@ import { unsentItems } from './unsentItems';
 import { validation } from './validation';
 
 export const tr: typeof en = {
+  account,
   auth,
   common,
   connection,

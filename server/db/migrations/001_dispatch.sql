@@ -51,6 +51,7 @@ CREATE TABLE members (
   locale TEXT NOT NULL,
   push_token TEXT,
   created_at TEXT NOT NULL,
+  deleted_at TEXT,
   UNIQUE (org_id, id),
   FOREIGN KEY (org_id, team_id) REFERENCES teams (org_id, id)
 ) STRICT;
@@ -218,6 +219,15 @@ CREATE TABLE fixes (
   FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id),
   FOREIGN KEY (org_id, engagement_id) REFERENCES engagements (org_id, id)
 ) STRICT;
+
+-- The ended engagements that may still have fixes, so that retention never rescans history.
+CREATE TABLE fix_deletions (
+  engagement_id TEXT PRIMARY KEY,
+  org_id TEXT NOT NULL,
+  ended_at TEXT NOT NULL,
+  FOREIGN KEY (org_id, engagement_id) REFERENCES engagements (org_id, id)
+) STRICT;
+CREATE INDEX fix_deletions_by_end ON fix_deletions (org_id, ended_at);
 
 CREATE TABLE units (
   id TEXT PRIMARY KEY,

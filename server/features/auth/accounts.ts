@@ -64,6 +64,10 @@ export async function registerMember(
   });
 }
 
+function createWrongCredentialsError(): ApiError {
+  return new ApiError('wrong_credentials', 'email and password do not match an account');
+}
+
 export async function signInMember(
   services: Services,
   { email, password }: Credentials,
@@ -71,10 +75,16 @@ export async function signInMember(
   const account = findAccountByEmail(services.db, email);
   const isPasswordCorrect = await verifyPassword(password, account?.password_hash);
   if (!account || !isPasswordCorrect) {
-    throw new ApiError('wrong_credentials', 'email and password do not match an account');
+    throw createWrongCredentialsError();
   }
-  return writeAsSystem(services, account.org_id, (context) => ({
-    member: getRow(context, 'members', account.member_id),
-    token: createSession(context, account.member_id),
-  }));
+  return writeAsSystem(services, account.org_id, (context) => {
+    // The password may have been replaced while it was being verified.
+    if (findAccountByEmail(context.db, email)?.password_hash !== account.password_hash) {
+      throw createWrongCredentialsError();
+    }
+    return {
+      member: getRow(context, 'members', account.member_id),
+      token: createSession(context, account.member_id),
+    };
+  });
 }

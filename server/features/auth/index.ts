@@ -1,10 +1,19 @@
-import { credentialsSchema, registrationSchema } from '@domain/auth';
+import {
+  codeRequestSchema,
+  codeSignInSchema,
+  credentialsSchema,
+  passwordChangeSchema,
+  registrationSchema,
+} from '@domain/auth';
 import { Created } from '@server/core/rowWrites';
 import { endSession } from '@server/core/sessions';
 import { definePublicRoute, defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
 import { registerMember, signInMember } from './accounts';
+import { watchExternalRevocations } from './externalRevocations';
+import { authorizePasswordChange, findOwnPasswordHash, replacePassword } from './passwordChanges';
+import { requestSignInCode, signInWithCode } from './signInCodes';
 
 export const authFeature: Feature = {
   routes: [
@@ -32,5 +41,33 @@ export const authFeature: Feature = {
           endSession(context, context.caller.session_id);
         }),
     }),
+    definePublicRoute({
+      method: 'post',
+      path: '/auth/code',
+      summary: 'Send a sign-in code by e-mail, if the address has an account',
+      body: codeRequestSchema,
+      handle: ({ body, services }) => requestSignInCode(services, body.email),
+    }),
+    definePublicRoute({
+      method: 'post',
+      path: '/auth/code/login',
+      summary: 'Use a sign-in code to set a new password, start a session and end all others',
+      body: codeSignInSchema,
+      handle: ({ body, services }) => signInWithCode(services, body),
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/me/password',
+      summary: 'Change your password and end your other sessions',
+      access: 'signed_in',
+      body: passwordChangeSchema,
+      handle: async ({ body, runRead, runWrite }) => {
+        const passwordHash = await authorizePasswordChange(body, runRead(findOwnPasswordHash));
+        await runWrite((context) => {
+          replacePassword(context, context.caller.id, passwordHash, context.caller.session_id);
+        });
+      },
+    }),
   ],
+  startListeners: watchExternalRevocations,
 };

@@ -5,8 +5,11 @@ import { defineRoute } from '@server/http/route';
 import type { Feature } from '../feature';
 import { historyQuerySchema, listFixHistory } from './history';
 import { storeFixBatch } from './intake';
+import { fixRetentionJob, queueFixDeletion } from './retention';
 
 export const fixesFeature: Feature = {
+  changeHandlers: [queueFixDeletion],
+  jobs: [fixRetentionJob],
   routes: [
     defineRoute({
       method: 'post',

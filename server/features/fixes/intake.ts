@@ -10,6 +10,7 @@ import type { MemberWriteContext } from '@server/core/context';
 import { getTriggerMessage } from '@server/db/sqliteErrors';
 
 import { moveUnit } from '../units/moveUnit';
+import { isPastRetention } from './retention';
 
 const CONSENT_REFUSALS: FixDropReason[] = ['not_engaged', 'outside_engagement', 'sharing_off'];
 
@@ -47,6 +48,9 @@ function storeFix(context: MemberWriteContext, fix: FixInput): FixDropReason | n
   }
   if (Date.parse(fix.recorded_at) - Date.parse(context.now) > MAX_FUTURE_SKEW_MS) {
     return 'future';
+  }
+  if (isPastRetention(context, fix)) {
+    return 'expired';
   }
   return insertFix(context, fix);
 }

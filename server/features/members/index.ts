@@ -4,6 +4,7 @@ import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
+import { deleteAccount } from './deleteAccount';
 import { presentMember, VISIBLE_MEMBER_CONDITION } from './presentMember';
 import { getProfile, updateProfile } from './profile';
 import { updateMember } from './updateMember';
@@ -13,7 +14,7 @@ export const membersCollection: Collection<'members'> = {
   audience: { kind: 'organization' },
   booleanColumns: ['sharing_enabled'],
   presentRow: presentMember,
-  snapshot: { condition: 'TRUE', recentCount: 0 },
+  snapshot: { condition: 'deleted_at IS NULL', recentCount: 0 },
   sortColumn: 'created_at',
 };
 
@@ -34,9 +35,16 @@ export const membersFeature: Feature = {
       body: profilePatchSchema,
       handle: ({ body, runWrite }) => runWrite((context) => updateProfile(context, body)),
     }),
+    defineRoute({
+      method: 'delete',
+      path: '/me',
+      summary: 'Delete your account, personal details and position history',
+      access: 'signed_in',
+      handle: ({ runWrite }) => runWrite(deleteAccount),
+    }),
     defineListRoute('members', {
       path: '/members',
-      condition: VISIBLE_MEMBER_CONDITION,
+      condition: `deleted_at IS NULL AND (${VISIBLE_MEMBER_CONDITION})`,
       filterColumns: ['status', 'team_id'],
     }),
     defineGetRoute('members', '/members/:id'),

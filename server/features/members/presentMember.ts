@@ -1,4 +1,4 @@
-import type { Member } from '@domain/members';
+import { isApplicant, type Member } from '@domain/members';
 import type { Viewer } from '@server/core/collection';
 
 /** The rows that `presentMember` shows, in SQL, so that a page cursor never names a hidden one. */
@@ -14,6 +14,5 @@ export function presentMember(member: Member, viewer: Viewer): Member | null {
   if (viewer.role === 'admin') {
     return adminView;
   }
-  const isApplicant = member.status === 'pending' || member.status === 'rejected';
-  return isApplicant ? null : { ...adminView, email: null, status_reason: null };
+  return isApplicant(member) ? null : { ...adminView, email: null, status_reason: null };
 }

@@ -12,7 +12,7 @@ import { insertAccount, type NewAccount } from '../auth/accounts';
 const JOIN_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const JOIN_CODE_LENGTH = 8;
 
-function generateJoinCode(): string {
+export function generateJoinCode(): string {
   return Array.from({ length: JOIN_CODE_LENGTH }, () =>
     JOIN_CODE_ALPHABET.charAt(randomInt(JOIN_CODE_ALPHABET.length)),
   ).join('');

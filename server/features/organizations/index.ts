@@ -1,4 +1,9 @@
+import { organizationPatchSchema, type PublicAddress } from '@domain/organizations';
 import type { Collection } from '@server/core/collection';
+import { defineRoute } from '@server/http/route';
+
+import type { Feature } from '../feature';
+import { rotateJoinCode, updateOrganization } from './updateOrganization';
 
 export const organizationsCollection: Collection<'organizations'> = {
   name: 'organizations',
@@ -7,4 +12,31 @@ export const organizationsCollection: Collection<'organizations'> = {
     role === 'admin' ? organization : { ...organization, join_code: null },
   snapshot: { condition: 'TRUE', recentCount: 0 },
   sortColumn: 'created_at',
+};
+
+export const organizationsFeature: Feature = {
+  routes: [
+    defineRoute({
+      method: 'patch',
+      path: '/organization',
+      summary: "Change the organization's name, home view or time zone",
+      access: 'admin',
+      body: organizationPatchSchema,
+      handle: ({ body, runWrite }) => runWrite((context) => updateOrganization(context, body)),
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/organization/join-code',
+      summary: 'Replace the join code',
+      access: 'admin',
+      handle: ({ runWrite }) => runWrite(rotateJoinCode),
+    }),
+    defineRoute({
+      method: 'get',
+      path: '/organization/address',
+      summary: 'Read the public address that invite links use',
+      access: 'admin',
+      handle: ({ services }): PublicAddress => ({ public_url: services.config.PUBLIC_URL ?? null }),
+    }),
+  ],
 };
