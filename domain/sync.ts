@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Alert, AlertReceipt } from './alerts';
 import type { BackupRequest } from './backupRequests';
 import type { Engagement } from './engagements';
 import type { Timestamp } from './fields';
@@ -13,6 +14,8 @@ import type { Unit } from './units';
 
 /** Every collection that is replicated to devices, by its table name. */
 export interface RowByCollection {
+  alert_receipts: AlertReceipt;
+  alerts: Alert;
   backup_requests: BackupRequest;
   channels: Channel;
   engagements: Engagement;
@@ -30,6 +33,8 @@ export type CollectionName = keyof RowByCollection;
 
 /** The socket event that carries a changed row of each collection. */
 export const EVENT_BY_COLLECTION = {
+  alert_receipts: 'alert:receipt',
+  alerts: 'alert:new',
   backup_requests: 'backup:change',
   channels: 'channel:change',
   engagements: 'engagement:change',

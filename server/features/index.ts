@@ -1,5 +1,6 @@
 import type { CollectionRegistry } from '@server/core/collection';
 
+import { alertReceiptsCollection, alertsCollection, alertsFeature } from './alerts';
 import { authFeature } from './auth';
 import { backupRequestsCollection, backupRequestsFeature } from './backupRequests';
 import { engagementsCollection, engagementsFeature } from './engagements';
@@ -24,6 +25,7 @@ import { unitsCollection, unitsFeature } from './units';
 export const FEATURES: readonly Feature[] = [
   // First, because Express tries routes in order and most requests are fixes.
   fixesFeature,
+  alertsFeature,
   authFeature,
   backupRequestsFeature,
   engagementsFeature,
@@ -40,6 +42,8 @@ export const FEATURES: readonly Feature[] = [
 ];
 
 export const COLLECTIONS: CollectionRegistry = {
+  alert_receipts: alertReceiptsCollection,
+  alerts: alertsCollection,
   backup_requests: backupRequestsCollection,
   channels: channelsCollection,
   engagements: engagementsCollection,
