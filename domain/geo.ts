@@ -21,6 +21,17 @@ export function fromGeoJsonPosition(position: readonly number[]): Coordinates {
   return { lat, lng };
 }
 
+/** The API's order, in a map feature's `coords`. */
+export type LatLngPair = [lat: number, lng: number];
+
+export function toLatLngPair({ lat, lng }: Coordinates): LatLngPair {
+  return [lat, lng];
+}
+
+export function fromLatLngPair([lat, lng]: LatLngPair): Coordinates {
+  return { lat, lng };
+}
+
 export function getTarget(row: { target_lat: number; target_lng: number }): Coordinates {
   return { lat: row.target_lat, lng: row.target_lng };
 }

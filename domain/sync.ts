@@ -4,6 +4,7 @@ import type { Alert, AlertReceipt } from './alerts';
 import type { BackupRequest } from './backupRequests';
 import type { Engagement } from './engagements';
 import type { Timestamp } from './fields';
+import type { MapFeature } from './mapFeatures';
 import type { Member } from './members';
 import type { Channel, Message, ReadMarker } from './messages';
 import type { Operation } from './operations';
@@ -19,6 +20,7 @@ export interface RowByCollection {
   backup_requests: BackupRequest;
   channels: Channel;
   engagements: Engagement;
+  features: MapFeature;
   members: Member;
   messages: Message;
   operations: Operation;
@@ -38,6 +40,7 @@ export const EVENT_BY_COLLECTION = {
   backup_requests: 'backup:change',
   channels: 'channel:change',
   engagements: 'engagement:change',
+  features: 'feature:change',
   members: 'member:change',
   messages: 'message:new',
   operations: 'operation:change',

@@ -7,6 +7,7 @@ import { engagementsCollection, engagementsFeature } from './engagements';
 import { etaFeature } from './eta';
 import type { Feature } from './feature';
 import { fixesFeature } from './fixes';
+import { featuresCollection, mapFeaturesFeature } from './mapFeatures';
 import { membersCollection, membersFeature } from './members';
 import {
   channelsCollection,
@@ -30,6 +31,7 @@ export const FEATURES: readonly Feature[] = [
   backupRequestsFeature,
   engagementsFeature,
   etaFeature,
+  mapFeaturesFeature,
   membersFeature,
   messagesFeature,
   operationsFeature,
@@ -47,6 +49,7 @@ export const COLLECTIONS: CollectionRegistry = {
   backup_requests: backupRequestsCollection,
   channels: channelsCollection,
   engagements: engagementsCollection,
+  features: featuresCollection,
   members: membersCollection,
   messages: messagesCollection,
   operations: operationsCollection,

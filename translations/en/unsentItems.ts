@@ -11,6 +11,7 @@ export const unsentItems = {
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
   kinds: {
+    addFeature: { marker: 'New marker', perimeter: 'New perimeter' },
     addRecipients: 'Add people to operation',
     changeTaskStatus: 'Task status: {{status}}',
     closeOperation: 'Close operation',
@@ -18,7 +19,9 @@ export const unsentItems = {
     leaveEngagement: 'Leave assignment',
     openOperation: 'New operation',
     reassignTask: 'Reassign task',
+    removeFeature: { marker: 'Delete marker', perimeter: 'Delete perimeter' },
     respondToOffer: 'Your answer: {{answer}}',
+    updateFeature: { marker: 'Edit marker', perimeter: 'Edit perimeter' },
     updateOperation: 'Edit operation',
     updateProfile: {
       language: 'Language: {{language}}',

@@ -13,6 +13,7 @@ export const unsentItems: typeof english = {
   itemCount_one: '{{count}} öğe',
   itemCount_other: '{{count}} öğe',
   kinds: {
+    addFeature: { marker: 'Yeni işaret', perimeter: 'Yeni çevre hattı' },
     addRecipients: 'Operasyona kişi ekleme',
     changeTaskStatus: 'Görev durumu: {{status}}',
     closeOperation: 'Operasyonu kapatma',
@@ -20,7 +21,9 @@ export const unsentItems: typeof english = {
     leaveEngagement: 'Görevlendirmeden ayrılma',
     openOperation: 'Yeni operasyon',
     reassignTask: 'Görevi yeniden atama',
+    removeFeature: { marker: 'İşareti silme', perimeter: 'Çevre hattını silme' },
     respondToOffer: 'Yanıtınız: {{answer}}',
+    updateFeature: { marker: 'İşareti düzenleme', perimeter: 'Çevre hattını düzenleme' },
     updateOperation: 'Operasyonu düzenleme',
     updateProfile: {
       language: 'Dil: {{language}}',

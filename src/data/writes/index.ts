@@ -1,4 +1,5 @@
 import * as engagements from './engagements';
+import * as mapFeatures from './mapFeatures';
 import * as operations from './operations';
 import * as profile from './profile';
 import * as tasks from './tasks';
@@ -7,6 +8,7 @@ import type { WriteDefinition } from './writeDefinition';
 // Each export's name is the `kind` that devices store with an Outbox item. Do not rename one.
 const WRITE_DEFINITIONS = {
   ...engagements,
+  ...mapFeatures,
   ...operations,
   ...profile,
   ...tasks,

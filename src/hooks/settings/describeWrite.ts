@@ -21,6 +21,7 @@ function describeProfilePatch(t: TFunction, patch: ProfilePatch): string {
 }
 
 const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Kind>) => string } = {
+  addFeature: (t, { kind }) => t(`unsentItems.kinds.addFeature.${kind}`),
   addRecipients: (t) => t('unsentItems.kinds.addRecipients'),
   changeTaskStatus: (t, { change }) =>
     t('unsentItems.kinds.changeTaskStatus', { status: t(`labels.taskStatus.${change.status}`) }),
@@ -29,10 +30,12 @@ const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Ki
   leaveEngagement: (t) => t('unsentItems.kinds.leaveEngagement'),
   openOperation: (t) => t('unsentItems.kinds.openOperation'),
   reassignTask: (t) => t('unsentItems.kinds.reassignTask'),
+  removeFeature: (t, { kind }) => t(`unsentItems.kinds.removeFeature.${kind}`),
   respondToOffer: (t, { response }) =>
     t('unsentItems.kinds.respondToOffer', {
       answer: t(`labels.engagementState.${response.accept ? 'accepted' : 'declined'}`),
     }),
+  updateFeature: (t, { kind }) => t(`unsentItems.kinds.updateFeature.${kind}`),
   updateOperation: (t) => t('unsentItems.kinds.updateOperation'),
   updateProfile: (t, { patch }) => describeProfilePatch(t, patch),
   updateTask: (t) => t('unsentItems.kinds.updateTask'),

@@ -1,5 +1,6 @@
 import type { Runtime } from '../createRuntime';
 import * as engagements from './engagements';
+import * as mapFeatures from './mapFeatures';
 import * as operations from './operations';
 import * as profile from './profile';
 import * as tasks from './tasks';
@@ -8,6 +9,7 @@ import * as unsentItems from './unsentItems';
 // What a member can do. Each command stamps its input and queues it in the Outbox.
 const COMMANDS = {
   ...engagements,
+  ...mapFeatures,
   ...operations,
   ...profile,
   ...tasks,

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+
+import {
+  createTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  type SyncedRow,
+  type Timestamp,
+} from './fields';
+import type { LatLngPair } from './geo';
+import { incidentDetailsSchema } from './incidents';
+import { hasRole, type Member } from './members';
+
+const FEATURE_KINDS = ['marker', 'perimeter'] as const;
+export const MARKER_ICONS = [
+  'pin',
+  'hydrant',
+  'hazard',
+  'command_post',
+  'first_aid',
+  'staging',
+  'entrance',
+  'roadblock',
+] as const;
+export const MAX_FEATURE_LABEL_LENGTH = 80;
+
+export type FeatureKind = (typeof FEATURE_KINDS)[number];
+export type MarkerIcon = (typeof MARKER_ICONS)[number];
+
+export const POINT_LIMITS_BY_KIND: Record<FeatureKind, { maximum: number; minimum: number }> = {
+  marker: { maximum: 1, minimum: 1 },
+  perimeter: { maximum: 50, minimum: 3 },
+};
+
+export interface MapFeature extends SyncedRow {
+  address: null | string;
+  /** A marker's position, or a perimeter's corners in order. */
+  coords: LatLngPair[];
+  created_at: Timestamp;
+  created_by: string;
+  deleted_at: null | Timestamp;
+  /** Any name is stored, so that other programs can use their own. See `getMarkerIcon`. */
+  icon: null | string;
+  kind: FeatureKind;
+  label: string;
+  operation_id: null | string;
+}
+
+export const featureDetailsSchema = z.object({
+  address: incidentDetailsSchema.shape.address,
+  icon: createTextSchema(1, 40).nullish(),
+  label: createTextSchema(1, MAX_FEATURE_LABEL_LENGTH),
+  operation_id: idSchema.nullish(),
+});
+export type FeatureDetails = z.output<typeof featureDetailsSchema>;
+
+export const featureInputSchema = featureDetailsSchema.extend({
+  coords: z.array(z.tuple([latitudeSchema, longitudeSchema])),
+  id: idSchema,
+  kind: z.enum(FEATURE_KINDS),
+});
+export type FeatureInput = z.output<typeof featureInputSchema>;
+
+export const featurePatchSchema = featureInputSchema.omit({ id: true, kind: true }).partial();
+export type FeaturePatch = z.output<typeof featurePatchSchema>;
+
+export function isValidPointCount(kind: FeatureKind, pointCount: number): boolean {
+  const { maximum, minimum } = POINT_LIMITS_BY_KIND[kind];
+  return pointCount >= minimum && pointCount <= maximum;
+}
+
+/** A missing or unknown `icon` is drawn as a pin. */
+export function getMarkerIcon(icon: null | string | undefined): MarkerIcon {
+  return MARKER_ICONS.find((name) => name === icon) ?? 'pin';
+}
+
+export function canDeleteFeature(
+  member: Pick<Member, 'id' | 'role'>,
+  feature: MapFeature,
+): boolean {
+  return member.id === feature.created_by || hasRole(member, 'dispatcher');
+}
