@@ -2,6 +2,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 
+import { ForgotPasswordScreen } from '@/screens/Auth/ForgotPasswordScreen';
 import { RegisterScreen } from '@/screens/Auth/RegisterScreen';
 import { SignInScreen } from '@/screens/Auth/SignInScreen';
 import { WaitingScreen } from '@/screens/Auth/WaitingScreen';
@@ -16,11 +17,19 @@ import { MemberScreen } from '@/screens/Members/MemberScreen';
 import { MembersScreen } from '@/screens/Members/MembersScreen';
 import { OperationScreen } from '@/screens/Operations/OperationScreen';
 import { OperationsScreen } from '@/screens/Operations/OperationsScreen';
+import { HomeViewScreen } from '@/screens/Organization/HomeViewScreen';
+import { OrganizationScreen } from '@/screens/Organization/OrganizationScreen';
+import { TimeZoneScreen } from '@/screens/Organization/TimeZoneScreen';
+import { AccountScreen } from '@/screens/Settings/AccountScreen';
+import { PrivacyScreen } from '@/screens/Settings/PrivacyScreen';
 import { SettingsBadge } from '@/screens/Settings/SettingsBadge';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { UnsentItemsScreen } from '@/screens/Settings/UnsentItemsScreen';
 import { TaskScreen } from '@/screens/Tasks/TaskScreen';
 import { TasksScreen } from '@/screens/Tasks/TasksScreen';
+import { EditTeamScreen } from '@/screens/Teams/EditTeamScreen';
+import { NewTeamScreen } from '@/screens/Teams/NewTeamScreen';
+import { TeamsScreen } from '@/screens/Teams/TeamsScreen';
 
 import type { ScreenEntry, TabEntry } from './screenEntry';
 
@@ -28,6 +37,7 @@ import type { ScreenEntry, TabEntry } from './screenEntry';
 export const SIGNED_OUT_SCREENS: ScreenEntry[] = [
   { component: SignInScreen, name: 'SignIn', path: 'sign-in' },
   { component: RegisterScreen, name: 'Register', path: 'register' },
+  { component: ForgotPasswordScreen, name: 'ForgotPassword', path: 'forgot-password' },
 ];
 
 export const INACTIVE_MEMBER_SCREENS: ScreenEntry[] = [
@@ -64,5 +74,13 @@ export const DETAIL_SCREENS: ScreenEntry[] = [
   { component: ReassignTaskScreen, name: 'ReassignTask', path: 'task/:taskId/reassign' },
   { component: MembersScreen, name: 'Members', path: 'members' },
   { component: MemberScreen, name: 'Member', path: 'members/:memberId' },
+  { component: TeamsScreen, name: 'Teams', path: 'teams' },
+  { component: NewTeamScreen, name: 'NewTeam', path: 'new-team' },
+  { component: EditTeamScreen, name: 'EditTeam', path: 'teams/:teamId' },
+  { component: OrganizationScreen, name: 'Organization', path: 'organization' },
+  { component: HomeViewScreen, name: 'HomeView', path: 'organization/home-view' },
+  { component: TimeZoneScreen, name: 'TimeZone', path: 'organization/time-zone' },
+  { component: AccountScreen, name: 'Account', path: 'account' },
+  { component: PrivacyScreen, name: 'Privacy', path: 'privacy' },
   { component: UnsentItemsScreen, name: 'UnsentItems', path: 'unsent' },
 ];

@@ -47,6 +47,12 @@ export interface ServerAddress {
   isEditable: boolean;
 }
 
+export interface TextSharing {
+  copyText: (text: string) => Promise<void>;
+  /** Opens the system's share sheet. Null where there is none. */
+  shareText: ((text: string) => Promise<void>) | null;
+}
+
 /** Everything that the app needs from a device. Each entry point passes in its own adapters. */
 export interface Platform {
   clock: Clock;
@@ -59,4 +65,5 @@ export interface Platform {
   secrets: SecretStorage;
   server: ServerAddress;
   storage: KeyValueStorage;
+  textSharing: TextSharing;
 }

@@ -3,7 +3,7 @@ import type { Clock } from '@domain/time';
 import { createApiClient } from '@/data/apiClient';
 import { RequestError } from '@/data/requestError';
 import { postLogout } from '@/data/services/auth';
-import { fetchProfile } from '@/data/services/profile';
+import { deleteProfile, fetchProfile } from '@/data/services/profile';
 import type { Platform } from '@/platform/types';
 import type { AppStore } from '@/store/createStore';
 import { selectCurrentMember } from '@/store/selectors/rows';
@@ -21,6 +21,18 @@ export class SessionManager {
     private readonly store: AppStore,
     private readonly clock: Clock,
   ) {}
+
+  /** Deletes the account on the server, then signs out. */
+  async deleteAccount(): Promise<void> {
+    const { current } = this;
+    if (current === null) {
+      throw new RequestError('unauthenticated');
+    }
+    await deleteProfile(createApiClient(current.serverUrl, current.token));
+    // Another request's 401 may have closed the session meanwhile, without wiping its unsent items.
+    this.current = current;
+    await this.signOut();
+  }
 
   /** Null while nobody is signed in. */
   findSession(): null | Session {

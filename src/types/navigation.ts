@@ -1,21 +1,30 @@
 /** Every screen and its parameters. Parameters are strings, because they also appear in addresses. */
 export type ScreenParams = {
+  Account: undefined;
   AddRecipients: { operationId: string };
   EditOperation: { operationId: string };
   EditTask: { taskId: string };
+  EditTeam: { teamId: string };
+  ForgotPassword: { server?: string } | undefined;
+  HomeView: undefined;
   Map: undefined;
   Member: { memberId: string };
   Members: undefined;
   NewOperation: TargetParams | undefined;
   NewTask: ({ operationId?: string } & TargetParams) | undefined;
+  NewTeam: undefined;
   Operation: { operationId: string };
   Operations: undefined;
+  Organization: undefined;
+  Privacy: undefined;
   ReassignTask: { taskId: string };
-  Register: { server?: string } | undefined;
+  Register: { code?: string; server?: string } | undefined;
   Settings: undefined;
   SignIn: undefined;
   Task: { taskId: string };
   Tasks: undefined;
+  Teams: undefined;
+  TimeZone: undefined;
   UnsentItems: undefined;
   Waiting: undefined;
 };

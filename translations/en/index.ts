@@ -12,6 +12,8 @@ import { mapAttribution } from './mapAttribution';
 import { members } from './members';
 import { offers } from './offers';
 import { operations } from './operations';
+import { organization } from './organization';
+import { privacy } from './privacy';
 import { recipients } from './recipients';
 import { settings } from './settings';
 import { sharing } from './sharing';
@@ -19,6 +21,7 @@ import { tabs } from './tabs';
 import { taskDetail } from './taskDetail';
 import { taskList } from './taskList';
 import { tasks } from './tasks';
+import { teams } from './teams';
 import { units } from './units';
 import { unsentItems } from './unsentItems';
 import { validation } from './validation';
@@ -38,6 +41,8 @@ export const en = {
   members,
   offers,
   operations,
+  privacy,
+  organization,
   recipients,
   settings,
   sharing,
@@ -45,6 +50,7 @@ export const en = {
   taskDetail,
   taskList,
   tasks,
+  teams,
   units,
   unsentItems,
   validation,

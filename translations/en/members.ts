@@ -1,6 +1,6 @@
 export const members = {
   adminOnly: 'For admins only',
-  adminOnlyHint: 'Ask an admin to change a role or a team.',
+  adminOnlyHint: 'Ask an admin to make this change.',
   approved: {
     action: 'Approve',
     done: '{{name}} was approved.',

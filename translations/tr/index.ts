@@ -13,6 +13,8 @@ import { mapAttribution } from './mapAttribution';
 import { members } from './members';
 import { offers } from './offers';
 import { operations } from './operations';
+import { organization } from './organization';
+import { privacy } from './privacy';
 import { recipients } from './recipients';
 import { settings } from './settings';
 import { sharing } from './sharing';
@@ -20,6 +22,7 @@ import { tabs } from './tabs';
 import { taskDetail } from './taskDetail';
 import { taskList } from './taskList';
 import { tasks } from './tasks';
+import { teams } from './teams';
 import { units } from './units';
 import { unsentItems } from './unsentItems';
 import { validation } from './validation';
@@ -39,6 +42,8 @@ export const tr: typeof en = {
   members,
   offers,
   operations,
+  privacy,
+  organization,
   recipients,
   settings,
   sharing,
@@ -46,6 +51,7 @@ export const tr: typeof en = {
   taskDetail,
   taskList,
   tasks,
+  teams,
   units,
   unsentItems,
   validation,

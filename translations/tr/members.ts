@@ -2,7 +2,7 @@ import type { members as english } from '../en/members';
 
 export const members: typeof english = {
   adminOnly: 'Yalnızca yöneticiler için',
-  adminOnlyHint: 'Rol veya ekip değişikliği için bir yöneticiye başvurun.',
+  adminOnlyHint: 'Bu değişiklik için bir yöneticiye başvurun.',
   approved: {
     action: 'Onayla',
     done: '{{name}} onaylandı.',

@@ -1,4 +1,4 @@
-import type { Credentials, Registration, SessionGrant } from '@domain/auth';
+import type { CodeSignIn, Credentials, Registration, SessionGrant } from '@domain/auth';
 
 import type { ApiClient } from '../apiClient';
 
@@ -12,4 +12,12 @@ export function postLogin(api: ApiClient, data: Credentials): Promise<SessionGra
 
 export function postLogout(api: ApiClient): Promise<unknown> {
   return api.sendRequest({ method: 'post', url: '/auth/logout' });
+}
+
+export function postCodeRequest(api: ApiClient, email: string): Promise<unknown> {
+  return api.sendRequest({ data: { email }, method: 'post', url: '/auth/code' });
+}
+
+export function postCodeLogin(api: ApiClient, data: CodeSignIn): Promise<SessionGrant> {
+  return api.sendRequest({ data, method: 'post', url: '/auth/code/login' });
 }

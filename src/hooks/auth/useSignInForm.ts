@@ -2,13 +2,14 @@ import type { Control } from 'react-hook-form';
 
 import { credentialsSchema, type Credentials } from '@domain/auth';
 import { postLogin } from '@/data/services/auth';
+import type { FormSubmission } from '@/hooks/forms/useFormSubmission';
 import { useZodForm } from '@/hooks/forms/useZodForm';
 import { useAppSelector } from '@/hooks/runtime/useAppSelector';
 
-import { useAuthSubmission, type AuthSubmission } from './useAuthSubmission';
+import { useAuthSubmission } from './useAuthSubmission';
 import { useServerField } from './useServerField';
 
-interface SignInForm extends AuthSubmission {
+interface SignInForm extends FormSubmission {
   control: Control<{ server: string } & Credentials>;
   /** Undefined if the address is fixed. */
   getTypedServer: () => string | undefined;

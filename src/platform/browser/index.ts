@@ -26,5 +26,6 @@ export function createBrowserPlatform(databaseName = APP_DATABASE_NAME): Platfor
     secrets: createBrowserSecrets(databaseName),
     server: { defaultUrl: location.origin, isEditable: false },
     storage: createStorage(databaseName),
+    textSharing: { copyText: (text) => navigator.clipboard.writeText(text), shareText: null },
   };
 }

@@ -16,6 +16,7 @@ import { PhoneMapView } from './map/PhoneMapView';
 import { createAndroidPermissions } from './permissions/android';
 import { iosPermissions } from './permissions/ios';
 import { createPhoneSecrets } from './secrets';
+import { phoneTextSharing } from './textSharing';
 
 export function createPhonePlatform(): Platform {
   // The adapters' own state, which signing out does not clear.
@@ -38,5 +39,6 @@ export function createPhonePlatform(): Platform {
     secrets: createPhoneSecrets(installationStorage),
     server: { defaultUrl: serverUrl, isEditable: serverUrl === null },
     storage: createStorage(APP_DATABASE_NAME),
+    textSharing: phoneTextSharing,
   };
 }

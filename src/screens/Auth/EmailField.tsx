@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/molecules/FormTextField';
 
-type Props<Values extends FieldValues> = { control: Control<Values>; name: FieldPath<Values> };
+type Props<Values extends FieldValues> = {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+  onSubmitEditing?: () => void;
+};
 
 export function EmailField<Values extends FieldValues>(props: Props<Values>): ReactElement {
   const { t } = useTranslation();

@@ -16,11 +16,11 @@ const formSchema = z.object({ reason: reasonSchema });
 export function DeactivationSheet({ member, onClose, status }: Props): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useZodForm(formSchema, { reason: '' });
-  const { errorMessage, isPending, updateMember } = useMemberUpdate(member.id);
+  const { errorMessage, isPending, submitWrite } = useMemberUpdate(member.id);
   const name = member.full_name;
 
   const submitForm = handleSubmit(async ({ reason }) => {
-    if (await updateMember({ reason, status }, t(`members.${status}.done`, { name }))) {
+    if (await submitWrite({ reason, status }, t(`members.${status}.done`, { name }))) {
       onClose();
     }
   });

@@ -35,7 +35,7 @@ function selectActionPoints(state: RootState): Record<'positions' | 'targets', C
   };
 }
 
-function selectIdleCamera(state: RootState): MapCamera {
+export function selectIdleCamera(state: RootState): MapCamera {
   const [organization] = selectRows(state, 'organizations');
   if (organization && organization.home_lat !== null && organization.home_lng !== null) {
     return {

@@ -45,6 +45,7 @@ export function createTestHardware(
       },
       server: { defaultUrl: serverUrl, isEditable: true },
       storage: storage.openAdapter(() => state.processId === processId),
+      textSharing: { copyText: async () => undefined, shareText: null },
     };
   };
 

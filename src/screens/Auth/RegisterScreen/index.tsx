@@ -17,9 +17,7 @@ import { ServerField } from '../ServerField';
 export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { control, formError, isSubmitting, submitForm } = useRegistrationForm(
-    route.params?.server,
-  );
+  const { control, formError, isSubmitting, submitForm } = useRegistrationForm(route.params);
 
   return (
     <CenteredCardLayout

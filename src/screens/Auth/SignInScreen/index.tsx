@@ -18,9 +18,9 @@ export function SignInScreen(): ReactElement {
   const { control, formError, getTypedServer, isSessionExpired, isSubmitting, submitForm } =
     useSignInForm();
 
-  const openRegistration = (): void => {
+  const openScreen = (name: 'ForgotPassword' | 'Register'): void => {
     const server = getTypedServer();
-    navigation.navigate('Register', server ? { server } : undefined);
+    navigation.navigate(name, server ? { server } : undefined);
   };
 
   return (
@@ -39,7 +39,16 @@ export function SignInScreen(): ReactElement {
       />
       {formError !== undefined && <Banner message={formError} tone="danger" />}
       <Button label={t('auth.signIn')} loading={isSubmitting} onPress={submitForm} size="large" />
-      <Button label={t('auth.createAccount')} onPress={openRegistration} variant="ghost" />
+      <Button
+        label={t('account.recovery.forgot')}
+        onPress={() => openScreen('ForgotPassword')}
+        variant="ghost"
+      />
+      <Button
+        label={t('auth.createAccount')}
+        onPress={() => openScreen('Register')}
+        variant="ghost"
+      />
     </CenteredCardLayout>
   );
 }

@@ -14,6 +14,7 @@ import { Banner } from '@/components/molecules/Banner';
 import { EmergencyNotice } from '@/components/molecules/EmergencyNotice';
 import { ListRow } from '@/components/molecules/ListRow';
 import { SkeletonList } from '@/components/molecules/SkeletonList';
+import { DeleteAccountButton } from '@/components/organisms/DeleteAccountButton';
 import { SignOutButton } from '@/components/organisms/SignOutButton';
 import { CenteredCardLayout } from '@/components/templates/CenteredCardLayout';
 import { useAccountRefresh } from '@/hooks/auth/useAccountRefresh';
@@ -71,6 +72,7 @@ export function WaitingScreen(): ReactElement {
         size="large"
       />
       <SignOutButton />
+      <DeleteAccountButton variant="ghost" />
     </CenteredCardLayout>
   );
 }

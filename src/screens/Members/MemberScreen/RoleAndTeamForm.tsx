@@ -23,7 +23,7 @@ export function RoleAndTeamForm({ member }: Props): ReactElement {
   const { compareNames } = useFormatters();
   const teams = useRows('teams');
   const isOwnAccount = useCurrentMember()?.id === member.id;
-  const { errorMessage, isPending, updateMember } = useMemberUpdate(member.id);
+  const { errorMessage, isPending, submitWrite } = useMemberUpdate(member.id);
   // Only touched fields are sent, so that saving does not undo another admin's change.
   const [patch, setPatch] = useState<MemberPatch>({});
   const { role = member.role, team_id = member.team_id } = patch;
@@ -43,7 +43,7 @@ export function RoleAndTeamForm({ member }: Props): ReactElement {
     .sort((a, b) => compareNames(a.label, b.label));
 
   const savePatch = async (): Promise<void> => {
-    if (await updateMember(patch, t('members.saved'))) {
+    if (await submitWrite(patch, t('members.saved'))) {
       setPatch((latestPatch) => (latestPatch === patch ? {} : latestPatch));
     }
   };

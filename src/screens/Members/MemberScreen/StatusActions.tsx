@@ -20,7 +20,7 @@ export function StatusActions({ member }: Props): ReactElement {
   const [statusToConfirm, setStatusToConfirm] = useState<(typeof INACTIVE_STATUSES)[number] | null>(
     null,
   );
-  const { errorMessage, isPending, updateMember } = useMemberUpdate(member.id);
+  const { errorMessage, isPending, submitWrite } = useMemberUpdate(member.id);
   const isDoubleTapWindow = useIsDoubleTapWindow(member.status);
   const activation = member.status === 'suspended' ? 'reinstated' : 'approved';
   const inactiveStatus = INACTIVE_STATUSES.find((status) =>
@@ -28,7 +28,7 @@ export function StatusActions({ member }: Props): ReactElement {
   );
 
   const activateMember = (): void => {
-    void updateMember(
+    void submitWrite(
       { status: 'active' },
       t(`members.${activation}.done`, { name: member.full_name }),
     );

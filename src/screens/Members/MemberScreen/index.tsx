@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdminOnlyState } from '@/components/molecules/AdminOnlyState';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { useHasRole } from '@/hooks/session/useCurrentMember';
 import type { ScreenProps } from '@/types/navigation';
 
-import { AdminOnlyState } from '../AdminOnlyState';
 import { MemberDetails } from './MemberDetails';
 
 export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {

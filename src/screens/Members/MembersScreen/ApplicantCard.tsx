@@ -22,11 +22,11 @@ export function ApplicantCard({ disabled, member, onReject }: Props): ReactEleme
   const { t } = useTranslation();
   const { formatClockTime, formatDay } = useFormatters();
   const nowMs = useNow(MINUTE_MS);
-  const { errorMessage, isPending, updateMember } = useMemberUpdate(member.id);
+  const { errorMessage, isPending, submitWrite } = useMemberUpdate(member.id);
   const { created_at, email, full_name: name } = member;
 
   const approveApplicant = (): void => {
-    void updateMember({ status: 'active' }, t('members.approved.done', { name }));
+    void submitWrite({ status: 'active' }, t('members.approved.done', { name }));
   };
 
   return (

@@ -1,3 +1,5 @@
+import Building from 'lucide-react-native/icons/building';
+import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +30,18 @@ export function AdministrationSection(): null | ReactElement {
             : t('settings.membersHint')
         }
         title={t('members.title')}
+      />
+      <ListRow
+        leading={<IconTile icon={Truck} />}
+        onPress={() => navigation.navigate('Teams')}
+        subtitle={t('teams.hint')}
+        title={t('teams.title')}
+      />
+      <ListRow
+        leading={<IconTile icon={Building} />}
+        onPress={() => navigation.navigate('Organization')}
+        subtitle={t('organization.hint')}
+        title={t('organization.title')}
       />
     </Card>
   );

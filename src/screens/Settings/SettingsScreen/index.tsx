@@ -6,6 +6,7 @@ import { EmergencyNotice } from '@/components/molecules/EmergencyNotice';
 import { SignOutButton } from '@/components/organisms/SignOutButton';
 import { AppScreen } from '@/components/templates/AppScreen';
 
+import { AccountSection } from './AccountSection';
 import { AdministrationSection } from './AdministrationSection';
 import { LanguageSection } from './LanguageSection';
 import { ProfileSection } from './ProfileSection';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
       <UnsentSection />
       <LanguageSection />
       <ThemeSection />
+      <AccountSection />
       <Card>
         <EmergencyNotice />
       </Card>

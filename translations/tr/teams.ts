@@ -1,0 +1,36 @@
+import type { teams as english } from '../en/teams';
+
+export const teams: typeof english = {
+  color: 'Haritadaki renk',
+  colors: {
+    blue: 'Mavi',
+    gold: 'Altın',
+    green: 'Yeşil',
+    orange: 'Turuncu',
+    pink: 'Pembe',
+    purple: 'Mor',
+    red: 'Kırmızı',
+    turquoise: 'Turkuaz',
+  },
+  deletion: {
+    action: 'Ekibi sil',
+    done: '{{name}} silindi.',
+    message: 'Üyeleri kurumda ekipsiz kalır ve ekip kanalına erişemez. Bu işlem geri alınamaz.',
+    title: '{{name}} silinsin mi?',
+  },
+  edit: 'Ekibi düzenle',
+  empty: 'Henüz ekip yok',
+  emptyHint: 'Bir ekip oluşturun, ardından Üyeler bölümünden ekibe kişi ekleyin.',
+  hasStation: 'İstasyon belirlendi',
+  hint: 'Adlar, renkler ve istasyonlar',
+  memberCount_one: '{{count}} üye',
+  memberCount_other: '{{count}} üye',
+  name: 'Ekip adı',
+  new: 'Yeni ekip',
+  noStation: 'İstasyon yok',
+  saved: '{{name}} kaydedildi.',
+  station: 'İstasyon',
+  stationHint: 'Bu ekibin çıkış yaptığı yer.',
+  stationRequired: 'İstasyonu haritada seçin veya İstasyon seçeneğini kapatın.',
+  title: 'Ekipler',
+};
