@@ -1,4 +1,7 @@
+import { MAP_BACKGROUND_COLORS } from '@/platform/shared/mapStyle';
+
 import { COLORS_BY_SCHEME } from '../colors';
+import { TEAM_COLORS } from '../teamColors';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const TONES = ['accent', 'danger', 'neutral', 'success', 'warning'] as const;
@@ -40,5 +43,19 @@ describe.each(Object.entries(COLORS_BY_SCHEME))('%s theme', (_scheme, colors) =>
 
   test.each(['accentFill', 'dangerFill'] as const)('onFill has enough contrast on %s', (fill) => {
     expect(getContrast(colors.onFill, colors[fill])).toBeGreaterThan(MIN_TEXT_CONTRAST);
+  });
+});
+
+describe.each(TEAM_COLORS)('team color $name', ({ value }) => {
+  test.each(Object.entries(MAP_BACKGROUND_COLORS))(
+    'has a contrast above 3 on the %s map',
+    (_scheme, background) => {
+      expect(getContrast(value, background)).toBeGreaterThan(3);
+    },
+  );
+
+  test('is too saturated to be mistaken for the stale grey', () => {
+    const channels = [0, 1, 2].map((index) => getChannel(value, index));
+    expect(Math.max(...channels) - Math.min(...channels)).toBeGreaterThan(0.5);
   });
 });

@@ -1,0 +1,73 @@
+import { DAY_MS, MINUTE_MS } from '@domain/time';
+import { buildFix, createAcceptedTask, uploadFix } from '@test/support/scenarios';
+import { startTestServer } from '@test/support/testServer';
+
+let server, admin, member, engagement, task;
+beforeEach(async () => {
+  server = await startTestServer();
+  const organization = await server.createOrganization();
+  admin = organization.admin;
+  member = await organization.addMember();
+  ({ engagement, task } = await createAcceptedTask(admin, member));
+});
+afterEach(() => server.stop());
+
+const cancelTask = () => admin.post(`/tasks/${task.id}/status`, { status: 'cancelled' });
+
+async function listFixesAfter(durationMs) {
+  server.clock.advanceTime(durationMs);
+  await server.runJobs();
+  return member.listItems('/fixes');
+}
+
+describe.each([
+  [30 * DAY_MS - MINUTE_MS, 1],
+  [30 * DAY_MS, 0],
+])('%d ms after the engagement ended', (elapsedMs, fixCount) => {
+  test(`${fixCount} fixes remain`, async () => {
+    await uploadFix(server, member, engagement);
+    server.clock.advanceTime(DAY_MS);
+    await cancelTask();
+    expect(await listFixesAfter(elapsedMs)).toHaveLength(fixCount);
+  });
+
+  test(`a late upload stores ${fixCount} fixes`, async () => {
+    await cancelTask();
+    server.clock.advanceTime(elapsedMs);
+    expect(
+      await uploadFix(server, member, engagement, { recorded_at: engagement.accepted_at }),
+    ).toMatchObject({ stored: fixCount });
+  });
+});
+
+test('the fixes of an overlapping engagement that has not ended remain', async () => {
+  const other = await createAcceptedTask(admin, member);
+  await uploadFix(server, member, other.engagement);
+  await cancelTask();
+  expect(await listFixesAfter(31 * DAY_MS)).toHaveLength(1);
+});
+
+test('an end that is reported with an earlier time counts from that time', async () => {
+  await uploadFix(server, member, engagement);
+  const at = server.clock.getTimestamp();
+  await listFixesAfter(31 * DAY_MS);
+  await member.post(`/engagements/${engagement.id}/end`, { at });
+  expect(await listFixesAfter(0)).toEqual([]);
+});
+
+test('a long track is deleted in batches of 500, and is not visited again', async () => {
+  server.clock.advanceTime(MINUTE_MS);
+  const nowMs = server.clock.now();
+  const fixes = Array.from({ length: 700 }, (_, index) =>
+    buildFix(server, engagement, { recorded_at: new Date(nowMs - index).toISOString() }),
+  );
+  await member.post('/fixes', { fixes });
+  await cancelTask();
+  const { mock } = jest.spyOn(server.db, 'execute');
+  await listFixesAfter(30 * DAY_MS);
+  await listFixesAfter(DAY_MS);
+  const deletedCounts = mock.results
+    .filter((_, index) => String(mock.calls[index][0]).startsWith('DELETE FROM main.fixes'))
+    .map(({ value }) => value);
+  expect(deletedCounts).toEqual([500, 200]);
+});

@@ -1,0 +1,48 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { startTestServer } from '@test/support/testServer';
+
+const INDEX_HTML = '<title>Kerteriz</title>';
+
+let server, webAppDirectory;
+beforeAll(async () => {
+  webAppDirectory = mkdtempSync(path.join(tmpdir(), 'kerteriz-test-'));
+  mkdirSync(path.join(webAppDirectory, 'assets'));
+  writeFileSync(path.join(webAppDirectory, 'index.html'), INDEX_HTML);
+  writeFileSync(path.join(webAppDirectory, 'assets/main-1a2b.js'), '');
+  server = await startTestServer({ webAppDirectory });
+});
+afterAll(async () => {
+  await server.stop();
+  rmSync(webAppDirectory, { recursive: true });
+});
+
+const fetchPath = (urlPath) => fetch(server.url + urlPath, { redirect: 'manual' });
+
+test.each(['/', '/app'])('%s redirects to /app/', async (urlPath) => {
+  const { headers } = await fetchPath(urlPath);
+  expect(headers.get('location')).toBe('/app/');
+});
+
+test.each(['/app/', '/app/register?code=ABCD2345', '/app/settings/teams'])(
+  '%s serves the page',
+  async (urlPath) => {
+    const response = await fetchPath(urlPath);
+    expect(await response.text()).toBe(INDEX_HTML);
+  },
+);
+
+test.each([
+  ['/app/', 'no-cache'],
+  ['/app/assets/main-1a2b.js', 'immutable'],
+])('%s is served with Cache-Control %s', async (urlPath, directive) => {
+  const { headers } = await fetchPath(urlPath);
+  expect(headers.get('cache-control')).toContain(directive);
+});
+
+test('a missing asset is a 404, not the page', async () => {
+  const { status } = await fetchPath('/app/assets/main-0000.js');
+  expect(status).toBe(404);
+});
