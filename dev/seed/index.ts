@@ -5,13 +5,19 @@ import type { DemoState } from '../control/demoState';
 import type { DemoAccount } from './accounts';
 import { seedBrigade } from './brigade';
 import { MAP_FEATURE_EVENTS } from './mapFeatures';
+import { MESSAGE_EVENTS } from './messages';
 import type { SeedClock } from './seedClock';
 import type { SeedSession } from './seedContext';
 import { STUCK_LIFT_EVENTS } from './stuckLift';
 import { WAREHOUSE_FIRE_EVENTS } from './warehouseFire';
 
 /** One entry for each topic's file. */
-const SEED_EVENTS = [...MAP_FEATURE_EVENTS, ...STUCK_LIFT_EVENTS, ...WAREHOUSE_FIRE_EVENTS];
+const SEED_EVENTS = [
+  ...MAP_FEATURE_EVENTS,
+  ...MESSAGE_EVENTS,
+  ...STUCK_LIFT_EVENTS,
+  ...WAREHOUSE_FIRE_EVENTS,
+];
 const BRIGADE_AGE_MINUTES = 120;
 
 export async function seedDemoData(

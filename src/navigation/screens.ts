@@ -1,5 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapIcon from 'lucide-react-native/icons/map';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { ForgotPasswordScreen } from '@/screens/Auth/ForgotPasswordScreen';
@@ -15,6 +16,9 @@ import { ReassignTaskScreen } from '@/screens/Dispatch/ReassignTaskScreen';
 import { MapScreen } from '@/screens/Map/MapScreen';
 import { MemberScreen } from '@/screens/Members/MemberScreen';
 import { MembersScreen } from '@/screens/Members/MembersScreen';
+import { ChannelScreen } from '@/screens/Messages/ChannelScreen';
+import { MessagesBadge } from '@/screens/Messages/MessagesBadge';
+import { MessagesScreen } from '@/screens/Messages/MessagesScreen';
 import { OperationScreen } from '@/screens/Operations/OperationScreen';
 import { OperationsScreen } from '@/screens/Operations/OperationsScreen';
 import { HomeViewScreen } from '@/screens/Organization/HomeViewScreen';
@@ -49,6 +53,13 @@ export const TABS: TabEntry[] = [
   { component: MapScreen, icon: MapIcon, name: 'Map', path: 'map' },
   { component: TasksScreen, icon: ClipboardList, name: 'Tasks', path: 'tasks' },
   {
+    Badge: MessagesBadge,
+    component: MessagesScreen,
+    icon: MessageSquare,
+    name: 'Messages',
+    path: 'messages',
+  },
+  {
     Badge: SettingsBadge,
     component: SettingsScreen,
     icon: Settings,
@@ -72,6 +83,7 @@ export const DETAIL_SCREENS: ScreenEntry[] = [
   { component: NewTaskScreen, name: 'NewTask', path: 'new-task' },
   { component: EditTaskScreen, name: 'EditTask', path: 'task/:taskId/edit' },
   { component: ReassignTaskScreen, name: 'ReassignTask', path: 'task/:taskId/reassign' },
+  { component: ChannelScreen, name: 'Channel', path: 'channel/:channelId' },
   { component: MembersScreen, name: 'Members', path: 'members' },
   { component: MemberScreen, name: 'Member', path: 'members/:memberId' },
   { component: TeamsScreen, name: 'Teams', path: 'teams' },

@@ -4,6 +4,7 @@ import { createSocket } from '@/sockets/createSocket';
 
 import { Outbox } from './outbox/outbox';
 import type { SessionContext } from './sessionContext';
+import { syncOnNewChannel, uploadReadMarkers } from './sync/channelSync';
 import { ClockMonitor } from './sync/clockMonitor';
 import { startConnection } from './sync/connection';
 import { recordHeartbeats } from './sync/heartbeats';
@@ -78,6 +79,8 @@ export async function startSession({
   const tracker = new Tracker(context, outbox, new ClockMonitor(context, synchronizer));
   const positionFeed = new PositionFeed(context);
   recordHeartbeats(context);
+  uploadReadMarkers(context);
+  syncOnNewChannel(context, synchronizer);
   startConnection(context, synchronizer);
 
   const stop = (): void => {

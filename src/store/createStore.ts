@@ -14,6 +14,7 @@ import { fillMissingKeys } from './fillMissingKeys';
 import { cacheReducer, restoreCache } from './slices/cache';
 import { deviceStatusReducer } from './slices/deviceStatus';
 import { livePositionsReducer } from './slices/livePositions';
+import { messagingReducer } from './slices/messaging';
 import { outboxReducer } from './slices/outbox';
 import { preferencesReducer } from './slices/preferences';
 import { sessionReducer } from './slices/session';
@@ -26,6 +27,7 @@ const reducers = {
   cache: cacheReducer,
   deviceStatus: deviceStatusReducer,
   livePositions: livePositionsReducer,
+  messaging: messagingReducer,
   outbox: outboxReducer,
   preferences: preferencesReducer,
   session: sessionReducer,
@@ -71,6 +73,7 @@ export function createStore(storage: KeyValueStorage): AppStore {
       // After a restart, an outdated copy would resume tracking for an engagement that has ended.
       writeFailHandler: () => void deleteStoredCache(),
     }),
+    messaging: persistSlice('messaging', messagingReducer),
     preferences: persistSlice('preferences', preferencesReducer),
     session: persistSlice('session', sessionReducer, { blacklist: ['phase'] }),
   };

@@ -2,6 +2,7 @@
 export type ScreenParams = {
   Account: undefined;
   AddRecipients: { operationId: string };
+  Channel: { channelId: string };
   EditOperation: { operationId: string };
   EditTask: { taskId: string };
   EditTeam: { teamId: string };
@@ -10,6 +11,7 @@ export type ScreenParams = {
   Map: undefined;
   Member: { memberId: string };
   Members: undefined;
+  Messages: undefined;
   NewOperation: TargetParams | undefined;
   NewTask: ({ operationId?: string } & TargetParams) | undefined;
   NewTeam: undefined;

@@ -10,6 +10,7 @@ import { labels } from './labels';
 import { map } from './map';
 import { mapAttribution } from './mapAttribution';
 import { members } from './members';
+import { messages } from './messages';
 import { offers } from './offers';
 import { operations } from './operations';
 import { organization } from './organization';
@@ -39,6 +40,7 @@ export const en = {
   map,
   mapAttribution,
   members,
+  messages,
   offers,
   operations,
   privacy,

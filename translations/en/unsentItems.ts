@@ -22,6 +22,7 @@ export const unsentItems = {
     removeFeature: { marker: 'Delete marker', perimeter: 'Delete perimeter' },
     respondToOffer: 'Your answer: {{answer}}',
     updateFeature: { marker: 'Edit marker', perimeter: 'Edit perimeter' },
+    sendMessage: 'Message',
     updateOperation: 'Edit operation',
     updateProfile: {
       language: 'Language: {{language}}',

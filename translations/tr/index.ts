@@ -11,6 +11,7 @@ import { labels } from './labels';
 import { map } from './map';
 import { mapAttribution } from './mapAttribution';
 import { members } from './members';
+import { messages } from './messages';
 import { offers } from './offers';
 import { operations } from './operations';
 import { organization } from './organization';
@@ -40,6 +41,7 @@ export const tr: typeof en = {
   map,
   mapAttribution,
   members,
+  messages,
   offers,
   operations,
   privacy,

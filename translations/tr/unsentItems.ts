@@ -24,6 +24,7 @@ export const unsentItems: typeof english = {
     removeFeature: { marker: 'İşareti silme', perimeter: 'Çevre hattını silme' },
     respondToOffer: 'Yanıtınız: {{answer}}',
     updateFeature: { marker: 'İşareti düzenleme', perimeter: 'Çevre hattını düzenleme' },
+    sendMessage: 'Mesaj',
     updateOperation: 'Operasyonu düzenleme',
     updateProfile: {
       language: 'Dil: {{language}}',

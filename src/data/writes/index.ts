@@ -1,5 +1,6 @@
 import * as engagements from './engagements';
 import * as mapFeatures from './mapFeatures';
+import * as messages from './messages';
 import * as operations from './operations';
 import * as profile from './profile';
 import * as tasks from './tasks';
@@ -9,6 +10,7 @@ import type { WriteDefinition } from './writeDefinition';
 const WRITE_DEFINITIONS = {
   ...engagements,
   ...mapFeatures,
+  ...messages,
   ...operations,
   ...profile,
   ...tasks,

@@ -36,6 +36,7 @@ const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Ki
       answer: t(`labels.engagementState.${response.accept ? 'accepted' : 'declined'}`),
     }),
   updateFeature: (t, { kind }) => t(`unsentItems.kinds.updateFeature.${kind}`),
+  sendMessage: (t) => t('unsentItems.kinds.sendMessage'),
   updateOperation: (t) => t('unsentItems.kinds.updateOperation'),
   updateProfile: (t, { patch }) => describeProfilePatch(t, patch),
   updateTask: (t) => t('unsentItems.kinds.updateTask'),

@@ -1,6 +1,7 @@
 import type { Runtime } from '../createRuntime';
 import * as engagements from './engagements';
 import * as mapFeatures from './mapFeatures';
+import * as messages from './messages';
 import * as operations from './operations';
 import * as profile from './profile';
 import * as tasks from './tasks';
@@ -10,6 +11,7 @@ import * as unsentItems from './unsentItems';
 const COMMANDS = {
   ...engagements,
   ...mapFeatures,
+  ...messages,
   ...operations,
   ...profile,
   ...tasks,

@@ -8,12 +8,18 @@ import { useTheme } from '@/hooks/theme/useTheme';
 
 type Props = {
   count: number;
+  /** Shows "N+": the real count may be higher. */
+  isLowerBound?: boolean;
   tone?: 'accent' | 'danger';
 };
 
 const MAX_DISPLAYED_COUNT = 99;
 
-export function CountBadge({ count, tone = 'danger' }: Props): null | ReactElement {
+export function CountBadge({
+  count,
+  isLowerBound = false,
+  tone = 'danger',
+}: Props): null | ReactElement {
   const { colors } = useTheme();
   if (count === 0) {
     return null;
@@ -26,7 +32,9 @@ export function CountBadge({ count, tone = 'danger' }: Props): null | ReactEleme
       ]}
     >
       <AppText color="onFill" style={styles.count} variant="caption">
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {isLowerBound || count > MAX_DISPLAYED_COUNT
+          ? `${Math.min(count, MAX_DISPLAYED_COUNT)}+`
+          : count}
       </AppText>
     </View>
   );

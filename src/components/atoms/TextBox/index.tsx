@@ -1,11 +1,13 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/assets/theme/metrics';
 import { TYPOGRAPHY } from '@/assets/theme/typography';
 import { useTheme } from '@/hooks/theme/useTheme';
 
 type Props = Omit<TextInputProps, 'style'> & {
+  /** A multiline input starts at one line and grows with its text. */
+  autoGrow?: boolean;
   invalid?: boolean;
   leading?: ReactNode;
   ref?: Ref<TextInput>;
@@ -14,6 +16,7 @@ type Props = Omit<TextInputProps, 'style'> & {
 
 /** A themed input without a visible label. */
 export function TextBox({
+  autoGrow = false,
   invalid = false,
   leading,
   onBlur,
@@ -47,7 +50,11 @@ export function TextBox({
           onFocus?.(event);
         }}
         placeholderTextColor={colors.mutedText}
-        style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+        style={[
+          styles.input,
+          inputProps.multiline && (autoGrow ? styles.autoGrow : styles.multiline),
+          { color: colors.text },
+        ]}
       />
       {trailing}
     </View>
@@ -55,6 +62,8 @@ export function TextBox({
 }
 
 const styles = StyleSheet.create({
+  // Phones grow a multiline input by default.
+  autoGrow: { maxHeight: 124, ...Platform.select({ web: { fieldSizing: 'content' } }) },
   box: { alignItems: 'center', borderRadius: RADIUS.control, borderWidth: 1, flexDirection: 'row' },
   focused: { outlineStyle: 'solid', outlineWidth: 1 },
   input: {

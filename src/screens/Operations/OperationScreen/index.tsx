@@ -13,6 +13,7 @@ import { useHasRole } from '@/hooks/session/useCurrentMember';
 import type { ScreenProps } from '@/types/navigation';
 
 import { ActivityList } from './ActivityList';
+import { ChannelLink } from './ChannelLink';
 import { CloseAction } from './CloseAction';
 import { LeaveAction } from './LeaveAction';
 import { OperationSummary } from './OperationSummary';
@@ -67,6 +68,7 @@ function OperationDetail({ operation }: { operation: Operation }): ReactElement 
         header={
           <View style={styles.summary}>
             <OperationSummary operation={operation} />
+            <ChannelLink operation={operation} />
             <LeaveAction operation={operation} />
             {canDispatch && <CloseAction operation={operation} />}
           </View>

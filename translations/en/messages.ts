@@ -1,0 +1,28 @@
+export const messages = {
+  audience: {
+    closed: 'Closed operation',
+    operation: 'Those who accepted, and dispatchers',
+    org: 'Everyone in the organization',
+    team: 'The team and dispatchers',
+  },
+  closedSection: 'Closed operations',
+  delayedTime: '{{time}} · written {{delay}} earlier',
+  discardTitle: 'Discard this message?',
+  empty: 'No messages yet',
+  emptyHint: 'Write the first one below.',
+  field: 'Message',
+  historyFailed: 'Earlier messages could not be loaded.',
+  jumpToLatest: 'Jump to latest',
+  length: '{{length}} / {{maximum}}',
+  quickReplies: {
+    acknowledge: 'Copy that',
+    negative: 'Negative',
+    onMyWay: 'On my way',
+    standBy: 'Stand by',
+  },
+  refused: 'Not sent. {{reason}}',
+  send: 'Send',
+  sent: 'Sent',
+  tooLong: 'Too long to send: {{length}} / {{maximum}}',
+  you: 'You',
+};
