@@ -27,6 +27,8 @@ export const MAX_FEATURE_LABEL_LENGTH = 80;
 
 export type FeatureKind = (typeof FEATURE_KINDS)[number];
 export type MarkerIcon = (typeof MARKER_ICONS)[number];
+/** What a feature is called and drawn as. */
+export type FeatureType = 'perimeter' | MarkerIcon;
 
 export const POINT_LIMITS_BY_KIND: Record<FeatureKind, { maximum: number; minimum: number }> = {
   marker: { maximum: 1, minimum: 1 },
@@ -73,6 +75,10 @@ export function isValidPointCount(kind: FeatureKind, pointCount: number): boolea
 /** A missing or unknown `icon` is drawn as a pin. */
 export function getMarkerIcon(icon: null | string | undefined): MarkerIcon {
   return MARKER_ICONS.find((name) => name === icon) ?? 'pin';
+}
+
+export function getFeatureType({ icon, kind }: Pick<FeatureInput, 'icon' | 'kind'>): FeatureType {
+  return kind === 'marker' ? getMarkerIcon(icon) : kind;
 }
 
 export function canDeleteFeature(

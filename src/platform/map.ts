@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import type { ClientConfig } from '@domain/clientConfig';
 import type { Coordinates } from '@domain/geo';
 
-/** A layer in the style specification that Mapbox and MapLibre share. Adapters set the font. */
+/**
+ * A layer in the style specification that Mapbox and MapLibre share. Adapters set the font, and
+ * provide `MARKER_IMAGES` to `icon-image`.
+ */
 export interface MapLayer {
   filter?: unknown[];
   id: string;
@@ -39,6 +42,15 @@ export interface MapPress {
   hits: { featureId: string; sourceId: string }[];
 }
 
+/** The parts of the view under cards and buttons. Cameras and the map's credits stay clear of them. */
+interface MapInsets {
+  bottom: number;
+  /** The covered height in the corner that holds the attribution. */
+  bottomRight: number;
+  right: number;
+  top: number;
+}
+
 export interface MapViewProps {
   accessibilityLabel: string;
   /** The view moves whenever the identity of this object changes. */
@@ -47,8 +59,7 @@ export interface MapViewProps {
   config: ClientConfig;
   /** Shown instead of the map where none can be drawn: no Mapbox token on a phone, or no WebGL. */
   fallback: ReactNode;
-  /** The parts of the view covered by cards. Cameras and the attribution stay clear of them. */
-  insets?: { bottom: number; top: number };
+  insets?: MapInsets;
   /** False for a mini-map, which ignores gestures. */
   isInteractive?: boolean;
   /** A long press, or a right click with a mouse. */

@@ -6,7 +6,7 @@ import { getSuccessBody, START } from './apiClient';
 export function buildCorners(cornerCount) {
   return Array.from({ length: cornerCount }, (_, index) => {
     const angle = (2 * Math.PI * index) / cornerCount;
-    return [START.lat + 0.001 * Math.sin(angle), START.lng + 0.001 * Math.cos(angle)];
+    return [START.lat + 0.003 * Math.sin(angle), START.lng + 0.006 * Math.cos(angle)];
   });
 }
 

@@ -9,6 +9,7 @@ import { formats } from './formats';
 import { labels } from './labels';
 import { map } from './map';
 import { mapAttribution } from './mapAttribution';
+import { mapTools } from './mapTools';
 import { members } from './members';
 import { messages } from './messages';
 import { offers } from './offers';
@@ -39,6 +40,7 @@ export const en = {
   labels,
   map,
   mapAttribution,
+  mapTools,
   members,
   messages,
   offers,

@@ -10,6 +10,7 @@ import { formats } from './formats';
 import { labels } from './labels';
 import { map } from './map';
 import { mapAttribution } from './mapAttribution';
+import { mapTools } from './mapTools';
 import { members } from './members';
 import { messages } from './messages';
 import { offers } from './offers';
@@ -40,6 +41,7 @@ export const tr: typeof en = {
   labels,
   map,
   mapAttribution,
+  mapTools,
   members,
   messages,
   offers,

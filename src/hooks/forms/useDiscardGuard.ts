@@ -3,12 +3,15 @@ import { useRef, useState } from 'react';
 
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
-export interface DiscardGuard {
-  /** Call it once the input is saved, before navigating away. */
-  allowExit: () => void;
+export interface ExitConfirmation {
   cancelExit: () => void;
   confirmExit: () => void;
   isExitPending: boolean;
+}
+
+export interface DiscardGuard extends ExitConfirmation {
+  /** Call it once the input is saved, before navigating away. */
+  allowExit: () => void;
 }
 
 /**

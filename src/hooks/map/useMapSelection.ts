@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { MapFeature } from '@domain/mapFeatures';
 import type { Unit } from '@domain/units';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRow } from '@/hooks/rows/useRows';
@@ -8,16 +9,19 @@ import type { MapPress } from '@/platform/map';
 export type MapHit = MapPress['hits'][number];
 
 export interface HitAction {
+  /** An area is hit only where no point is, so that a unit inside it opens with one press. */
+  isArea?: boolean;
   /** Omitted for a feature that is selected instead, which shows its card over the map. */
   openScreen?: (navigation: ReturnType<typeof useAppNavigation>, featureId: string) => void;
 }
 
-interface MapSelection {
+export interface MapSelection {
   /** The features under the last press, while it hit several and none has been chosen. */
   ambiguousHits: readonly MapHit[];
   clearSelection: () => void;
   handlePress: (press: MapPress) => void;
   openHit: (hit: MapHit) => void;
+  selectedFeature: MapFeature | undefined;
   /** The cached row, which a `fix` frame does not change. */
   selectedUnit: undefined | Unit;
   selectUnit: (memberId: string) => void;
@@ -26,17 +30,18 @@ interface MapSelection {
 export function useMapSelection(actionsBySourceId: Record<string, HitAction>): MapSelection {
   const navigation = useAppNavigation();
   const [ambiguousHits, setAmbiguousHits] = useState<readonly MapHit[]>([]);
-  const [selectedUnitId, setSelectedUnitId] = useState<null | string>(null);
-  const selectedUnit = useRow('units', selectedUnitId);
+  const [selectedId, setSelectedId] = useState<null | string>(null);
+  const selectedFeature = useRow('features', selectedId);
+  const selectedUnit = useRow('units', selectedId);
 
-  // Otherwise the card would reopen with the member's next engagement.
-  if (selectedUnitId !== null && selectedUnit === undefined) {
-    setSelectedUnitId(null);
+  // Otherwise a unit's card would reopen with the member's next engagement.
+  if (selectedId !== null && !selectedFeature && !selectedUnit) {
+    setSelectedId(null);
   }
 
   function clearSelection(): void {
     setAmbiguousHits([]);
-    setSelectedUnitId(null);
+    setSelectedId(null);
   }
 
   function openHit({ featureId, sourceId }: MapHit): void {
@@ -45,11 +50,13 @@ export function useMapSelection(actionsBySourceId: Record<string, HitAction>): M
     if (openScreen) {
       openScreen(navigation, featureId);
     } else {
-      setSelectedUnitId(featureId);
+      setSelectedId(featureId);
     }
   }
 
-  function handlePress({ hits }: MapPress): void {
+  function handlePress(press: MapPress): void {
+    const pointHits = press.hits.filter(({ sourceId }) => !actionsBySourceId[sourceId]?.isArea);
+    const hits = pointHits.length > 0 ? pointHits : press.hits;
     const [firstHit] = hits;
     if (hits.length > 1) {
       setAmbiguousHits(hits);
@@ -65,7 +72,8 @@ export function useMapSelection(actionsBySourceId: Record<string, HitAction>): M
     clearSelection,
     handlePress,
     openHit,
+    selectedFeature,
     selectedUnit,
-    selectUnit: setSelectedUnitId,
+    selectUnit: setSelectedId,
   };
 }

@@ -26,8 +26,14 @@ export function getCameraPadding(size: ViewSize, insets: MapViewProps['insets'])
   const top = (insets?.top ?? 0) + EDGE_MARGIN;
   const bottom = (insets?.bottom ?? 0) + EDGE_MARGIN;
   const verticalScale = Math.min(1, (size.height * MAX_PADDING_RATIO) / (top + bottom));
-  const side = Math.min(EDGE_MARGIN, (size.width * MAX_PADDING_RATIO) / 2);
-  return { bottom: bottom * verticalScale, left: side, right: side, top: top * verticalScale };
+  const right = (insets?.right ?? 0) + EDGE_MARGIN;
+  const horizontalScale = Math.min(1, (size.width * MAX_PADDING_RATIO) / (EDGE_MARGIN + right));
+  return {
+    bottom: bottom * verticalScale,
+    left: EDGE_MARGIN * horizontalScale,
+    right: right * horizontalScale,
+    top: top * verticalScale,
+  };
 }
 
 /** Returns null when `points` is empty. */

@@ -8,12 +8,13 @@ import type { Operation } from '@domain/operations';
 import { taskPatchSchema, type Task, type TaskPatch } from '@domain/tasks';
 import { DiscardSheet } from '@/components/molecules/DiscardSheet';
 import { useSubmitOnce } from '@/hooks/dispatch/useSubmitOnce';
+import { pickChangedFields } from '@/hooks/forms/changedFields';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useZodForm } from '@/hooks/forms/useZodForm';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
 import { DetailsStep } from './DetailsStep';
-import { getIncidentFormValues, pickChangedFields } from './formValues';
+import { getIncidentFormValues } from './formValues';
 import { IncidentFields } from './IncidentFields';
 
 type Props = {

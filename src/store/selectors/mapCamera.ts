@@ -9,20 +9,7 @@ import { selectCurrentTask } from './sharing';
 import { selectLiveUnit, selectLiveUnits } from './units';
 
 const DISTRICT_ZOOM = 13;
-const EAST_MARGIN_RATIO = 0.25;
 const WIDE_CAMERA: MapCamera = { center: { lat: 45, lng: 25 }, kind: 'center', zoom: 2.5 };
-
-/** Extends the bounds to the east, where the map's buttons would otherwise cover a point. */
-function createFitCamera(points: readonly Coordinates[]): MapCamera {
-  const west = Math.min(...points.map(({ lng }) => lng));
-  return {
-    kind: 'fit',
-    points: points.map(({ lat, lng }) => ({
-      lat,
-      lng: Math.min(180, lng + (lng - west) * EAST_MARGIN_RATIO),
-    })),
-  };
-}
 
 function selectActionPoints(state: RootState): Record<'positions' | 'targets', Coordinates[]> {
   const task = selectCurrentTask(state);
@@ -59,7 +46,7 @@ export function selectIdleCamera(state: RootState): MapCamera {
 export function selectActionCamera(state: RootState): MapCamera {
   const { positions, targets } = selectActionPoints(state);
   const points = [...targets, ...positions];
-  return points.length > 0 ? createFitCamera(points) : selectIdleCamera(state);
+  return points.length > 0 ? { kind: 'fit', points } : selectIdleCamera(state);
 }
 
 /** Changes when `selectActionCamera` has something else to frame, but not when a unit moves. */

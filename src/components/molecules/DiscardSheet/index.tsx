@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/molecules/ConfirmSheet';
-import type { DiscardGuard } from '@/hooks/forms/useDiscardGuard';
+import type { ExitConfirmation } from '@/hooks/forms/useDiscardGuard';
 
-type Props = { guard: DiscardGuard };
+type Props = { guard: ExitConfirmation };
 
 export function DiscardSheet({ guard }: Props): ReactElement {
   const { t } = useTranslation();

@@ -2,16 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Coordinates } from '@domain/geo';
+import { fromLatLngPair, type Coordinates } from '@domain/geo';
 import { getUnitPosition } from '@domain/unitPositions';
 import type { Unit } from '@domain/units';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/assets/theme/metrics';
-import { MapUnavailable } from '@/components/molecules/MapUnavailable';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/assets/theme/metrics';
+import { AppText } from '@/components/atoms/AppText';
 import { VirtualList } from '@/components/molecules/VirtualList';
+import { MARKERS_SOURCE_ID } from '@/hooks/map/sources/useMarkersSource';
 import { OPERATIONS_SOURCE_ID } from '@/hooks/map/sources/useOperationsSource';
 import { TASKS_SOURCE_ID } from '@/hooks/map/sources/useTasksSource';
 import { UNITS_SOURCE_ID } from '@/hooks/map/sources/useUnitsSource';
 import { useBearingFormatter } from '@/hooks/map/useBearingFormatter';
+import { useMapFeatures } from '@/hooks/map/useMapFeatures';
 import { useMapTargets } from '@/hooks/map/useMapTargets';
 import { useCurrentMember } from '@/hooks/session/useCurrentMember';
 import type { MapViewProps } from '@/platform/map';
@@ -28,6 +30,7 @@ export function BearingList({ insets, onPress, units }: Props): ReactElement {
   const formatBearing = useBearingFormatter();
   const memberId = useCurrentMember()?.id;
   const targets = useMapTargets();
+  const markers = useMapFeatures('marker');
 
   const [firstTarget] = targets;
   const ownPosition = getUnitPosition(units.find(({ id }) => id === memberId));
@@ -41,6 +44,14 @@ export function BearingList({ insets, onPress, units }: Props): ReactElement {
     const coordinates = getUnitPosition(unit);
     return coordinates ? [{ coordinates, id: unit.id, sourceId: UNITS_SOURCE_ID }] : [];
   });
+  const markerItems = markers.flatMap(({ coords, id }) =>
+    coords.map((pair) => ({ coordinates: fromLatLngPair(pair), id, sourceId: MARKERS_SOURCE_ID })),
+  );
+  const padding = {
+    paddingBottom: insets?.bottom,
+    paddingRight: insets?.right,
+    paddingTop: insets?.top,
+  };
 
   function describeReferencePoint(): string {
     if (ownPosition) {
@@ -61,10 +72,14 @@ export function BearingList({ insets, onPress, units }: Props): ReactElement {
   }
 
   return (
-    <View style={[styles.container, { paddingBottom: insets?.bottom, paddingTop: insets?.top }]}>
+    <View style={[styles.container, padding]}>
       <VirtualList
-        data={[...targetItems, ...unitItems]}
-        ListHeaderComponent={<MapUnavailable hint={describeReferencePoint()} />}
+        data={[...targetItems, ...unitItems, ...markerItems]}
+        ListFooterComponent={
+          <AppText color="mutedText" style={styles.note} variant="caption">
+            {t('map.unavailable')} {describeReferencePoint()}
+          </AppText>
+        }
         renderItem={renderItem}
       />
     </View>
@@ -72,11 +87,6 @@ export function BearingList({ insets, onPress, units }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    maxWidth: MAX_CONTENT_WIDTH,
-    paddingLeft: SPACING.lg,
-    // Clears the column of buttons that floats over a map.
-    paddingRight: MIN_TOUCH_SIZE + SPACING.xl,
-  },
+  container: { flex: 1, maxWidth: MAX_CONTENT_WIDTH, paddingLeft: SPACING.lg },
+  note: { paddingTop: SPACING.lg },
 });

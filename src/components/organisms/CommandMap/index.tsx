@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@domain/tasks';
 import { MapCanvas } from '@/components/organisms/MapCanvas';
+import { useMarkersSource } from '@/hooks/map/sources/useMarkersSource';
 import { useOperationsSource } from '@/hooks/map/sources/useOperationsSource';
+import { usePerimetersSource } from '@/hooks/map/sources/usePerimetersSource';
 import { useRouteSource } from '@/hooks/map/sources/useRouteSource';
 import { useTasksSource } from '@/hooks/map/sources/useTasksSource';
 import { useUnitsSource } from '@/hooks/map/sources/useUnitsSource';
@@ -17,7 +19,7 @@ type Props = Pick<
   MapViewProps,
   'camera' | 'insets' | 'onLongPress' | 'onPress' | 'onViewportChange'
 > & {
-  /** Drawn over the targets and under the units. */
+  /** Drawn on top. */
   extraSources?: readonly MapSource[];
   /** The task whose route is drawn. */
   routeTask?: Task;
@@ -30,11 +32,13 @@ export function CommandMap({ extraSources = [], routeTask, ...viewProps }: Props
   // In drawing order. Each hook keeps its source's identity until its own data changes.
   // A pressable source also needs an entry in PRESSABLE_SOURCES.
   const sources = [
+    usePerimetersSource(),
     useRouteSource(path),
     useOperationsSource(),
     useTasksSource(),
-    ...extraSources,
+    useMarkersSource(),
     useUnitsSource(units),
+    ...extraSources,
   ];
 
   return (

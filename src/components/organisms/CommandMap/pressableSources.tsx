@@ -2,10 +2,14 @@ import type { ReactElement } from 'react';
 
 import { TargetRow } from '@/components/organisms/TargetRow';
 import { UnitRow } from '@/components/organisms/UnitRow';
+import { MARKERS_SOURCE_ID } from '@/hooks/map/sources/useMarkersSource';
 import { OPERATIONS_SOURCE_ID } from '@/hooks/map/sources/useOperationsSource';
+import { PERIMETERS_SOURCE_ID } from '@/hooks/map/sources/usePerimetersSource';
 import { TASKS_SOURCE_ID } from '@/hooks/map/sources/useTasksSource';
 import { UNITS_SOURCE_ID } from '@/hooks/map/sources/useUnitsSource';
 import type { HitAction, MapHit } from '@/hooks/map/useMapSelection';
+
+import { FeatureRow } from './FeatureRow';
 
 interface RowProps {
   /** A formatted distance and direction. */
@@ -20,9 +24,16 @@ interface PressableSource extends HitAction {
 
 /** Has an entry for each source of the command map that sets `isPressable`, by source id. */
 export const PRESSABLE_SOURCES: Record<string, PressableSource> = {
+  [MARKERS_SOURCE_ID]: {
+    renderRow: (featureId, props) => <FeatureRow {...props} featureId={featureId} />,
+  },
   [OPERATIONS_SOURCE_ID]: {
     openScreen: (navigation, operationId) => navigation.navigate('Operation', { operationId }),
     renderRow: (operationId, props) => <TargetRow {...props} targetId={operationId} />,
+  },
+  [PERIMETERS_SOURCE_ID]: {
+    isArea: true,
+    renderRow: (featureId, props) => <FeatureRow {...props} featureId={featureId} />,
   },
   [TASKS_SOURCE_ID]: {
     openScreen: (navigation, taskId) => navigation.navigate('Task', { taskId }),

@@ -7,6 +7,7 @@ import { getUnitPosition } from '@domain/unitPositions';
 import { MapFrame } from '@/components/atoms/MapFrame';
 import { MapUnavailable } from '@/components/molecules/MapUnavailable';
 import { MapCanvas } from '@/components/organisms/MapCanvas';
+import { usePerimetersSource } from '@/hooks/map/sources/usePerimetersSource';
 import { usePinSource } from '@/hooks/map/sources/usePinSource';
 import { useRouteSource } from '@/hooks/map/sources/useRouteSource';
 import { useUnitsSource } from '@/hooks/map/sources/useUnitsSource';
@@ -32,7 +33,12 @@ export function MiniMap({ height = 200, target, task }: Props): ReactElement {
   const position = getUnitPosition(unit);
   const path = useTaskRoute(task);
   const camera = useMiniMapCamera(target, position, path);
-  const sources = [useRouteSource(path), usePinSource(target), useUnitsSource(units)];
+  const sources = [
+    usePerimetersSource(),
+    useRouteSource(path),
+    usePinSource(target),
+    useUnitsSource(units),
+  ];
 
   return (
     <MapFrame height={height}>

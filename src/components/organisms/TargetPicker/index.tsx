@@ -9,6 +9,7 @@ import { MapFrame } from '@/components/atoms/MapFrame';
 import { MapUnavailable } from '@/components/molecules/MapUnavailable';
 import { TextField } from '@/components/molecules/TextField';
 import { MapCanvas } from '@/components/organisms/MapCanvas';
+import { usePerimetersSource } from '@/hooks/map/sources/usePerimetersSource';
 import { usePinSource } from '@/hooks/map/sources/usePinSource';
 import { usePickerCamera } from '@/hooks/map/usePickerCamera';
 import { useFormatters } from '@/hooks/text/useFormatters';
@@ -43,7 +44,7 @@ export function TargetPicker({ error, onChange, value }: Props): ReactElement {
 
   const isSetByPress = isInputCurrent && typedText === null;
   const camera = usePickerCamera(isSetByPress ? null : value);
-  const sources = [usePinSource(value)];
+  const sources = [usePerimetersSource(), usePinSource(value)];
 
   function applyInput(input: PickerInput): void {
     setLastInput(input);

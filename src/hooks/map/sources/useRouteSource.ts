@@ -1,21 +1,17 @@
-import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 
-import { toGeoJsonPosition, type Coordinates } from '@domain/geo';
+import type { Coordinates } from '@domain/geo';
 import { useTheme } from '@/hooks/theme/useTheme';
 import type { MapSource } from '@/platform/map';
+
+import { createLineFeatures } from './shapeFeatures';
 
 export function useRouteSource(path: readonly Coordinates[]): MapSource {
   const { colors } = useTheme();
 
   return useMemo(() => {
-    const line: Feature = {
-      geometry: { coordinates: path.map(toGeoJsonPosition), type: 'LineString' },
-      properties: {},
-      type: 'Feature',
-    };
     return {
-      data: { features: path.length < 2 ? [] : [line], type: 'FeatureCollection' },
+      data: { features: createLineFeatures(path), type: 'FeatureCollection' },
       id: 'route',
       layers: [
         {

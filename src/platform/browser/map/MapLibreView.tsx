@@ -33,7 +33,10 @@ export function MapLibreView(props: MapLibreViewProps): ReactNode {
   if (isUnsupported) {
     return fallback;
   }
-  const insetStyle = { '--map-inset-bottom': `${String(insets?.bottom ?? 0)}px` } as CSSProperties;
+  const insetStyle = {
+    '--map-inset-bottom': `${String(insets?.bottom ?? 0)}px`,
+    '--map-inset-bottom-right': `${String(insets?.bottomRight ?? 0)}px`,
+  } as CSSProperties;
   return (
     <div className="map-view" data-color-scheme={colorScheme} style={insetStyle}>
       <div ref={containerRef} />

@@ -18,7 +18,7 @@
 }
 
 .map-view .maplibregl-ctrl-bottom-right {
-  bottom: var(--map-inset-bottom);
+  bottom: var(--map-inset-bottom-right);
 }
 
 .map-view:has(.map-view-logo) .maplibregl-ctrl-bottom-right {

@@ -84,7 +84,7 @@ function moveCamera(map: MapLibreMap, { camera, insets }: MapViewProps, duration
     map.easeTo({
       center: camera.center,
       duration,
-      offset: [0, (padding.top - padding.bottom) / 2],
+      offset: [(padding.left - padding.right) / 2, (padding.top - padding.bottom) / 2],
       zoom: camera.zoom ?? map.getZoom(),
     });
     return;

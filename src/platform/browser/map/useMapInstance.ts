@@ -3,6 +3,7 @@ import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { useCallback, useInsertionEffect, useRef, useState, type RefCallback } from 'react';
 
 import { DEFAULT_ZOOM } from '../../shared/mapCamera';
+import { loadMarkerImage } from './loadMarkerImage';
 
 interface MapInstance {
   containerRef: RefCallback<HTMLDivElement>;
@@ -74,5 +75,6 @@ function createMap(container: HTMLElement, isInteractive: boolean): MapLibreMap 
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
+  map.setMissingStyleImageResolver((imageId) => loadMarkerImage(map, imageId));
   return map;
 }

@@ -1,7 +1,7 @@
 import { ShapeSource, Style } from '@rnmapbox/maps';
 import { memo, type ComponentProps, type ReactNode } from 'react';
 
-import type { MapSource } from '../../map';
+import type { MapLayer, MapSource } from '../../map';
 
 type Props = Pick<MapSource, 'data' | 'id' | 'layers'>;
 type StyleJson = ComponentProps<typeof Style>['json'];
@@ -11,9 +11,9 @@ const LABEL_FONTS = ['DIN Pro Medium', 'Arial Unicode MS Regular'];
 
 /** Labels get a source of their own, so that shapes never wait for a glyph download. */
 export const MapboxSource = memo(function MapboxSource({ data, id, layers }: Props): ReactNode {
-  const shapeLayers = layers.filter(({ type }) => type !== 'symbol');
+  const shapeLayers = layers.filter((layer) => !isLabelLayer(layer));
   const labelLayers = layers
-    .filter(({ type }) => type === 'symbol')
+    .filter(isLabelLayer)
     .map((layer) => ({ ...layer, layout: { ...layer.layout, 'text-font': LABEL_FONTS } }));
 
   return (
@@ -23,6 +23,10 @@ export const MapboxSource = memo(function MapboxSource({ data, id, layers }: Pro
     </>
   );
 });
+
+function isLabelLayer({ layout }: MapLayer): boolean {
+  return layout?.['text-field'] !== undefined;
+}
 
 function LayerGroup({ data, id, layers }: Props): ReactNode {
   if (layers.length === 0) {

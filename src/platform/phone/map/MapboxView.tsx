@@ -1,9 +1,10 @@
-import { MapView, type MapState } from '@rnmapbox/maps';
+import { Images, MapView, type MapState } from '@rnmapbox/maps';
 import type { Feature, Point } from 'geojson';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { fromGeoJsonPosition } from '@domain/geo';
+import { MARKER_IMAGES } from '@/assets/images/markers';
 
 import type { MapPress, MapSource, MapViewport, MapViewProps } from '../../map';
 import type { ViewSize } from '../../shared/mapCamera';
@@ -27,7 +28,8 @@ export function MapboxView(props: Props): ReactNode {
   const { camera, insets, onLongPress, onPress, onViewportChange, size, sources } = props;
   const mapRef = useRef<MapView>(null);
   const styleProps = useMapboxStyle(props);
-  const ornamentBottom = (insets?.bottom ?? 0) + ORNAMENT_MARGIN;
+  const attributionBottom = (insets?.bottomRight ?? 0) + ORNAMENT_MARGIN;
+  const logoBottom = (insets?.bottom ?? 0) + ORNAMENT_MARGIN;
   // Mapbox stacks layers in the order they mount, so a change of the list remounts them all.
   const layerOrderKey = sources.flatMap(({ layers }) => layers.map(({ id }) => id)).join(',');
 
@@ -46,8 +48,8 @@ export function MapboxView(props: Props): ReactNode {
     <MapView
       {...styleProps}
       accessibilityLabel={props.accessibilityLabel}
-      attributionPosition={{ bottom: ornamentBottom, right: ORNAMENT_MARGIN }}
-      logoPosition={{ bottom: ornamentBottom, left: ORNAMENT_MARGIN }}
+      attributionPosition={{ bottom: attributionBottom, right: ORNAMENT_MARGIN }}
+      logoPosition={{ bottom: logoBottom, left: ORNAMENT_MARGIN }}
       onLongPress={({ geometry }) => onLongPress?.(fromGeoJsonPosition(geometry.coordinates))}
       onMapIdle={(state) => onViewportChange?.(toViewport(state))}
       onPress={(feature) => void handlePress(feature)}
@@ -61,6 +63,7 @@ export function MapboxView(props: Props): ReactNode {
       surfaceView={false}
     >
       <MapboxCamera camera={camera} insets={insets} size={size} />
+      <Images images={MARKER_IMAGES} />
       {sources.map(({ data, id, layers }) => (
         <MapboxSource data={data} id={id} key={`${id}:${layerOrderKey}`} layers={layers} />
       ))}

@@ -39,10 +39,12 @@ describe('getFitBounds', () => {
 
 describe('getCameraPadding', () => {
   it('adds the edge margin to the insets', () => {
-    expect(getCameraPadding({ height: 800, width: 390 }, { bottom: 200, top: 100 })).toEqual({
+    expect(
+      getCameraPadding({ height: 800, width: 390 }, { bottom: 200, right: 64, top: 100 }),
+    ).toEqual({
       bottom: 244,
       left: 44,
-      right: 44,
+      right: 108,
       top: 144,
     });
   });
@@ -51,7 +53,7 @@ describe('getCameraPadding', () => {
     fc.assert(
       fc.property(
         fc.record({ height: length, width: length }),
-        fc.record({ bottom: length, top: length }),
+        fc.record({ bottom: length, right: length, top: length }),
         (size, insets) => {
           const { bottom, left, right, top } = getCameraPadding(size, insets);
           return top + bottom < size.height && left + right < size.width;

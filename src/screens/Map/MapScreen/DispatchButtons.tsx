@@ -5,11 +5,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/assets/theme/metrics';
 import { Button } from '@/components/atoms/Button';
+import type { MapTools } from '@/hooks/map/useMapTools';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 
-export function DispatchButtons(): ReactElement {
+import { ToolsMenu } from '../tools/ToolsMenu';
+
+type Props = { tools: MapTools };
+
+export function DispatchButtons({ tools }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isWide = useIsWideWindow();
 
   return (
     <View style={styles.row}>
@@ -17,20 +24,21 @@ export function DispatchButtons(): ReactElement {
         icon={Plus}
         label={t('map.newOperation')}
         onPress={() => navigation.navigate('NewOperation')}
-        style={styles.button}
       />
-      <Button
-        icon={Plus}
-        label={t('map.newTask')}
-        onPress={() => navigation.navigate('NewTask')}
-        style={styles.button}
-        variant="surface"
-      />
+      {isWide ? (
+        <Button
+          icon={Plus}
+          label={t('map.newTask')}
+          onPress={() => navigation.navigate('NewTask')}
+          variant="surface"
+        />
+      ) : (
+        <ToolsMenu tools={tools} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, pointerEvents: 'box-none' },
 });

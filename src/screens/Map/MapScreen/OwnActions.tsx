@@ -1,26 +1,27 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/atoms/Card';
+import { ScrollArea } from '@/components/atoms/ScrollArea';
 import { SharingNotice } from '@/components/organisms/SharingNotice';
 import { useOwnAssignment } from '@/hooks/map/useOwnAssignment';
-import { useHasRole } from '@/hooks/session/useCurrentMember';
 
-import { DispatchButtons } from './DispatchButtons';
 import { OwnTaskCard } from './OwnTaskCard';
 
-export function OwnActions(): ReactElement {
-  const isDispatcher = useHasRole('dispatcher');
+export function OwnActions(): null | ReactElement {
   const { isEngaged, ownTask } = useOwnAssignment();
+  if (!ownTask && !isEngaged) {
+    return null;
+  }
 
   return (
-    <>
-      {isDispatcher && <DispatchButtons />}
-      {ownTask && <OwnTaskCard task={ownTask} />}
-      {!ownTask && isEngaged && (
+    <ScrollArea>
+      {ownTask ? (
+        <OwnTaskCard task={ownTask} />
+      ) : (
         <Card>
           <SharingNotice />
         </Card>
       )}
-    </>
+    </ScrollArea>
   );
 }

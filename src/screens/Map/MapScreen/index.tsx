@@ -2,43 +2,59 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
-import { ScrollArea } from '@/components/atoms/ScrollArea';
+import { MAX_DIALOG_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/assets/theme/metrics';
 import { CommandMap } from '@/components/organisms/CommandMap';
 import { PRESSABLE_SOURCES } from '@/components/organisms/CommandMap/pressableSources';
 import { ConnectionBanner } from '@/components/organisms/ConnectionBanner';
-import { UnitCard } from '@/components/organisms/UnitCard';
+import { useDraftSource } from '@/hooks/map/sources/useDraftSource';
 import { useActionCamera } from '@/hooks/map/useActionCamera';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
+import { useMapTools } from '@/hooks/map/useMapTools';
 import { useOwnAssignment } from '@/hooks/map/useOwnAssignment';
 import { useRow } from '@/hooks/rows/useRows';
+import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 import { useTheme } from '@/hooks/theme/useTheme';
+import type { MapPress } from '@/platform/map';
 
+import { FeatureSheet } from '../tools/FeatureSheet';
+import { Toolbar } from '../tools/Toolbar';
+import { BottomPanel } from './BottomPanel';
 import { GestureObserver } from './GestureObserver';
 import { HitsSheet } from './HitsSheet';
 import { MapButtons } from './MapButtons';
 import { OperationBanner } from './OperationBanner';
-import { OwnActions } from './OwnActions';
 import { UnitsSheet } from './UnitsSheet';
+
+const BUTTON_COLUMN_WIDTH = MIN_TOUCH_SIZE + SPACING.lg;
 
 export function MapScreen(): ReactElement {
   const { colors } = useTheme();
   const safeArea = useSafeAreaInsets();
+  const isWide = useIsWideWindow();
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
   const [isUnitListOpen, setIsUnitListOpen] = useState(false);
   const { camera, centerOnUnit, recenterCamera, suspendAutoFit } = useActionCamera(
     topHeight + bottomHeight,
   );
-  const { ambiguousHits, clearSelection, handlePress, openHit, selectedUnit, selectUnit } =
-    useMapSelection(PRESSABLE_SOURCES);
+  const selection = useMapSelection(PRESSABLE_SOURCES);
+  const tools = useMapTools();
+  const draftSource = useDraftSource(tools.draft);
   const { ownTask } = useOwnAssignment();
-  const selectedTask = useRow('tasks', selectedUnit?.task_id);
+  const selectedTask = useRow('tasks', selection.selectedUnit?.task_id);
 
   function showListedUnit(memberId: string): void {
     setIsUnitListOpen(false);
-    selectUnit(memberId);
+    selection.selectUnit(memberId);
     centerOnUnit(memberId);
+  }
+
+  function handleMapPress(press: MapPress): void {
+    if (tools.draft) {
+      tools.addPoint(press.coordinates);
+    } else {
+      selection.handlePress(press);
+    }
   }
 
   return (
@@ -56,50 +72,72 @@ export function MapScreen(): ReactElement {
       <GestureObserver onGestureStart={suspendAutoFit}>
         <CommandMap
           camera={camera}
-          insets={{ bottom: bottomHeight, top: safeArea.top + topHeight }}
-          onPress={handlePress}
+          extraSources={[draftSource]}
+          insets={{
+            bottom: bottomHeight,
+            bottomRight: isWide ? safeArea.bottom : bottomHeight,
+            right: safeArea.right + BUTTON_COLUMN_WIDTH,
+            top: safeArea.top + topHeight,
+          }}
+          onLongPress={tools.addPoint}
+          onPress={handleMapPress}
           routeTask={selectedTask ?? ownTask}
         />
       </GestureObserver>
       <View
         onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
-        style={[styles.panel, styles.topPanel]}
+        style={styles.topPanel}
       >
-        <OperationBanner />
-        <ConnectionBanner shape="rounded" />
+        <View style={styles.banners}>
+          <OperationBanner />
+          <ConnectionBanner shape="rounded" />
+        </View>
+        {isWide && <Toolbar tools={tools} />}
       </View>
       <MapButtons onOpenUnits={() => setIsUnitListOpen(true)} onRecenter={recenterCamera} />
       <View
         onLayout={({ nativeEvent }) => setBottomHeight(nativeEvent.layout.height)}
-        style={[styles.panel, styles.bottomPanel]}
+        style={styles.bottomPanel}
       >
-        <ScrollArea contentContainerStyle={styles.bottomContent}>
-          {selectedUnit ? (
-            <UnitCard memberId={selectedUnit.id} onClose={clearSelection} />
-          ) : (
-            <OwnActions />
-          )}
-        </ScrollArea>
+        <BottomPanel selection={selection} tools={tools} />
       </View>
       {isUnitListOpen && (
         <UnitsSheet onClose={() => setIsUnitListOpen(false)} onSelect={showListedUnit} />
       )}
-      {ambiguousHits.length > 0 && (
-        <HitsSheet hits={ambiguousHits} onClose={clearSelection} onSelect={openHit} />
+      {selection.ambiguousHits.length > 0 && (
+        <HitsSheet
+          hits={selection.ambiguousHits}
+          onClose={selection.clearSelection}
+          onSelect={selection.openHit}
+        />
       )}
+      {tools.draft?.step === 'details' && <FeatureSheet draft={tools.draft} tools={tools} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bottomContent: { gap: SPACING.sm },
-  bottomPanel: { flexShrink: 1 },
-  panel: {
+  banners: {
+    gap: SPACING.sm,
+    maxWidth: MAX_DIALOG_WIDTH - 2 * SPACING.lg,
+    pointerEvents: 'box-none',
+    width: '100%',
+  },
+  bottomPanel: {
+    flexShrink: 1,
+    gap: SPACING.sm,
     maxWidth: MAX_DIALOG_WIDTH,
     paddingBottom: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
   screen: { flex: 1 },
-  topPanel: { gap: SPACING.sm, paddingTop: SPACING.lg },
+  topPanel: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    gap: SPACING.lg,
+    justifyContent: 'space-between',
+    padding: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
 });

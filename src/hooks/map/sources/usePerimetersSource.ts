@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { fromLatLngPair, type Coordinates } from '@domain/geo';
+import type { ThemeColors } from '@/assets/theme/colors';
+import { useTheme } from '@/hooks/theme/useTheme';
+import type { MapLayer, MapSource } from '@/platform/map';
+
+import { useMapFeatures } from '../useMapFeatures';
+import { createLabelPaint, createPointFeature } from './pointFeatures';
+import { createPolygonFeature } from './shapeFeatures';
+
+export const PERIMETERS_SOURCE_ID = 'perimeters';
+
+function createLayers(colors: ThemeColors): MapLayer[] {
+  return [
+    {
+      id: 'perimeters-fill',
+      paint: {
+        'fill-color': ['case', ['get', 'isUnsent'], colors.warning, colors.dangerMark],
+        'fill-opacity': 0.18,
+      },
+      type: 'fill',
+    },
+    {
+      filter: ['!', ['get', 'isUnsent']],
+      id: 'perimeters-outline',
+      layout: { 'line-join': 'round' },
+      paint: { 'line-color': colors.dangerMark, 'line-width': 2.5 },
+      type: 'line',
+    },
+    {
+      filter: ['get', 'isUnsent'],
+      id: 'perimeters-unsent-outline',
+      paint: { 'line-color': colors.warning, 'line-dasharray': [2, 2], 'line-width': 2.5 },
+      type: 'line',
+    },
+    {
+      filter: ['has', 'label'],
+      id: 'perimeters-label',
+      layout: {
+        'text-anchor': 'bottom',
+        'text-field': ['get', 'label'],
+        'text-offset': [0, -0.3],
+        'text-size': 12,
+      },
+      paint: createLabelPaint(colors.danger, colors),
+      type: 'symbol',
+    },
+  ];
+}
+
+function getNorthernmostCorner(corners: Coordinates[]): Coordinates {
+  return corners.reduce((northernmost, corner) =>
+    corner.lat > northernmost.lat ? corner : northernmost,
+  );
+}
+
+export function usePerimetersSource(): MapSource {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const perimeters = useMapFeatures('perimeter');
+
+  return useMemo(() => {
+    const features = perimeters.flatMap(({ coords, id, isUnsent, label }) => {
+      const corners = coords.map(fromLatLngPair);
+      return [
+        createPolygonFeature(corners, { id, isUnsent }),
+        // The label goes above the outline, because units and targets crowd the inside.
+        createPointFeature(getNorthernmostCorner(corners), {
+          id,
+          isUnsent,
+          label: isUnsent ? `${label}\n${t('common.unsent')}` : label,
+        }),
+      ];
+    });
+    return {
+      data: { features, type: 'FeatureCollection' },
+      id: PERIMETERS_SOURCE_ID,
+      isPressable: true,
+      layers: createLayers(colors),
+    };
+  }, [colors, perimeters, t]);
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { ScrollArea } from '@/components/atoms/ScrollArea';
+import { UnitCard } from '@/components/organisms/UnitCard';
+import type { MapSelection } from '@/hooks/map/useMapSelection';
+import type { MapTools } from '@/hooks/map/useMapTools';
+import { useHasRole } from '@/hooks/session/useCurrentMember';
+
+import { DrawingCard } from '../tools/DrawingCard';
+import { FeatureCard } from '../tools/FeatureCard';
+import { DispatchButtons } from './DispatchButtons';
+import { OwnActions } from './OwnActions';
+
+type Props = {
+  selection: MapSelection;
+  tools: MapTools;
+};
+
+/** Shows the tool in use, else the selected unit or feature, else the member's own actions. */
+export function BottomPanel({ selection, tools }: Props): ReactElement {
+  const { clearSelection, selectedFeature, selectedUnit } = selection;
+  const isDispatcher = useHasRole('dispatcher');
+
+  if (tools.draft) {
+    return (
+      <ScrollArea>
+        <DrawingCard draft={tools.draft} tools={tools} />
+      </ScrollArea>
+    );
+  }
+  if (selectedFeature) {
+    return (
+      <ScrollArea key={selectedFeature.id}>
+        <FeatureCard
+          feature={selectedFeature}
+          onClose={clearSelection}
+          onEdit={tools.editFeature}
+        />
+      </ScrollArea>
+    );
+  }
+  if (selectedUnit) {
+    return (
+      <ScrollArea>
+        <UnitCard memberId={selectedUnit.id} onClose={clearSelection} />
+      </ScrollArea>
+    );
+  }
+  return (
+    <>
+      {isDispatcher && <DispatchButtons tools={tools} />}
+      <OwnActions />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pentagon from 'lucide-react-native/icons/pentagon';
+import { useTranslation } from 'react-i18next';
+
+import type { MapTools } from '@/hooks/map/useMapTools';
+
+export interface ToolAction {
+  /** Shown in the menu, but not in the toolbar. */
+  hint: string;
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+}
+
+/** The entries of a wide window's toolbar, and of a phone's Tools menu. */
+export function useToolActions({ startFeature }: MapTools): ToolAction[] {
+  const { t } = useTranslation();
+
+  return [
+    {
+      hint: t('mapTools.actions.markerHint'),
+      icon: MapPin,
+      label: t('mapTools.actions.marker'),
+      onPress: () => startFeature('marker'),
+    },
+    {
+      hint: t('mapTools.actions.perimeterHint'),
+      icon: Pentagon,
+      label: t('mapTools.actions.perimeter'),
+      onPress: () => startFeature('perimeter'),
+    },
+  ];
+}

@@ -1,0 +1,46 @@
+import type { mapTools as english } from '../en/mapTools';
+
+export const mapTools: typeof english = {
+  actions: {
+    marker: 'İşaret',
+    markerHint: 'Haritaya basılı tutarak da ekleyebilirsiniz',
+    newTaskHint: 'Bir hedefe personel gönderin',
+    perimeter: 'Çevre hattı çiz',
+    perimeterHint: 'Herkesin göreceği bir alan belirleyin',
+  },
+  deleteMessage: '“{{label}}” herkesin haritasından kaldırılacak. Bu işlem geri alınamaz.',
+  fields: { icon: 'Simge', label: 'Etiket' },
+  marker: {
+    changePoints: 'Taşı',
+    deleteTitle: 'Bu işaret silinsin mi?',
+    editTitle: 'İşareti düzenle',
+    hint: 'Haritada işaretin yerine dokunun.',
+    newTitle: 'Yeni işaret',
+    typeCoordinates: 'Koordinat yaz',
+  },
+  newOperationHere: 'Burada yeni operasyon',
+  newTaskHere: 'Burada yeni görev',
+  perimeter: {
+    changePoints: 'Yeniden çiz',
+    deleteTitle: 'Bu çevre hattı silinsin mi?',
+    editTitle: 'Çevre hattını düzenle',
+    fullHint: '{{pointCount}} nokta · Daha fazla eklenemez',
+    hint: '{{pointCount}} nokta · Ekleyin veya kaydedin',
+    newTitle: 'Yeni çevre hattı',
+    tooFewHint_one: '{{count}} nokta · En az {{minimum}} köşeye dokunun',
+    tooFewHint_other: '{{count}} nokta · En az {{minimum}} köşeye dokunun',
+  },
+  title: 'İşlemler',
+  types: {
+    command_post: 'Komuta yeri',
+    entrance: 'Giriş',
+    first_aid: 'İlk yardım',
+    hazard: 'Tehlike',
+    hydrant: 'Hidrant',
+    perimeter: 'Çevre hattı',
+    pin: 'İşaret',
+    roadblock: 'Yol kapalı',
+    staging: 'Bekleme alanı',
+  },
+  undo: 'Geri al',
+};
