@@ -41,8 +41,8 @@ function createFeatureEvent(feature: DemoFeature, minutesAgo: number): SeedEvent
 }
 
 const HYDRANTS = [
-  defineMarker('hydrant', 'Hydrant 114', 'Nya Allén', [57.7031, 11.9746]),
-  defineMarker('hydrant', 'Hydrant 87', 'Vasagatan', [57.6983, 11.9645]),
+  defineMarker('hydrant', 'Hydrant 114', 'Parkgatan', [57.6998, 11.9638]),
+  defineMarker('hydrant', 'Hydrant 87', 'Vasagatan', [57.6972, 11.9615]),
   defineMarker('hydrant', 'Hydrant 203', 'Korsvägen', [57.6966, 11.9871]),
 ];
 const COMMAND_POST: DemoFeature = {

@@ -34,9 +34,9 @@ export function CommandMap({ extraSources = [], routeTask, ...viewProps }: Props
   const sources = [
     usePerimetersSource(),
     useRouteSource(path),
+    useMarkersSource(),
     useOperationsSource(),
     useTasksSource(),
-    useMarkersSource(),
     useUnitsSource(units),
     ...extraSources,
   ];

@@ -4,7 +4,7 @@ import { toGeoJsonPosition, type Coordinates } from '@domain/geo';
 import type { ThemeColors } from '@/assets/theme/colors';
 import type { MapLayer } from '@/platform/map';
 
-/** Below this zoom, only units, operations and perimeters are labelled. */
+/** Minor features are labelled from this zoom on, so that they do not crowd the units. */
 export const DETAIL_LABEL_MIN_ZOOM = 15;
 
 export function createPointFeature(

@@ -39,6 +39,7 @@ function createLayers(colors: ThemeColors): MapLayer[] {
       id: 'markers-label',
       layout: {
         'text-field': ['get', 'label'],
+        'text-max-width': 14,
         'text-radial-offset': ['case', ['get', 'isUnsent'], 2, 1.4],
         'text-size': 12,
         'text-variable-anchor': ['top', 'left', 'right', 'bottom'],

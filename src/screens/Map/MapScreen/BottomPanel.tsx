@@ -21,7 +21,7 @@ export function BottomPanel({ selection, tools }: Props): ReactElement {
   const { clearSelection, selectedFeature, selectedUnit } = selection;
   const isDispatcher = useHasRole('dispatcher');
 
-  if (tools.draft) {
+  if (tools.draft?.step === 'points') {
     return (
       <ScrollArea>
         <DrawingCard draft={tools.draft} tools={tools} />
