@@ -11,7 +11,8 @@ import {
 } from './fields';
 import { fixInputSchema, type FixInput } from './fixes';
 import { getTarget, type Coordinates } from './geo';
-import { isFinalStatus, type Task } from './tasks';
+import { MAX_TITLE_LENGTH } from './incidents';
+import { isFinalStatus, type Task, type TaskInput } from './tasks';
 
 export const MIN_BACKUP_COUNT = 1;
 export const MAX_BACKUP_COUNT = 10;
@@ -116,4 +117,26 @@ export function createCancellationPatch(
   cancelledAt: Timestamp,
 ): Partial<BackupRequest> {
   return { cancelled_at: cancelledAt, cancelled_by: memberId, status: 'cancelled' };
+}
+
+/**
+ * The task that answers `request`, with `title` truncated to fit. Its target is the requesting
+ * task's: a task is kept indefinitely, so it must hold no copy of a fix.
+ */
+export function buildBackupTaskDetails(
+  request: BackupRequest,
+  { address, operation_id, priority, target_lat, target_lng, type }: Task,
+  title: string,
+): Omit<TaskInput, 'assignee_id' | 'id'> {
+  return {
+    address,
+    backup_request_id: request.id,
+    description: request.note,
+    operation_id,
+    priority,
+    target_lat,
+    target_lng,
+    title: Array.from(title).slice(0, MAX_TITLE_LENGTH).join(''),
+    type,
+  };
 }

@@ -3,6 +3,8 @@ import type { RunningServer } from '@server/app';
 
 import type { DemoState } from '../control/demoState';
 import type { DemoAccount } from './accounts';
+import { ALERT_EVENTS } from './alerts';
+import { BACKUP_REQUEST_EVENTS } from './backupRequests';
 import { seedBrigade } from './brigade';
 import { MAP_FEATURE_EVENTS } from './mapFeatures';
 import { MESSAGE_EVENTS } from './messages';
@@ -15,6 +17,8 @@ import { WAREHOUSE_FIRE_EVENTS } from './warehouseFire';
 const SEED_EVENTS = [
   ...MAP_FEATURE_EVENTS,
   ...MESSAGE_EVENTS,
+  ...ALERT_EVENTS,
+  ...BACKUP_REQUEST_EVENTS,
   ...STUCK_LIFT_EVENTS,
   ...WAREHOUSE_FIRE_EVENTS,
 ];

@@ -4,12 +4,16 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { ForgotPasswordScreen } from '@/screens/Auth/ForgotPasswordScreen';
+import { AlertsScreen } from '@/screens/Alerts/AlertsScreen';
 import { RegisterScreen } from '@/screens/Auth/RegisterScreen';
 import { SignInScreen } from '@/screens/Auth/SignInScreen';
 import { WaitingScreen } from '@/screens/Auth/WaitingScreen';
 import { AddRecipientsScreen } from '@/screens/Dispatch/AddRecipientsScreen';
+import { AssignBackupScreen } from '@/screens/Dispatch/AssignBackupScreen';
+import { BackupRequestsScreen } from '@/screens/Dispatch/BackupRequestsScreen';
 import { EditOperationScreen } from '@/screens/Dispatch/EditOperationScreen';
 import { EditTaskScreen } from '@/screens/Dispatch/EditTaskScreen';
+import { NewAlertScreen } from '@/screens/Dispatch/NewAlertScreen';
 import { NewOperationScreen } from '@/screens/Dispatch/NewOperationScreen';
 import { NewTaskScreen } from '@/screens/Dispatch/NewTaskScreen';
 import { ReassignTaskScreen } from '@/screens/Dispatch/ReassignTaskScreen';
@@ -29,6 +33,7 @@ import { PrivacyScreen } from '@/screens/Settings/PrivacyScreen';
 import { SettingsBadge } from '@/screens/Settings/SettingsBadge';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { UnsentItemsScreen } from '@/screens/Settings/UnsentItemsScreen';
+import { RequestBackupScreen } from '@/screens/Tasks/RequestBackupScreen';
 import { TaskScreen } from '@/screens/Tasks/TaskScreen';
 import { TasksScreen } from '@/screens/Tasks/TasksScreen';
 import { EditTeamScreen } from '@/screens/Teams/EditTeamScreen';
@@ -84,6 +89,15 @@ export const DETAIL_SCREENS: ScreenEntry[] = [
   { component: EditTaskScreen, name: 'EditTask', path: 'task/:taskId/edit' },
   { component: ReassignTaskScreen, name: 'ReassignTask', path: 'task/:taskId/reassign' },
   { component: ChannelScreen, name: 'Channel', path: 'channel/:channelId' },
+  { component: RequestBackupScreen, name: 'RequestBackup', path: 'task/:taskId/request-backup' },
+  { component: BackupRequestsScreen, name: 'BackupRequests', path: 'backup-requests' },
+  {
+    component: AssignBackupScreen,
+    name: 'AssignBackup',
+    path: 'backup-requests/:requestId/assign',
+  },
+  { component: AlertsScreen, name: 'Alerts', path: 'alerts' },
+  { component: NewAlertScreen, name: 'NewAlert', path: 'new-alert' },
   { component: MembersScreen, name: 'Members', path: 'members' },
   { component: MemberScreen, name: 'Member', path: 'members/:memberId' },
   { component: TeamsScreen, name: 'Teams', path: 'teams' },

@@ -2,6 +2,9 @@
 export type ScreenParams = {
   Account: undefined;
   AddRecipients: { operationId: string };
+  Alerts: undefined;
+  AssignBackup: { requestId: string };
+  BackupRequests: undefined;
   Channel: { channelId: string };
   EditOperation: { operationId: string };
   EditTask: { taskId: string };
@@ -12,6 +15,7 @@ export type ScreenParams = {
   Member: { memberId: string };
   Members: undefined;
   Messages: undefined;
+  NewAlert: undefined;
   NewOperation: TargetParams | undefined;
   NewTask: ({ operationId?: string } & TargetParams) | undefined;
   NewTeam: undefined;
@@ -21,6 +25,7 @@ export type ScreenParams = {
   Privacy: undefined;
   ReassignTask: { taskId: string };
   Register: { code?: string; server?: string } | undefined;
+  RequestBackup: { taskId: string };
   Settings: undefined;
   SignIn: undefined;
   Task: { taskId: string };

@@ -1,5 +1,7 @@
 import { account } from './account';
+import { alerts } from './alerts';
 import { auth } from './auth';
+import { backup } from './backup';
 import { common } from './common';
 import { connection } from './connection';
 import { discard } from './discard';
@@ -30,7 +32,9 @@ import { validation } from './validation';
 
 export const en = {
   account,
+  alerts,
   auth,
+  backup,
   common,
   connection,
   discard,

@@ -12,7 +12,9 @@ export const unsentItems = {
   itemCount_other: '{{count}} items',
   kinds: {
     addFeature: { marker: 'New marker', perimeter: 'New perimeter' },
+    acknowledgeAlert: 'Confirm alert',
     addRecipients: 'Add people to operation',
+    cancelBackupRequest: 'Cancel backup request',
     changeTaskStatus: 'Task status: {{status}}',
     closeOperation: 'Close operation',
     createTask: 'New task',
@@ -23,6 +25,8 @@ export const unsentItems = {
     respondToOffer: 'Your answer: {{answer}}',
     updateFeature: { marker: 'Edit marker', perimeter: 'Edit perimeter' },
     sendMessage: 'Message',
+    requestBackup: 'Backup request',
+    sendAlert: 'New alert',
     updateOperation: 'Edit operation',
     updateProfile: {
       language: 'Language: {{language}}',

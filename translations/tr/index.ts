@@ -1,6 +1,8 @@
 import type { en } from '../en';
 import { account } from './account';
+import { alerts } from './alerts';
 import { auth } from './auth';
+import { backup } from './backup';
 import { common } from './common';
 import { connection } from './connection';
 import { discard } from './discard';
@@ -31,7 +33,9 @@ import { validation } from './validation';
 
 export const tr: typeof en = {
   account,
+  alerts,
   auth,
+  backup,
   common,
   connection,
   discard,

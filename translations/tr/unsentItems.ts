@@ -14,7 +14,9 @@ export const unsentItems: typeof english = {
   itemCount_other: '{{count}} öğe',
   kinds: {
     addFeature: { marker: 'Yeni işaret', perimeter: 'Yeni çevre hattı' },
+    acknowledgeAlert: 'Uyarı onayı',
     addRecipients: 'Operasyona kişi ekleme',
+    cancelBackupRequest: 'Destek talebi iptali',
     changeTaskStatus: 'Görev durumu: {{status}}',
     closeOperation: 'Operasyonu kapatma',
     createTask: 'Yeni görev',
@@ -25,6 +27,8 @@ export const unsentItems: typeof english = {
     respondToOffer: 'Yanıtınız: {{answer}}',
     updateFeature: { marker: 'İşareti düzenleme', perimeter: 'Çevre hattını düzenleme' },
     sendMessage: 'Mesaj',
+    requestBackup: 'Destek talebi',
+    sendAlert: 'Yeni uyarı',
     updateOperation: 'Operasyonu düzenleme',
     updateProfile: {
       language: 'Dil: {{language}}',

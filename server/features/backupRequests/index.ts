@@ -5,7 +5,7 @@ import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
 import { recountLinkedTasks } from './linkedTasks';
-import { positionRetentionJob } from './position';
+import { clearPositionsOnAccountDeletion, positionRetentionJob } from './position';
 import { cancelBackupRequest, cancelRequestsOnOperationClose, requestBackup } from './requests';
 
 export const backupRequestsCollection: Collection<'backup_requests'> = {
@@ -16,7 +16,11 @@ export const backupRequestsCollection: Collection<'backup_requests'> = {
 };
 
 export const backupRequestsFeature: Feature = {
-  changeHandlers: [cancelRequestsOnOperationClose, recountLinkedTasks],
+  changeHandlers: [
+    cancelRequestsOnOperationClose,
+    clearPositionsOnAccountDeletion,
+    recountLinkedTasks,
+  ],
   jobs: [positionRetentionJob],
   routes: [
     defineListRoute('backup_requests', {

@@ -2,6 +2,7 @@ import { buildBackupPosition, type BackupRequest } from '@domain/backupRequests'
 import type { Timestamp } from '@domain/fields';
 import { FIX_RETENTION_MS, type FixInput, type PositionFix } from '@domain/fixes';
 import { HOUR_MS, toTimestamp } from '@domain/time';
+import { defineChangeHandler } from '@server/core/changeHandlers';
 import type { MemberWriteContext, WriteContext } from '@server/core/context';
 import type { Job } from '@server/core/jobs';
 import { findRow, getRow, selectRows } from '@server/core/rowReads';
@@ -42,6 +43,16 @@ function resetPositionsToTarget(context: WriteContext, requests: readonly Backup
     updateRow(context, 'backup_requests', id, buildBackupPosition(task, null));
   }
 }
+
+export const clearPositionsOnAccountDeletion = defineChangeHandler(
+  'members',
+  (context, { row }) => {
+    if (row.deleted_at !== null) {
+      const condition = "WHERE requester_id = ? AND position_source = 'fix'";
+      resetPositionsToTarget(context, selectRows(context, 'backup_requests', condition, row.id));
+    }
+  },
+);
 
 export const positionRetentionJob: Job = {
   name: 'clear-expired-backup-request-positions',

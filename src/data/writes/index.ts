@@ -1,3 +1,5 @@
+import * as alerts from './alerts';
+import * as backupRequests from './backupRequests';
 import * as engagements from './engagements';
 import * as mapFeatures from './mapFeatures';
 import * as messages from './messages';
@@ -8,6 +10,8 @@ import type { WriteDefinition } from './writeDefinition';
 
 // Each export's name is the `kind` that devices store with an Outbox item. Do not rename one.
 const WRITE_DEFINITIONS = {
+  ...alerts,
+  ...backupRequests,
   ...engagements,
   ...mapFeatures,
   ...messages,

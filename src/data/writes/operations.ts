@@ -1,3 +1,4 @@
+import { createCancellationPatch } from '@domain/backupRequests';
 import { UNSYNCED_SEQ } from '@domain/fields';
 import type { OperationInput, OperationPatch, Recipients } from '@domain/operations';
 
@@ -60,7 +61,7 @@ export const closeOperation: WriteDefinition<{
   listChangedIds: ({ engagements, id }) => [id, ...engagements.flatMap(listEngagementRowIds)],
   listReferencedIds: ({ taskIds }) => taskIds,
   sendWrite: async (api, { id }) => ({ operations: [await postOperationClose(api, id)] }),
-  applyOverlay: (rows, { id }, { queuedAt }) => {
+  applyOverlay: (rows, { id }, { author, queuedAt }) => {
     const operation = rows.operations[id];
     if (operation?.status === 'open') {
       Object.assign(operation, { closed_at: queuedAt, status: 'closed' });
@@ -68,6 +69,11 @@ export const closeOperation: WriteDefinition<{
         ({ operation_id }) => operation_id === id,
       );
       overlayEndedEngagements(rows, engagements, 'operation_closed', queuedAt);
+      for (const request of Object.values(rows.backup_requests)) {
+        if (request.operation_id === id && request.status === 'open') {
+          Object.assign(request, createCancellationPatch(author.id, queuedAt));
+        }
+      }
     }
   },
 };

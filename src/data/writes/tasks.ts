@@ -1,4 +1,5 @@
-import { buildOfferedTask, buildReplacementTask } from '@domain/taskRows';
+import { createAssignmentPatch } from '@domain/backupRequests';
+import { buildOfferedTask, buildReplacementTask, linkBackupTask } from '@domain/taskRows';
 import {
   canReassignTask,
   createStatusPatch,
@@ -16,12 +17,24 @@ import type { WriteDefinition } from './writeDefinition';
 
 export const createTask: WriteDefinition<TaskInput> = {
   priority: 'urgent',
+  hasSideEffects: true,
   isTimeSensitive: true,
-  listChangedIds: ({ id }) => [id],
+  listChangedIds: ({ backup_request_id, id }) =>
+    backup_request_id ? [id, backup_request_id] : [id],
   listReferencedIds: ({ operation_id }) => [operation_id],
   sendWrite: async (api, input) => ({ tasks: [await postTask(api, input)] }),
   applyOverlay: (rows, input, { author, queuedAt }) => {
-    rows.tasks[input.id] ??= buildOfferedTask(input, author, queuedAt);
+    if (rows.tasks[input.id]) {
+      return;
+    }
+    const task = buildOfferedTask(input, author, queuedAt);
+    const request = input.backup_request_id
+      ? rows.backup_requests[input.backup_request_id]
+      : undefined;
+    rows.tasks[input.id] = request ? linkBackupTask(task, request) : task;
+    if (request) {
+      Object.assign(request, createAssignmentPatch(request, request.assigned_count + 1));
+    }
   },
 };
 

@@ -22,7 +22,9 @@ function describeProfilePatch(t: TFunction, patch: ProfilePatch): string {
 
 const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Kind>) => string } = {
   addFeature: (t, { kind }) => t(`unsentItems.kinds.addFeature.${kind}`),
+  acknowledgeAlert: (t) => t('unsentItems.kinds.acknowledgeAlert'),
   addRecipients: (t) => t('unsentItems.kinds.addRecipients'),
+  cancelBackupRequest: (t) => t('unsentItems.kinds.cancelBackupRequest'),
   changeTaskStatus: (t, { change }) =>
     t('unsentItems.kinds.changeTaskStatus', { status: t(`labels.taskStatus.${change.status}`) }),
   closeOperation: (t) => t('unsentItems.kinds.closeOperation'),
@@ -31,12 +33,14 @@ const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Ki
   openOperation: (t) => t('unsentItems.kinds.openOperation'),
   reassignTask: (t) => t('unsentItems.kinds.reassignTask'),
   removeFeature: (t, { kind }) => t(`unsentItems.kinds.removeFeature.${kind}`),
+  requestBackup: (t) => t('unsentItems.kinds.requestBackup'),
   respondToOffer: (t, { response }) =>
     t('unsentItems.kinds.respondToOffer', {
       answer: t(`labels.engagementState.${response.accept ? 'accepted' : 'declined'}`),
     }),
   updateFeature: (t, { kind }) => t(`unsentItems.kinds.updateFeature.${kind}`),
   sendMessage: (t) => t('unsentItems.kinds.sendMessage'),
+  sendAlert: (t) => t('unsentItems.kinds.sendAlert'),
   updateOperation: (t) => t('unsentItems.kinds.updateOperation'),
   updateProfile: (t, { patch }) => describeProfilePatch(t, patch),
   updateTask: (t) => t('unsentItems.kinds.updateTask'),

@@ -1,4 +1,6 @@
 import type { Runtime } from '../createRuntime';
+import * as alerts from './alerts';
+import * as backupRequests from './backupRequests';
 import * as engagements from './engagements';
 import * as mapFeatures from './mapFeatures';
 import * as messages from './messages';
@@ -9,6 +11,8 @@ import * as unsentItems from './unsentItems';
 
 // What a member can do. Each command stamps its input and queues it in the Outbox.
 const COMMANDS = {
+  ...alerts,
+  ...backupRequests,
   ...engagements,
   ...mapFeatures,
   ...messages,

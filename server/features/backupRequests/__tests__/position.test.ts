@@ -5,7 +5,7 @@ import { getTarget } from '@domain/geo';
 import { MINUTE_MS } from '@domain/time';
 import { getSuccessBody, START, TARGET } from '@test/support/apiClient';
 import { buildFix, createAcceptedTask, uploadFix } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { PASSWORD, startTestServer } from '@test/support/testServer';
 
 const FIX_POSITION = { ...START, position_source: 'fix' };
 const TARGET_POSITION = {
@@ -14,14 +14,15 @@ const TARGET_POSITION = {
   position_source: 'target',
 };
 
-let server, member, task, engagement;
+let server, admin, member, task, engagement;
 beforeAll(async () => {
   server = await startTestServer();
 });
 beforeEach(async () => {
   const organization = await server.createOrganization();
+  admin = organization.admin;
   member = await organization.addMember();
-  ({ engagement, task } = await createAcceptedTask(organization.admin, member));
+  ({ engagement, task } = await createAcceptedTask(admin, member));
 });
 afterAll(() => server.stop());
 
@@ -74,4 +75,10 @@ test.each([
   await server.runJobs();
   const session = await server.signInMember(member);
   expect(await session.get(`/backup-requests/${id}`)).toMatchObject({ body: expected });
+});
+
+test('a copied fix is cleared when the requester deletes their account', async () => {
+  await requestBackup(buildFix(server, engagement));
+  await member.delete('/me', { password: PASSWORD });
+  expect(await admin.listItems('/backup-requests')).toMatchObject([TARGET_POSITION]);
 });

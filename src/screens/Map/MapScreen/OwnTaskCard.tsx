@@ -1,7 +1,11 @@
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { isTravelStatus, type Task } from '@domain/tasks';
+import { SPACING } from '@/assets/theme/metrics';
+import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { ListRow } from '@/components/molecules/ListRow';
 import { TaskStatusPill } from '@/components/molecules/TaskStatusPill';
@@ -31,8 +35,22 @@ export function OwnTaskCard({ task }: Props): ReactElement {
         title={task.title}
         trailing={<TaskStatusPill status={task.status} />}
       />
-      <NextStatusButton task={task} />
+      <View style={styles.actions}>
+        <NextStatusButton style={styles.nextStatus} task={task} />
+        <Button
+          icon={Users}
+          label={t('backup.requestShort')}
+          onPress={() => navigation.navigate('RequestBackup', { taskId: task.id })}
+          size="large"
+          variant="secondary"
+        />
+      </View>
       <SharingNotice />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  nextStatus: { flexGrow: 1 },
+});

@@ -1,4 +1,5 @@
 import Siren from 'lucide-react-native/icons/siren';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,12 +7,14 @@ import type { Task } from '@domain/tasks';
 import { AppText } from '@/components/atoms/AppText';
 import { Card } from '@/components/atoms/Card';
 import { Icon } from '@/components/atoms/Icon';
+import { InfoLine } from '@/components/atoms/InfoLine';
 import { APPEARANCE_BY_INCIDENT_TYPE } from '@/components/molecules/IncidentIcon';
 import { ListRow } from '@/components/molecules/ListRow';
 import { PriorityPill } from '@/components/molecules/PriorityPill';
 import { TargetLine } from '@/components/molecules/TargetLine';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRowDetail } from '@/hooks/rows/useRowDetail';
+import { useRow, useRows } from '@/hooks/rows/useRows';
 
 type Props = { task: Task };
 
@@ -29,6 +32,16 @@ function OperationLink({ operationId }: { operationId: string }): ReactElement {
   );
 }
 
+/** Finds the requester through their unit, because a field member cannot read another's task. */
+function RequesterLine({ requestingTaskId }: { requestingTaskId: string }): null | ReactElement {
+  const { t } = useTranslation();
+  const unit = useRows('units').find(({ task_id }) => task_id === requestingTaskId);
+  const requester = useRow('members', unit?.member_id);
+  return requester ? (
+    <InfoLine icon={Users} text={t('backup.forMember', { name: requester.full_name })} />
+  ) : null;
+}
+
 export function DetailsCard({ task }: Props): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = APPEARANCE_BY_INCIDENT_TYPE[task.type];
@@ -40,6 +53,7 @@ export function DetailsCard({ task }: Props): ReactElement {
         trailing={<PriorityPill priority={task.priority} />}
       />
       {task.description ? <AppText selectable>{task.description}</AppText> : null}
+      {task.backup_of !== null && <RequesterLine requestingTaskId={task.backup_of} />}
       <TargetLine incident={task} />
       {task.operation_id !== null && <OperationLink operationId={task.operation_id} />}
     </Card>

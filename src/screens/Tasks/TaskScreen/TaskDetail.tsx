@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { getTarget } from '@domain/geo';
 import { getNextStatus, type Task } from '@domain/tasks';
 import { TaskStatusPill } from '@/components/molecules/TaskStatusPill';
+import { BackupRequestCard } from '@/components/organisms/BackupRequestCard';
 import { MiniMap } from '@/components/organisms/MiniMap';
-import { NextStatusButton } from '@/components/organisms/NextStatusButton';
-import { SharingNotice } from '@/components/organisms/SharingNotice';
 import { AppScreen } from '@/components/templates/AppScreen';
+import { useRows } from '@/hooks/rows/useRows';
 import { useCurrentMember, useHasRole } from '@/hooks/session/useCurrentMember';
 import { useIsReassignable } from '@/hooks/tasks/useIsReassignable';
 
+import { AssigneeActions } from './AssigneeActions';
 import { DetailsCard } from './DetailsCard';
 import { DispatcherActions } from './DispatcherActions';
 import { LeaveButton } from './LeaveButton';
@@ -25,16 +26,16 @@ export function TaskDetail({ task }: Props): ReactElement {
   const isAssignee = useCurrentMember()?.id === task.assignee_id;
   const canAdvance = isAssignee && getNextStatus(task.status) !== null;
   const isReassignable = useIsReassignable(task);
+  const backupRequests = useRows('backup_requests')
+    .filter(({ task_id }) => task_id === task.id)
+    .sort((a, b) => Date.parse(b.created_at) - Date.parse(a.created_at));
   const dispatcherActions = isDispatcher && isReassignable && <DispatcherActions task={task} />;
 
   return (
     <AppScreen
       footer={
         canAdvance ? (
-          <>
-            <SharingNotice />
-            <NextStatusButton task={task} />
-          </>
+          <AssigneeActions backupRequestCount={backupRequests.length} task={task} />
         ) : (
           dispatcherActions
         )
@@ -44,6 +45,9 @@ export function TaskDetail({ task }: Props): ReactElement {
     >
       <MiniMap target={getTarget(task)} task={task} />
       <SummaryCard task={task} />
+      {backupRequests.map((request) => (
+        <BackupRequestCard key={request.id} placement="task" request={request} />
+      ))}
       <DetailsCard task={task} />
       <Timeline task={task} />
       {canAdvance && dispatcherActions}

@@ -1,0 +1,21 @@
+import type { Alert, AlertInput, AlertReceipt } from '@domain/alerts';
+import { toTimestamp } from '@domain/time';
+
+import type { Runtime } from '../createRuntime';
+
+export function sendAlert(
+  { platform, sessions }: Runtime,
+  details: Omit<AlertInput, 'id'>,
+): Promise<void> {
+  const input = { ...details, id: platform.device.createUuid() };
+  return sessions.getSession().outbox.enqueueWrite('sendAlert', input, input.body);
+}
+
+export function acknowledgeAlert(
+  { clock, sessions }: Runtime,
+  alert: Alert,
+  receipt: AlertReceipt,
+): Promise<void> {
+  const payload = { alertId: alert.id, at: toTimestamp(clock.now()), receiptId: receipt.id };
+  return sessions.getSession().outbox.enqueueWrite('acknowledgeAlert', payload, alert.body);
+}

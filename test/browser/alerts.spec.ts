@@ -1,0 +1,30 @@
+import { expect, expectNoAxeViolations, setOffline, test } from './support/fixtures';
+
+test('a critical alert missed offline covers the screen, across a restart, until it is confirmed', async ({
+  openApp,
+  organization,
+}) => {
+  const member = await organization.addMember();
+  const memberPage = await openApp(member, { path: '/tasks' });
+  await expect(memberPage.getByText('No tasks')).toBeVisible();
+  await setOffline(memberPage, true);
+
+  const dispatcherPage = await openApp(organization.admin, { path: '/tasks/alerts' });
+  await dispatcherPage.getByRole('button', { name: 'New alert' }).click();
+  await dispatcherPage.getByRole('textbox', { name: 'Alert text' }).fill('Evacuate block B');
+  await dispatcherPage.getByRole('radio', { name: 'Critical' }).click();
+  await dispatcherPage.getByRole('button', { name: 'Send critical alert' }).click();
+  await expect.poll(() => member.listItems('/alerts')).toHaveLength(1);
+
+  await setOffline(memberPage, false);
+  const dialog = memberPage.getByRole('dialog', { name: 'Critical alert' });
+  await expect(dialog).toContainText('Evacuate block B');
+  await expect(dispatcherPage.getByRole('dialog')).toBeHidden();
+  await memberPage.reload();
+  await expect(dialog).toContainText('Evacuate block B');
+  await expectNoAxeViolations(memberPage);
+
+  await dialog.getByRole('button', { name: 'I have read this' }).click();
+  await expect(dialog).toBeHidden();
+  await expect.poll(() => member.get('/sync')).toMatchObject({ body: { alert_receipts: [] } });
+});

@@ -1,0 +1,25 @@
+import type { alerts as english } from '../en/alerts';
+
+export const alerts: typeof english = {
+  acknowledge: 'Okudum',
+  acknowledgementUnsent: 'Onayınız henüz gönderilmedi',
+  criticalHint: 'Kritik uyarı, onaylanana kadar her alıcının ekranını kaplar.',
+  criticalTitle: 'Kritik uyarı',
+  empty: 'Uyarı yok',
+  emptyHint: 'Sevk görevlilerinin kuruma veya ekibinize gönderdiği uyarılar burada görünür.',
+  everyone: 'Tüm kurum',
+  fields: { audience: 'Alıcılar', body: 'Uyarı metni', level: 'Düzey' },
+  formerTeam: 'eski bir ekip',
+  historyFailed: 'Yalnızca bu cihazda kayıtlı uyarılar gösteriliyor.',
+  levels: { critical: 'Kritik', info: 'Bilgi', warning: 'Dikkat' },
+  newAlert: 'Yeni uyarı',
+  remaining_one: 'Sırada daha yeni {{count}} kritik uyarı var',
+  remaining_other: 'Sırada daha yeni {{count}} kritik uyarı var',
+  send: 'Uyarıyı gönder',
+  sendCritical: 'Kritik uyarıyı gönder',
+  title: 'Uyarılar',
+  toEveryone: 'Herkese',
+  toTeam: 'Alıcı: {{team}}',
+  unread_one: '{{count}} uyarı onayınızı bekliyor',
+  unread_other: '{{count}} uyarı onayınızı bekliyor',
+};

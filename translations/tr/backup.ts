@@ -1,0 +1,36 @@
+import type { backup as english } from '../en/backup';
+
+export const backup: typeof english = {
+  alreadyOpen: 'Zaten açık bir talebiniz var. Bu talep, ona ek olarak kişi ister.',
+  assign: 'Kişi ata',
+  assignTitle: 'Destek ata',
+  cancel: {
+    action: 'Talebi iptal et',
+    dismiss: 'Talep kalsın',
+    message: 'Başka kimse gönderilmeyecek. Atanmış olanların görevi sürer.',
+    title: 'Destek talebi iptal edilsin mi?',
+  },
+  empty: 'Açık talep yok',
+  emptyHint: 'Görevdeki biri destek istediğinde burada görünür.',
+  fields: { count: 'Gereken kişi', note: 'Not (isteğe bağlı)' },
+  forMember: '{{name}} için destek',
+  oldest: 'En eskisi: {{summary}}',
+  openCount_one: 'Destek talebi',
+  openCount_other: '{{count}} destek talebi',
+  position: {
+    fix: 'Hedefe {{distance}} uzaklıkta (saat {{time}})',
+    hint: 'Konumunuz sevk görevlilerine yalnızca paylaşıyorsanız iletilir. Aksi hâlde görevin hedefi iletilir.',
+    target: 'Konum paylaşılmadı: görevin hedefi kullanılıyor',
+  },
+  progress: '{{assigned}}/{{requested}} kişi atandı',
+  request: 'Destek iste',
+  requestShort: 'Destek',
+  send: 'Talebi gönder',
+  status: {
+    assigned: 'Destek atandı',
+    cancelled: 'Destek talebi iptal edildi',
+    open: 'Destek talebi',
+  },
+  taskTitle: 'Destek: {{title}}',
+  title: 'Destek talepleri',
+};
