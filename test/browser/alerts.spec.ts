@@ -20,6 +20,8 @@ test('a critical alert missed offline covers the screen, across a restart, until
   const dialog = memberPage.getByRole('dialog', { name: 'Critical alert' });
   await expect(dialog).toContainText('Evacuate block B');
   await expect(dispatcherPage.getByRole('dialog')).toBeHidden();
+  // A key meant for the screen underneath must not confirm the alert.
+  await memberPage.keyboard.press('Enter');
   await memberPage.reload();
   await expect(dialog).toContainText('Evacuate block B');
   await expectNoAxeViolations(memberPage);

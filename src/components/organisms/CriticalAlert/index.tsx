@@ -32,7 +32,8 @@ export function CriticalAlert({ alert, onDismiss, remainingCount }: Props): Reac
 
   return (
     <SheetWindow alwaysOnTop label={title}>
-      <View style={[styles.window, { backgroundColor: colors.dangerFill }]}>
+      {/* Takes the keyboard focus, so that a member who is typing cannot press the button by accident. */}
+      <View style={[styles.window, { backgroundColor: colors.dangerFill }]} tabIndex={-1}>
         <Card style={[styles.card, { marginBottom: insets.bottom, marginTop: insets.top }]}>
           <ScrollArea contentContainerStyle={styles.content}>
             <AlertLevelIcon level="critical" size="large" />

@@ -43,11 +43,11 @@ export function TaskDetail({ task }: Props): ReactElement {
       headerActions={<TaskStatusPill status={task.status} />}
       title={t('taskDetail.title')}
     >
-      <MiniMap target={getTarget(task)} task={task} />
-      <SummaryCard task={task} />
       {backupRequests.map((request) => (
         <BackupRequestCard key={request.id} placement="task" request={request} />
       ))}
+      <MiniMap target={getTarget(task)} task={task} />
+      <SummaryCard task={task} />
       <DetailsCard task={task} />
       <Timeline task={task} />
       {canAdvance && dispatcherActions}
