@@ -3,8 +3,8 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Settings from 'lucide-react-native/icons/settings';
 
-import { ForgotPasswordScreen } from '@/screens/Auth/ForgotPasswordScreen';
 import { AlertsScreen } from '@/screens/Alerts/AlertsScreen';
+import { ForgotPasswordScreen } from '@/screens/Auth/ForgotPasswordScreen';
 import { RegisterScreen } from '@/screens/Auth/RegisterScreen';
 import { SignInScreen } from '@/screens/Auth/SignInScreen';
 import { WaitingScreen } from '@/screens/Auth/WaitingScreen';

@@ -9,7 +9,8 @@ test('a critical alert missed offline covers the screen, across a restart, until
   await expect(memberPage.getByText('No tasks')).toBeVisible();
   await setOffline(memberPage, true);
 
-  const dispatcherPage = await openApp(organization.admin, { path: '/tasks/alerts' });
+  const dispatcherPage = await openApp(organization.admin, { path: '/messages' });
+  await dispatcherPage.getByRole('button', { name: 'Alerts' }).click();
   await dispatcherPage.getByRole('button', { name: 'New alert' }).click();
   await dispatcherPage.getByRole('textbox', { name: 'Alert text' }).fill('Evacuate block B');
   await dispatcherPage.getByRole('radio', { name: 'Critical' }).click();

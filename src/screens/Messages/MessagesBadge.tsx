@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { CountBadge } from '@/components/atoms/CountBadge';
+import { useUnreadAlerts } from '@/hooks/alerts/useAlerts';
 import { useTotalUnreadCount } from '@/hooks/messages/useUnreadCount';
 
 export function MessagesBadge(): ReactElement {
-  return <CountBadge {...useTotalUnreadCount()} tone="accent" />;
+  const unreadMessages = useTotalUnreadCount();
+  const alertCount = useUnreadAlerts().length;
+  return <CountBadge {...unreadMessages} count={unreadMessages.count + alertCount} tone="accent" />;
 }

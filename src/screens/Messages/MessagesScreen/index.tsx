@@ -7,6 +7,7 @@ import { SectionTitle } from '@/components/atoms/SectionTitle';
 import { ErrorState } from '@/components/molecules/ErrorState';
 import { SkeletonList } from '@/components/molecules/SkeletonList';
 import { VirtualList } from '@/components/molecules/VirtualList';
+import { AlertsLink } from '@/components/organisms/AlertsLink';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { useChannelSummaries, type ChannelSummary } from '@/hooks/messages/useChannelSummaries';
 import { useConnection } from '@/hooks/session/useConnection';
@@ -41,11 +42,17 @@ export function MessagesScreen(): ReactElement {
   }
   return (
     <AppScreen scrollable={false} title={t('tabs.messages')}>
-      <VirtualList data={channels} renderItem={renderChannel} />
+      <VirtualList
+        data={channels}
+        ListHeaderComponent={AlertsLink}
+        ListHeaderComponentStyle={styles.header}
+        renderItem={renderChannel}
+      />
     </AppScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.md },
   item: { gap: SPACING.md },
 });
