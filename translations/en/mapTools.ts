@@ -1,5 +1,7 @@
 export const mapTools = {
   actions: {
+    alert: 'Alert',
+    alertHint: 'Warn the organization or a team',
     marker: 'Marker',
     markerHint: 'You can also press and hold the map',
     newTaskHint: 'Send someone to a target',

@@ -2,6 +2,8 @@ import type { mapTools as english } from '../en/mapTools';
 
 export const mapTools: typeof english = {
   actions: {
+    alert: 'Uyarı',
+    alertHint: 'Kurumu veya bir ekibi uyarın',
     marker: 'İşaret',
     markerHint: 'Haritaya basılı tutarak da ekleyebilirsiniz',
     newTaskHint: 'Bir hedefe personel gönderin',

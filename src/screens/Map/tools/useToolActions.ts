@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pentagon from 'lucide-react-native/icons/pentagon';
 import { useTranslation } from 'react-i18next';
 
 import type { MapTools } from '@/hooks/map/useMapTools';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
 export interface ToolAction {
   /** Shown in the menu, but not in the toolbar. */
@@ -16,6 +18,7 @@ export interface ToolAction {
 /** The entries of a wide window's toolbar, and of a phone's Tools menu. */
 export function useToolActions({ startFeature }: MapTools): ToolAction[] {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
 
   return [
     {
@@ -29,6 +32,12 @@ export function useToolActions({ startFeature }: MapTools): ToolAction[] {
       icon: Pentagon,
       label: t('mapTools.actions.perimeter'),
       onPress: () => startFeature('perimeter'),
+    },
+    {
+      hint: t('mapTools.actions.alertHint'),
+      icon: Megaphone,
+      label: t('mapTools.actions.alert'),
+      onPress: () => navigation.navigate('NewAlert'),
     },
   ];
 }
