@@ -1,6 +1,7 @@
 import type { ErrorBody } from './errors';
 import type { FixFrame } from './fixFrames';
 import type { Message, MessageInput } from './messages';
+import type { Push } from './pushes';
 import type { CollectionName, EVENT_BY_COLLECTION, RowByCollection } from './sync';
 
 type RowEvents = {
@@ -11,6 +12,9 @@ type RowEvents = {
 
 export interface ServerToClientEvents extends RowEvents {
   fix: (frame: FixFrame) => void;
+  /** Sent again on each connect until the session acks it. So is `push:withdraw`. */
+  push: (push: Push, acknowledge: () => void) => void;
+  'push:withdraw': (withdrawal: Pick<Push, 'topic'>, acknowledge: () => void) => void;
 }
 
 export interface ClientToServerEvents {
@@ -18,4 +22,6 @@ export interface ClientToServerEvents {
   /** The ack means that frames flow again, so that a `GET /units` after it misses nothing. */
   'fix:resume': (acknowledge?: () => void) => void;
   'message:send': (input: MessageInput, acknowledge?: (reply: ErrorBody | Message) => void) => void;
+  /** Stores the installation's UUID as the member's `push_token`. */
+  'push:register': (token: string, acknowledge?: (isStored: boolean) => void) => void;
 }

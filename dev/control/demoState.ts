@@ -1,4 +1,5 @@
 import type { Coordinates } from '@domain/geo';
+import type { PushCategory } from '@domain/pushes';
 import type { LocationReading } from '@/platform/location';
 import type { Mail } from '@server/mail/mailer';
 
@@ -16,6 +17,8 @@ export interface FrameState {
   isDriveRequested: boolean;
   isLocationDenied: boolean;
   isOffline: boolean;
+  /** A sample push that the frame is to emit. The frame clears it. */
+  pushCategory: null | PushCategory;
 }
 
 /** Held by the demo's process, and streamed to the page and to both frames. */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { emailSchema } from '@domain/auth';
 import { latitudeSchema, longitudeSchema } from '@domain/fields';
+import { PUSH_CATEGORIES } from '@domain/pushes';
 
 import { FRAME_NAMES } from '../control/demoState';
 import type { Streets } from '../streets/loadStreets';
@@ -17,6 +18,7 @@ const framePatchSchema = z
     isDriveRequested: z.boolean(),
     isLocationDenied: z.boolean(),
     isOffline: z.boolean(),
+    pushCategory: z.enum(PUSH_CATEGORIES).nullable(),
   })
   .partial();
 

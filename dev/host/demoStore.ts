@@ -68,5 +68,6 @@ function createFrameState(email: string): FrameState {
     isDriveRequested: false,
     isLocationDenied: false,
     isOffline: false,
+    pushCategory: null,
   };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AccountControl } from './controls/AccountControl';
 import { DriveControl } from './controls/DriveControl';
 import type { FrameControlProps } from './controls/frameControl';
+import { PushControl } from './controls/PushControl';
 import { SwitchControl } from './controls/SwitchControl';
 import { ScaledFrame } from './ScaledFrame';
 import { TestLogins } from './TestLogins';
@@ -38,6 +39,7 @@ export function FramePanel({ frame, isDisabled, joinCode, name, port }: Props): 
           <SwitchControl field="isOffline" frame={frame} label="Cut network" name={name} />
           <SwitchControl field="isLocationDenied" frame={frame} label="Deny location" name={name} />
           <DriveControl frame={frame} name={name} />
+          <PushControl frame={frame} name={name} />
         </div>
       </fieldset>
       {frame.email === null && <TestLogins joinCode={joinCode} />}

@@ -17,6 +17,7 @@ export function isChangeOf<Name extends CollectionName>(
 
 /** In-process events. A write raises them, and listeners receive them only after its commit. */
 export interface ServerEvents {
+  pushStored: [room: string];
   rowChanged: [change: RowChange];
   sessionEnded: [sessionId: string];
   unitMoved: [orgId: string, memberId: string, position: UnitPosition];

@@ -17,6 +17,8 @@ import {
 } from './messages';
 import { operationsCollection, operationsFeature } from './operations';
 import { organizationsCollection, organizationsFeature } from './organizations';
+import { organizationsCollection } from './organizations';
+import { pushesFeature } from './pushes';
 import { syncFeature } from './sync';
 import { systemFeature } from './system';
 import { tasksCollection, tasksFeature } from './tasks';
@@ -36,6 +38,7 @@ export const FEATURES: readonly Feature[] = [
   messagesFeature,
   operationsFeature,
   organizationsFeature,
+  pushesFeature,
   syncFeature,
   systemFeature,
   tasksFeature,

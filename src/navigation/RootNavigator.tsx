@@ -1,9 +1,16 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type ParamListBase,
+  type Theme,
+} from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/atoms/BrandMark';
+import { usePushNavigation, usePushToasts } from '@/hooks/pushes/usePushNavigation';
 import { useAppArea } from '@/hooks/session/useAppArea';
 import { useTheme } from '@/hooks/theme/useTheme';
 
@@ -25,6 +32,10 @@ export function RootNavigator(): ReactElement {
     }),
     [colors, isDark],
   );
+  const navigation = useNavigationContainerRef<ParamListBase>();
+  const [isReady, setIsReady] = useState(false);
+  usePushNavigation(navigation, isReady && area === 'active');
+  usePushToasts(navigation);
 
   if (area === 'starting') {
     return (
@@ -37,6 +48,8 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       documentTitle={{ formatter: () => t('common.appName') }}
       linking={LINKING}
+      onReady={() => setIsReady(true)}
+      ref={navigation}
       theme={theme}
     >
       {area === 'signed_out' && <ScreenStack screens={SIGNED_OUT_SCREENS} />}

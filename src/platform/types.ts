@@ -4,6 +4,7 @@ import type { Clock } from '@domain/time';
 
 import type { LocationProvider, Permissions } from './location';
 import type { MapViewProps } from './map';
+import type { Notifications, PushGatewayFactory } from './push';
 
 export type Unsubscribe = () => void;
 
@@ -57,10 +58,12 @@ export interface TextSharing {
 export interface Platform {
   clock: Clock;
   connectivity: Connectivity;
+  createPushGateway: PushGatewayFactory;
   device: Device;
   lifecycle: Lifecycle;
   location: LocationProvider;
   MapView: ComponentType<MapViewProps>;
+  notifications: Notifications;
   permissions: Permissions;
   secrets: SecretStorage;
   server: ServerAddress;

@@ -7,6 +7,7 @@ import type { Platform } from '@/platform/types';
 import { createStore, type AppStore, type RootState } from '@/store/createStore';
 import { selectLocale } from '@/store/selectors/locale';
 import { deviceStatusActions } from '@/store/slices/deviceStatus';
+import { pushesActions } from '@/store/slices/pushes';
 import { sessionActions } from '@/store/slices/session';
 import { watchSelector } from '@/store/watchSelector';
 
@@ -72,6 +73,9 @@ export function createRuntime(platform: Platform): Runtime {
   const store = createStore(platform.storage);
   const clock = createServerClock(platform.clock, store);
   const i18n = createStoreI18n(platform, store);
-  const sessions = new SessionManager(platform, store, clock);
+  const sessions = new SessionManager(platform, store, clock, i18n);
+  platform.notifications.watchPresses((target) => {
+    store.dispatch(pushesActions.changed({ pendingTarget: target }));
+  });
   return { clock, i18n, platform, ready: startRuntime(platform, store, sessions), sessions, store };
 }

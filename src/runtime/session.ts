@@ -1,8 +1,12 @@
+import type { i18n as I18n } from 'i18next';
+
 import { createApiClient, type ApiClient, type ApiRequest } from '@/data/apiClient';
 import { RequestError, toRequestError } from '@/data/requestError';
 import { createSocket } from '@/sockets/createSocket';
 
 import { Outbox } from './outbox/outbox';
+import type { PushInbox } from './pushes/pushInbox';
+import { startPushes } from './pushes/startPushes';
 import type { SessionContext } from './sessionContext';
 import { syncOnNewChannel, uploadReadMarkers } from './sync/channelSync';
 import { ClockMonitor } from './sync/clockMonitor';
@@ -18,6 +22,7 @@ export interface Session {
   memberId: string;
   outbox: Outbox;
   positionFeed: PositionFeed;
+  pushInbox: PushInbox;
   stop: () => void;
   synchronizer: Synchronizer;
   tracker: Tracker;
@@ -27,11 +32,13 @@ interface SessionOptions extends Pick<
   SessionContext,
   'clock' | 'memberId' | 'platform' | 'serverUrl' | 'store'
 > {
+  i18n: I18n;
   onExpired: () => void;
   token: string;
 }
 
 export async function startSession({
+  i18n,
   onExpired,
   token,
   ...options
@@ -76,6 +83,7 @@ export async function startSession({
   const outbox = new Outbox(context, synchronizer);
   // Before the tracker: a queued Leave or switch-off must count from the first moment.
   await outbox.startSending();
+  const pushInbox = await startPushes(context, i18n, synchronizer);
   const tracker = new Tracker(context, outbox, new ClockMonitor(context, synchronizer));
   const positionFeed = new PositionFeed(context);
   recordHeartbeats(context);
@@ -89,5 +97,14 @@ export async function startSession({
       cleanUp();
     }
   };
-  return { api, memberId: options.memberId, outbox, positionFeed, stop, synchronizer, tracker };
+  return {
+    api,
+    memberId: options.memberId,
+    outbox,
+    positionFeed,
+    pushInbox,
+    stop,
+    synchronizer,
+    tracker,
+  };
 }

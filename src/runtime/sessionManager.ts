@@ -1,3 +1,5 @@
+import type { i18n as I18n } from 'i18next';
+
 import type { SessionGrant } from '@domain/auth';
 import type { Clock } from '@domain/time';
 import { createApiClient } from '@/data/apiClient';
@@ -20,6 +22,7 @@ export class SessionManager {
     private readonly platform: Platform,
     private readonly store: AppStore,
     private readonly clock: Clock,
+    private readonly i18n: I18n,
   ) {}
 
   /** Deletes the account on the server, then signs out. */
@@ -71,6 +74,10 @@ export class SessionManager {
     this.current?.session.stop();
     this.store.dispatch(cacheActions.resetToMember(member));
     await this.openSession(serverUrl, member.id, token);
+    // A browser allows this request only from a click, so there the member makes it in Settings.
+    if (this.platform.device.kind === 'phone') {
+      void this.platform.notifications.requestPermission();
+    }
     await this.store.flushState();
   }
 
@@ -82,6 +89,7 @@ export class SessionManager {
       // If this fails, the token is gone from the device anyway, and expires unused on the server.
       postLogout(createApiClient(serverUrl, token)).catch(() => undefined);
       await session.outbox.discardEverything();
+      await session.pushInbox.deleteAllPushes();
     }
     await this.closeSession('signed_out');
   }
@@ -94,11 +102,12 @@ export class SessionManager {
   }
 
   private async openSession(serverUrl: string, memberId: string, token: string): Promise<void> {
-    const { clock, platform, store } = this;
+    const { clock, i18n, platform, store } = this;
     // Unsent items stay on the device, and go out when the same member signs in again.
     const onExpired = (): void => void this.closeSession('expired');
     const session = await startSession({
       clock,
+      i18n,
       memberId,
       onExpired,
       platform,

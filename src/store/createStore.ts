@@ -17,6 +17,7 @@ import { livePositionsReducer } from './slices/livePositions';
 import { messagingReducer } from './slices/messaging';
 import { outboxReducer } from './slices/outbox';
 import { preferencesReducer } from './slices/preferences';
+import { pushesReducer } from './slices/pushes';
 import { sessionReducer } from './slices/session';
 
 /** Raise this, with a migration, when a released shape of a persisted slice changes. */
@@ -30,6 +31,7 @@ const reducers = {
   messaging: messagingReducer,
   outbox: outboxReducer,
   preferences: preferencesReducer,
+  pushes: pushesReducer,
   session: sessionReducer,
 };
 

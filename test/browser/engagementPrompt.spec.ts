@@ -99,14 +99,20 @@ test('the prompt has no axe violations', async ({ openApp, organization }) => {
   await expectNoAxeViolations(page);
 });
 
-test('Accept does not take the keyboard focus when the prompt opens', async ({
+test('Enter after accepting one offer does not answer the next', async ({
   openApp,
   organization,
 }) => {
   const member = await organization.addMember();
   await offerTask(organization.admin, member);
-
+  await offerTask(organization.admin, member, { title: 'Roof check' });
   const page = await openApp(member, { path: '/tasks' });
+  const nextPrompt = page.getByRole('dialog', { name: 'Roof check' });
+  await page.getByRole('button', { name: 'Accept' }).press('Enter');
+  await expect(nextPrompt).toBeVisible();
 
-  await expect(page.getByRole('dialog').locator(':focus')).toContainText('New task');
+  await page.keyboard.press('Enter');
+
+  await expect(nextPrompt.locator(':focus')).toContainText('New task');
+  await expect.poll(() => member.listItems('/engagements?state=offered')).toHaveLength(1);
 });

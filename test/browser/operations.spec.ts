@@ -31,6 +31,10 @@ test('acceptance check 6: closing an operation ends the engagement and no furthe
 
   await confirmAction(dispatcherPage, 'Close operation');
 
+  await getButton(
+    memberPage.getByRole('dialog', { name: 'Operation closed' }),
+    'Understood',
+  ).click();
   await expect(memberPage.getByText('Closed', { exact: true })).toBeVisible();
   expect(await admin.listItems('/engagements')).toMatchObject([{ state: 'ended' }]);
   const fixesAtClose = await listFixes();

@@ -84,7 +84,7 @@ export async function startTestServer({
     anonymous: createApiClient(url),
     clock: dependencies.clock,
     /** Connects a socket. `listEvents(name)` returns the payloads that it has received. */
-    connectSocket: async (member) => {
+    connectSocket: async (member, { shouldAck = false } = {}) => {
       const socket = io(url, {
         auth: { token: member.token },
         forceNew: true,
@@ -94,6 +94,9 @@ export async function startTestServer({
       sockets.push(socket);
       const events = [];
       socket.onAny((name, payload) => events.push({ name, payload }));
+      if (shouldAck) {
+        socket.on('push', (_push, acknowledge) => acknowledge());
+      }
       await new Promise((resolve, reject) =>
         socket.once('connect', resolve).once('connect_error', reject),
       );

@@ -15,10 +15,12 @@ import { mapAttribution } from './mapAttribution';
 import { mapTools } from './mapTools';
 import { members } from './members';
 import { messages } from './messages';
+import { notifications } from './notifications';
 import { offers } from './offers';
 import { operations } from './operations';
 import { organization } from './organization';
 import { privacy } from './privacy';
+import { pushes } from './pushes';
 import { recipients } from './recipients';
 import { settings } from './settings';
 import { sharing } from './sharing';
@@ -48,10 +50,12 @@ export const tr: typeof en = {
   mapTools,
   members,
   messages,
+  notifications,
   offers,
   operations,
   privacy,
   organization,
+  pushes,
   recipients,
   settings,
   sharing,

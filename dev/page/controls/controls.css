@@ -42,6 +42,9 @@ select {
   padding: 0 4px;
   text-overflow: ellipsis;
 }
+.push-control {
+  width: 64px;
+}
 button:hover:enabled,
 select:hover:enabled {
   border-color: var(--accent);

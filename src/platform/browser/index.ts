@@ -1,11 +1,13 @@
 import { deviceClock } from '../shared/clock';
 import { appStateLifecycle } from '../shared/lifecycle';
+import { createSocketPushGateway } from '../shared/socketPushGateway';
 import { APP_DATABASE_NAME, createStorage } from '../shared/storage';
 import type { Platform } from '../types';
 import { browserConnectivity } from './connectivity';
 import { browserLocation } from './location';
 import { createConfiguredBaseMap } from './map/baseMap';
 import { createMapView } from './map/createMapView';
+import { createBrowserNotifications } from './notifications';
 import { createBrowserPermissions } from './permissions';
 import { createBrowserSecrets } from './secrets';
 
@@ -14,6 +16,7 @@ export function createBrowserPlatform(databaseName = APP_DATABASE_NAME): Platfor
   return {
     clock: deviceClock,
     connectivity: browserConnectivity,
+    createPushGateway: createSocketPushGateway,
     device: {
       createUuid: () => crypto.randomUUID(),
       getLanguageTags: () => navigator.languages,
@@ -22,6 +25,7 @@ export function createBrowserPlatform(databaseName = APP_DATABASE_NAME): Platfor
     lifecycle: appStateLifecycle,
     location: browserLocation,
     MapView: createMapView(createConfiguredBaseMap),
+    notifications: createBrowserNotifications(),
     permissions: createBrowserPermissions(),
     secrets: createBrowserSecrets(databaseName),
     server: { defaultUrl: location.origin, isEditable: false },

@@ -8,11 +8,13 @@ import { v4 as createUuid } from 'uuid';
 import appConfig from '../../../app.json';
 import { deviceClock } from '../shared/clock';
 import { appStateLifecycle } from '../shared/lifecycle';
+import { createSocketPushGateway } from '../shared/socketPushGateway';
 import { APP_DATABASE_NAME, createStorage } from '../shared/storage';
 import type { Platform } from '../types';
 import { phoneConnectivity } from './connectivity';
 import { createPhoneLocation } from './location';
 import { PhoneMapView } from './map/PhoneMapView';
+import { createPhoneNotifications } from './notifications';
 import { createAndroidPermissions } from './permissions/android';
 import { iosPermissions } from './permissions/ios';
 import { createPhoneSecrets } from './secrets';
@@ -26,6 +28,7 @@ export function createPhonePlatform(): Platform {
   return {
     clock: deviceClock,
     connectivity: phoneConnectivity,
+    createPushGateway: createSocketPushGateway,
     device: {
       createUuid: () => createUuid(),
       getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
@@ -34,6 +37,7 @@ export function createPhonePlatform(): Platform {
     lifecycle: appStateLifecycle,
     location: createPhoneLocation(),
     MapView: PhoneMapView,
+    notifications: createPhoneNotifications(installationStorage),
     permissions:
       NativePlatform.OS === 'ios' ? iosPermissions : createAndroidPermissions(installationStorage),
     secrets: createPhoneSecrets(installationStorage),

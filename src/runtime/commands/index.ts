@@ -6,6 +6,7 @@ import * as mapFeatures from './mapFeatures';
 import * as messages from './messages';
 import * as operations from './operations';
 import * as profile from './profile';
+import * as standDowns from './standDowns';
 import * as tasks from './tasks';
 import * as unsentItems from './unsentItems';
 
@@ -18,6 +19,7 @@ const COMMANDS = {
   ...messages,
   ...operations,
   ...profile,
+  ...standDowns,
   ...tasks,
   ...unsentItems,
 };

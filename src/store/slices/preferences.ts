@@ -1,15 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Locale } from '@domain/members';
+import type { PushCategory } from '@domain/pushes';
 
 /** Settings of this device, which outlast a sign-out. */
 export interface Preferences {
   colorScheme: 'dark' | 'light';
   /** The language while signed out. Null follows the device. */
   locale: Locale | null;
+  mutedPushCategories: PushCategory[];
 }
 
-const initialState: Preferences = { colorScheme: 'dark', locale: null };
+const initialState: Preferences = { colorScheme: 'dark', locale: null, mutedPushCategories: [] };
 
 export const { actions: preferencesActions, reducer: preferencesReducer } = createSlice({
   name: 'preferences',

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { createSocketPushGateway } from '@/platform/shared/socketPushGateway';
+
 import { START } from '../apiClient';
 import { createMemoryStorage } from './memoryStorage';
+import { createTestNotifications } from './testNotifications';
 
 function subscribe(listeners, listener) {
   listeners.add(listener);
@@ -18,6 +21,7 @@ export function createTestHardware(
   const foregroundListeners = new Set();
   const locationObservers = new Set();
   const networkListeners = new Set();
+  const notifications = createTestNotifications();
   const storage = createMemoryStorage();
   const clock = { now: () => serverClock.now() + state.clockSkewMs };
 
@@ -26,6 +30,7 @@ export function createTestHardware(
     return {
       clock,
       connectivity: { watchNetwork: (_url, listener) => subscribe(networkListeners, listener) },
+      createPushGateway: createSocketPushGateway,
       device: { createUuid: randomUUID, getLanguageTags: () => ['en-GB'], kind: 'phone' },
       lifecycle: {
         isForeground: () => state.isForeground,
@@ -33,6 +38,7 @@ export function createTestHardware(
       },
       location: { watchLocation: (observer) => subscribe(locationObservers, observer) },
       MapView: () => null,
+      notifications: notifications.adapter,
       permissions: {
         getLocationPermission: async () => state.locationPermission,
         openSystemSettings: null,
@@ -66,6 +72,7 @@ export function createTestHardware(
         ),
       getStoredToken: () => state.token,
       isWatchingLocation: () => locationObservers.size > 0,
+      notifications,
       /** Sets the device's clock to the server's plus `skewMs`. */
       setClockSkew: (skewMs) => {
         state.clockSkewMs = skewMs;

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 type Props = {
@@ -24,7 +24,14 @@ export function SheetWindow({ alwaysOnTop, children, label, onRequestClose }: Pr
       supportedOrientations={['portrait', 'landscape']}
       transparent
     >
-      {children}
+      {/* Takes a browser's focus, so that a key meant for the screen below presses no button. */}
+      <View style={styles.focusTarget} tabIndex={alwaysOnTop ? -1 : undefined}>
+        {children}
+      </View>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  focusTarget: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+});

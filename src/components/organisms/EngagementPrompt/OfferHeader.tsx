@@ -13,8 +13,7 @@ type Props = { offer: Offer; offerCount: number };
 export function OfferHeader({ offer: { subject, task }, offerCount }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    // Takes a browser's initial focus. On Accept, a space typed for the screen below would consent.
-    <View style={[styles.row, styles.noFocusRing]} tabIndex={-1}>
+    <View style={styles.row}>
       <IncidentIcon type={subject.type} />
       <View style={styles.texts}>
         <AppText color="mutedText">
@@ -34,7 +33,6 @@ export function OfferHeader({ offer: { subject, task }, offerCount }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  noFocusRing: { outlineStyle: 'solid', outlineWidth: 0 },
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { AppScreen } from '@/components/templates/AppScreen';
 import { AccountSection } from './AccountSection';
 import { AdministrationSection } from './AdministrationSection';
 import { LanguageSection } from './LanguageSection';
+import { NotificationsSection } from './NotificationsSection';
 import { ProfileSection } from './ProfileSection';
 import { SharingSection } from './SharingSection';
 import { ThemeSection } from './ThemeSection';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
       <SharingSection />
       <AdministrationSection />
       <UnsentSection />
+      <NotificationsSection />
       <LanguageSection />
       <ThemeSection />
       <AccountSection />

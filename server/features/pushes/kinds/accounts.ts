@@ -1,0 +1,28 @@
+import { rooms } from '@server/core/audience';
+import { defineChangeHandler } from '@server/core/changeHandlers';
+
+import { sendPush, withdrawPush } from '../sendPush';
+
+export const pushAccountStatus = defineChangeHandler('members', (context, { previous, row }) => {
+  const { id, status } = row;
+  if (previous === null || previous.status === status) {
+    return;
+  }
+  const topic = `account:${id}`;
+  if (status !== 'active' && status !== 'suspended') {
+    withdrawPush(context, topic);
+    return;
+  }
+  sendPush(context, {
+    category: 'account',
+    formatText: (t) => ({
+      body: t(`pushes.account.${status}.body`),
+      title: t(`pushes.account.${status}.title`),
+    }),
+    // A suspension cancels the tasks of a member who may be en route.
+    isUrgent: status === 'suspended',
+    recipientRooms: [rooms.forMember(id)],
+    target: null,
+    topic,
+  });
+});

@@ -1,0 +1,35 @@
+import type { pushes as english } from '../en/pushes';
+
+export const pushes: typeof english = {
+  account: {
+    active: { body: 'Artık Kerteriz’i kullanabilirsiniz.', title: 'Hesabınız onaylandı' },
+    suspended: {
+      body: 'Bitmemiş görevleriniz iptal edildi. Yöneticinize başvurun.',
+      title: 'Hesabınız askıya alındı',
+    },
+  },
+  dropout: {
+    bodyWithReason: '{{title}} · Gerekçe: {{reason}}',
+    declined: '{{name}} reddetti',
+    left: '{{name}} ayrıldı',
+  },
+  offerBody: '{{title}} · Öncelik {{priority}}',
+  standDown: {
+    accept_refused: {
+      body: '“{{title}}” için kabulünüz geçerli olmadı. Sevk görevlisine danışmadan devam etmeyin.',
+      title: 'Kabulünüz kaydedilmedi',
+    },
+    operation_closed: {
+      body: '“{{title}}” kapatıldı. Müdahaleyi sonlandırın.',
+      title: 'Operasyon kapatıldı',
+    },
+    target_moved: {
+      body: '“{{title}}” için hedef değişti. Yeni konumu kontrol edin.',
+      title: 'Hedef değişti',
+    },
+    task_cancelled: {
+      body: '“{{title}}” iptal edildi. Göreve devam etmeyin.',
+      title: 'Görev iptal edildi',
+    },
+  },
+};
