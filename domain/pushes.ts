@@ -15,6 +15,8 @@ export type PushCategory = (typeof PUSH_CATEGORIES)[number];
 
 /** The screen that a tap opens. */
 export type PushTarget =
+  | { params?: undefined; screen: 'Alerts' | 'BackupRequests' }
+  | { params: { channelId: string }; screen: 'Channel' }
   | { params: { operationId: string }; screen: 'Operation' }
   | { params: { taskId: string }; screen: 'Task' };
 

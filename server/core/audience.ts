@@ -53,16 +53,17 @@ export function getAudienceCondition(
   }
 }
 
+export function listDispatcherRooms(orgId: string): string[] {
+  return [rooms.forRole(orgId, 'admin'), rooms.forRole(orgId, 'dispatcher')];
+}
+
 /** The rooms that hold everyone who may read `row`. */
 export function listAudienceRooms(audience: Audience, row: SyncedRow): string[] {
   if (audience.kind === 'organization') {
     return [rooms.forOrganization(row.org_id)];
   }
   const id = String(Reflect.get(row, audience.column));
-  const dispatcherRooms = [
-    rooms.forRole(row.org_id, 'admin'),
-    rooms.forRole(row.org_id, 'dispatcher'),
-  ];
+  const dispatcherRooms = listDispatcherRooms(row.org_id);
   switch (audience.kind) {
     case 'channel': {
       return [...dispatcherRooms, rooms.forChannel(id)];

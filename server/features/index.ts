@@ -17,7 +17,6 @@ import {
 } from './messages';
 import { operationsCollection, operationsFeature } from './operations';
 import { organizationsCollection, organizationsFeature } from './organizations';
-import { organizationsCollection } from './organizations';
 import { pushesFeature } from './pushes';
 import { syncFeature } from './sync';
 import { systemFeature } from './system';

@@ -6,11 +6,14 @@ export const pushes = {
       title: 'Account suspended',
     },
   },
+  alertTitle: { critical: 'Critical alert', info: 'Alert · Info', warning: 'Alert · Warning' },
+  backup: { body: '{{title}} · Units needed: {{missingCount}}', title: '{{name}} needs backup' },
   dropout: {
     bodyWithReason: '{{title}} · Reason: {{reason}}',
     declined: '{{name}} declined',
     left: '{{name}} left',
   },
+  messageTitle: 'Message · {{channel}}',
   offerBody: '{{title}} · Priority {{priority}}',
   standDown: {
     accept_refused: {

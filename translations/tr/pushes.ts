@@ -8,11 +8,14 @@ export const pushes: typeof english = {
       title: 'Hesabınız askıya alındı',
     },
   },
+  alertTitle: { critical: 'Kritik uyarı', info: 'Uyarı · Bilgi', warning: 'Uyarı · Dikkat' },
+  backup: { body: '{{title}} · Gereken birim: {{missingCount}}', title: '{{name}} destek istiyor' },
   dropout: {
     bodyWithReason: '{{title}} · Gerekçe: {{reason}}',
     declined: '{{name}} reddetti',
     left: '{{name}} ayrıldı',
   },
+  messageTitle: 'Mesaj · {{channel}}',
   offerBody: '{{title}} · Öncelik {{priority}}',
   standDown: {
     accept_refused: {

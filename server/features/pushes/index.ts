@@ -1,7 +1,10 @@
 import type { Feature } from '../feature';
 import { pushExpiryJob } from './expiry';
-import { pushAccountStatus } from './kinds/accounts';
+import { pushAccountStatus, withdrawPushesNamingDeletedMember } from './kinds/accounts';
+import { pushAlert, withdrawAcknowledgedAlert } from './kinds/alerts';
+import { pushBackupRequest } from './kinds/backupRequests';
 import { pushDropout, withdrawDropoutOnReassignment } from './kinds/dropouts';
+import { pushMessage, withdrawReadMessage } from './kinds/messages';
 import { pushOffer } from './kinds/offers';
 import { pushEngagementEnd, pushOperationMove, pushTaskMove } from './kinds/standDowns';
 import { startPushListeners } from './listeners';
@@ -9,12 +12,18 @@ import { startPushListeners } from './listeners';
 export const pushesFeature: Feature = {
   changeHandlers: [
     pushAccountStatus,
+    pushAlert,
+    pushBackupRequest,
     pushDropout,
     pushEngagementEnd,
+    pushMessage,
     pushOffer,
     pushOperationMove,
     pushTaskMove,
+    withdrawAcknowledgedAlert,
     withdrawDropoutOnReassignment,
+    withdrawPushesNamingDeletedMember,
+    withdrawReadMessage,
   ],
   jobs: [pushExpiryJob],
   routes: [],

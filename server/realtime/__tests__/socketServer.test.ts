@@ -61,7 +61,7 @@ test('a pending position is not sent after sharing is switched off', async () =>
   expect(laterFrames.flatMap((frame) => decodeFixFrame(frame))).toMatchObject([START]);
 });
 
-test("from a suspension on, an open socket receives only the member's own row", async () => {
+test("from a suspension on, an open socket receives only the member's own row and push", async () => {
   await createAcceptedTask(admin, dispatcher);
   await socket.waitForRoundTrip();
   const recordEvent = jest.fn();
@@ -70,6 +70,7 @@ test("from a suspension on, an open socket receives only the member's own row", 
   await broadcastFix();
   expect(recordEvent.mock.calls).toMatchObject([
     ['member:change', { id: dispatcher.id, status: 'suspended' }],
+    ['push', { category: 'account' }, expect.any(Function)],
   ]);
 });
 

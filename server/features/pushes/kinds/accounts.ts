@@ -20,9 +20,28 @@ export const pushAccountStatus = defineChangeHandler('members', (context, { prev
       title: t(`pushes.account.${status}.title`),
     }),
     // A suspension cancels the tasks of a member who may be en route.
+    isMandatory: status === 'suspended',
     isUrgent: status === 'suspended',
     recipientRooms: [rooms.forMember(id)],
     target: null,
     topic,
   });
 });
+
+export const withdrawPushesNamingDeletedMember = defineChangeHandler(
+  'members',
+  (context, { row }) => {
+    if (!row.deleted_at) {
+      return;
+    }
+    // These two categories name their author, who is the excluded member.
+    const topics = context.db.queryColumn<string>(
+      `SELECT DISTINCT topic FROM pushes
+     WHERE excluded_member_id = ? AND content_json ->> '$.en.category' IN ('dispatch', 'message')`,
+      row.id,
+    );
+    for (const topic of topics) {
+      withdrawPush(context, topic);
+    }
+  },
+);

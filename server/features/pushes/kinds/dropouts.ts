@@ -1,9 +1,9 @@
 import { getEngagementTarget } from '@domain/pushes';
+import { listDispatcherRooms } from '@server/core/audience';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import { getRow } from '@server/core/rowReads';
 
 import { sendPush, withdrawPush } from '../sendPush';
-import { listDispatcherRooms } from './dispatcherRooms';
 import { getSubject } from './engagementSubject';
 
 function getDropoutTopic(memberId: string, subjectId: string): string {
