@@ -15,7 +15,7 @@ export function ToastCard({ toast: { message, onPress, title, tone } }: Props): 
   return (
     <Card onPress={onPress} style={styles.card} tone={tone}>
       <Icon color={tone} icon={Bell} />
-      <View aria-live="polite" role="status" style={styles.texts}>
+      <View aria-live="polite" style={styles.texts}>
         <AppText numberOfLines={1} variant="label">
           {title}
         </AppText>
