@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createAcceptedTask, offerTask } from '@test/support/scenarios';
 
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
@@ -55,15 +57,30 @@ test('a cancellation shows until it is confirmed, also after a reload', async ({
   await expect(page).toHaveURL(`/app/tasks/task/${task.id}`);
 });
 
-test('a tap on a toast opens its screen', async ({ openApp, organization }) => {
-  const member = await organization.addMember();
-  const { engagement, task } = await offerTask(organization.admin, member);
-  const page = await openApp(organization.admin, { path: '/tasks' });
+test("a message's toast opens its channel, which then gets no toasts", async ({
+  openApp,
+  organization,
+  server,
+}) => {
+  const page = await openApp(await organization.addMember(), { path: '/tasks' });
+  const toast = page.getByRole('button', { name: /^Message · Harbour Fire Brigade/ });
+  const getAckedSeq = () => server.db.queryValue('SELECT max(push_seq) FROM main.push_acks');
+  const sendMessage = (body) =>
+    organization.admin.post(`/channels/${organization.id}/messages`, {
+      body,
+      client_created_at: server.clock.getTimestamp(),
+      id: randomUUID(),
+    });
 
-  await member.post(`/engagements/${engagement.id}/respond`, { accept: false });
-  await page.getByRole('button', { name: /Elif Kaya declined/ }).click();
+  await sendMessage('Hydrant 4 is dry');
+  await toast.click();
+  await expect(toast).toBeHidden();
+  const firstAckedSeq = getAckedSeq();
+  await sendMessage('Use hydrant 5');
 
-  await expect(page).toHaveURL(`/app/tasks/task/${task.id}`);
+  await expect.poll(getAckedSeq).toBeGreaterThan(firstAckedSeq);
+  await expect(page.getByText('Use hydrant 5', { exact: true })).toBeVisible();
+  expect(await toast.count()).toBe(0);
 });
 
 test('in the background, only unmuted categories notify, and a click opens the screen', async ({

@@ -39,7 +39,7 @@ export function ToastHost(): ReactElement {
   );
 
   return (
-    <View style={[styles.overlay, isPressable && styles.clearOfBackButton]}>
+    <View style={[styles.overlay, isPressable && styles.belowHeader]}>
       <View style={[styles.column, !isPressable && styles.passThrough]}>
         <FlashMessage MessageComponent={ToastMessage} position="top" ref={registerHost} />
       </View>
@@ -48,7 +48,7 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  clearOfBackButton: { left: MIN_TOUCH_SIZE },
+  belowHeader: { marginTop: MIN_TOUCH_SIZE + SPACING.md },
   column: { maxWidth: MAX_DIALOG_WIDTH, width: '100%' },
   overlay: {
     alignItems: 'center',

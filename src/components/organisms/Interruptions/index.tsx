@@ -8,7 +8,11 @@ import { useStandDownInterruption } from './useStandDownInterruption';
 /** Shows the one most urgent thing that needs the member's answer, over any screen or sheet. */
 export function Interruptions(): null | ReactElement {
   // Most urgent first. Each hook returns null, or a keyed element whose sheet is `alwaysOnTop`.
-  const candidates = [useCriticalAlertInterruption(), useStandDownInterruption(), useOfferInterruption()];
+  const candidates = [
+    useCriticalAlertInterruption(),
+    useStandDownInterruption(),
+    useOfferInterruption(),
+  ];
   const interruption = candidates.find((candidate) => candidate !== null) ?? null;
   const isInterrupting = interruption !== null;
 
