@@ -27,6 +27,7 @@ beforeEach(async () => {
   device = await fixture.startDevice();
   channelId = fixture.organization.id;
 });
+afterEach(() => jest.restoreAllMocks());
 
 describe('sending', () => {
   test('messages queued offline arrive once and in order after a restart', async () => {
@@ -51,6 +52,8 @@ describe('sending', () => {
   test('a draft that cannot be queued is kept', async () => {
     setDraft('Copy');
     await device.runtime.store.flushState();
+    // redux-persist logs each failed write.
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
     jest
       .spyOn(device.runtime.platform.storage, 'setItem')
       .mockRejectedValue(new Error('Disk full'));
