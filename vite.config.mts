@@ -21,13 +21,14 @@ const extensions = [
 const moduleTypes = { '.js': 'jsx' } as const;
 
 // Without this transform, a production build silently ignores our gestures and animations.
+// react-native-zoom-toolkit ships its worklets untransformed, so it needs it too.
 const workletsPlugin: Plugin = {
   enforce: 'pre',
   name: 'worklets',
   transform: {
     filter: {
       code: /react-native-(reanimated|gesture-handler|worklets)/,
-      id: { exclude: /node_modules/, include: /\.tsx?$/ },
+      id: { exclude: /node_modules\/(?!react-native-zoom-toolkit\/)/, include: /\.(js|tsx?)$/ },
     },
     handler: (code, filename) =>
       transformAsync(code, {

@@ -7,6 +7,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   id_taken: 409,
   internal_error: 500,
   invalid_input: 400,
+  invalid_photo: 400,
   last_admin: 409,
   mail_unavailable: 503,
   tls_required: 403,

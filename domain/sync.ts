@@ -9,6 +9,7 @@ import type { Member } from './members';
 import type { Channel, Message, ReadMarker } from './messages';
 import type { Operation } from './operations';
 import type { Organization } from './organizations';
+import type { Report } from './reports';
 import type { Task } from './tasks';
 import type { Team } from './teams';
 import type { Unit } from './units';
@@ -26,6 +27,7 @@ export interface RowByCollection {
   operations: Operation;
   organizations: Organization;
   read_markers: ReadMarker;
+  reports: Report;
   tasks: Task;
   teams: Team;
   units: Unit;
@@ -46,6 +48,7 @@ export const EVENT_BY_COLLECTION = {
   operations: 'operation:change',
   organizations: 'organization:change',
   read_markers: 'read_marker:change',
+  reports: 'report:change',
   tasks: 'task:update',
   teams: 'team:change',
   units: 'unit:change',

@@ -13,3 +13,7 @@ export function openDatabase({ DATA_DIR }: Config): Database {
 export function getRoadGraphDirectory({ DATA_DIR }: Config): string {
   return path.join(DATA_DIR, 'roads');
 }
+
+export function getPhotoDirectory({ DATA_DIR }: Config, orgId: string): string {
+  return path.join(DATA_DIR, 'photos', orgId);
+}

@@ -8,6 +8,7 @@ import { BACKUP_REQUEST_EVENTS } from './backupRequests';
 import { seedBrigade } from './brigade';
 import { MAP_FEATURE_EVENTS } from './mapFeatures';
 import { MESSAGE_EVENTS } from './messages';
+import { REPORT_EVENTS } from './reports';
 import type { SeedClock } from './seedClock';
 import type { SeedSession } from './seedContext';
 import { STUCK_LIFT_EVENTS } from './stuckLift';
@@ -19,6 +20,7 @@ const SEED_EVENTS = [
   ...MESSAGE_EVENTS,
   ...ALERT_EVENTS,
   ...BACKUP_REQUEST_EVENTS,
+  ...REPORT_EVENTS,
   ...STUCK_LIFT_EVENTS,
   ...WAREHOUSE_FIRE_EVENTS,
 ];

@@ -17,7 +17,9 @@ import {
 } from './messages';
 import { operationsCollection, operationsFeature } from './operations';
 import { organizationsCollection, organizationsFeature } from './organizations';
+import { photosFeature } from './photos';
 import { pushesFeature } from './pushes';
+import { reportsCollection, reportsFeature } from './reports';
 import { syncFeature } from './sync';
 import { systemFeature } from './system';
 import { tasksCollection, tasksFeature } from './tasks';
@@ -38,6 +40,8 @@ export const FEATURES: readonly Feature[] = [
   operationsFeature,
   organizationsFeature,
   pushesFeature,
+  photosFeature,
+  reportsFeature,
   syncFeature,
   systemFeature,
   tasksFeature,
@@ -57,6 +61,7 @@ export const COLLECTIONS: CollectionRegistry = {
   operations: operationsCollection,
   organizations: organizationsCollection,
   read_markers: readMarkersCollection,
+  reports: reportsCollection,
   tasks: tasksCollection,
   teams: teamsCollection,
   units: unitsCollection,

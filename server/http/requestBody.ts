@@ -24,3 +24,20 @@ export async function readJsonBody(request: Request, response: Response): Promis
   await parseJson(request, response);
   return (request.body as unknown) ?? {};
 }
+
+/** A request without a body reads as an empty buffer. */
+export async function readBinaryBody(
+  request: Request,
+  response: Response,
+  maxBytes: number,
+): Promise<Buffer> {
+  // The parser receives the whole of an oversized body before it reports the limit.
+  if (Number(request.headers['content-length']) > maxBytes) {
+    throw new ApiError('payload_too_large', `The request body exceeds ${maxBytes} bytes`);
+  }
+  await promisify(express.raw({ inflate: false, limit: maxBytes, type: () => true }))(
+    request,
+    response,
+  );
+  return (request.body as Buffer | undefined) ?? Buffer.alloc(0);
+}

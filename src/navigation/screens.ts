@@ -1,4 +1,5 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileText from 'lucide-react-native/icons/file-text';
 import MapIcon from 'lucide-react-native/icons/map';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Settings from 'lucide-react-native/icons/settings';
@@ -28,6 +29,9 @@ import { OperationsScreen } from '@/screens/Operations/OperationsScreen';
 import { HomeViewScreen } from '@/screens/Organization/HomeViewScreen';
 import { OrganizationScreen } from '@/screens/Organization/OrganizationScreen';
 import { TimeZoneScreen } from '@/screens/Organization/TimeZoneScreen';
+import { NewReportScreen } from '@/screens/Reports/NewReportScreen';
+import { ReportScreen } from '@/screens/Reports/ReportScreen';
+import { ReportsScreen } from '@/screens/Reports/ReportsScreen';
 import { AccountScreen } from '@/screens/Settings/AccountScreen';
 import { PrivacyScreen } from '@/screens/Settings/PrivacyScreen';
 import { SettingsBadge } from '@/screens/Settings/SettingsBadge';
@@ -64,6 +68,7 @@ export const TABS: TabEntry[] = [
     name: 'Messages',
     path: 'messages',
   },
+  { component: ReportsScreen, icon: FileText, name: 'Reports', path: 'reports' },
   {
     Badge: SettingsBadge,
     component: SettingsScreen,
@@ -98,6 +103,8 @@ export const DETAIL_SCREENS: ScreenEntry[] = [
   },
   { component: AlertsScreen, name: 'Alerts', path: 'alerts' },
   { component: NewAlertScreen, name: 'NewAlert', path: 'new-alert' },
+  { component: ReportScreen, name: 'Report', path: 'report/:reportId' },
+  { component: NewReportScreen, name: 'NewReport', path: 'new-report' },
   { component: MembersScreen, name: 'Members', path: 'members' },
   { component: MemberScreen, name: 'Member', path: 'members/:memberId' },
   { component: TeamsScreen, name: 'Teams', path: 'teams' },

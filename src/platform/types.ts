@@ -4,6 +4,7 @@ import type { Clock } from '@domain/time';
 
 import type { LocationProvider, Permissions } from './location';
 import type { MapViewProps } from './map';
+import type { Photos } from './photos';
 import type { Notifications, PushGatewayFactory } from './push';
 
 export type Unsubscribe = () => void;
@@ -65,6 +66,7 @@ export interface Platform {
   MapView: ComponentType<MapViewProps>;
   notifications: Notifications;
   permissions: Permissions;
+  photos: Photos;
   secrets: SecretStorage;
   server: ServerAddress;
   storage: KeyValueStorage;

@@ -2,6 +2,7 @@ import type { i18n as I18n } from 'i18next';
 
 import { createApiClient, type ApiClient, type ApiRequest } from '@/data/apiClient';
 import { RequestError, toRequestError } from '@/data/requestError';
+import type { PhotoSource } from '@/platform/photos';
 import { createSocket } from '@/sockets/createSocket';
 
 import { Outbox } from './outbox/outbox';
@@ -19,6 +20,8 @@ import { Tracker } from './tracker';
 /** Everything that runs while one member is signed in. */
 export interface Session {
   api: ApiClient;
+  /** `path` is a photo's path on the server. */
+  loadRemotePhoto: (path: string) => Promise<PhotoSource>;
   memberId: string;
   outbox: Outbox;
   positionFeed: PositionFeed;
@@ -91,6 +94,11 @@ export async function startSession({
   syncOnNewChannel(context, synchronizer);
   startConnection(context, synchronizer);
 
+  const loadRemotePhoto = (path: string): Promise<PhotoSource> =>
+    options.platform.photos.loadRemoteSource({
+      headers: { Authorization: `Bearer ${token}` },
+      uri: options.serverUrl + path,
+    });
   const stop = (): void => {
     isStopped = true;
     for (const cleanUp of cleanups.splice(0).reverse()) {
@@ -99,6 +107,7 @@ export async function startSession({
   };
   return {
     api,
+    loadRemotePhoto,
     memberId: options.memberId,
     outbox,
     positionFeed,

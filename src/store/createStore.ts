@@ -18,6 +18,7 @@ import { messagingReducer } from './slices/messaging';
 import { outboxReducer } from './slices/outbox';
 import { preferencesReducer } from './slices/preferences';
 import { pushesReducer } from './slices/pushes';
+import { reportDraftReducer } from './slices/reportDraft';
 import { sessionReducer } from './slices/session';
 
 /** Raise this, with a migration, when a released shape of a persisted slice changes. */
@@ -32,6 +33,7 @@ const reducers = {
   outbox: outboxReducer,
   preferences: preferencesReducer,
   pushes: pushesReducer,
+  reportDraft: reportDraftReducer,
   session: sessionReducer,
 };
 

@@ -17,6 +17,7 @@ export type ScreenParams = {
   Messages: undefined;
   NewAlert: undefined;
   NewOperation: TargetParams | undefined;
+  NewReport: undefined;
   NewTask: ({ operationId?: string } & TargetParams) | undefined;
   NewTeam: undefined;
   Operation: { operationId: string };
@@ -25,6 +26,8 @@ export type ScreenParams = {
   Privacy: undefined;
   ReassignTask: { taskId: string };
   Register: { code?: string; server?: string } | undefined;
+  Report: { reportId: string };
+  Reports: undefined;
   RequestBackup: { taskId: string };
   Settings: undefined;
   SignIn: undefined;

@@ -9,6 +9,7 @@ export const errors = {
   id_taken: 'This conflicts with another record. Create it again.',
   internal_error: 'Something went wrong on the server. Try again.',
   invalid_input: 'Some details are not valid. Check them and try again.',
+  invalid_photo: 'A photo is damaged or missing.',
   last_admin: 'The organization needs an admin. Make someone else an admin first.',
   mail_unavailable:
     'The server cannot send email right now. Try again later, or contact your admin.',

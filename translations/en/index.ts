@@ -21,6 +21,7 @@ import { organization } from './organization';
 import { privacy } from './privacy';
 import { pushes } from './pushes';
 import { recipients } from './recipients';
+import { reports } from './reports';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { tabs } from './tabs';
@@ -56,6 +57,7 @@ export const en = {
   organization,
   pushes,
   recipients,
+  reports,
   settings,
   sharing,
   tabs,

@@ -9,6 +9,7 @@ export const errors: typeof english = {
   id_taken: 'Bu kayıt başka bir kayıtla çakışıyor. Yeniden oluşturun.',
   internal_error: 'Sunucuda bir sorun oluştu. Tekrar deneyin.',
   invalid_input: 'Bazı bilgiler geçersiz. Kontrol edip tekrar deneyin.',
+  invalid_photo: 'Bir fotoğraf bozuk veya eksik.',
   last_admin: 'Kurumda en az bir yönetici olmalı. Önce başka birini yönetici yapın.',
   mail_unavailable:
     'Sunucu şu anda e-posta gönderemiyor. Daha sonra deneyin veya yöneticinize başvurun.',

@@ -22,6 +22,7 @@ import { organization } from './organization';
 import { privacy } from './privacy';
 import { pushes } from './pushes';
 import { recipients } from './recipients';
+import { reports } from './reports';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { tabs } from './tabs';
@@ -57,6 +58,7 @@ export const tr: typeof en = {
   organization,
   pushes,
   recipients,
+  reports,
   settings,
   sharing,
   tabs,

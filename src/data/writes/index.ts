@@ -5,6 +5,7 @@ import * as mapFeatures from './mapFeatures';
 import * as messages from './messages';
 import * as operations from './operations';
 import * as profile from './profile';
+import * as reports from './reports';
 import * as tasks from './tasks';
 import type { WriteDefinition } from './writeDefinition';
 
@@ -17,6 +18,7 @@ const WRITE_DEFINITIONS = {
   ...messages,
   ...operations,
   ...profile,
+  ...reports,
   ...tasks,
 };
 

@@ -25,6 +25,8 @@ export interface WriteDefinition<Payload> {
   isTimeSensitive?: boolean;
   /** The rows that this write changes. It waits for earlier writes that change any of them. */
   listChangedIds: (payload: Payload) => string[];
+  /** Photos on this device. They are uploaded one by one, at `bulk` priority, before the write. */
+  listPhotoIds?: (payload: Payload) => string[];
   /** Further rows whose earlier writes must go first. */
   listReferencedIds?: (payload: Payload) => (null | string | undefined)[];
   priority: WritePriority;

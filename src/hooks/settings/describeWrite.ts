@@ -28,8 +28,10 @@ const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Ki
   changeTaskStatus: (t, { change }) =>
     t('unsentItems.kinds.changeTaskStatus', { status: t(`labels.taskStatus.${change.status}`) }),
   closeOperation: (t) => t('unsentItems.kinds.closeOperation'),
+  createReport: (t) => t('unsentItems.kinds.createReport'),
   createTask: (t) => t('unsentItems.kinds.createTask'),
   leaveEngagement: (t) => t('unsentItems.kinds.leaveEngagement'),
+  moveReportPin: (t) => t('unsentItems.kinds.moveReportPin'),
   openOperation: (t) => t('unsentItems.kinds.openOperation'),
   reassignTask: (t) => t('unsentItems.kinds.reassignTask'),
   removeFeature: (t, { kind }) => t(`unsentItems.kinds.removeFeature.${kind}`),

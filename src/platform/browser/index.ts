@@ -9,6 +9,7 @@ import { createConfiguredBaseMap } from './map/baseMap';
 import { createMapView } from './map/createMapView';
 import { createBrowserNotifications } from './notifications';
 import { createBrowserPermissions } from './permissions';
+import { createBrowserPhotos } from './photos';
 import { createBrowserSecrets } from './secrets';
 
 /** Apps on one origin share their session and cache unless their `databaseName` differs. */
@@ -27,6 +28,7 @@ export function createBrowserPlatform(databaseName = APP_DATABASE_NAME): Platfor
     MapView: createMapView(createConfiguredBaseMap),
     notifications: createBrowserNotifications(),
     permissions: createBrowserPermissions(),
+    photos: createBrowserPhotos(databaseName),
     secrets: createBrowserSecrets(databaseName),
     server: { defaultUrl: location.origin, isEditable: false },
     storage: createStorage(databaseName),

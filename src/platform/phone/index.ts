@@ -17,6 +17,7 @@ import { PhoneMapView } from './map/PhoneMapView';
 import { createPhoneNotifications } from './notifications';
 import { createAndroidPermissions } from './permissions/android';
 import { iosPermissions } from './permissions/ios';
+import { phonePhotos } from './photos';
 import { createPhoneSecrets } from './secrets';
 import { phoneTextSharing } from './textSharing';
 
@@ -40,6 +41,7 @@ export function createPhonePlatform(): Platform {
     notifications: createPhoneNotifications(installationStorage),
     permissions:
       NativePlatform.OS === 'ios' ? iosPermissions : createAndroidPermissions(installationStorage),
+    photos: phonePhotos,
     secrets: createPhoneSecrets(installationStorage),
     server: { defaultUrl: serverUrl, isEditable: serverUrl === null },
     storage: createStorage(APP_DATABASE_NAME),

@@ -6,6 +6,7 @@ import * as mapFeatures from './mapFeatures';
 import * as messages from './messages';
 import * as operations from './operations';
 import * as profile from './profile';
+import * as reports from './reports';
 import * as standDowns from './standDowns';
 import * as tasks from './tasks';
 import * as unsentItems from './unsentItems';
@@ -20,6 +21,7 @@ const COMMANDS = {
   ...operations,
   ...profile,
   ...standDowns,
+  ...reports,
   ...tasks,
   ...unsentItems,
 };

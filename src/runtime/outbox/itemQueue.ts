@@ -3,12 +3,14 @@ import { MINUTE_MS, toTimestamp } from '@domain/time';
 import { withRequestOptions, type ApiClient } from '@/data/apiClient';
 import { toRequestError, type RequestError } from '@/data/requestError';
 import { getWriteDefinition } from '@/data/writes';
+import { findPendingPhotoId, listItemPhotoIds } from '@/store/selectors/reports';
 import { cacheActions } from '@/store/slices/cache';
 import { outboxActions, type OutboxItem } from '@/store/slices/outbox';
 
 import type { SessionContext } from '../sessionContext';
 import type { Synchronizer } from '../sync/synchronizer';
 import { listUnblockedItems } from './itemOrder';
+import type { PhotoFiles } from './photoFiles';
 import { RecordStorage } from './recordStorage';
 import type { Upload } from './upload';
 
@@ -24,6 +26,7 @@ export class ItemQueue {
   constructor(
     private readonly context: SessionContext,
     private readonly synchronizer: Synchronizer,
+    private readonly photoFiles: PhotoFiles,
   ) {
     this.storage = new RecordStorage(context, 'items');
     context.addCleanup(() => {
@@ -52,10 +55,12 @@ export class ItemQueue {
   }
 
   async deleteItem(id: string): Promise<void> {
+    const photoIds = this.items.filter((item) => item.id === id).flatMap(listItemPhotoIds);
     this.setItems(this.items.filter((item) => item.id !== id));
     // The cache goes to disk first. Otherwise a restart could bring back a state that an item ended.
     await this.context.store.flushState();
     await this.storage.deleteRecords([{ id }]);
+    await this.photoFiles.releasePhotos(photoIds);
   }
 
   deleteStoredItems(): Promise<void> {
@@ -66,8 +71,7 @@ export class ItemQueue {
     return listUnblockedItems(this.items).map((item) => ({
       dueAtMs: item.next_try_at === null ? 0 : Date.parse(item.next_try_at),
       key: item.id,
-      priority: getWriteDefinition(item.kind).priority,
-      runUpload: (api) => this.sendItem(api, item),
+      ...this.getNextStep(item),
     }));
   }
 
@@ -87,7 +91,7 @@ export class ItemQueue {
 
   private createWaitingFields(): Pick<
     OutboxItem,
-    'attempts' | 'error_code' | 'next_try_at' | 'queued_at' | 'state'
+    'attempts' | 'error_code' | 'next_try_at' | 'queued_at' | 'state' | 'uploaded_photo_count'
   > {
     return {
       attempts: 0,
@@ -95,7 +99,19 @@ export class ItemQueue {
       next_try_at: null,
       queued_at: toTimestamp(this.context.clock.now()),
       state: 'waiting',
+      // Also on a retry, because the server deletes photos that stay unattached for long.
+      uploaded_photo_count: 0,
     };
+  }
+
+  private getNextStep(item: OutboxItem): Pick<Upload, 'priority' | 'runUpload'> {
+    const photoId = findPendingPhotoId(item);
+    return photoId === undefined
+      ? {
+          priority: getWriteDefinition(item.kind).priority,
+          runUpload: (api) => this.sendItem(api, item),
+        }
+      : { priority: 'bulk', runUpload: (api) => this.sendPhoto(api, item, photoId) };
   }
 
   private async recordFailure(item: OutboxItem, error: RequestError): Promise<void> {
@@ -143,6 +159,20 @@ export class ItemQueue {
         store.dispatch(cacheActions.rowsReceived(rows));
         deleteItem();
       }
+    } catch (error) {
+      await this.recordFailure(item, toRequestError(error));
+    }
+  }
+
+  private async sendPhoto(api: ApiClient, item: OutboxItem, photoId: string): Promise<void> {
+    try {
+      await this.photoFiles.uploadPhoto(api, photoId);
+      await this.saveChange(item.id, {
+        attempts: 0,
+        error_code: null,
+        next_try_at: null,
+        uploaded_photo_count: item.uploaded_photo_count + 1,
+      });
     } catch (error) {
       await this.recordFailure(item, toRequestError(error));
     }

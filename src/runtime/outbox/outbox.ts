@@ -7,10 +7,14 @@ import type { SessionContext } from '../sessionContext';
 import type { Synchronizer } from '../sync/synchronizer';
 import { FixQueue, selectCanUploadFixes } from './fixQueue';
 import { ItemQueue } from './itemQueue';
+import { PhotoFiles } from './photoFiles';
+import { ReportDraftStore } from './reportDraftStore';
 import { UploadScheduler } from './uploadScheduler';
 
 /** The one path of every operational write, online or not: stored first, then sent until it is answered. */
 export class Outbox {
+  readonly photoFiles: PhotoFiles;
+  readonly reportDraft: ReportDraftStore;
   private readonly fixes: FixQueue;
   private readonly items: ItemQueue;
   private readonly scheduler: UploadScheduler;
@@ -19,8 +23,10 @@ export class Outbox {
     private readonly context: SessionContext,
     synchronizer: Synchronizer,
   ) {
+    this.photoFiles = new PhotoFiles(context);
+    this.reportDraft = new ReportDraftStore(context, this.photoFiles);
     this.fixes = new FixQueue(context);
-    this.items = new ItemQueue(context, synchronizer);
+    this.items = new ItemQueue(context, synchronizer, this.photoFiles);
     this.scheduler = new UploadScheduler(context, () => [
       ...this.items.listUploads(),
       ...this.fixes.listUploads(),
@@ -29,7 +35,12 @@ export class Outbox {
 
   /** For a session that has stopped. */
   async discardEverything(): Promise<void> {
-    await Promise.all([this.items.deleteStoredItems(), this.fixes.deleteStoredFixes()]);
+    await Promise.all([
+      this.items.deleteStoredItems(),
+      this.fixes.deleteStoredFixes(),
+      this.reportDraft.deleteStoredDraft(),
+      this.photoFiles.deleteAllPhotos(),
+    ]);
   }
 
   async discardItem(id: string): Promise<void> {
@@ -65,6 +76,9 @@ export class Outbox {
   async startSending(): Promise<void> {
     const { addCleanup, socket, store } = this.context;
     await Promise.all([this.items.loadItems(), this.fixes.loadFixes()]);
+    await this.reportDraft.loadDraft();
+    // A failed cleanup must not keep the session from starting.
+    await Promise.allSettled([this.photoFiles.deleteOrphanPhotos()]);
     const retryNow = (): void => {
       this.items.resetBackoff();
       this.fixes.resetBackoff();

@@ -26,15 +26,19 @@ export interface OutboxItem {
   state: 'refused' | 'stored' | 'unconfirmed' | 'waiting';
   /** The member's own text that identifies the write, such as a task's title. */
   summary: string;
+  /** How many of the write's photos the server has confirmed. */
+  uploaded_photo_count: number;
 }
 
 /** A mirror for screens. The Outbox stores its items itself, one awaited key each. */
 interface OutboxState {
   fixCount: number;
   items: OutboxItem[];
+  /** The photo that is being uploaded, and its sent fraction from 0 to 1. */
+  photoUpload: { fraction: number; photoId: string } | null;
 }
 
-const initialState: OutboxState = { fixCount: 0, items: [] };
+const initialState: OutboxState = { fixCount: 0, items: [], photoUpload: null };
 
 export const { actions: outboxActions, reducer: outboxReducer } = createSlice({
   name: 'outbox',
@@ -45,6 +49,9 @@ export const { actions: outboxActions, reducer: outboxReducer } = createSlice({
     },
     itemsChanged: (state, { payload }: PayloadAction<OutboxItem[]>) => {
       state.items = payload;
+    },
+    photoUploadChanged: (state, { payload }: PayloadAction<OutboxState['photoUpload']>) => {
+      state.photoUpload = payload;
     },
   },
   extraReducers: (builder) => {

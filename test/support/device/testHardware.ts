@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createSocketPushGateway } from '@/platform/shared/socketPushGateway';
 
 import { START } from '../apiClient';
+import { createMemoryPhotos } from './memoryPhotos';
 import { createMemoryStorage } from './memoryStorage';
 import { createTestNotifications } from './testNotifications';
 
@@ -22,6 +23,7 @@ export function createTestHardware(
   const locationObservers = new Set();
   const networkListeners = new Set();
   const notifications = createTestNotifications();
+  const photos = createMemoryPhotos();
   const storage = createMemoryStorage();
   const clock = { now: () => serverClock.now() + state.clockSkewMs };
 
@@ -44,6 +46,7 @@ export function createTestHardware(
         openSystemSettings: null,
         requestLocationPermission: async () => (state.locationPermission = permissionAnswer),
       },
+      photos: photos.adapter,
       secrets: {
         deleteToken: async () => void (state.token = null),
         readToken: async () => state.token,
@@ -73,6 +76,7 @@ export function createTestHardware(
       getStoredToken: () => state.token,
       isWatchingLocation: () => locationObservers.size > 0,
       notifications,
+      photos,
       /** Sets the device's clock to the server's plus `skewMs`. */
       setClockSkew: (skewMs) => {
         state.clockSkewMs = skewMs;

@@ -6,6 +6,7 @@ import { MapCanvas } from '@/components/organisms/MapCanvas';
 import { useMarkersSource } from '@/hooks/map/sources/useMarkersSource';
 import { useOperationsSource } from '@/hooks/map/sources/useOperationsSource';
 import { usePerimetersSource } from '@/hooks/map/sources/usePerimetersSource';
+import { useReportsSource } from '@/hooks/map/sources/useReportsSource';
 import { useRouteSource } from '@/hooks/map/sources/useRouteSource';
 import { useTasksSource } from '@/hooks/map/sources/useTasksSource';
 import { useUnitsSource } from '@/hooks/map/sources/useUnitsSource';
@@ -37,6 +38,7 @@ export function CommandMap({ extraSources = [], routeTask, ...viewProps }: Props
     useMarkersSource(),
     useOperationsSource(),
     useTasksSource(),
+    useReportsSource(),
     useUnitsSource(units),
     ...extraSources,
   ];

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { ReportRow } from '@/components/organisms/ReportRow';
 import { TargetRow } from '@/components/organisms/TargetRow';
 import { UnitRow } from '@/components/organisms/UnitRow';
 import { MARKERS_SOURCE_ID } from '@/hooks/map/sources/useMarkersSource';
 import { OPERATIONS_SOURCE_ID } from '@/hooks/map/sources/useOperationsSource';
 import { PERIMETERS_SOURCE_ID } from '@/hooks/map/sources/usePerimetersSource';
+import { REPORTS_SOURCE_ID } from '@/hooks/map/sources/useReportsSource';
 import { TASKS_SOURCE_ID } from '@/hooks/map/sources/useTasksSource';
 import { UNITS_SOURCE_ID } from '@/hooks/map/sources/useUnitsSource';
 import type { HitAction, MapHit } from '@/hooks/map/useMapSelection';
@@ -34,6 +36,10 @@ export const PRESSABLE_SOURCES: Record<string, PressableSource> = {
   [PERIMETERS_SOURCE_ID]: {
     isArea: true,
     renderRow: (featureId, props) => <FeatureRow {...props} featureId={featureId} />,
+  },
+  [REPORTS_SOURCE_ID]: {
+    openScreen: (navigation, reportId) => navigation.navigate('Report', { reportId }),
+    renderRow: (reportId, { onPress }) => <ReportRow onPress={onPress} reportId={reportId} />,
   },
   [TASKS_SOURCE_ID]: {
     openScreen: (navigation, taskId) => navigation.navigate('Task', { taskId }),

@@ -11,6 +11,7 @@ import { ConfirmSheet } from '@/components/molecules/ConfirmSheet';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useSignOut } from '@/hooks/auth/useSignOut';
 import { useUnsentFixCount } from '@/hooks/outbox/useUnsentItems';
+import { useHasReportDraft } from '@/hooks/reports/useReportDraft';
 import { useDescribedUnsentItems } from '@/hooks/settings/useDescribedUnsentItems';
 
 const MAX_LISTED_ITEMS = 5;
@@ -21,7 +22,8 @@ export function SignOutButton(): ReactElement {
   const { isSigningOut, signOut } = useSignOut();
   const items = useDescribedUnsentItems();
   const fixCount = useUnsentFixCount();
-  const hasUnsentData = items.length > 0 || fixCount > 0;
+  const hasReportDraft = useHasReportDraft();
+  const hasUnsentData = items.length > 0 || fixCount > 0 || hasReportDraft;
 
   return (
     <>
@@ -59,6 +61,7 @@ export function SignOutButton(): ReactElement {
         {fixCount > 0 && (
           <Banner message={t('auth.signOut.lostFixes', { count: fixCount })} tone="danger" />
         )}
+        {hasReportDraft && <Banner message={t('reports.draft.lostOnSignOut')} tone="danger" />}
       </ConfirmSheet>
     </>
   );

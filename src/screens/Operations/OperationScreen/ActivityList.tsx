@@ -7,6 +7,7 @@ import type { Operation } from '@domain/operations';
 import { AppText } from '@/components/atoms/AppText';
 import { SectionTitle } from '@/components/atoms/SectionTitle';
 import { VirtualList } from '@/components/molecules/VirtualList';
+import { HistoryFooter } from '@/components/organisms/HistoryFooter';
 import { TaskCard } from '@/components/organisms/TaskCard';
 import { useOperationEngagements, useOperationTasks } from '@/hooks/operations/useOperationRows';
 import { useRowHistory } from '@/hooks/rows/useRowHistory';
@@ -14,7 +15,6 @@ import { useRowTable } from '@/hooks/rows/useRows';
 import { useHasRole } from '@/hooks/session/useCurrentMember';
 import { useFormatters } from '@/hooks/text/useFormatters';
 
-import { HistoryFooter } from '../HistoryFooter';
 import { listLatestOffers } from './answers';
 import { PersonRow } from './PersonRow';
 

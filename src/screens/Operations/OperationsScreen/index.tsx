@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { ErrorState } from '@/components/molecules/ErrorState';
 import { SkeletonList } from '@/components/molecules/SkeletonList';
 import { VirtualList } from '@/components/molecules/VirtualList';
+import { HistoryFooter } from '@/components/organisms/HistoryFooter';
 import { OperationCard } from '@/components/organisms/OperationCard';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -19,8 +20,6 @@ import { useClosedOperations, useOpenOperations } from '@/hooks/operations/useOp
 import { useRowHistory } from '@/hooks/rows/useRowHistory';
 import { useConnection } from '@/hooks/session/useConnection';
 import { useHasRole } from '@/hooks/session/useCurrentMember';
-
-import { HistoryFooter } from '../HistoryFooter';
 
 export function OperationsScreen(): ReactElement {
   const { t } = useTranslation();

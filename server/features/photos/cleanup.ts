@@ -1,0 +1,46 @@
+import { existsSync } from 'node:fs';
+import { readdir, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+
+import { DAY_MS, toTimestamp } from '@domain/time';
+import type { Services } from '@server/core/context';
+import type { Job } from '@server/core/jobs';
+import { readAsSystem, writeAsSystem } from '@server/core/transactions';
+import { getPhotoDirectory } from '@server/dataDirectory';
+
+/** A device keeps its copy until the report is stored, so even after this it can upload it again. */
+const UNATTACHED_PHOTO_LIFETIME_MS = 90 * DAY_MS;
+/** A file is written before its row, so a recent file without one may be an upload in progress. */
+const ORPHAN_FILE_LIFETIME_MS = DAY_MS;
+
+async function deleteOrphanFiles(services: Services, orgId: string): Promise<void> {
+  const directory = getPhotoDirectory(services.config, orgId);
+  const fileNames = existsSync(directory) ? await readdir(directory) : [];
+  const referencedNames = new Set(
+    readAsSystem(services, orgId, ({ db }) =>
+      db.queryColumn<string>('SELECT file_name FROM photos'),
+    ),
+  );
+  for (const fileName of fileNames.filter((name) => !referencedNames.has(name))) {
+    const filePath = path.join(directory, fileName);
+    const { mtimeMs } = await stat(filePath);
+    if (services.clock.now() - mtimeMs > ORPHAN_FILE_LIFETIME_MS) {
+      await rm(filePath);
+    }
+  }
+}
+
+export const photoCleanupJob: Job = {
+  name: 'delete-unattached-photos',
+  intervalMs: DAY_MS,
+  run: async (services, orgId) => {
+    await writeAsSystem(services, orgId, ({ db }) =>
+      db.execute(
+        'DELETE FROM main.photos WHERE org_id = ? AND is_attached = 0 AND uploaded_at < ?',
+        orgId,
+        toTimestamp(services.clock.now() - UNATTACHED_PHOTO_LIFETIME_MS),
+      ),
+    );
+    await deleteOrphanFiles(services, orgId);
+  },
+};

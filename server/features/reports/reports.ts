@@ -1,0 +1,64 @@
+import type { FixInput } from '@domain/fixes';
+import { getTarget, type Coordinates } from '@domain/geo';
+import { toPhotoPath } from '@domain/photos';
+import {
+  findReportCoordinates,
+  resolveReportPosition,
+  type Report,
+  type ReportInput,
+} from '@domain/reports';
+import { ApiError } from '@server/core/apiError';
+import type { MemberReadContext, MemberWriteContext } from '@server/core/context';
+import { getRow } from '@server/core/rowReads';
+import { createRowOnce, insertRow, updateRow, type Created } from '@server/core/rowWrites';
+import { getVisibleRow } from '@server/core/visibleRows';
+
+import { storeFixBatch } from '../fixes/intake';
+import { attachOwnPhotos } from '../photos/photoRows';
+
+/** Returns `fix` if it passes the consent rule, which the database applies when a fix is stored. */
+function storeConsentedFix(context: MemberWriteContext, fix: FixInput): FixInput | null {
+  const { dropped } = storeFixBatch(context, [fix]);
+  return dropped.every(({ reason }) => reason === 'duplicate') ? fix : null;
+}
+
+/** The operation may be closed: a report written offline can arrive after that. */
+function findTarget(
+  context: MemberReadContext,
+  { operation_id, task_id }: ReportInput,
+): Coordinates | null {
+  if (operation_id) {
+    return getTarget(getRow(context, 'operations', operation_id, 'operation_id'));
+  }
+  return task_id ? getTarget(getVisibleRow(context, 'tasks', task_id, 'task_id')) : null;
+}
+
+export function createReport(
+  context: MemberWriteContext,
+  input: ReportInput,
+): Created<Report> | Report {
+  const { at, body, fix, id, operation_id, photo_ids } = input;
+  return createRowOnce(context, 'reports', { authorColumn: 'author_id', id }, () => {
+    attachOwnPhotos(context, photo_ids);
+    return insertRow(context, 'reports', {
+      ...resolveReportPosition({
+        fix: fix && storeConsentedFix(context, fix),
+        pin: findReportCoordinates(input),
+        target: findTarget(context, input),
+      }),
+      author_id: context.caller.id,
+      body,
+      created_at: at && at < context.now ? at : context.now,
+      id,
+      operation_id,
+      photo_paths: photo_ids.map(toPhotoPath),
+    });
+  });
+}
+
+export function moveReportPin(context: MemberWriteContext, id: string, pin: Coordinates): Report {
+  if (getRow(context, 'reports', id).author_id !== context.caller.id) {
+    throw new ApiError('forbidden', `Only the author of report ${id} may move its pin`);
+  }
+  return updateRow(context, 'reports', id, resolveReportPosition({ pin }));
+}

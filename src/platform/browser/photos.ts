@@ -1,0 +1,102 @@
+import { fromByteArray } from 'base64-js';
+import { createStore, del, get, keys, set } from 'idb-keyval';
+
+import { MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY_PERCENT } from '@domain/photos';
+
+import {
+  PhotoError,
+  type PhotoOrigin,
+  type PhotoRequest,
+  type Photos,
+  type PhotoSource,
+} from '../photos';
+
+function pickFiles(origin: PhotoOrigin, maxCount: number): Promise<File[]> {
+  const input = document.createElement('input');
+  Object.assign(input, { accept: 'image/*', hidden: true, type: 'file' });
+  if (origin === 'camera') {
+    input.capture = 'environment';
+  } else {
+    input.multiple = maxCount > 1;
+  }
+  // Safari fires no event on a detached input.
+  document.body.append(input);
+  return new Promise((resolve) => {
+    const finishPicking = (): void => {
+      input.remove();
+      resolve([...(input.files ?? [])]);
+    };
+    input.addEventListener('change', finishPicking);
+    input.addEventListener('cancel', finishPicking);
+    input.click();
+  });
+}
+
+/** Decoding applies the EXIF orientation, and a canvas carries no metadata. */
+async function resizePhoto(file: File): Promise<ArrayBuffer> {
+  const bitmap = await createImageBitmap(file);
+  const scale = Math.min(1, MAX_PHOTO_SIDE_PIXELS / Math.max(bitmap.width, bitmap.height));
+  const scaleSide = (pixels: number): number => Math.max(1, Math.round(pixels * scale));
+  const canvas = new OffscreenCanvas(scaleSide(bitmap.width), scaleSide(bitmap.height));
+  const context = canvas.getContext('2d');
+  if (context === null) {
+    throw new Error('OffscreenCanvas returned no 2d context');
+  }
+  // JPEG has no alpha channel, and transparent pixels would otherwise turn black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  bitmap.close();
+  const jpeg = await canvas.convertToBlob({
+    quality: PHOTO_QUALITY_PERCENT / 100,
+    type: 'image/jpeg',
+  });
+  return jpeg.arrayBuffer();
+}
+
+/** A data URL is garbage-collected with its last user, whereas an object URL must be revoked. */
+function toPhotoSource(bytes: ArrayBuffer): PhotoSource {
+  return { uri: `data:image/jpeg;base64,${fromByteArray(new Uint8Array(bytes))}` };
+}
+
+/** An `img` element cannot send headers. */
+async function loadRemoteSource({ headers, uri }: PhotoRequest): Promise<PhotoSource> {
+  const response = await fetch(uri, { headers });
+  if (!response.ok) {
+    throw new Error(`GET ${uri} failed with status ${response.status}`);
+  }
+  return toPhotoSource(await response.arrayBuffer());
+}
+
+export function createBrowserPhotos(databaseName: string): Photos {
+  const fileStore = createStore(`${databaseName}-photos`, 'files');
+
+  const storePhoto = async (file: File, fileName: string): Promise<void> => {
+    const bytes = await resizePhoto(file).catch(() => {
+      throw new PhotoError('unreadable');
+    });
+    await set(fileName, bytes, fileStore);
+  };
+  const readFile = async (fileName: string): Promise<ArrayBuffer> => {
+    const bytes = await get<ArrayBuffer>(fileName, fileStore);
+    if (bytes === undefined) {
+      throw new Error(`No stored photo has fileName ${fileName}`);
+    }
+    return bytes;
+  };
+
+  return {
+    deleteFile: (fileName) => del(fileName, fileStore),
+    // Only mobile browsers implement the attribute.
+    hasCamera: 'capture' in HTMLInputElement.prototype,
+    listFileNames: () => keys<string>(fileStore),
+    loadFileSource: async (fileName) => toPhotoSource(await readFile(fileName)),
+    loadRemoteSource,
+    pickPhotos: async (origin, maxCount) => {
+      const files = await pickFiles(origin, maxCount);
+      return files.map((file) => ({ storeFile: (fileName) => storePhoto(file, fileName) }));
+    },
+    readFile,
+  };
+}

@@ -1,0 +1,65 @@
+import type { reports as english } from '../en/reports';
+
+export const reports: typeof english = {
+  bodyLabel: 'Ne oldu?',
+  bodyPlaceholder: 'Ne gördünüz, ne yaptınız, ne gerekiyor',
+  detailTitle: 'Rapor',
+  draft: {
+    discard: 'Taslağı sil',
+    discardMessage: 'Metni ve fotoğrafları silinecek. Bu işlem geri alınamaz.',
+    discardTitle: 'Bu taslak silinsin mi?',
+    hint: 'Yalnızca bu cihazda, gönderilmedi',
+    lostOnSignOut: 'Rapor taslağınız silinecek.',
+    resume: 'Taslağa devam et',
+  },
+  empty: 'Rapor yok',
+  emptyHint:
+    'Gördüklerinizi fotoğraflarla kaydetmek için Yeni rapor’a dokunun. Çevrimdışı da çalışır.',
+  new: 'Yeni rapor',
+  photos: {
+    add: { camera: 'Fotoğraf çek', library: 'Fotoğraf seç' },
+    count_one: '{{count}} fotoğraf',
+    count_other: '{{count}} fotoğraf',
+    errors: {
+      camera_unavailable: 'Kamera kullanılamıyor. Bunun yerine bir fotoğraf seçin.',
+      permission_denied: 'Telefonunuzun ayarlarından Kerteriz’e kamera ve fotoğraf izni verin.',
+      too_many: 'Bir rapora en fazla {{maxCount}} fotoğraf eklenebilir. Kalanlar eklenmedi.',
+      unreadable: 'Bir dosya fotoğraf olarak okunamadı ve eklenmedi. JPEG veya PNG deneyin.',
+    },
+    label: 'Fotoğraf {{number}} / {{total}}',
+    loadFailed: 'Fotoğraf yüklenemedi.',
+    next: 'Sonraki fotoğraf',
+    previous: 'Önceki fotoğraf',
+    remove: 'Kaldır',
+    removeMessage: 'Bu uygulamada çekilen fotoğraflar başka bir yere kaydedilmez.',
+    removeNumber: '{{number}}. fotoğrafı kaldır',
+    removeTitle: 'Bu fotoğraf kaldırılsın mı?',
+    title: 'Fotoğraflar',
+    uploading: 'Fotoğraf gönderiliyor: {{number}} / {{total}}',
+  },
+  position: {
+    deleted: 'Raporu yazanın konumu artık saklanmıyor.',
+    forAuthor: {
+      member: 'Konumunuz',
+      pin: 'Seçtiğiniz nokta',
+      target: 'Hedef nokta, sizin konumunuz değil',
+    },
+    forReader: {
+      member: 'Raporu yazanın konumu',
+      pin: 'Raporu yazanın seçtiği nokta',
+      target: 'Hedef nokta, raporu yazanın konumu değil',
+    },
+    movePin: 'Noktayı taşı',
+    none: 'Konum yok',
+    placePin: 'Nokta seç',
+    removePin: 'Otomatik konumu kullan',
+    sheetTitle: 'Rapor konumu',
+  },
+  refused: {
+    draftFirst: 'Bu raporu düzenlemek için taslağınızı gönderin veya silin.',
+    edit: 'Raporu düzenle',
+    photoReason: '{{reason}} {{number}}. fotoğrafı kaldırıp yeniden gönderin.',
+    title: 'Rapor gönderilemedi',
+  },
+  send: 'Raporu gönder',
+};
