@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import type { TFunction } from 'i18next';
 
 import type { Timestamp } from '@domain/fields';
-import { LOCALES } from '@domain/members';
 import type { Push, PushText } from '@domain/pushes';
 import { DAY_MS, toTimestamp } from '@domain/time';
-import { createI18n } from '@translations/index';
 import { rooms } from '@server/core/audience';
 import type { WriteContext } from '@server/core/context';
 import { runAsSystem } from '@server/core/transactions';
 
+import { formatPushTexts, type PushTextFormatter } from './pushTexts';
+
 interface PushRequest extends Pick<Push, 'category' | 'target' | 'topic'> {
   /** Called once per language, not per recipient. */
-  formatText: (t: TFunction) => PushText;
+  formatText: PushTextFormatter;
   /** No notification switch mutes it. */
   isMandatory?: boolean;
   /** Rings even while the app is in the foreground. */
@@ -21,6 +20,8 @@ interface PushRequest extends Pick<Push, 'category' | 'target' | 'topic'> {
   lifetimeMs?: number;
   /** Socket rooms. Membership is read at delivery, so a member who has lost access gets nothing. */
   recipientRooms: readonly string[];
+  /** Pushes of one write that have the same key share their text, which is formatted once. */
+  textCacheKey?: string;
 }
 
 type PushRow = {
@@ -30,8 +31,6 @@ type PushRow = {
   room: string;
   topic: string;
 };
-
-const i18n = createI18n('en');
 
 function storePushRow(context: WriteContext, row: PushRow): void {
   context.db.execute(
@@ -54,6 +53,7 @@ export function sendPush(
     isUrgent = false,
     lifetimeMs = DAY_MS,
     recipientRooms,
+    textCacheKey,
     ...fields
   }: PushRequest,
 ): void {
@@ -65,8 +65,9 @@ export function sendPush(
     is_urgent: isUrgent,
     sent_at: context.now,
   };
+  const texts = formatPushTexts(context, textCacheKey ?? push.id, formatText);
   const pushByLocale = Object.fromEntries(
-    LOCALES.map((locale) => [locale, { ...push, ...formatText(i18n.getFixedT(locale)) }]),
+    texts.map(([locale, text]) => [locale, { ...push, ...text }]),
   );
   const row = {
     content_json: JSON.stringify(pushByLocale),

@@ -10,7 +10,7 @@ export const pushOffer = defineChangeHandler('engagements', (context, { previous
   if (row.state !== 'offered') {
     withdrawPush(context, topic);
   } else if (previous === null) {
-    const { priority, title, type } = getSubject(context, row);
+    const { id: subjectId, priority, title, type } = getSubject(context, row);
     sendPush(context, {
       category: 'assignment',
       formatText: (t) => ({
@@ -22,6 +22,7 @@ export const pushOffer = defineChangeHandler('engagements', (context, { previous
       isUrgent: true,
       recipientRooms: [rooms.forActiveMember(row.member_id)],
       target: getEngagementTarget(row),
+      textCacheKey: `offer:${subjectId}`,
       topic,
     });
   }

@@ -23,7 +23,7 @@ function sendStandDown(
   engagement: Engagement,
   reason: StandDownReason,
 ): void {
-  const { title } = getSubject(context, engagement);
+  const { id: subjectId, title } = getSubject(context, engagement);
   sendPush(context, {
     category: 'stand_down',
     formatText: (t) => ({
@@ -35,6 +35,7 @@ function sendStandDown(
     lifetimeMs: STAND_DOWN_LIFETIME_MS,
     recipientRooms: [rooms.forActiveMember(engagement.member_id)],
     target: getEngagementTarget(engagement),
+    textCacheKey: `${reason}:${subjectId}`,
     topic: getStandDownTopic(engagement, reason),
   });
 }
