@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { getSuccessBody } from '@test/support/apiClient';
 import { buildErrorReply } from '@test/support/apiErrors';
 import { createAcceptedTask, uploadFix } from '@test/support/scenarios';
 import { PASSWORD, startTestServer } from '@test/support/testServer';
@@ -26,8 +29,21 @@ function listTablesContaining(text) {
 test.each(['Çağla', 'cagla@example.org', String(LATITUDE)])(
   'no table contains %s afterwards',
   async (text) => {
-    const { engagement } = await createAcceptedTask(admin, member);
+    const { engagement, task } = await createAcceptedTask(admin, member);
     await uploadFix(server, member, engagement, { lat: LATITUDE });
+    const backupRequest = getSuccessBody(
+      await member.post('/backup-requests', { count: 1, id: randomUUID(), task_id: task.id }),
+    );
+    getSuccessBody(
+      await admin.post(`/backup-requests/${backupRequest.id}/cancel`, {}, IDEMPOTENCY_HEADER),
+    );
+    getSuccessBody(
+      await member.post(`/channels/${organization.id}/messages`, {
+        body: 'On my way',
+        client_created_at: server.clock.getTimestamp(),
+        id: randomUUID(),
+      }),
+    );
     await member.patch('/me', { locale: 'tr' }, IDEMPOTENCY_HEADER);
     await admin.patch(`/members/${member.id}`, { role: 'dispatcher' }, IDEMPOTENCY_HEADER);
     expect(listTablesContaining(text)).not.toEqual([]);
