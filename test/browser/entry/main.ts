@@ -1,3 +1,9 @@
+import {
+  DETAIL_SCREENS,
+  INACTIVE_MEMBER_SCREENS,
+  SIGNED_OUT_SCREENS,
+  TABS,
+} from '@/navigation/screens';
 import { createBrowserPlatform } from '@/platform/browser';
 
 import { mountApp } from '../../../web/mountApp';
@@ -8,11 +14,17 @@ declare global {
     mapStates: Set<MapState>;
     /** Exposed by the `openApp` fixture. */
     popInitialToken: () => Promise<string | undefined>;
+    screenPaths: Record<'active' | 'inactive' | 'signedOut', string[]>;
   }
 }
 
 async function startApp() {
   window.mapStates = new Set();
+  window.screenPaths = {
+    active: [...TABS.map(({ path }) => path), ...DETAIL_SCREENS.map(({ path }) => `tasks/${path}`)],
+    inactive: INACTIVE_MEMBER_SCREENS.map(({ path }) => path),
+    signedOut: SIGNED_OUT_SCREENS.map(({ path }) => path),
+  };
   const platform = createBrowserPlatform();
   const token = await window.popInitialToken();
   if (token !== undefined) {
