@@ -28,6 +28,8 @@ export class Database {
     this.connection.pragma('journal_mode = WAL');
     // A reopened WAL database falls back to NORMAL, which can lose a commit on power failure.
     this.connection.pragma('synchronous = FULL');
+    // Overwrites deleted rows, so that expired positions cannot be recovered from free pages.
+    this.connection.pragma('secure_delete = ON');
     this.connection.pragma('foreign_keys = ON');
     // Without this, REPLACE deletes rows without running the guard triggers.
     this.connection.pragma('recursive_triggers = ON');

@@ -1,5 +1,4 @@
 import { buildBackupPosition, type BackupRequest } from '@domain/backupRequests';
-import type { Timestamp } from '@domain/fields';
 import { FIX_RETENTION_MS, type FixInput, type PositionFix } from '@domain/fixes';
 import { HOUR_MS, toTimestamp } from '@domain/time';
 import { defineChangeHandler } from '@server/core/changeHandlers';
@@ -9,13 +8,7 @@ import { findRow, getRow, selectRows } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
 import { writeAsSystem } from '@server/core/transactions';
 
-import { storeFixBatch } from '../fixes/intake';
-
-/** Returns the `recorded_at` of `fix` if intake stored it, now or earlier, and null if it was refused. */
-function storeAttachedFix(context: MemberWriteContext, fix: FixInput): null | Timestamp {
-  const { dropped } = storeFixBatch(context, [fix]);
-  return dropped.every(({ reason }) => reason === 'duplicate') ? fix.recorded_at : null;
-}
+import { storeConsentedFix } from '../fixes/intake';
 
 /** The attached fix if it passes the consent rule, otherwise the fix behind the caller's marker. */
 export function resolveRequesterFix(
@@ -23,7 +16,7 @@ export function resolveRequesterFix(
   attachedFix: FixInput | null | undefined,
 ): null | PositionFix {
   const { caller, db } = context;
-  const attachedAt = attachedFix ? storeAttachedFix(context, attachedFix) : null;
+  const attachedAt = attachedFix ? storeConsentedFix(context, attachedFix)?.recorded_at : null;
   const recordedAt = attachedAt ?? findRow(context, 'units', caller.id)?.recorded_at;
   if (!recordedAt) {
     return null;

@@ -75,3 +75,9 @@ export function storeFixBatch(
   }
   return { dropped, stored: candidates.length - dropped.length };
 }
+
+/** Returns `fix` if it passes the consent rule, which the database applies when a fix is stored. */
+export function storeConsentedFix(context: MemberWriteContext, fix: FixInput): FixInput | null {
+  const { dropped } = storeFixBatch(context, [fix]);
+  return dropped.every(({ reason }) => reason === 'duplicate') ? fix : null;
+}

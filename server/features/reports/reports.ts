@@ -1,4 +1,3 @@
-import type { FixInput } from '@domain/fixes';
 import { getTarget, type Coordinates } from '@domain/geo';
 import { toPhotoPath } from '@domain/photos';
 import {
@@ -13,14 +12,8 @@ import { getRow } from '@server/core/rowReads';
 import { createRowOnce, insertRow, updateRow, type Created } from '@server/core/rowWrites';
 import { getVisibleRow } from '@server/core/visibleRows';
 
-import { storeFixBatch } from '../fixes/intake';
+import { storeConsentedFix } from '../fixes/intake';
 import { attachOwnPhotos } from '../photos/photoRows';
-
-/** Returns `fix` if it passes the consent rule, which the database applies when a fix is stored. */
-function storeConsentedFix(context: MemberWriteContext, fix: FixInput): FixInput | null {
-  const { dropped } = storeFixBatch(context, [fix]);
-  return dropped.every(({ reason }) => reason === 'duplicate') ? fix : null;
-}
 
 /** The operation may be closed: a report written offline can arrive after that. */
 function findTarget(

@@ -30,6 +30,7 @@ export function QuickReplies({ channelId, onSend }: Props): ReactElement {
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
+      tabIndex={0}
     >
       {REPLY_KEYS.map((key) => t(`messages.quickReplies.${key}`)).map((reply) => (
         <Button
