@@ -39,8 +39,14 @@ export interface Push extends PushText {
   topic: string;
 }
 
+const OFFER_TOPIC_PREFIX = 'offer:';
+
 export function getOfferTopic(engagementId: string): string {
-  return `offer:${engagementId}`;
+  return OFFER_TOPIC_PREFIX + engagementId;
+}
+
+export function isOfferTopic(topic: string): boolean {
+  return topic.startsWith(OFFER_TOPIC_PREFIX);
 }
 
 export function getEngagementTarget({

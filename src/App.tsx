@@ -11,7 +11,7 @@ import { useSessionQueryClient } from '@/hooks/requests/useSessionQueryClient';
 import { RuntimeContext } from '@/hooks/runtime/useRuntime';
 import { usePreferences } from '@/hooks/session/usePreferences';
 import { RootNavigator } from '@/navigation/RootNavigator';
-import type { Runtime } from '@/runtime/createRuntime';
+import type { Runtime } from '@/runtime/types';
 
 type Props = { runtime: Runtime };
 

@@ -5,7 +5,8 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '@/App';
 import type { Platform } from '@/platform/types';
-import { createRuntime, type Runtime } from '@/runtime/createRuntime';
+import { createRuntime } from '@/runtime/createRuntime';
+import type { Runtime } from '@/runtime/types';
 
 /** Starts the runtime and renders the app into the page's `#root` element. */
 export function mountApp(platform: Platform): Runtime {

@@ -2,7 +2,7 @@ import { createApiClient } from '@/data/apiClient';
 import { toRequestError } from '@/data/requestError';
 import { postLogin } from '@/data/services/auth';
 import { patchProfile } from '@/data/services/profile';
-import type { Runtime } from '@/runtime/createRuntime';
+import type { Runtime } from '@/runtime/types';
 import type { RootState } from '@/store/createStore';
 import { selectCurrentMember } from '@/store/selectors/rows';
 import { watchSelector } from '@/store/watchSelector';

@@ -1,6 +1,6 @@
 import type { Push, PushCategory } from '@domain/pushes';
 import { MINUTE_MS, toTimestamp } from '@domain/time';
-import type { Runtime } from '@/runtime/createRuntime';
+import type { Runtime } from '@/runtime/types';
 
 import type { FrameLink } from './frameLink';
 import type { LocalPushGateway } from './localPushGateway';

@@ -11,6 +11,8 @@ export interface LocationReading extends Coordinates {
 export type LocationError = 'permission_denied' | 'unavailable';
 
 export interface LocationObserver {
+  /** True only if the member has already granted background permission. */
+  needsBackgroundUpdates: boolean;
   onError: (error: LocationError) => void;
   onReading: (reading: LocationReading) => void;
 }

@@ -1,7 +1,7 @@
 import type { Socket } from 'socket.io-client';
 
 import type { ClientToServerEvents, ServerToClientEvents } from '@domain/events';
-import type { Push, PushTarget } from '@domain/pushes';
+import { PUSH_CATEGORIES, type Push, type PushTarget } from '@domain/pushes';
 
 export type PushMessage = { kind: 'push'; push: Push } | { kind: 'withdrawal'; topic: string };
 
@@ -23,17 +23,42 @@ export type PushGatewayFactory = (
 
 export type NotificationPermission = 'denied' | 'granted' | 'undetermined' | 'unsupported';
 
-/** The system's notifications, one per push topic. `categoryName` labels the Android channel. */
+/** `alarm` takes the urgent pushes of the categories that otherwise have the default sound. */
+export const NOTIFICATION_CHANNELS = [...PUSH_CATEGORIES, 'alarm'] as const;
+
+export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
+
+/** Texts in the member's language. */
+export interface NotificationLabels {
+  accept: string;
+  decline: string;
+  getChannelName: (channel: NotificationChannel) => string;
+}
+
+export const NOTIFICATION_ACTION_KINDS = ['accept', 'decline', 'stop_sharing'] as const;
+
+/** A press on a button of the notification that `topic` identifies. */
+export interface NotificationAction {
+  kind: (typeof NOTIFICATION_ACTION_KINDS)[number];
+  topic: string;
+}
+
+/** The system may suspend the process once the promise resolves. */
+export type NotificationActionHandler = (action: NotificationAction) => Promise<void>;
+
+/** The system's notifications, one per push topic. */
 export interface Notifications {
   cancelNotification: (topic: string) => Promise<void>;
   getPermission: () => Promise<NotificationPermission>;
   /** True while a browser's autoplay policy silences the page. */
   isSoundBlocked: () => boolean;
   /** Rings for a push that the app shows on its own screen. */
-  playSound: (push: Push, categoryName: string) => Promise<void>;
+  playSound: (push: Push, labels: NotificationLabels) => Promise<void>;
+  /** Names the channels and buttons, on systems that have them. */
+  registerLabels?: (labels: NotificationLabels) => Promise<void>;
   requestPermission: () => Promise<NotificationPermission>;
-  showNotification: (push: Push, categoryName: string) => Promise<void>;
+  showNotification: (push: Push, labels: NotificationLabels) => Promise<void>;
   /** Call it once, at startup. It also reports the press that launched the app. */
-  watchPresses: (listener: (target: PushTarget) => void) => void;
+  watchPresses: (onOpen: (target: PushTarget) => void, onAction: NotificationActionHandler) => void;
   watchSoundBlocked: (listener: () => void) => () => void;
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Clock } from '@domain/time';
 
+import type { ForegroundService } from './foregroundService';
 import type { LocationProvider, Permissions } from './location';
 import type { MapViewProps } from './map';
 import type { Photos } from './photos';
@@ -61,6 +62,8 @@ export interface Platform {
   connectivity: Connectivity;
   createPushGateway: PushGatewayFactory;
   device: Device;
+  /** Null except on Android. */
+  foregroundService: ForegroundService | null;
   lifecycle: Lifecycle;
   location: LocationProvider;
   MapView: ComponentType<MapViewProps>;

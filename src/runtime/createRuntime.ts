@@ -1,31 +1,19 @@
 import type { i18n as I18n } from 'i18next';
 
 import type { Locale } from '@domain/members';
-import type { Clock } from '@domain/time';
 import { createI18n } from '@translations/index';
 import type { Platform } from '@/platform/types';
 import { createStore, type AppStore, type RootState } from '@/store/createStore';
 import { selectLocale } from '@/store/selectors/locale';
 import { deviceStatusActions } from '@/store/slices/deviceStatus';
-import { pushesActions } from '@/store/slices/pushes';
 import { sessionActions } from '@/store/slices/session';
 import { watchSelector } from '@/store/watchSelector';
 
+import { bindForegroundService } from './foregroundService';
+import { bindNotifications } from './pushes/bindNotifications';
 import { createServerClock } from './serverClock';
 import { SessionManager } from './sessionManager';
-
-/** The part of the app that runs without React, and so also with no screen mounted. */
-export interface Runtime {
-  /** The server's time, for every stamp and every age. */
-  clock: Clock;
-  /** Follows the member's language. */
-  i18n: I18n;
-  platform: Platform;
-  /** Resolves once stored state is loaded and the stored session, if any, is running. */
-  ready: Promise<void>;
-  sessions: SessionManager;
-  store: AppStore;
-}
+import type { Runtime } from './types';
 
 /** Permissions can change in the system settings, so they are read again on each return. */
 async function handleForegroundChange(
@@ -74,8 +62,11 @@ export function createRuntime(platform: Platform): Runtime {
   const clock = createServerClock(platform.clock, store);
   const i18n = createStoreI18n(platform, store);
   const sessions = new SessionManager(platform, store, clock, i18n);
-  platform.notifications.watchPresses((target) => {
-    store.dispatch(pushesActions.changed({ pendingTarget: target }));
-  });
-  return { clock, i18n, platform, ready: startRuntime(platform, store, sessions), sessions, store };
+  const ready = startRuntime(platform, store, sessions);
+  const runtime = { clock, i18n, platform, ready, sessions, store };
+  bindNotifications(runtime);
+  if (platform.foregroundService) {
+    bindForegroundService(platform.foregroundService, store, i18n);
+  }
+  return runtime;
 }

@@ -74,10 +74,6 @@ export class SessionManager {
     this.current?.session.stop();
     this.store.dispatch(cacheActions.resetToMember(member));
     await this.openSession(serverUrl, member.id, token);
-    // A browser allows this request only from a click, so there the member makes it in Settings.
-    if (this.platform.device.kind === 'phone') {
-      void this.platform.notifications.requestPermission();
-    }
     await this.store.flushState();
   }
 

@@ -2,7 +2,7 @@ import { pickRecordingEngagement } from '@domain/engagements';
 import { isAccurateEnough, isFixDue, type FixInput, type TimedCoordinates } from '@domain/fixes';
 import { toTimestamp } from '@domain/time';
 import { isPositionStale } from '@domain/units';
-import type { LocationError, LocationReading } from '@/platform/location';
+import type { LocationError, LocationPermission, LocationReading } from '@/platform/location';
 import type { Unsubscribe } from '@/platform/types';
 import type { RootState } from '@/store/createStore';
 import {
@@ -19,6 +19,11 @@ import type { ClockMonitor } from './sync/clockMonitor';
 
 const selectIsSharing = (state: RootState): boolean => selectSharingState(state) === 'sharing';
 
+/** The permission that the watch runs under. Null while this device is not sharing. */
+function selectWatchPermission(state: RootState): LocationPermission | null {
+  return selectIsSharing(state) ? state.deviceStatus.locationPermission : null;
+}
+
 /** Watches the device's location exactly while consent holds, and queues fixes on the cadence. */
 export class Tracker {
   private lastQueued: null | TimedCoordinates = null;
@@ -31,10 +36,10 @@ export class Tracker {
     private readonly clockMonitor: ClockMonitor,
   ) {
     context.addCleanup(
-      watchSelector(context.store, selectIsSharing, (isSharing) => {
+      watchSelector(context.store, selectWatchPermission, (permission) => {
         this.stopTracking();
-        if (isSharing) {
-          this.startTracking();
+        if (permission !== null) {
+          this.startTracking(permission);
         } else {
           // If the app were killed before the cache's next write, it would start tracking again.
           void context.store.flushState();
@@ -100,9 +105,10 @@ export class Tracker {
     this.context.store.dispatch(deviceStatusActions.changed(status));
   }
 
-  private startTracking(): void {
+  private startTracking(permission: LocationPermission): void {
     this.setStatus({ gps: 'searching' });
     this.stopWatch = this.context.platform.location.watchLocation({
+      needsBackgroundUpdates: permission === 'background',
       onError: (error) => {
         this.handleError(error);
       },

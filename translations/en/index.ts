@@ -1,6 +1,7 @@
 import { account } from './account';
 import { alerts } from './alerts';
 import { auth } from './auth';
+import { background } from './background';
 import { backup } from './backup';
 import { common } from './common';
 import { connection } from './connection';
@@ -37,6 +38,7 @@ export const en = {
   account,
   alerts,
   auth,
+  background,
   backup,
   common,
   connection,

@@ -2,6 +2,7 @@ import type { en } from '../en';
 import { account } from './account';
 import { alerts } from './alerts';
 import { auth } from './auth';
+import { background } from './background';
 import { backup } from './backup';
 import { common } from './common';
 import { connection } from './connection';
@@ -38,6 +39,7 @@ export const tr: typeof en = {
   account,
   alerts,
   auth,
+  background,
   backup,
   common,
   connection,

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { Runtime } from '@/runtime/createRuntime';
+import type { Runtime } from '@/runtime/types';
 
 export const RuntimeContext = createContext<null | Runtime>(null);
 

@@ -23,6 +23,7 @@ export function createBrowserPlatform(databaseName = APP_DATABASE_NAME): Platfor
       getLanguageTags: () => navigator.languages,
       kind: 'browser',
     },
+    foregroundService: null,
     lifecycle: appStateLifecycle,
     location: browserLocation,
     MapView: createMapView(createConfiguredBaseMap),

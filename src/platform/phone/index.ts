@@ -15,6 +15,7 @@ import { phoneConnectivity } from './connectivity';
 import { createPhoneLocation } from './location';
 import { PhoneMapView } from './map/PhoneMapView';
 import { createPhoneNotifications } from './notifications';
+import { createForegroundService } from './notifications/foregroundService';
 import { createAndroidPermissions } from './permissions/android';
 import { iosPermissions } from './permissions/ios';
 import { phonePhotos } from './photos';
@@ -35,6 +36,8 @@ export function createPhonePlatform(): Platform {
       getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
       kind: 'phone',
     },
+    foregroundService:
+      NativePlatform.OS === 'android' ? createForegroundService(appStateLifecycle) : null,
     lifecycle: appStateLifecycle,
     location: createPhoneLocation(),
     MapView: PhoneMapView,

@@ -19,18 +19,27 @@ const WATCH_OPTIONS: GeolocationOptions = {
   maximumAge: 0,
 };
 
-/** Observers share one native watch: the library reuses the ids of overlapping watches. */
-export function createPhoneLocation(): LocationProvider {
-  const observers = new Set<LocationObserver>();
-  let watchId: null | number = null;
+const WATCH_RETRY_MS = 5 * SECOND_MS;
 
+/** Android's errors for a watch that never started, because location was switched off. */
+const WATCH_NOT_STARTED_PATTERN = /FusedLocationProvider\/settings|No location provider available/;
+
+function configureLibrary(needsBackgroundUpdates: boolean): void {
   Geolocation.setRNConfiguration({
     authorizationLevel: 'always',
     // Android honors `interval` only with this provider.
     locationProvider: 'playServices',
-    // iOS enables background updates only inside the library's own authorization request.
-    skipPermissionRequests: Platform.OS === 'android',
+    // iOS enables background updates only inside the library's own authorization request, which
+    // would show an unexplained prompt to a member who has not granted "Always".
+    skipPermissionRequests: Platform.OS === 'android' || !needsBackgroundUpdates,
   });
+}
+
+/** Observers share one native watch: the library reuses the ids of overlapping watches. */
+export function createPhoneLocation(): LocationProvider {
+  const observers = new Set<LocationObserver>();
+  let watchId: null | number = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const handlePosition = (position: GeolocationResponse): void => {
     // iOS marks invalid coordinates with a negative accuracy.
@@ -42,20 +51,34 @@ export function createPhoneLocation(): LocationProvider {
     }
   };
   const handleError = (error: GeolocationError): void => {
+    if (WATCH_NOT_STARTED_PATTERN.test(error.message)) {
+      stopWatch();
+      retryTimer = setTimeout(startWatch, WATCH_RETRY_MS);
+    }
     for (const observer of observers) {
       observer.onError(toLocationError(error));
+    }
+  };
+  const startWatch = (): void => {
+    configureLibrary([...observers].some((observer) => observer.needsBackgroundUpdates));
+    watchId ??= Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+  };
+  const stopWatch = (): void => {
+    clearTimeout(retryTimer);
+    if (watchId !== null) {
+      Geolocation.clearWatch(watchId);
+      watchId = null;
     }
   };
 
   return {
     watchLocation: (observer) => {
       observers.add(observer);
-      watchId ??= Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+      startWatch();
       return () => {
         observers.delete(observer);
-        if (observers.size === 0 && watchId !== null) {
-          Geolocation.clearWatch(watchId);
-          watchId = null;
+        if (observers.size === 0) {
+          stopWatch();
         }
       };
     },

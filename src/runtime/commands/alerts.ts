@@ -1,7 +1,7 @@
 import type { Alert, AlertInput, AlertReceipt } from '@domain/alerts';
 import { toTimestamp } from '@domain/time';
 
-import type { Runtime } from '../createRuntime';
+import type { Runtime } from '../types';
 
 export function sendAlert(
   { platform, sessions }: Runtime,

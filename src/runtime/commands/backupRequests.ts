@@ -2,7 +2,7 @@ import type { BackupDetails, BackupRequest } from '@domain/backupRequests';
 import type { Task } from '@domain/tasks';
 import { toTimestamp } from '@domain/time';
 
-import type { Runtime } from '../createRuntime';
+import type { Runtime } from '../types';
 
 export function requestBackup(
   { clock, platform, sessions }: Runtime,

@@ -7,7 +7,7 @@ import { createLaterTimestamp } from '@domain/time';
 import { toEngagementReference } from '@/data/writes/engagementReference';
 import { selectEngagementSubject, selectOwnEngagements } from '@/store/selectors/sharing';
 
-import type { Runtime } from '../createRuntime';
+import type { Runtime } from '../types';
 import { requestLocationPermission } from './profile';
 
 function respondToOffer(

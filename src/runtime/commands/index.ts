@@ -1,4 +1,4 @@
-import type { Runtime } from '../createRuntime';
+import type { Runtime } from '../types';
 import * as alerts from './alerts';
 import * as backupRequests from './backupRequests';
 import * as engagements from './engagements';

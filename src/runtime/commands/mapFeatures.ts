@@ -1,6 +1,6 @@
 import type { FeatureInput, FeaturePatch, MapFeature } from '@domain/mapFeatures';
 
-import type { Runtime } from '../createRuntime';
+import type { Runtime } from '../types';
 
 export function addFeature({ sessions }: Runtime, input: FeatureInput): Promise<void> {
   return sessions.getSession().outbox.enqueueWrite('addFeature', input, input.label);

@@ -3,7 +3,7 @@ import { selectChannelMessages, selectDraftText } from '@/store/selectors/messag
 import { selectReadOrdinals } from '@/store/selectors/unreadCounts';
 import { messagingActions } from '@/store/slices/messaging';
 
-import type { Runtime } from '../createRuntime';
+import type { Runtime } from '../types';
 
 export function sendMessage(
   { clock, platform, sessions }: Runtime,

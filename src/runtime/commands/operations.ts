@@ -3,7 +3,7 @@ import type { Operation, OperationInput, OperationPatch, Recipients } from '@dom
 import { toEngagementReference } from '@/data/writes/engagementReference';
 import { selectRows } from '@/store/selectors/rows';
 
-import type { Runtime } from '../createRuntime';
+import type { Runtime } from '../types';
 
 export function openOperation({ sessions }: Runtime, input: OperationInput): Promise<void> {
   return sessions.getSession().outbox.enqueueWrite('openOperation', input, input.title);

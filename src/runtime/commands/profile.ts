@@ -5,7 +5,7 @@ import type { WritePayload } from '@/data/writes';
 import { deviceStatusActions } from '@/store/slices/deviceStatus';
 import { preferencesActions } from '@/store/slices/preferences';
 
-import type { Runtime } from '../createRuntime';
+import type { Runtime } from '../types';
 
 function updateProfile({ sessions }: Runtime, patch: ProfilePatch): Promise<void> {
   const { memberId, outbox } = sessions.getSession();

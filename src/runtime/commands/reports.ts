@@ -11,7 +11,7 @@ import { PhotoError, type PhotoOrigin } from '@/platform/photos';
 import { selectCurrentTask } from '@/store/selectors/sharing';
 import type { ReportDraftPatch } from '@/store/slices/reportDraft';
 
-import type { Runtime } from '../createRuntime';
+import type { Runtime } from '../types';
 
 export function updateReportDraft({ sessions }: Runtime, patch: ReportDraftPatch): Promise<void> {
   return sessions.getSession().outbox.reportDraft.updateDraft(patch);

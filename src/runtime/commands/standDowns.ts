@@ -1,6 +1,6 @@
 import type { Push } from '@domain/pushes';
 
-import type { Runtime } from '../createRuntime';
+import type { Runtime } from '../types';
 
 export async function confirmStandDown(
   { sessions, store }: Runtime,

@@ -1,7 +1,7 @@
 import type { Reassignment, StatusChange, Task, TaskInput, TaskPatch } from '@domain/tasks';
 import { createLaterTimestamp } from '@domain/time';
 
-import type { Runtime } from '../createRuntime';
+import type { Runtime } from '../types';
 
 /** Creates one task for each assignee. */
 export async function offerTasks(

@@ -1,4 +1,4 @@
-import type { Runtime } from '../createRuntime';
+import type { Runtime } from '../types';
 
 /** Sends a refused item again, or confirms one that waited too long. */
 export function retryUnsentItem({ sessions }: Runtime, itemId: string): Promise<void> {

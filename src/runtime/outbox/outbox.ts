@@ -98,4 +98,9 @@ export class Outbox {
     }
     retryNow();
   }
+
+  /** Resolves once every urgent write that is due has been attempted, with or without success. */
+  waitForUrgentUploads(): Promise<void> {
+    return this.scheduler.waitForUrgentUploads();
+  }
 }

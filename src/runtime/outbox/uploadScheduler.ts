@@ -70,6 +70,15 @@ export class UploadScheduler {
     }
   }
 
+  async waitForUrgentUploads(): Promise<void> {
+    const entry = [...this.running.values()].find(({ upload }) => upload.priority === 'urgent');
+    if (entry) {
+      await entry.finished;
+      // Its end may have started the next one.
+      await this.waitForUrgentUploads();
+    }
+  }
+
   private canStartUpload(upload: Upload): boolean {
     const runningRanks = [...this.running.values()].map((entry) => getRank(entry.upload));
     return (

@@ -95,6 +95,16 @@ export class PushInbox {
     });
   }
 
+  /** Presents the topic's push again with `body` as its text, unless it has been dismissed. */
+  repeatPush(topic: string, body: string): Promise<void> {
+    return this.enqueueJob(async () => {
+      const record = this.recordByTopic.get(topic);
+      if (record?.isDismissed === false && !this.isStopped) {
+        await presentPush(this.context, this.i18n, { ...record.push, body });
+      }
+    });
+  }
+
   private async deleteRecords(records: PushRecord[]): Promise<void> {
     if (records.length === 0) {
       return;

@@ -6,12 +6,19 @@ import type { PushCategory } from '@domain/pushes';
 /** Settings of this device, which outlast a sign-out. */
 export interface Preferences {
   colorScheme: 'dark' | 'light';
+  /** Holds the connection off screen, where the platform can. */
+  isReachableInBackground: boolean;
   /** The language while signed out. Null follows the device. */
   locale: Locale | null;
   mutedPushCategories: PushCategory[];
 }
 
-const initialState: Preferences = { colorScheme: 'dark', locale: null, mutedPushCategories: [] };
+const initialState: Preferences = {
+  colorScheme: 'dark',
+  isReachableInBackground: true,
+  locale: null,
+  mutedPushCategories: [],
+};
 
 export const { actions: preferencesActions, reducer: preferencesReducer } = createSlice({
   name: 'preferences',

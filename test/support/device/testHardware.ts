@@ -18,7 +18,14 @@ export function createTestHardware(
   serverUrl,
   { clockSkewMs = 0, locationPermission = 'background', permissionAnswer = 'background' },
 ) {
-  const state = { clockSkewMs, isForeground: true, locationPermission, processId: 0, token: null };
+  const state = {
+    clockSkewMs,
+    isForeground: true,
+    locationPermission,
+    processId: 0,
+    serviceState: null,
+    token: null,
+  };
   const foregroundListeners = new Set();
   const locationObservers = new Set();
   const networkListeners = new Set();
@@ -34,6 +41,13 @@ export function createTestHardware(
       connectivity: { watchNetwork: (_url, listener) => subscribe(networkListeners, listener) },
       createPushGateway: createSocketPushGateway,
       device: { createUuid: randomUUID, getLanguageTags: () => ['en-GB'], kind: 'phone' },
+      foregroundService: {
+        setServiceState: (serviceState) => {
+          if (state.processId === processId) {
+            state.serviceState = serviceState;
+          }
+        },
+      },
       lifecycle: {
         isForeground: () => state.isForeground,
         watchForeground: (listener) => subscribe(foregroundListeners, listener),
@@ -73,6 +87,7 @@ export function createTestHardware(
             ...overrides,
           }),
         ),
+      getServiceState: () => state.serviceState,
       getStoredToken: () => state.token,
       isWatchingLocation: () => locationObservers.size > 0,
       notifications,
@@ -94,6 +109,7 @@ export function createTestHardware(
     createPlatform,
     killProcess: () => {
       state.processId += 1;
+      state.serviceState = null;
       [foregroundListeners, locationObservers, networkListeners].forEach((set) => set.clear());
     },
     reportReachability: (isReachable) =>

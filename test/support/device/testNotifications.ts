@@ -3,6 +3,7 @@ export function createTestNotifications() {
   const pushByTopic = new Map();
   const shownPushes = [];
   const soundedPushes = [];
+  let actionHandler;
   let pressListener;
 
   return {
@@ -16,12 +17,17 @@ export function createTestNotifications() {
         pushByTopic.set(push.topic, push);
         shownPushes.push(push);
       },
-      watchPresses: (listener) => {
+      watchPresses: (listener, onAction) => {
+        actionHandler = onAction;
         pressListener = listener;
       },
       watchSoundBlocked: () => () => undefined,
     },
     listVisiblePushes: () => [...pushByTopic.values()],
+    pressAction: (kind, topic) => {
+      pushByTopic.delete(topic);
+      return actionHandler({ kind, topic });
+    },
     pressNotification: (push) => pressListener(push.target),
     /** Every push that has been shown as a notification. */
     shownPushes,

@@ -113,7 +113,7 @@ const getNotificationSettings = async () => ({
   ios: {},
 });
 
-export default {
+const notifee = {
   cancelDisplayedNotification: async (id) => {
     if (id !== nativeNotifee.service?.notification.id) {
       nativeNotifee.notifications.delete(id);
@@ -129,6 +129,7 @@ export default {
     nativeNotifee.channels.set(channel.id, { ...(existing ?? channel), name: channel.name });
     return channel.id;
   },
+  createChannels: (channels) => Promise.all(channels.map(notifee.createChannel)),
   displayNotification: async (input) => {
     const notification = validateNotification(input);
     if (Platform.OS === 'android' && !nativeNotifee.channels.has(notification.android.channelId)) {
@@ -142,6 +143,8 @@ export default {
     return notification.id;
   },
   getChannels: async () => [...nativeNotifee.channels.values()],
+  getDisplayedNotifications: async () =>
+    [...nativeNotifee.notifications].map(([id, notification]) => ({ id, notification })),
   getInitialNotification: async () => {
     const { initialNotification } = nativeNotifee;
     nativeNotifee.initialNotification = null;
@@ -171,3 +174,5 @@ export default {
   },
   stopForegroundService: async () => stopService(),
 };
+
+export default notifee;

@@ -13,6 +13,8 @@ import { useHasRole } from '@/hooks/session/useCurrentMember';
 import { usePreferences } from '@/hooks/session/usePreferences';
 import { useOpenSystemSettings } from '@/hooks/sharing/useOpenSystemSettings';
 
+import { StayReachableRow } from './StayReachableRow';
+
 const SWITCH_CATEGORIES = PUSH_CATEGORIES.filter((category) => category !== 'stand_down');
 
 export function NotificationsSection(): ReactElement {
@@ -51,6 +53,7 @@ export function NotificationsSection(): ReactElement {
       {isSoundBlocked && (
         <Banner icon={VolumeX} message={t('notifications.soundBlocked')} tone="warning" />
       )}
+      <StayReachableRow />
       {categories.map((category) => (
         <SwitchRow
           key={category}
