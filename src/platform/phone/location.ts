@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { SECOND_MS } from '@domain/time';
 
 import type { LocationObserver, LocationProvider } from '../location';
+import { deviceClock } from '../shared/clock';
 import { toLocationError, toLocationReading } from '../shared/geolocation';
 
 const WATCH_OPTIONS: GeolocationOptions = {
@@ -20,6 +21,9 @@ const WATCH_OPTIONS: GeolocationOptions = {
 };
 
 const WATCH_RETRY_MS = 5 * SECOND_MS;
+
+/** Play Services starts a watch asynchronously. Cleared before that, it would keep the GPS on for good. */
+const MIN_ANDROID_WATCH_MS = 2 * SECOND_MS;
 
 /** Android's errors for a watch that never started, because location was switched off. */
 const WATCH_NOT_STARTED_PATTERN = /FusedLocationProvider\/settings|No location provider available/;
@@ -39,7 +43,8 @@ function configureLibrary(needsBackgroundUpdates: boolean): void {
 export function createPhoneLocation(): LocationProvider {
   const observers = new Set<LocationObserver>();
   let watchId: null | number = null;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let startedAtMs = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   const handlePosition = (position: GeolocationResponse): void => {
     // iOS marks invalid coordinates with a negative accuracy.
@@ -53,21 +58,33 @@ export function createPhoneLocation(): LocationProvider {
   const handleError = (error: GeolocationError): void => {
     if (WATCH_NOT_STARTED_PATTERN.test(error.message)) {
       stopWatch();
-      retryTimer = setTimeout(startWatch, WATCH_RETRY_MS);
+      timer = setTimeout(startWatch, WATCH_RETRY_MS);
     }
     for (const observer of observers) {
       observer.onError(toLocationError(error));
     }
   };
   const startWatch = (): void => {
-    configureLibrary([...observers].some((observer) => observer.needsBackgroundUpdates));
-    watchId ??= Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+    clearTimeout(timer);
+    if (watchId === null) {
+      configureLibrary([...observers].some((observer) => observer.needsBackgroundUpdates));
+      startedAtMs = deviceClock.now();
+      watchId = Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+    }
   };
   const stopWatch = (): void => {
-    clearTimeout(retryTimer);
+    clearTimeout(timer);
     if (watchId !== null) {
       Geolocation.clearWatch(watchId);
       watchId = null;
+    }
+  };
+  const releaseWatch = (): void => {
+    if (Platform.OS === 'android' && deviceClock.now() - startedAtMs < MIN_ANDROID_WATCH_MS) {
+      clearTimeout(timer);
+      timer = setTimeout(stopWatch, MIN_ANDROID_WATCH_MS);
+    } else {
+      stopWatch();
     }
   };
 
@@ -78,7 +95,7 @@ export function createPhoneLocation(): LocationProvider {
       return () => {
         observers.delete(observer);
         if (observers.size === 0) {
-          stopWatch();
+          releaseWatch();
         }
       };
     },

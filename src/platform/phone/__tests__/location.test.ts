@@ -46,6 +46,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     second.stopWatch();
     native.emitPosition();
     expect(third.onReading).toHaveBeenCalledTimes(1);
+    jest.advanceTimersByTime(2000);
     third.stopWatch();
     expect(native.watchOptions).toBeNull();
   });
@@ -99,3 +100,20 @@ test.each([
     expect(native.emitPosition()).toBe(expected);
   },
 );
+
+test('Android clears a watch that has just started only after a delay, and reports nothing', () => {
+  const { native, startWatch } = setUpLocation('android');
+  const { onReading, stopWatch } = startWatch();
+  stopWatch();
+  expect(native.emitPosition()).toBe(true);
+  expect(onReading).not.toHaveBeenCalled();
+  jest.advanceTimersByTime(2000);
+  expect(native.watchOptions).toBeNull();
+});
+
+test('iOS enables background updates when the watch restarts with background permission', () => {
+  const { native, startWatch } = setUpLocation('ios');
+  startWatch(false).stopWatch();
+  startWatch(true);
+  expect(native.allowsBackgroundUpdates).toBe(true);
+});
