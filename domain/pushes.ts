@@ -1,5 +1,6 @@
 import type { Engagement } from './engagements';
 import type { Timestamp } from './fields';
+import { TEST_PAGE_TOPIC } from './testPage';
 
 /** `dispatch` is what dispatchers must act on: backup requests, and members who decline or leave. */
 export const PUSH_CATEGORIES = [
@@ -66,6 +67,6 @@ export function isPushMuted(push: Push, mutedCategories: readonly PushCategory[]
 }
 
 /** True if the event covers the screen by itself, as offers, stand-downs and critical alerts do. */
-export function hasOwnPrompt({ category, is_urgent }: Push): boolean {
-  return is_urgent && category !== 'dispatch';
+export function hasOwnPrompt({ category, is_urgent, topic }: Push): boolean {
+  return is_urgent && category !== 'dispatch' && topic !== TEST_PAGE_TOPIC;
 }

@@ -33,7 +33,9 @@ import { NewReportScreen } from '@/screens/Reports/NewReportScreen';
 import { ReportScreen } from '@/screens/Reports/ReportScreen';
 import { ReportsScreen } from '@/screens/Reports/ReportsScreen';
 import { AccountScreen } from '@/screens/Settings/AccountScreen';
+import { OfflineMapsScreen } from '@/screens/Settings/OfflineMapsScreen';
 import { PrivacyScreen } from '@/screens/Settings/PrivacyScreen';
+import { ReadinessScreen } from '@/screens/Settings/ReadinessScreen';
 import { SettingsBadge } from '@/screens/Settings/SettingsBadge';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { UnsentItemsScreen } from '@/screens/Settings/UnsentItemsScreen';
@@ -115,5 +117,7 @@ export const DETAIL_SCREENS: ScreenEntry[] = [
   { component: TimeZoneScreen, name: 'TimeZone', path: 'organization/time-zone' },
   { component: AccountScreen, name: 'Account', path: 'account' },
   { component: PrivacyScreen, name: 'Privacy', path: 'privacy' },
+  { component: ReadinessScreen, name: 'Readiness', path: 'readiness' },
+  { component: OfflineMapsScreen, name: 'OfflineMaps', path: 'offline-maps' },
   { component: UnsentItemsScreen, name: 'UnsentItems', path: 'unsent' },
 ];

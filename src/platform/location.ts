@@ -28,7 +28,16 @@ export interface LocationProvider {
 /** `foreground` allows positions only while the app is on screen. */
 export type LocationPermission = 'background' | 'denied' | 'foreground' | 'undetermined';
 
+/** The parts of a phone's location permission, which the member grants separately. */
+export interface LocationGrants {
+  background: boolean;
+  foreground: boolean;
+  precise: boolean;
+}
+
 export interface Permissions {
+  /** Resolves null in a browser, whose permission has no parts. */
+  getLocationGrants: () => Promise<LocationGrants | null>;
   getLocationPermission: () => Promise<LocationPermission>;
   /** Null where an app cannot open the settings that hold its permissions. */
   openSystemSettings: (() => Promise<void>) | null;

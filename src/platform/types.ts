@@ -1,12 +1,15 @@
 import type { ComponentType } from 'react';
 
+import type { Coordinates } from '@domain/geo';
 import type { Clock } from '@domain/time';
 
 import type { ForegroundService } from './foregroundService';
 import type { LocationProvider, Permissions } from './location';
 import type { MapViewProps } from './map';
+import type { OfflineMaps } from './offlineMaps';
 import type { Photos } from './photos';
 import type { Notifications, PushGatewayFactory } from './push';
+import type { SystemSettings } from './systemSettings';
 
 export type Unsubscribe = () => void;
 
@@ -68,10 +71,15 @@ export interface Platform {
   location: LocationProvider;
   MapView: ComponentType<MapViewProps>;
   notifications: Notifications;
+  /** Null in a browser. */
+  offlineMaps: null | OfflineMaps;
+  /** Rejects if no maps app is installed. Null in a browser. */
+  openMapsApp: ((target: Coordinates) => Promise<void>) | null;
   permissions: Permissions;
   photos: Photos;
   secrets: SecretStorage;
   server: ServerAddress;
   storage: KeyValueStorage;
+  systemSettings: SystemSettings;
   textSharing: TextSharing;
 }

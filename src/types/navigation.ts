@@ -20,10 +20,12 @@ export type ScreenParams = {
   NewReport: undefined;
   NewTask: ({ operationId?: string } & TargetParams) | undefined;
   NewTeam: undefined;
+  OfflineMaps: undefined;
   Operation: { operationId: string };
   Operations: undefined;
   Organization: undefined;
   Privacy: undefined;
+  Readiness: undefined;
   ReassignTask: { taskId: string };
   Register: { code?: string; server?: string } | undefined;
   Report: { reportId: string };

@@ -17,10 +17,12 @@ import { members } from './members';
 import { messages } from './messages';
 import { notifications } from './notifications';
 import { offers } from './offers';
+import { offlineMaps } from './offlineMaps';
 import { operations } from './operations';
 import { organization } from './organization';
 import { privacy } from './privacy';
 import { pushes } from './pushes';
+import { readiness } from './readiness';
 import { recipients } from './recipients';
 import { reports } from './reports';
 import { settings } from './settings';
@@ -54,10 +56,12 @@ export const en = {
   messages,
   notifications,
   offers,
+  offlineMaps,
   operations,
   privacy,
   organization,
   pushes,
+  readiness,
   recipients,
   reports,
   settings,

@@ -15,10 +15,12 @@ export const map = {
     w: 'west',
   },
   miniMap: 'Map of the target',
+  navigate: 'Navigate',
   newOperation: 'New operation',
   newTask: 'New task',
   noOpenOperations: 'No open operations',
   operations: 'Operations',
+  noMapsApp: 'No maps app could be opened on this phone.',
   operationsButton: 'Operations: {{operationCount}} open',
   picker: {
     coordinates: 'Coordinates',

@@ -27,4 +27,5 @@ export const pushes = {
     },
     task_cancelled: { body: '“{{title}}” was cancelled. Stand down.', title: 'Task cancelled' },
   },
+  testPage: { body: 'This is only a test. It reached this device.', title: 'Test page' },
 };

@@ -17,10 +17,12 @@ export const map: typeof english = {
     w: 'batı',
   },
   miniMap: 'Hedef haritası',
+  navigate: 'Yol tarifi al',
   newOperation: 'Yeni operasyon',
   newTask: 'Yeni görev',
   noOpenOperations: 'Açık operasyon yok',
   operations: 'Operasyonlar',
+  noMapsApp: 'Bu telefonda harita uygulaması açılamadı.',
   operationsButton: 'Operasyonlar: {{operationCount}} açık',
   picker: {
     coordinates: 'Koordinatlar',

@@ -35,4 +35,5 @@ export const pushes: typeof english = {
       title: 'Görev iptal edildi',
     },
   },
+  testPage: { body: 'Bu yalnızca bir denemedir. Çağrı bu cihaza ulaştı.', title: 'Deneme çağrısı' },
 };

@@ -8,6 +8,7 @@ import { pushMessage, withdrawReadMessage } from './kinds/messages';
 import { pushOffer } from './kinds/offers';
 import { pushEngagementEnd, pushOperationMove, pushTaskMove } from './kinds/standDowns';
 import { startPushListeners } from './listeners';
+import { testPageRoute } from './testPage';
 
 export const pushesFeature: Feature = {
   changeHandlers: [
@@ -26,6 +27,6 @@ export const pushesFeature: Feature = {
     withdrawReadMessage,
   ],
   jobs: [pushExpiryJob],
-  routes: [],
+  routes: [testPageRoute],
   startListeners: startPushListeners,
 };

@@ -1,9 +1,9 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import type { NotificationPermission } from '@/platform/push';
 
-import { useAppSelector } from '../runtime/useAppSelector';
 import { useRuntime } from '../runtime/useRuntime';
+import { useSystemSetting } from '../settings/useSystemSetting';
 
 interface NotificationAccess {
   isSoundBlocked: boolean;
@@ -14,22 +14,14 @@ interface NotificationAccess {
 
 export function useNotificationAccess(): NotificationAccess {
   const { notifications } = useRuntime().platform;
-  const isForeground = useAppSelector((state) => state.deviceStatus.isForeground);
-  const [permission, setPermission] = useState<NotificationPermission | null>(null);
-
-  // The permission can change in the system settings, so it is read again on each return.
-  useEffect(() => {
-    if (isForeground) {
-      void notifications.getPermission().then(setPermission);
-    }
-  }, [isForeground, notifications]);
+  const { refreshValue, value } = useSystemSetting('notifications', notifications.getPermission);
 
   return {
     isSoundBlocked: useSyncExternalStore(
       notifications.watchSoundBlocked,
       notifications.isSoundBlocked,
     ),
-    permission,
-    requestPermission: () => void notifications.requestPermission().then(setPermission),
+    permission: value ?? null,
+    requestPermission: () => void notifications.requestPermission().then(refreshValue),
   };
 }

@@ -28,11 +28,14 @@ export function createBrowserPlatform(databaseName = APP_DATABASE_NAME): Platfor
     location: browserLocation,
     MapView: createMapView(createConfiguredBaseMap),
     notifications: createBrowserNotifications(),
+    offlineMaps: null,
+    openMapsApp: null,
     permissions: createBrowserPermissions(),
     photos: createBrowserPhotos(databaseName),
     secrets: createBrowserSecrets(databaseName),
     server: { defaultUrl: location.origin, isEditable: false },
     storage: createStorage(databaseName),
+    systemSettings: { isBatteryOptimized: () => Promise.resolve(null), openerByPage: {} },
     textSharing: { copyText: (text) => navigator.clipboard.writeText(text), shareText: null },
   };
 }

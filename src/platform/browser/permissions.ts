@@ -9,6 +9,7 @@ export function createBrowserPermissions(): Permissions {
   let lastAnswer: LocationPermission = 'undetermined';
 
   return {
+    getLocationGrants: () => Promise.resolve(null),
     getLocationPermission: async () => {
       const { state } = await navigator.permissions.query({ name: 'geolocation' });
       if (state === 'prompt') {

@@ -13,13 +13,16 @@ import { APP_DATABASE_NAME, createStorage } from '../shared/storage';
 import type { Platform } from '../types';
 import { phoneConnectivity } from './connectivity';
 import { createPhoneLocation } from './location';
+import { createPhoneOfflineMaps } from './map/offlineMaps';
 import { PhoneMapView } from './map/PhoneMapView';
+import { openMapsApp } from './mapsApp';
 import { createPhoneNotifications } from './notifications';
 import { createForegroundService } from './notifications/foregroundService';
 import { createAndroidPermissions } from './permissions/android';
 import { iosPermissions } from './permissions/ios';
 import { phonePhotos } from './photos';
 import { createPhoneSecrets } from './secrets';
+import { androidSystemSettings, iosSystemSettings } from './systemSettings';
 import { phoneTextSharing } from './textSharing';
 
 export function createPhonePlatform(): Platform {
@@ -42,12 +45,15 @@ export function createPhonePlatform(): Platform {
     location: createPhoneLocation(),
     MapView: PhoneMapView,
     notifications: createPhoneNotifications(installationStorage),
+    offlineMaps: createPhoneOfflineMaps(),
+    openMapsApp,
     permissions:
       NativePlatform.OS === 'ios' ? iosPermissions : createAndroidPermissions(installationStorage),
     photos: phonePhotos,
     secrets: createPhoneSecrets(installationStorage),
     server: { defaultUrl: serverUrl, isEditable: serverUrl === null },
     storage: createStorage(APP_DATABASE_NAME),
+    systemSettings: NativePlatform.OS === 'ios' ? iosSystemSettings : androidSystemSettings,
     textSharing: phoneTextSharing,
   };
 }

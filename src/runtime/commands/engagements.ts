@@ -8,7 +8,7 @@ import { toEngagementReference } from '@/data/writes/engagementReference';
 import { selectEngagementSubject, selectOwnEngagements } from '@/store/selectors/sharing';
 
 import type { Runtime } from '../types';
-import { requestLocationPermission } from './profile';
+import { startLocationRequest } from './profile';
 
 function respondToOffer(
   { clock, sessions, store }: Runtime,
@@ -29,13 +29,23 @@ function respondToOffer(
     );
 }
 
+/** Both phone systems can also prompt to raise an approximate location to a precise one. */
+async function requestMissingLocation(runtime: Runtime): Promise<void> {
+  const grants = await runtime.platform.permissions.getLocationGrants();
+  const isApproximate = grants !== null && grants.foreground && !grants.precise;
+  if (
+    isApproximate ||
+    runtime.store.getState().deviceStatus.locationPermission === 'undetermined'
+  ) {
+    await startLocationRequest(runtime);
+  }
+}
+
 /** The acceptance is recorded whatever the member then answers to the system's location prompt. */
 export async function acceptOffer(runtime: Runtime, offer: Engagement): Promise<void> {
-  const { deviceStatus, session } = runtime.store.getState();
+  const { session } = runtime.store.getState();
   await respondToOffer(runtime, offer, { accept: true, device_id: session.deviceId });
-  if (deviceStatus.locationPermission === 'undetermined') {
-    void requestLocationPermission(runtime);
-  }
+  void requestMissingLocation(runtime);
 }
 
 export function declineOffer(runtime: Runtime, offer: Engagement, reason: string): Promise<void> {

@@ -42,7 +42,27 @@ export async function setLocale(runtime: Runtime, locale: Locale): Promise<void>
   }
 }
 
-export async function requestLocationPermission({ platform, store }: Runtime): Promise<void> {
+async function requestLocationPermission({ platform, store }: Runtime): Promise<void> {
   const locationPermission = await platform.permissions.requestLocationPermission();
   store.dispatch(deviceStatusActions.changed({ locationPermission }));
+}
+
+/** On a phone, the system's prompt waits for the member's answer to our own disclosure. */
+export async function startLocationRequest(runtime: Runtime): Promise<void> {
+  if (runtime.platform.device.kind === 'phone') {
+    runtime.store.dispatch(deviceStatusActions.changed({ isLocationDisclosurePending: true }));
+  } else {
+    await requestLocationPermission(runtime);
+  }
+}
+
+export async function answerLocationDisclosure(
+  runtime: Runtime,
+  isAccepted: boolean,
+): Promise<void> {
+  const { isLocationDisclosurePending } = runtime.store.getState().deviceStatus;
+  runtime.store.dispatch(deviceStatusActions.changed({ isLocationDisclosurePending: false }));
+  if (isAccepted && isLocationDisclosurePending) {
+    await requestLocationPermission(runtime);
+  }
 }

@@ -8,6 +8,8 @@ export interface DeviceStatus {
   /** What the tracker is getting from the location provider while it runs. */
   gps: 'inaccurate' | 'ok' | 'searching' | 'storage_full' | 'unavailable';
   isForeground: boolean;
+  /** The explanation that precedes the system's location prompt awaits the member's answer. */
+  isLocationDisclosurePending: boolean;
   /** Null until the system has been asked. */
   locationPermission: LocationPermission | null;
 }
@@ -16,6 +18,7 @@ const initialState: DeviceStatus = {
   connection: 'connecting',
   gps: 'searching',
   isForeground: true,
+  isLocationDisclosurePending: false,
   locationPermission: null,
 };
 

@@ -6,6 +6,7 @@ import type { PushCategory } from '@domain/pushes';
 /** Settings of this device, which outlast a sign-out. */
 export interface Preferences {
   colorScheme: 'dark' | 'light';
+  hasSeenReadiness: boolean;
   /** Holds the connection off screen, where the platform can. */
   isReachableInBackground: boolean;
   /** The language while signed out. Null follows the device. */
@@ -15,6 +16,7 @@ export interface Preferences {
 
 const initialState: Preferences = {
   colorScheme: 'dark',
+  hasSeenReadiness: false,
   isReachableInBackground: true,
   locale: null,
   mutedPushCategories: [],

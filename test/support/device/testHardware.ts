@@ -55,7 +55,14 @@ export function createTestHardware(
       location: { watchLocation: (observer) => subscribe(locationObservers, observer) },
       MapView: () => null,
       notifications: notifications.adapter,
+      offlineMaps: null,
+      openMapsApp: null,
       permissions: {
+        getLocationGrants: async () => {
+          const background = state.locationPermission === 'background';
+          const foreground = background || state.locationPermission === 'foreground';
+          return { background, foreground, precise: foreground };
+        },
         getLocationPermission: async () => state.locationPermission,
         openSystemSettings: null,
         requestLocationPermission: async () => (state.locationPermission = permissionAnswer),
@@ -68,6 +75,7 @@ export function createTestHardware(
       },
       server: { defaultUrl: serverUrl, isEditable: true },
       storage: storage.openAdapter(() => state.processId === processId),
+      systemSettings: { isBatteryOptimized: async () => null, openerByPage: {} },
       textSharing: { copyText: async () => undefined, shareText: null },
     };
   };

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useCriticalAlertInterruption } from './useCriticalAlertInterruption';
+import { useLocationDisclosureInterruption } from './useLocationDisclosureInterruption';
 import { useOfferInterruption } from './useOfferInterruption';
 import { useStandDownInterruption } from './useStandDownInterruption';
 
@@ -12,6 +13,7 @@ export function Interruptions(): null | ReactElement {
     useCriticalAlertInterruption(),
     useStandDownInterruption(),
     useOfferInterruption(),
+    useLocationDisclosureInterruption(),
   ];
   const interruption = candidates.find((candidate) => candidate !== null) ?? null;
   const isInterrupting = interruption !== null;

@@ -10,7 +10,7 @@ import { useSharingStatus } from '@/hooks/sharing/useSharingStatus';
 export function PermissionBanner(): null | ReactElement {
   const { t } = useTranslation();
   const { locationPermission } = useSharingStatus();
-  const requestLocationPermission = useCommand('requestLocationPermission');
+  const startLocationRequest = useCommand('startLocationRequest');
   const openSystemSettings = useOpenSystemSettings();
   const settingsAction = openSystemSettings
     ? { label: t('sharing.openSettings'), onPress: () => void openSystemSettings() }
@@ -36,7 +36,7 @@ export function PermissionBanner(): null | ReactElement {
     case 'undetermined':
       return (
         <Banner
-          action={{ label: t('sharing.allow'), onPress: () => void requestLocationPermission() }}
+          action={{ label: t('sharing.allow'), onPress: () => void startLocationRequest() }}
           icon={MapPinOff}
           message={t('sharing.permissionMissing')}
           tone="warning"

@@ -1,10 +1,10 @@
-import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import type { MapViewProps } from '../../map';
 import type { ViewSize } from '../../shared/mapCamera';
 import { MAP_BACKGROUND_COLORS } from '../../shared/mapStyle';
+import { initializeMapbox } from './initializeMapbox';
 import { MapboxView } from './MapboxView';
 
 type SdkStatus = 'failed' | 'pending' | 'ready';
@@ -41,11 +41,9 @@ export function PhoneMapView(props: MapViewProps): ReactNode {
   );
 }
 
-// On Android, both the telemetry call and a map throw natively until the token is set.
 async function initializeSdk(token: string): Promise<SdkStatus> {
   try {
-    await setAccessToken(token);
-    setTelemetryEnabled(false);
+    await initializeMapbox(token);
     return 'ready';
   } catch (error) {
     console.warn('Could not initialize the Mapbox SDK', error);

@@ -7,7 +7,7 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 
-import type { LocationPermission, Permissions } from '../../location';
+import type { LocationGrants, LocationPermission, Permissions } from '../../location';
 import type { KeyValueStorage } from '../../types';
 
 // Android's check cannot tell a refusal from a permission never requested, so refusals are stored.
@@ -17,17 +17,25 @@ export function createAndroidPermissions(installationStorage: KeyValueStorage): 
   const { ACCESS_BACKGROUND_LOCATION, ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } =
     PERMISSIONS.ANDROID;
 
+  const getLocationGrants = async (): Promise<LocationGrants> => {
+    const precise = (await check(ACCESS_FINE_LOCATION)) === RESULTS.GRANTED;
+    const foreground = precise || (await check(ACCESS_COARSE_LOCATION)) === RESULTS.GRANTED;
+    // Before Android 10 the status is UNAVAILABLE, and foreground location includes the background.
+    const background = foreground && (await check(ACCESS_BACKGROUND_LOCATION)) !== RESULTS.DENIED;
+    return { background, foreground, precise };
+  };
+
   const getLocationPermission = async (): Promise<LocationPermission> => {
+    const { background, precise } = await getLocationGrants();
     // A coarse position never meets the accuracy limit of a fix, so only fine location counts.
-    if ((await check(ACCESS_FINE_LOCATION)) !== RESULTS.GRANTED) {
+    if (!precise) {
       return (await installationStorage.getItem(REFUSAL_KEY)) === null ? 'undetermined' : 'denied';
     }
-    // Before Android 10 the status is UNAVAILABLE, and fine location includes the background.
-    const backgroundStatus = await check(ACCESS_BACKGROUND_LOCATION);
-    return backgroundStatus === RESULTS.DENIED ? 'foreground' : 'background';
+    return background ? 'background' : 'foreground';
   };
 
   return {
+    getLocationGrants,
     getLocationPermission,
     openSystemSettings: () => openSettings(),
     requestLocationPermission: async () => {

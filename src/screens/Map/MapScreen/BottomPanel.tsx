@@ -4,6 +4,7 @@ import { ScrollArea } from '@/components/atoms/ScrollArea';
 import { UnitCard } from '@/components/organisms/UnitCard';
 import type { MapSelection } from '@/hooks/map/useMapSelection';
 import type { MapTools } from '@/hooks/map/useMapTools';
+import { useAndroidBack } from '@/hooks/navigation/useAndroidBack';
 import { useHasRole } from '@/hooks/session/useCurrentMember';
 
 import { DrawingCard } from '../tools/DrawingCard';
@@ -20,6 +21,8 @@ type Props = {
 export function BottomPanel({ selection, tools }: Props): ReactElement {
   const { clearSelection, selectedFeature, selectedUnit } = selection;
   const isDispatcher = useHasRole('dispatcher');
+  const hasOpenCard = tools.draft === null && (selectedFeature ?? selectedUnit) !== undefined;
+  useAndroidBack(clearSelection, hasOpenCard);
 
   if (tools.draft?.step === 'points') {
     return (

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Siren from 'lucide-react-native/icons/siren';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,8 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRows } from '@/hooks/rows/useRows';
 
 type Props = {
+  /** Further buttons, at the foot of the column. */
+  children: ReactNode;
   onOpenUnits: () => void;
   onRecenter: () => void;
 };
@@ -31,7 +33,7 @@ function CountButton({ count, ...buttonProps }: CountButtonProps): ReactElement 
   );
 }
 
-export function MapButtons({ onOpenUnits, onRecenter }: Props): ReactElement {
+export function MapButtons({ children, onOpenUnits, onRecenter }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const unitCount = useRows('units').length;
@@ -59,6 +61,7 @@ export function MapButtons({ onOpenUnits, onRecenter }: Props): ReactElement {
           onPress={() => navigation.navigate('Operations')}
         />
       )}
+      {children}
     </View>
   );
 }

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getTarget } from '@domain/geo';
 import { isTravelStatus, type Task } from '@domain/tasks';
 import { SPACING } from '@/assets/theme/metrics';
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { ListRow } from '@/components/molecules/ListRow';
 import { TaskStatusPill } from '@/components/molecules/TaskStatusPill';
+import { NavigateButton } from '@/components/organisms/NavigateButton';
 import { NextStatusButton } from '@/components/organisms/NextStatusButton';
 import { SharingNotice } from '@/components/organisms/SharingNotice';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -29,12 +31,17 @@ export function OwnTaskCard({ task }: Props): ReactElement {
 
   return (
     <Card aria-label={task.title}>
-      <ListRow
-        onPress={() => navigation.navigate('Task', { taskId: task.id })}
-        subtitle={subtitleParts.filter(Boolean).join(' · ')}
-        title={task.title}
-        trailing={<TaskStatusPill status={task.status} />}
-      />
+      <View style={styles.header}>
+        <View style={styles.summary}>
+          <ListRow
+            onPress={() => navigation.navigate('Task', { taskId: task.id })}
+            subtitle={subtitleParts.filter(Boolean).join(' · ')}
+            title={task.title}
+            trailing={<TaskStatusPill status={task.status} />}
+          />
+        </View>
+        <NavigateButton iconOnly target={getTarget(task)} />
+      </View>
       <View style={styles.actions}>
         <NextStatusButton style={styles.nextStatus} task={task} />
         <Button
@@ -52,5 +59,7 @@ export function OwnTaskCard({ task }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   nextStatus: { flexGrow: 1 },
+  summary: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,10 +11,11 @@ import { useActionCamera } from '@/hooks/map/useActionCamera';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { useMapTools } from '@/hooks/map/useMapTools';
 import { useOwnAssignment } from '@/hooks/map/useOwnAssignment';
+import { useOpenReadinessOnce } from '@/hooks/readiness/useOpenReadinessOnce';
 import { useRow } from '@/hooks/rows/useRows';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 import { useTheme } from '@/hooks/theme/useTheme';
-import type { MapPress } from '@/platform/map';
+import type { MapPress, MapViewport } from '@/platform/map';
 
 import { FeatureSheet } from '../tools/FeatureSheet';
 import { Toolbar } from '../tools/Toolbar';
@@ -23,6 +24,7 @@ import { GestureObserver } from './GestureObserver';
 import { HitsSheet } from './HitsSheet';
 import { MapButtons } from './MapButtons';
 import { OperationBanner } from './OperationBanner';
+import { SaveViewportButton } from './SaveViewportButton';
 import { UnitsSheet } from './UnitsSheet';
 
 const BUTTON_COLUMN_WIDTH = MIN_TOUCH_SIZE + SPACING.lg;
@@ -42,6 +44,8 @@ export function MapScreen(): ReactElement {
   const draftSource = useDraftSource(tools.draft);
   const { ownTask } = useOwnAssignment();
   const selectedTask = useRow('tasks', selection.selectedUnit?.task_id);
+  const viewportRef = useRef<MapViewport>(null);
+  useOpenReadinessOnce();
 
   function showListedUnit(memberId: string): void {
     setIsUnitListOpen(false);
@@ -81,6 +85,9 @@ export function MapScreen(): ReactElement {
           }}
           onLongPress={tools.addPoint}
           onPress={handleMapPress}
+          onViewportChange={(viewport) => {
+            viewportRef.current = viewport;
+          }}
           routeTask={selectedTask ?? ownTask}
         />
       </GestureObserver>
@@ -94,7 +101,9 @@ export function MapScreen(): ReactElement {
         </View>
         {isWide && <Toolbar tools={tools} />}
       </View>
-      <MapButtons onOpenUnits={() => setIsUnitListOpen(true)} onRecenter={recenterCamera} />
+      <MapButtons onOpenUnits={() => setIsUnitListOpen(true)} onRecenter={recenterCamera}>
+        <SaveViewportButton viewportRef={viewportRef} />
+      </MapButtons>
       <View
         onLayout={({ nativeEvent }) => setBottomHeight(nativeEvent.layout.height)}
         style={styles.bottomPanel}

@@ -16,6 +16,7 @@ import { useSubmitOnce } from '@/hooks/dispatch/useSubmitOnce';
 import { useCloseGuard } from '@/hooks/forms/useCloseGuard';
 import type { FeatureDraft } from '@/hooks/map/featureDraft';
 import type { MapTools } from '@/hooks/map/useMapTools';
+import { useAndroidBack } from '@/hooks/navigation/useAndroidBack';
 import { useCommand } from '@/hooks/outbox/useCommand';
 
 type Props = {
@@ -31,6 +32,8 @@ export function DrawingCard({ draft, tools }: Props): ReactElement {
   const { isSubmitting, submitOnce } = useSubmitOnce(tools.closeDraft);
   const guard = useCloseGuard(kind === 'perimeter' && points.length > 0);
   const title = editedFeature?.label ?? t(`mapTools.${kind}.newTitle`);
+  const cancelDrawing = (): void => guard.requestExit(tools.closeDraft);
+  useAndroidBack(cancelDrawing);
 
   function getHint(): string {
     if (kind === 'marker') {
@@ -58,13 +61,7 @@ export function DrawingCard({ draft, tools }: Props): ReactElement {
         <ListRow
           subtitle={getHint()}
           title={title}
-          trailing={
-            <IconButton
-              icon={X}
-              label={t('common.cancel')}
-              onPress={() => guard.requestExit(tools.closeDraft)}
-            />
-          }
+          trailing={<IconButton icon={X} label={t('common.cancel')} onPress={cancelDrawing} />}
         />
       </View>
       {kind === 'marker' && !editedFeature ? (

@@ -10,9 +10,12 @@ import { Card } from '@/components/atoms/Card';
 import { InfoLine } from '@/components/atoms/InfoLine';
 import { APPEARANCE_BY_INCIDENT_TYPE } from '@/components/molecules/IncidentIcon';
 import { MiniMap } from '@/components/organisms/MiniMap';
+import { NavigateButton } from '@/components/organisms/NavigateButton';
 import { OperationCard } from '@/components/organisms/OperationCard';
 import { useRow } from '@/hooks/rows/useRows';
 import { useFormatters } from '@/hooks/text/useFormatters';
+
+import { SaveSurroundingsButton } from './SaveSurroundingsButton';
 
 type Props = { operation: Operation };
 
@@ -26,6 +29,12 @@ export function OperationSummary({ operation }: Props): ReactElement {
     <>
       <OperationCard operation={operation} />
       <MiniMap target={target} />
+      {operation.status === 'open' && (
+        <>
+          <NavigateButton target={target} />
+          <SaveSurroundingsButton operation={operation} />
+        </>
+      )}
       <Card>
         <InfoLine
           icon={APPEARANCE_BY_INCIDENT_TYPE[operation.type].icon}

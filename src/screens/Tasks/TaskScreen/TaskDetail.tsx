@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getTarget } from '@domain/geo';
-import { getNextStatus, type Task } from '@domain/tasks';
+import { getNextStatus, isFinalStatus, type Task } from '@domain/tasks';
 import { TaskStatusPill } from '@/components/molecules/TaskStatusPill';
 import { BackupRequestCard } from '@/components/organisms/BackupRequestCard';
 import { MiniMap } from '@/components/organisms/MiniMap';
+import { NavigateButton } from '@/components/organisms/NavigateButton';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { useRows } from '@/hooks/rows/useRows';
 import { useCurrentMember, useHasRole } from '@/hooks/session/useCurrentMember';
@@ -47,6 +48,7 @@ export function TaskDetail({ task }: Props): ReactElement {
         <BackupRequestCard key={request.id} placement="task" request={request} />
       ))}
       <MiniMap target={getTarget(task)} task={task} />
+      {!isFinalStatus(task.status) && <NavigateButton target={getTarget(task)} />}
       <SummaryCard task={task} />
       <DetailsCard task={task} />
       <Timeline task={task} />
