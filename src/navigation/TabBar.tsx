@@ -30,7 +30,13 @@ export function TabBar({ insets, navigation, state }: BottomTabBarProps): ReactE
       role="tablist"
       style={[
         styles.bar,
-        { backgroundColor: colors.page, borderColor: colors.line, paddingBottom: insets.bottom },
+        {
+          backgroundColor: colors.page,
+          borderColor: colors.line,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
       ]}
     >
       {TABS.map(({ Badge, icon, path }, index) => {

@@ -75,7 +75,8 @@ export const readiness = {
     delay: 'Wait {{seconds}} seconds',
     delayHint: 'Gives you time to lock the screen',
     hint: 'The server rings this device as it does for a new task. Nobody else is told.',
-    muted: 'You have turned off assignment notifications in Settings, so the test will not ring.',
+    muted:
+      'You have turned off notifications for new tasks and operations in Settings, so the test will not ring.',
     scheduled: 'Lock the screen now. The test page goes out in {{seconds}} seconds.',
     send: 'Send a test page',
     title: 'Hear it ring',

@@ -80,7 +80,8 @@ export const readiness: typeof english = {
     delay: '{{seconds}} saniye bekle',
     delayHint: 'Ekranı kilitlemeniz için süre tanır',
     hint: 'Sunucu bu cihazı yeni bir görev gelmiş gibi çaldırır. Başka kimseye haber gitmez.',
-    muted: 'Görevlendirme bildirimlerini Ayarlardan kapattığınız için deneme çağrısı çalmaz.',
+    muted:
+      'Yeni görev ve operasyon bildirimlerini Ayarlardan kapattığınız için deneme çağrısı çalmaz.',
     scheduled: 'Ekranı şimdi kilitleyin. Deneme çağrısı {{seconds}} saniye sonra gönderilecek.',
     send: 'Deneme çağrısı gönder',
     title: 'Çağrı sesini deneyin',

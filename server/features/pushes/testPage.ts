@@ -29,7 +29,11 @@ function sendTestPage(services: Services, { org_id, session_id }: Caller): Promi
 }
 
 /** Does nothing while the session has a test page pending. */
-async function sendDelayedTestPage(services: Services, caller: Caller, delayMs: number): Promise<void> {
+async function sendDelayedTestPage(
+  services: Services,
+  caller: Caller,
+  delayMs: number,
+): Promise<void> {
   if (pendingSessionIds.has(caller.session_id)) {
     return;
   }
@@ -50,9 +54,11 @@ export const testPageRoute = defineRoute({
     if (body.delay_seconds === 0) {
       await sendTestPage(services, caller);
     } else {
-      sendDelayedTestPage(services, caller, body.delay_seconds * SECOND_MS).catch((error: unknown) => {
-        services.logger.error({ err: error }, 'Sending a delayed test page failed');
-      });
+      sendDelayedTestPage(services, caller, body.delay_seconds * SECOND_MS).catch(
+        (error: unknown) => {
+          services.logger.error({ err: error }, 'Sending a delayed test page failed');
+        },
+      );
     }
     return {};
   },

@@ -8,6 +8,9 @@ export const FONT_FAMILY = {
   semiBold: 'Montserrat-SemiBold',
 } as const;
 
+/** Android's largest system text, and what WCAG asks for. iOS goes on to over 3, where buttons leave the screen. */
+export const MAX_FONT_SCALE = 2;
+
 export const TYPOGRAPHY = {
   body: { fontFamily: FONT_FAMILY.medium, fontSize: 14, lineHeight: 20 },
   bodyLarge: { fontFamily: FONT_FAMILY.medium, fontSize: 16, lineHeight: 22 },

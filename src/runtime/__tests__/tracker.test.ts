@@ -51,8 +51,9 @@ test('Accept is recorded although location permission is denied', async () => {
   expect(device.isWatchingLocation()).toBe(false);
 });
 
-test('the first Accept asks for location permission', async () => {
+test('accepting the location disclosure requests permission and starts tracking', async () => {
   const { device } = await fixture.startEngagedDevice({ locationPermission: 'undetermined' });
+  await device.runCommand('answerLocationDisclosure', true);
   expect(device.isWatchingLocation()).toBe(true);
 });
 

@@ -44,7 +44,13 @@ export function PhotoViewer({ initialIndex, onClose, photoIds }: Props): ReactEl
       <GestureHandlerRootView
         style={[
           styles.fill,
-          { backgroundColor: colors.page, paddingBottom: insets.bottom, paddingTop: insets.top },
+          {
+            backgroundColor: colors.page,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+            paddingTop: insets.top,
+          },
         ]}
       >
         <View style={styles.header}>

@@ -1,5 +1,7 @@
 import { createElement, useImperativeHandle } from 'react';
 
+import { nativePacks } from './mapboxOffline';
+
 // A double of @rnmapbox/maps. Its components render as host elements that keep their props.
 
 function createInitialState() {
@@ -17,6 +19,7 @@ export const mapboxState = createInitialState();
 
 export function resetMapbox() {
   Object.assign(mapboxState, createInitialState());
+  nativePacks.clear();
 }
 
 /** Android builds a native MapView for both a map and the telemetry call. It needs a token. */
@@ -61,6 +64,8 @@ export function Camera({ ref, ...props }) {
   useImperativeHandle(ref, () => ({ setCamera: (stop) => mapboxState.cameraStops.push(stop) }), []);
   return createElement('RNMBXCamera', props);
 }
+
+export { offlineManager } from './mapboxOffline';
 
 export const Images = 'RNMBXImages';
 export const ShapeSource = 'RNMBXShapeSource';

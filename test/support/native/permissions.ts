@@ -23,6 +23,8 @@ export const PERMISSIONS = {
 
 function createInitialState() {
   return {
+    /** Null if iOS declines to show the full-accuracy dialog. */
+    accuracyDialogResult: 'reduced',
     /** The status that the system dialog yields for a permission. Granted by default. */
     dialogResults: {},
     locationAccuracy: 'full',
@@ -61,6 +63,20 @@ export async function check(permission) {
 export async function checkLocationAccuracy() {
   if (Platform.OS === 'android') {
     throw new Error('checkLocationAccuracy is only supported on iOS');
+  }
+  if (getStatus(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE) !== RESULTS.GRANTED) {
+    throw new Error('checkLocationAccuracy requires a granted location permission');
+  }
+  return permissionsState.locationAccuracy;
+}
+
+/** iOS reports an error instead of prompting if Info.plist lacks `purposeKey`. */
+export async function requestLocationAccuracy({ purposeKey }) {
+  if ((await checkLocationAccuracy()) === 'reduced') {
+    if (purposeKey !== 'dispatch' || permissionsState.accuracyDialogResult === null) {
+      throw new Error('kCLErrorPromptDeclined');
+    }
+    permissionsState.locationAccuracy = permissionsState.accuracyDialogResult;
   }
   return permissionsState.locationAccuracy;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ForegroundColor } from '@/assets/theme/colors';
-import { TYPOGRAPHY } from '@/assets/theme/typography';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/assets/theme/typography';
 import { useTheme } from '@/hooks/theme/useTheme';
 
 type Props = TextProps & {
@@ -21,6 +21,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[styles.text, TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -31,7 +31,7 @@ export function CountBadge({
         { backgroundColor: tone === 'danger' ? colors.dangerFill : colors.accentFill },
       ]}
     >
-      <AppText color="onFill" style={styles.count} variant="caption">
+      <AppText color="onFill" maxFontSizeMultiplier={1.2} style={styles.count} variant="caption">
         {isLowerBound || count > MAX_DISPLAYED_COUNT
           ? `${Math.min(count, MAX_DISPLAYED_COUNT)}+`
           : count}

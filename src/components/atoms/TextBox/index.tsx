@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/assets/theme/metrics';
-import { TYPOGRAPHY } from '@/assets/theme/typography';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/assets/theme/typography';
 import { useTheme } from '@/hooks/theme/useTheme';
 
 type Props = Omit<TextInputProps, 'style'> & {
@@ -41,6 +41,7 @@ export function TextBox({
         {...inputProps}
         aria-invalid={invalid}
         keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 type Props = {
@@ -10,6 +10,13 @@ type Props = {
 };
 
 export function SheetWindow({ alwaysOnTop, children, label, onRequestClose }: Props): ReactElement {
+  // A KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
+
   // An iOS view controller presents one Modal or system picker at a time, and drops a second.
   // The overlay is a subview of the window, so it needs no presentation and covers both.
   if (alwaysOnTop && Platform.OS === 'ios') {

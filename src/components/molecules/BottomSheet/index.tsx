@@ -30,6 +30,9 @@ type Props = {
   visible: boolean;
 };
 
+// The title does not scroll, so at a larger scale a long one would push the footer off the screen.
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 export function BottomSheet({
   alwaysOnTop = false,
   children,
@@ -75,7 +78,12 @@ export function BottomSheet({
         >
           {header ? <View style={styles.header}>{header}</View> : null}
           <View style={styles.titleRow}>
-            <AppText role="heading" style={styles.title} variant="title">
+            <AppText
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              role="heading"
+              style={styles.title}
+              variant="title"
+            >
               {title}
             </AppText>
             {onClose && (
