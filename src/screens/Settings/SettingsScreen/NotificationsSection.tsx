@@ -1,4 +1,3 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +7,10 @@ import { AppText } from '@/components/atoms/AppText';
 import { Card } from '@/components/atoms/Card';
 import { Banner } from '@/components/molecules/Banner';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
+import { NotificationPermissionBanner } from '@/components/organisms/NotificationPermissionBanner';
 import { useNotificationAccess } from '@/hooks/pushes/useNotificationAccess';
 import { useHasRole } from '@/hooks/session/useCurrentMember';
 import { usePreferences } from '@/hooks/session/usePreferences';
-import { useOpenSystemSettings } from '@/hooks/sharing/useOpenSystemSettings';
 
 import { StayReachableRow } from './StayReachableRow';
 
@@ -20,19 +19,11 @@ const SWITCH_CATEGORIES = PUSH_CATEGORIES.filter((category) => category !== 'sta
 export function NotificationsSection(): ReactElement {
   const { t } = useTranslation();
   const isDispatcher = useHasRole('dispatcher');
-  const openSystemSettings = useOpenSystemSettings();
-  const { isSoundBlocked, permission, requestPermission } = useNotificationAccess();
+  const { isSoundBlocked } = useNotificationAccess();
   const { changePreferences, preferences } = usePreferences();
   const categories = SWITCH_CATEGORIES.filter(
     (category) => isDispatcher || category !== 'dispatch',
   );
-  const actionByPermission = {
-    denied: openSystemSettings
-      ? { label: t('notifications.openSettings'), onPress: () => void openSystemSettings() }
-      : undefined,
-    undetermined: { label: t('notifications.allow'), onPress: requestPermission },
-    unsupported: undefined,
-  };
 
   const setCategoryEnabled = (category: PushCategory, isEnabled: boolean): void => {
     const others = preferences.mutedPushCategories.filter((muted) => muted !== category);
@@ -42,14 +33,7 @@ export function NotificationsSection(): ReactElement {
   return (
     <Card>
       <AppText variant="subheading">{t('notifications.title')}</AppText>
-      {permission !== null && permission !== 'granted' && (
-        <Banner
-          action={actionByPermission[permission]}
-          icon={BellOff}
-          message={t(`notifications.permission.${permission}`)}
-          tone="warning"
-        />
-      )}
+      <NotificationPermissionBanner />
       {isSoundBlocked && (
         <Banner icon={VolumeX} message={t('notifications.soundBlocked')} tone="warning" />
       )}
