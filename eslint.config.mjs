@@ -12,6 +12,7 @@ const PHONE_FILES = ['index.js', '{domain,src,translations}/**/*.{ts,tsx}'];
 const HERMES_MESSAGE = 'Hermes, the JavaScript engine on phones, does not implement it.';
 const HERMES_MISSING_GLOBALS = ['crypto', 'structuredClone'];
 const HERMES_MISSING_PROPERTIES = [
+  ...HERMES_MISSING_GLOBALS.map((property) => ({ object: 'globalThis', property })),
   { property: 'toSorted' },
   { object: 'Intl', property: 'PluralRules' },
   { object: 'Intl', property: 'RelativeTimeFormat' },
@@ -94,6 +95,8 @@ export default defineConfig(
       '@typescript-eslint/no-unnecessary-type-parameters': 'off',
       // Rejects interfaces that extend a class, such as Express's Request.
       '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
+      // Rejects zod's documented `return z.NEVER`.
+      '@typescript-eslint/no-unsafe-never': 'off',
       '@typescript-eslint/restrict-template-expressions': [
         'error',
         { allowAny: false, allowNullish: false, allowNumber: true },

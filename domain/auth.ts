@@ -5,13 +5,13 @@ import type { Organization } from './organizations';
 import { foldCase } from './text';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 200;
+const MAX_PASSWORD_LENGTH = 200;
 
 export const emailSchema = z.string().trim().max(254).overwrite(foldCase).pipe(z.email());
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 /** Codes are read aloud and retyped, so case, spaces and hyphens carry no meaning. */
-export const joinCodeSchema = z
+const joinCodeSchema = z
   .string()
   .max(64)
   .overwrite((code) => foldCase(code).replaceAll(/[\s-]/g, '').toUpperCase())

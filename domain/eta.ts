@@ -2,8 +2,8 @@ import type { Timestamp } from './fields';
 import { getDistanceMeters, type Coordinates } from './geo';
 import { MINUTE_MS } from './time';
 
-export const ETA_REFRESH_DISTANCE_METERS = 200;
-export const ETA_REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
+const ETA_REFRESH_DISTANCE_METERS = 200;
+const ETA_REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
 const FALLBACK_SPEED_METERS_PER_SECOND = 40_000 / 3600;
 
 export interface EtaFields {

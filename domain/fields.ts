@@ -27,8 +27,8 @@ export interface Page<Item> {
   next: null | string;
 }
 
-export const DEFAULT_PAGE_SIZE = 200;
-export const MAX_PAGE_SIZE = 1000;
+const DEFAULT_PAGE_SIZE = 200;
+const MAX_PAGE_SIZE = 1000;
 
 export const idSchema = z.guid().toLowerCase();
 export const latitudeSchema = z.number().min(-90).max(90);

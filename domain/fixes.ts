@@ -10,11 +10,11 @@ import {
 import { getDistanceMeters, type Coordinates } from './geo';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from './time';
 
-export const MAX_ACCURACY_METERS = 100;
+const MAX_ACCURACY_METERS = 100;
 export const MAX_FIXES_PER_BATCH = 1000;
 export const MAX_FUTURE_SKEW_MS = 2 * MINUTE_MS;
-export const EN_ROUTE_INTERVAL_MS = 10 * SECOND_MS;
-export const EN_ROUTE_DISTANCE_METERS = 25;
+const EN_ROUTE_INTERVAL_MS = 10 * SECOND_MS;
+const EN_ROUTE_DISTANCE_METERS = 25;
 export const DEFAULT_INTERVAL_MS = 60 * SECOND_MS;
 /** How long after its engagement ends a fix, and every copy of it, is kept. */
 export const FIX_RETENTION_MS = 30 * DAY_MS;

@@ -5,7 +5,7 @@ import { createTextSchema, latitudeSchema, longitudeSchema } from './fields';
 export const INCIDENT_TYPES = ['fire', 'rescue', 'medical', 'hazmat', 'other'] as const;
 /** 1 is the most urgent. */
 export const PRIORITIES = [1, 2, 3] as const;
-export const MIN_TITLE_LENGTH = 3;
+const MIN_TITLE_LENGTH = 3;
 export const MAX_TITLE_LENGTH = 80;
 
 export type IncidentType = (typeof INCIDENT_TYPES)[number];
@@ -21,7 +21,7 @@ export interface IncidentDetails {
   type: IncidentType;
 }
 
-export const addressSchema = createTextSchema(0, 200);
+const addressSchema = createTextSchema(0, 200);
 
 export const incidentDetailsSchema = z.object({
   address: addressSchema.nullish().overwrite((address) => (address === '' ? null : address)),

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { idSchema, type SyncedRow, type Timestamp } from './fields';
 import { incidentDetailsSchema, type IncidentDetails } from './incidents';
 
-export const MAX_RECIPIENT_MEMBERS = 2000;
-export const MAX_RECIPIENT_TEAMS = 200;
+const MAX_RECIPIENT_MEMBERS = 2000;
+const MAX_RECIPIENT_TEAMS = 200;
 
 export interface Operation extends IncidentDetails, SyncedRow {
   closed_at: null | Timestamp;

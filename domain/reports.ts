@@ -57,7 +57,7 @@ export const reportInputSchema = z
     task_id: idSchema.nullish(),
   })
   .refine(({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'), {
-    message: 'Expected both lat and lng, or neither',
+    error: 'Expected both lat and lng, or neither',
     path: ['lat'],
   });
 export type ReportInput = z.output<typeof reportInputSchema>;

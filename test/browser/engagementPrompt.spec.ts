@@ -20,7 +20,7 @@ test('acceptance check 3: a declined task leaves no position fixes', async ({
   await memberPage.getByRole('button', { exact: true, name: 'Decline' }).click();
 
   await dispatcherPage.getByRole('button', { name: /Water supply.*Declined/ }).click();
-  await expect(dispatcherPage.getByText('Pump failure')).toBeVisible();
+  await expect(dispatcherPage.getByText('Pump failure', { exact: true })).toBeVisible();
   expect(server.db.queryRows('SELECT * FROM main.fixes')).toEqual([]);
 });
 

@@ -32,7 +32,10 @@ test('a message sent with Enter is unread for another member until they open it'
   await getField(senderPage).fill(body);
   await getField(senderPage).press('Enter');
   await expect(tab).toHaveText('1Messages');
-  await getButton(readerPage, /Harbour Fire Brigade/).click();
+  // The second match is the toast.
+  await getButton(readerPage, /Harbour Fire Brigade/)
+    .first()
+    .click();
 
   await expect(getBubble(readerPage, body)).toBeVisible();
   await expect(tab).toHaveText('Messages');

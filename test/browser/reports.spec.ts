@@ -74,7 +74,8 @@ test('acceptance check 7: a message and a report with 2 photos sent offline each
   );
   await getButton(viewer, 'Close').click();
   await openTab(readerPage, 'Messages');
-  await getButton(readerPage, channelName).click();
+  // The second match is the toast.
+  await getButton(readerPage, channelName).first().click();
   await expect(
     readerPage.getByText('Photos follow', { exact: true }).filter({ visible: true }),
   ).toHaveCount(1);

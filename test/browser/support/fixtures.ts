@@ -11,7 +11,7 @@ import { TEST_BUILD_DIRECTORY } from './testBuild';
 
 export { expect };
 export { expectNoAxeViolations } from './accessibility';
-export { setGeolocation, setLocationGranted } from './geolocation';
+export { setGeolocation } from './geolocation';
 export { clickMapAt, getMapViewport, listMapFeatures, longPressMapAt } from './map';
 export { setOffline } from './network';
 
