@@ -16,7 +16,7 @@ export const offlineMaps = {
     'Saves an area {{span}} across, down to street level. Use Wi-Fi if you can, and keep Kerteriz open until it finishes.',
   startFailed: 'The download could not start. Try again.',
   status: {
-    complete: 'Saved {{time}} · {{megabytes}} MB',
+    complete: 'Saved · {{megabytes}} MB\n{{time}}',
     downloading: 'Downloading {{percent}}% · {{megabytes}} MB',
     incomplete: 'Stopped at {{percent}}% · {{megabytes}} MB',
   },

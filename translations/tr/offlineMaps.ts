@@ -18,7 +18,7 @@ export const offlineMaps: typeof english = {
     '{{span}} genişliğinde bir alan sokak ayrıntısıyla kaydedilir. Mümkünse Wi-Fi kullanın ve indirme bitene kadar Kerteriz’i açık tutun.',
   startFailed: 'İndirme başlatılamadı. Tekrar deneyin.',
   status: {
-    complete: 'Kaydedildi: {{time}} · {{megabytes}} MB',
+    complete: 'Kaydedildi · {{megabytes}} MB\n{{time}}',
     downloading: 'İndiriliyor: %{{percent}} · {{megabytes}} MB',
     incomplete: 'Yarım kaldı: %{{percent}} · {{megabytes}} MB',
   },

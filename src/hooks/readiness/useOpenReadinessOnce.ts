@@ -5,17 +5,18 @@ import { preferencesActions } from '@/store/slices/preferences';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useIsScreenVisible } from '../navigation/useIsScreenVisible';
 import { useAppSelector } from '../runtime/useAppSelector';
+import { useIsPhone } from '../runtime/useIsPhone';
 import { useRuntime } from '../runtime/useRuntime';
 
 /** Opens the readiness screen once per phone, after the first sync. An offer's prompt shows over it. */
 export function useOpenReadinessOnce(): void {
-  const { platform, store } = useRuntime();
+  const { store } = useRuntime();
   const navigation = useAppNavigation();
   const isVisible = useIsScreenVisible();
   const isDue = useAppSelector(
     ({ cache, preferences }) => !preferences.hasSeenReadiness && cache.replica.lastSyncAt !== null,
   );
-  const shouldOpen = platform.device.kind === 'phone' && isDue && isVisible;
+  const shouldOpen = useIsPhone() && isDue && isVisible;
 
   useEffect(() => {
     if (shouldOpen) {

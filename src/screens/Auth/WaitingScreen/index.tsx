@@ -15,11 +15,13 @@ import { EmergencyNotice } from '@/components/molecules/EmergencyNotice';
 import { ListRow } from '@/components/molecules/ListRow';
 import { SkeletonList } from '@/components/molecules/SkeletonList';
 import { DeleteAccountButton } from '@/components/organisms/DeleteAccountButton';
+import { NotificationPermissionBanner } from '@/components/organisms/NotificationPermissionBanner';
 import { SignOutButton } from '@/components/organisms/SignOutButton';
 import { CenteredCardLayout } from '@/components/templates/CenteredCardLayout';
 import { useAccountRefresh } from '@/hooks/auth/useAccountRefresh';
 import { useOrganizationName } from '@/hooks/auth/useOrganizationName';
 import { useUnsentItems } from '@/hooks/outbox/useUnsentItems';
+import { useIsPhone } from '@/hooks/runtime/useIsPhone';
 import { useConnection } from '@/hooks/session/useConnection';
 import { useCurrentMember } from '@/hooks/session/useCurrentMember';
 
@@ -35,6 +37,7 @@ export function WaitingScreen(): ReactElement {
   const member = useCurrentMember();
   const organizationName = useOrganizationName();
   const isOffline = useConnection().status === 'offline';
+  const isPhone = useIsPhone();
   const unsentCount = useUnsentItems().length;
   const { isRefreshing, refreshAccount } = useAccountRefresh();
   const state = member === undefined || member.status === 'active' ? 'unknown' : member.status;
@@ -64,6 +67,7 @@ export function WaitingScreen(): ReactElement {
           tone="warning"
         />
       )}
+      {isPhone && state === 'pending' && <NotificationPermissionBanner />}
       <Button
         icon={RefreshCw}
         label={t('auth.waiting.refresh')}

@@ -68,9 +68,10 @@ export function MapButtons({ children, onOpenUnits, onRecenter }: Props): ReactE
 
 const styles = StyleSheet.create({
   badge: { pointerEvents: 'none', position: 'absolute', right: -6, top: -6 },
+  // Starts at the right edge, and continues to the left if a card leaves too little height.
   column: {
-    alignSelf: 'flex-end',
     flex: 1,
+    flexWrap: 'wrap-reverse',
     gap: SPACING.md,
     marginRight: SPACING.lg,
     pointerEvents: 'box-none',
