@@ -5,6 +5,8 @@ const moduleNameMapper = {
 
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
+  '@bam.tech',
+  '@dr.pogodin',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs/toolkit',
@@ -16,6 +18,22 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
   'uuid',
 ];
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    preset: '@react-native/jest-preset',
+    resolver: 'react-native-reanimated/jest/resolver.js',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/flash-list/jestSetup.js',
+      '<rootDir>/test/support/native/setup.ts',
+    ],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  };
+}
 
 module.exports = {
   projects: [
@@ -42,15 +60,12 @@ module.exports = {
       },
     },
     {
-      displayName: 'react-native',
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
+      ...createPhoneProject('ios'),
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', '<rootDir>/test/**/*.test.tsx'],
       testPathIgnorePatterns: ['<rootDir>/src/(data|runtime|sockets|store)/'],
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
     },
+    // Only the tests of the whole app run a second time, with Android's modules.
+    { ...createPhoneProject('android'), testMatch: ['<rootDir>/test/phone/*.test.tsx'] },
   ],
   testTimeout: 30_000,
 };

@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import { MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY_PERCENT } from '@domain/photos';
@@ -6,10 +5,9 @@ import { MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY_PERCENT } from '@domain/photos';
 import {
   PhotoError,
   type PhotoOrigin,
-  type PhotoRequest,
   type Photos,
-  type PhotoSource,
 } from '../photos';
+import { loadRemoteSource, toPhotoSource } from '../shared/photoSource';
 
 function pickFiles(origin: PhotoOrigin, maxCount: number): Promise<File[]> {
   const input = document.createElement('input');
@@ -53,20 +51,6 @@ async function resizePhoto(file: File): Promise<ArrayBuffer> {
     type: 'image/jpeg',
   });
   return jpeg.arrayBuffer();
-}
-
-/** A data URL is garbage-collected with its last user, whereas an object URL must be revoked. */
-function toPhotoSource(bytes: ArrayBuffer): PhotoSource {
-  return { uri: `data:image/jpeg;base64,${fromByteArray(new Uint8Array(bytes))}` };
-}
-
-/** An `img` element cannot send headers. */
-async function loadRemoteSource({ headers, uri }: PhotoRequest): Promise<PhotoSource> {
-  const response = await fetch(uri, { headers });
-  if (!response.ok) {
-    throw new Error(`GET ${uri} failed with status ${response.status}`);
-  }
-  return toPhotoSource(await response.arrayBuffer());
 }
 
 export function createBrowserPhotos(databaseName: string): Photos {

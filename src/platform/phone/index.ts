@@ -1,9 +1,4 @@
-// Hermes has no crypto.getRandomValues, which uuid needs.
-import 'react-native-get-random-values';
-
 import { Platform as NativePlatform } from 'react-native';
-import { getLocales } from 'react-native-localize';
-import { v4 as createUuid } from 'uuid';
 
 import appConfig from '../../../app.json';
 import { deviceClock } from '../shared/clock';
@@ -12,6 +7,7 @@ import { createSocketPushGateway } from '../shared/socketPushGateway';
 import { APP_DATABASE_NAME, createStorage } from '../shared/storage';
 import type { Platform } from '../types';
 import { phoneConnectivity } from './connectivity';
+import { phoneDevice } from './device';
 import { createPhoneLocation } from './location';
 import { createPhoneOfflineMaps } from './map/offlineMaps';
 import { PhoneMapView } from './map/PhoneMapView';
@@ -34,11 +30,7 @@ export function createPhonePlatform(): Platform {
     clock: deviceClock,
     connectivity: phoneConnectivity,
     createPushGateway: createSocketPushGateway,
-    device: {
-      createUuid: () => createUuid(),
-      getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
-      kind: 'phone',
-    },
+    device: phoneDevice,
     foregroundService:
       NativePlatform.OS === 'android' ? createForegroundService(appStateLifecycle) : null,
     lifecycle: appStateLifecycle,

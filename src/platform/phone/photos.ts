@@ -1,6 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import {
-  CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
   mkdir,
@@ -22,9 +21,12 @@ import {
   type Photos,
   type PickedPhoto,
 } from '../photos';
+import { loadRemoteSource } from '../shared/photoSource';
 
 // An iOS update can move the app's container, so only file names are stored, never paths.
 const PHOTO_DIRECTORY = `${DocumentDirectoryPath}/photos`;
+// iOS gives this directory as /private/var/…, whereas the picker's URIs use its alias /var/….
+const PICKER_DIRECTORY = TemporaryDirectoryPath.replace(/^\/private/, '');
 
 const ERROR_CODE_BY_PICKER_CODE: Record<ErrorCode, PhotoErrorCode> = {
   camera_unavailable: 'camera_unavailable',
@@ -59,7 +61,7 @@ async function resizePhoto(uri: string): Promise<string> {
 
 /** The picker's copy has the original's metadata. A URI outside our directories is the original itself. */
 async function deletePickerCopy(uri: string): Promise<void> {
-  if ([CachesDirectoryPath, TemporaryDirectoryPath].some((directory) => uri.includes(directory))) {
+  if (uri.includes(PICKER_DIRECTORY)) {
     await Promise.allSettled([unlink(uri)]);
   }
 }
@@ -91,8 +93,7 @@ export const phonePhotos: Photos = {
   hasCamera: true,
   listFileNames: async () => ((await exists(PHOTO_DIRECTORY)) ? readdir(PHOTO_DIRECTORY) : []),
   loadFileSource: (fileName) => Promise.resolve({ uri: `file://${getFilePath(fileName)}` }),
-  // Android's Image sends `headers` only if the source is an array.
-  loadRemoteSource: (request) => Promise.resolve([request]),
+  loadRemoteSource,
   pickPhotos,
   readFile: async (fileName) =>
     toByteArray(await readFile(getFilePath(fileName), 'base64')).buffer as ArrayBuffer,

@@ -1,0 +1,29 @@
+import { NativeModules } from 'react-native';
+
+import { asyncStorageModule } from './asyncStorage';
+import { fileSystemModule } from './fileSystem';
+import { imagePickerModule, imageResizerModule } from './images';
+import { keychainModule } from './keychain';
+import { netInfoModule } from './netInfo';
+import { clipboardModule, localizeModule, randomValuesModule } from './system';
+
+// These libraries run their own JavaScript on top of a double of their native module.
+Object.assign(NativeModules, {
+  ImagePicker: imagePickerModule,
+  ImageResizer: imageResizerModule,
+  ReactNativeFs: fileSystemModule,
+  RNAsyncStorage: asyncStorageModule,
+  RNCClipboard: clipboardModule,
+  RNCNetInfo: netInfoModule,
+  RNGetRandomValues: randomValuesModule,
+  RNKeychainManager: keychainModule,
+  RNLocalize: localizeModule,
+});
+
+// These libraries are replaced whole.
+jest.mock('@rnmapbox/maps', () => jest.requireActual('./mapbox'));
+jest.mock('react-native-permissions', () => jest.requireActual('./permissions'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);

@@ -1,0 +1,21 @@
+import { randomBytes } from 'node:crypto';
+
+// Doubles of the native modules for the clipboard, the device language and random bytes.
+
+export const systemState = { clipboardText: '', languageTags: ['en-US'] };
+
+export const clipboardModule = {
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+  setString: (text) => {
+    systemState.clipboardText = text;
+  },
+};
+
+export const localizeModule = {
+  getLocales: () => systemState.languageTags.map((languageTag) => ({ languageTag })),
+};
+
+export const randomValuesModule = {
+  getRandomBase64: (byteCount) => randomBytes(byteCount).toString('base64'),
+};
