@@ -19,22 +19,6 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-function createPhoneProject(platform) {
-  return {
-    displayName: platform,
-    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-    preset: '@react-native/jest-preset',
-    resolver: 'react-native-reanimated/jest/resolver.js',
-    setupFiles: [
-      'react-native-gesture-handler/jestSetup.js',
-      '@shopify/flash-list/jestSetup.js',
-      '<rootDir>/test/support/native/setup.ts',
-    ],
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
-  };
-}
-
 module.exports = {
   projects: [
     // Everything that runs without React Native, including the app's runtime and store.
@@ -60,12 +44,19 @@ module.exports = {
       },
     },
     {
-      ...createPhoneProject('ios'),
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      resolver: '<rootDir>/jest.resolver.js',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup.js',
+        '@shopify/flash-list/jestSetup.js',
+        '<rootDir>/test/support/native/setup.ts',
+      ],
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', '<rootDir>/test/**/*.test.tsx'],
       testPathIgnorePatterns: ['<rootDir>/src/(data|runtime|sockets|store)/'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
     },
-    // Only the tests of the whole app run a second time, with Android's modules.
-    { ...createPhoneProject('android'), testMatch: ['<rootDir>/test/phone/*.test.tsx'] },
   ],
   testTimeout: 30_000,
 };

@@ -2,11 +2,7 @@ import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import { MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY_PERCENT } from '@domain/photos';
 
-import {
-  PhotoError,
-  type PhotoOrigin,
-  type Photos,
-} from '../photos';
+import { PhotoError, type PhotoOrigin, type Photos } from '../photos';
 import { loadRemoteSource, toPhotoSource } from '../shared/photoSource';
 
 function pickFiles(origin: PhotoOrigin, maxCount: number): Promise<File[]> {

@@ -23,6 +23,7 @@ deleteProperties(Intl, [
 Object.assign(globalThis, {
   navigator: { product: 'ReactNative' },
   RN$Bridgeless: true,
+  RN$registerCallableModule: jest.fn(),
   URL,
   URLSearchParams,
 });

@@ -46,10 +46,24 @@ function launchPicker({ selectionLimit }, sendResponse) {
 export const imagePickerModule = { launchCamera: launchPicker, launchImageLibrary: launchPicker };
 
 export const imageResizerModule = {
-  createResizedImage: async (uri, width, height, ...options) => {
-    const [_format, quality, _mode, onlyScaleDown, _rotation, _outputPath, keepMeta] = options;
+  createResizedImage: async (
+    uri,
+    width,
+    height,
+    _format,
+    quality,
+    _mode,
+    onlyScaleDown,
+    _rotation,
+    _outputPath,
+    keepMeta,
+  ) => {
     const image = decodeImage(fileSystemState.files.get(uri.replace('file://', '')));
-    const scale = Math.min(width / image.width, height / image.height, onlyScaleDown ? 1 : Infinity);
+    const scale = Math.min(
+      width / image.width,
+      height / image.height,
+      onlyScaleDown ? 1 : Infinity,
+    );
     const outputPath = `${DIRECTORIES.CachesDirectoryPath}/${randomUUID()}.jpg`;
     fileSystemState.files.set(
       outputPath,

@@ -21,9 +21,19 @@ Object.assign(NativeModules, {
 });
 
 // These libraries are replaced whole.
+jest.mock('@notifee/react-native', () => jest.requireActual('./notifee'));
+jest.mock('@react-native-community/geolocation', () => jest.requireActual('./geolocation'));
 jest.mock('@rnmapbox/maps', () => jest.requireActual('./mapbox'));
 jest.mock('react-native-permissions', () => jest.requireActual('./permissions'));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// Jest loads libraries precompiled, so the Babel plugin that replaces this call never sees it.
+jest.mock('react-native/Libraries/Utilities/codegenNativeComponent', () =>
+  jest.requireMock('react-native/Libraries/ReactNative/requireNativeComponent'),
+);
+
+// The preset doubles this module only under the name that Android uses.
+NativeModules.NativeAnimatedTurboModule = NativeModules.NativeAnimatedModule;

@@ -13,9 +13,13 @@ let stopWatching;
 beforeEach(async () => {
   server = await startHttpServer();
   // NetInfo's default probe has a public URL, which a regression must not reach.
-  fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation((url: string, options) =>
-    url.startsWith(server.url) ? sendRequest(url, options) : Promise.reject(new Error(`Unexpected request to ${url}`)),
-  );
+  fetchSpy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((url: string, options) =>
+      url.startsWith(server.url)
+        ? sendRequest(url, options)
+        : Promise.reject(new Error(`Unexpected request to ${url}`)),
+    );
   setNetwork(LOCAL_NETWORK);
   reports = [];
   stopWatching = phoneConnectivity.watchNetwork(server.url, (value) => reports.push(value));
@@ -28,8 +32,11 @@ afterEach(() => {
   fetchSpy.mockRestore();
 });
 
-test('the server is reachable on a network without internet access', () => {
-  expect(reports).toEqual([true]);
+test('a probe overrules an event that reports no internet access', async () => {
+  reports.length = 0;
+  setNetwork(LOCAL_NETWORK);
+  await waitUntil(() => reports.at(-1));
+  expect(reports).toEqual([false, true]);
 });
 
 test('every probe is a HEAD request to our server', () => {

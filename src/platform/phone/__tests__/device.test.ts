@@ -5,7 +5,9 @@ import { randomValuesModule, systemState } from '@test/support/native/system';
 import { phoneDevice } from '../device';
 
 test('an id is a version 4 UUID of bytes from the native generator', () => {
-  jest.spyOn(randomValuesModule, 'getRandomBase64').mockReturnValueOnce(Buffer.alloc(16, 0x11).toString('base64'));
+  jest
+    .spyOn(randomValuesModule, 'getRandomBase64')
+    .mockReturnValueOnce(Buffer.alloc(16, 0x11).toString('base64'));
   expect(phoneDevice.createUuid()).toBe('11111111-1111-4111-9111-111111111111');
 });
 

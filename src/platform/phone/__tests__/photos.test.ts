@@ -1,6 +1,11 @@
 import { startHttpServer } from '@test/support/httpServer';
 import { DIRECTORIES, fileSystemState, resetFileSystem } from '@test/support/native/fileSystem';
-import { decodeImage, encodeImage, imagePickerState, resetImagePicker } from '@test/support/native/images';
+import {
+  decodeImage,
+  encodeImage,
+  imagePickerState,
+  resetImagePicker,
+} from '@test/support/native/images';
 
 import { phonePhotos } from '../photos';
 
@@ -20,7 +25,12 @@ beforeEach(() => {
 });
 
 test('a photo is stored at 1600 pixels and quality 70, without metadata', async () => {
-  expect(await storePhoto()).toEqual({ hasMetadata: false, height: 1200, quality: 70, width: 1600 });
+  expect(await storePhoto()).toEqual({
+    hasMetadata: false,
+    height: 1200,
+    quality: 70,
+    width: 1600,
+  });
 });
 
 test('a small photo is not enlarged', async () => {
@@ -35,11 +45,15 @@ test('the only remaining copy is outside the purgeable directories', async () =>
 
 test('stored photos are excluded from backups', async () => {
   await storePhoto();
-  expect(fileSystemState.directories.get(PHOTO_DIRECTORY)).toEqual({ NSURLIsExcludedFromBackupKey: true });
+  expect(fileSystemState.directories.get(PHOTO_DIRECTORY)).toEqual({
+    NSURLIsExcludedFromBackupKey: true,
+  });
 });
 
 test('a file name resolves to a URI in the current container', async () => {
-  expect(await phonePhotos.loadFileSource('roof.jpg')).toEqual({ uri: `file://${PHOTO_DIRECTORY}/roof.jpg` });
+  expect(await phonePhotos.loadFileSource('roof.jpg')).toEqual({
+    uri: `file://${PHOTO_DIRECTORY}/roof.jpg`,
+  });
 });
 
 test('a file that is not an image is rejected as unreadable', async () => {

@@ -63,7 +63,10 @@ test('a press reports only the features within the hit radius', async () => {
     properties: { screenPointX: 100, screenPointY: 300 },
   });
   await waitFor(() =>
-    expect(onPress).toHaveBeenCalledWith({ coordinates: POINT, hits: [{ featureId: 'near', sourceId: 'units' }] }),
+    expect(onPress).toHaveBeenCalledWith({
+      coordinates: POINT,
+      hits: [{ featureId: 'near', sourceId: 'units' }],
+    }),
   );
 });
 

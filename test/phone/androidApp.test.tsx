@@ -1,0 +1,8 @@
+/**
+ * @jest-environment node
+ * @jest-environment-options {"customExportConditions": ["android", "react-native", "require"]}
+ */
+
+import { defineAppTests } from './appTests';
+
+defineAppTests('android');

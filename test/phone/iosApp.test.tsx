@@ -1,0 +1,3 @@
+import { defineAppTests } from './appTests';
+
+defineAppTests('ios');
