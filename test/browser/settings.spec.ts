@@ -72,7 +72,7 @@ test('a refused item gives the reason and can be discarded', async ({ openApp, o
   await page.getByRole('button', { name: 'Accept' }).click();
   await setOffline(page, false);
 
-  await page.getByRole('button', { name: '' }).click();
+  await page.getByRole('button', { name: 'Understood' }).click();
   const item = page.getByRole('group', { name: 'Your answer: Accepted' });
   await expect(item).toContainText('already answered or has ended');
   await item.getByRole('button', { name: 'Discard' }).click();
