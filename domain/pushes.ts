@@ -16,7 +16,7 @@ export type PushCategory = (typeof PUSH_CATEGORIES)[number];
 
 /** The screen that a tap opens. */
 export type PushTarget =
-  | { params?: undefined; screen: 'Alerts' | 'BackupRequests' }
+  | { params?: undefined; screen: 'Alerts' | 'NeedsYou' }
   | { params: { channelId: string }; screen: 'Channel' }
   | { params: { operationId: string }; screen: 'Operation' }
   | { params: { taskId: string }; screen: 'Task' };

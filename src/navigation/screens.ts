@@ -11,9 +11,9 @@ import { SignInScreen } from '@/screens/Auth/SignInScreen';
 import { WaitingScreen } from '@/screens/Auth/WaitingScreen';
 import { AddRecipientsScreen } from '@/screens/Dispatch/AddRecipientsScreen';
 import { AssignBackupScreen } from '@/screens/Dispatch/AssignBackupScreen';
-import { BackupRequestsScreen } from '@/screens/Dispatch/BackupRequestsScreen';
 import { EditOperationScreen } from '@/screens/Dispatch/EditOperationScreen';
 import { EditTaskScreen } from '@/screens/Dispatch/EditTaskScreen';
+import { NeedsYouScreen } from '@/screens/Dispatch/NeedsYouScreen';
 import { NewAlertScreen } from '@/screens/Dispatch/NewAlertScreen';
 import { NewOperationScreen } from '@/screens/Dispatch/NewOperationScreen';
 import { NewTaskScreen } from '@/screens/Dispatch/NewTaskScreen';
@@ -40,6 +40,7 @@ import { SettingsBadge } from '@/screens/Settings/SettingsBadge';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { UnsentItemsScreen } from '@/screens/Settings/UnsentItemsScreen';
 import { RequestBackupScreen } from '@/screens/Tasks/RequestBackupScreen';
+import { TasksBadge } from '@/screens/Tasks/TasksBadge';
 import { TaskScreen } from '@/screens/Tasks/TaskScreen';
 import { TasksScreen } from '@/screens/Tasks/TasksScreen';
 import { EditTeamScreen } from '@/screens/Teams/EditTeamScreen';
@@ -62,7 +63,7 @@ export const INACTIVE_MEMBER_SCREENS: ScreenEntry[] = [
 /** In the order of the tab bar. */
 export const TABS: TabEntry[] = [
   { component: MapScreen, icon: MapIcon, name: 'Map', path: 'map' },
-  { component: TasksScreen, icon: ClipboardList, name: 'Tasks', path: 'tasks' },
+  { Badge: TasksBadge, component: TasksScreen, icon: ClipboardList, name: 'Tasks', path: 'tasks' },
   {
     Badge: MessagesBadge,
     component: MessagesScreen,
@@ -97,7 +98,7 @@ export const DETAIL_SCREENS: ScreenEntry[] = [
   { component: ReassignTaskScreen, name: 'ReassignTask', path: 'task/:taskId/reassign' },
   { component: ChannelScreen, name: 'Channel', path: 'channel/:channelId' },
   { component: RequestBackupScreen, name: 'RequestBackup', path: 'task/:taskId/request-backup' },
-  { component: BackupRequestsScreen, name: 'BackupRequests', path: 'backup-requests' },
+  { component: NeedsYouScreen, name: 'NeedsYou', path: 'needs-you' },
   {
     component: AssignBackupScreen,
     name: 'AssignBackup',

@@ -4,7 +4,6 @@ export type ScreenParams = {
   AddRecipients: { operationId: string };
   Alerts: undefined;
   AssignBackup: { requestId: string };
-  BackupRequests: undefined;
   Channel: { channelId: string };
   EditOperation: { operationId: string };
   EditTask: { taskId: string };
@@ -15,6 +14,7 @@ export type ScreenParams = {
   Member: { memberId: string };
   Members: undefined;
   Messages: undefined;
+  NeedsYou: undefined;
   NewAlert: undefined;
   NewOperation: TargetParams | undefined;
   NewReport: undefined;

@@ -19,7 +19,7 @@ test('acceptance check 9: a request for 2 reaches the dispatcher, and assigning 
   await memberPage.getByRole('textbox', { name: 'Note' }).fill('Heavy smoke <b>upstairs</b>');
   await memberPage.getByRole('button', { name: 'Send request' }).click();
 
-  await dispatcherPage.getByRole('button', { name: 'Backup request' }).click();
+  await dispatcherPage.getByRole('button', { name: 'Needs you' }).click();
   const requestCard = dispatcherPage.getByRole('group', { name: 'Elif Kaya' });
   await expect(requestCard).toContainText('0 of 2 assigned');
   await expect(requestCard).toContainText('1.2 km from the target');

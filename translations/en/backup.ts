@@ -8,13 +8,8 @@ export const backup = {
     message: 'Nobody else will be sent. Anyone already assigned keeps their task.',
     title: 'Cancel this backup request?',
   },
-  empty: 'No open requests',
-  emptyHint: 'When someone on a task asks for backup, it appears here.',
   fields: { count: 'People needed', note: 'Note (optional)' },
   forMember: 'Backup for {{name}}',
-  oldest: 'Oldest: {{summary}}',
-  openCount_one: 'Backup request',
-  openCount_other: '{{count}} backup requests',
   position: {
     fix: '{{distance}} from the target at {{time}}',
     hint: 'Dispatchers get your position only if you are sharing it. Otherwise they get the task’s target.',
@@ -30,5 +25,4 @@ export const backup = {
     open: 'Backup request',
   },
   taskTitle: 'Backup: {{title}}',
-  title: 'Backup requests',
 };

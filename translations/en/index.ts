@@ -1,5 +1,6 @@
 import { account } from './account';
 import { alerts } from './alerts';
+import { attention } from './attention';
 import { auth } from './auth';
 import { background } from './background';
 import { backup } from './backup';
@@ -39,6 +40,7 @@ import { validation } from './validation';
 export const en = {
   account,
   alerts,
+  attention,
   auth,
   background,
   backup,

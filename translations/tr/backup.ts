@@ -10,13 +10,8 @@ export const backup: typeof english = {
     message: 'Başka kimse gönderilmeyecek. Atanmış olanların görevi sürer.',
     title: 'Destek talebi iptal edilsin mi?',
   },
-  empty: 'Açık talep yok',
-  emptyHint: 'Görevdeki biri destek istediğinde burada görünür.',
   fields: { count: 'Gereken kişi', note: 'Not (isteğe bağlı)' },
   forMember: '{{name}} için destek',
-  oldest: 'En eskisi: {{summary}}',
-  openCount_one: 'Destek talebi',
-  openCount_other: '{{count}} destek talebi',
   position: {
     fix: 'Hedefe {{distance}} uzaklıkta (saat {{time}})',
     hint: 'Konumunuz sevk görevlilerine yalnızca paylaşıyorsanız iletilir. Aksi hâlde görevin hedefi iletilir.',
@@ -32,5 +27,4 @@ export const backup: typeof english = {
     open: 'Destek talebi',
   },
   taskTitle: 'Destek: {{title}}',
-  title: 'Destek talepleri',
 };

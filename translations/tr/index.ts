@@ -1,6 +1,7 @@
 import type { en } from '../en';
 import { account } from './account';
 import { alerts } from './alerts';
+import { attention } from './attention';
 import { auth } from './auth';
 import { background } from './background';
 import { backup } from './backup';
@@ -40,6 +41,7 @@ import { validation } from './validation';
 export const tr: typeof en = {
   account,
   alerts,
+  attention,
   auth,
   background,
   backup,

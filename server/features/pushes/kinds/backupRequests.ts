@@ -22,7 +22,7 @@ export const pushBackupRequest = defineChangeHandler(
         }),
         isUrgent: true,
         recipientRooms: listDispatcherRooms(row.org_id),
-        target: { screen: 'BackupRequests' },
+        target: { screen: 'NeedsYou' },
         topic,
       });
     }

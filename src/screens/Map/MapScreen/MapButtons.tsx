@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Siren from 'lucide-react-native/icons/siren';
 import Users from 'lucide-react-native/icons/users';
@@ -9,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/assets/theme/metrics';
 import { CountBadge } from '@/components/atoms/CountBadge';
 import { IconButton } from '@/components/atoms/IconButton';
+import { useAttentionItems } from '@/components/organisms/AttentionList/useAttentionItems';
 import { useOpenOperationCount } from '@/hooks/map/useActiveOperation';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRows } from '@/hooks/rows/useRows';
@@ -20,14 +22,20 @@ type Props = {
   onRecenter: () => void;
 };
 
-type CountButtonProps = { count: number; icon: LucideIcon; label: string; onPress: () => void };
+type CountButtonProps = {
+  count: number;
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  tone?: 'accent' | 'danger';
+};
 
-function CountButton({ count, ...buttonProps }: CountButtonProps): ReactElement {
+function CountButton({ count, tone = 'accent', ...buttonProps }: CountButtonProps): ReactElement {
   return (
     <View>
       <IconButton {...buttonProps} variant="surface" />
       <View aria-hidden style={styles.badge}>
-        <CountBadge count={count} tone="accent" />
+        <CountBadge count={count} tone={tone} />
       </View>
     </View>
   );
@@ -38,9 +46,19 @@ export function MapButtons({ children, onOpenUnits, onRecenter }: Props): ReactE
   const navigation = useAppNavigation();
   const unitCount = useRows('units').length;
   const operationCount = useOpenOperationCount();
+  const itemCount = useAttentionItems().length;
 
   return (
     <View style={styles.column}>
+      {itemCount > 0 && (
+        <CountButton
+          count={itemCount}
+          icon={BellRing}
+          label={t('attention.button', { itemCount })}
+          onPress={() => navigation.navigate('NeedsYou')}
+          tone="danger"
+        />
+      )}
       <IconButton
         icon={LocateFixed}
         label={t('map.recenter')}

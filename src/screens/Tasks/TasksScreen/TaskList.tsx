@@ -6,15 +6,14 @@ import type { Task } from '@domain/tasks';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { VirtualList } from '@/components/molecules/VirtualList';
 import { TaskCard } from '@/components/organisms/TaskCard';
-import { useOpenBackupRequests } from '@/hooks/backup/useOpenBackupRequests';
 import { useRowHistory } from '@/hooks/rows/useRowHistory';
 import { useHasRole } from '@/hooks/session/useCurrentMember';
 import type { TaskFilter } from '@/hooks/tasks/taskFilters';
 import { useTasksByFilter } from '@/hooks/tasks/useTasksByFilter';
 
-import { BackupRequestsLink } from './BackupRequestsLink';
 import { FilterChips } from './FilterChips';
 import { HistoryFooter } from './HistoryFooter';
+import { NeedsYouLink } from './NeedsYouLink';
 import { OperationsLink } from './OperationsLink';
 
 function renderTask({ item }: { item: Task }): ReactElement {
@@ -26,18 +25,14 @@ export function TaskList(): ReactElement {
   const [filter, setFilter] = useState<TaskFilter>('open');
   const tasksByFilter = useTasksByFilter();
   const audience = useHasRole('dispatcher') ? 'dispatcher' : 'field';
-  const backupRequests = useOpenBackupRequests();
-  const [oldestRequest] = backupRequests;
   const history = useRowHistory('tasks', {}, filter === 'finished');
   const hasOlderTasks = filter === 'finished' && history.hasMore;
 
   return (
     <>
+      <NeedsYouLink />
       <OperationsLink />
       <FilterChips filter={filter} onChange={setFilter} tasksByFilter={tasksByFilter} />
-      {audience === 'dispatcher' && oldestRequest && (
-        <BackupRequestsLink oldestRequest={oldestRequest} requestCount={backupRequests.length} />
-      )}
       <VirtualList
         data={tasksByFilter[filter]}
         key={filter}

@@ -1,0 +1,61 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@/assets/theme/colors';
+import { SPACING } from '@/assets/theme/metrics';
+import { Button } from '@/components/atoms/Button';
+import { Card } from '@/components/atoms/Card';
+import { IconTile } from '@/components/atoms/IconTile';
+import { ListRow } from '@/components/molecules/ListRow';
+
+type Action = Pick<ComponentProps<typeof Button>, 'disabled' | 'label' | 'loading' | 'onPress'>;
+
+type Props = {
+  /** Shown between the heading and the buttons. */
+  children?: ReactNode;
+  icon: LucideIcon;
+  /** Makes the heading a button that opens the subject. */
+  onPress?: () => void;
+  primaryAction?: Action;
+  secondaryAction?: Action;
+  subtitle: string;
+  title: string;
+  tone: Tone;
+};
+
+export function AttentionCard({
+  children,
+  icon,
+  onPress,
+  primaryAction,
+  secondaryAction,
+  subtitle,
+  title,
+  tone,
+}: Props): ReactElement {
+  return (
+    <Card aria-label={title} tone={tone}>
+      <ListRow
+        leading={<IconTile icon={icon} tone={tone} />}
+        onPress={onPress}
+        subtitle={subtitle}
+        title={title}
+      />
+      {children}
+      {(primaryAction ?? secondaryAction) && (
+        <View style={styles.actions}>
+          {primaryAction && <Button {...primaryAction} style={styles.action} />}
+          {secondaryAction && (
+            <Button {...secondaryAction} style={styles.action} variant="secondary" />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

@@ -1,0 +1,14 @@
+import { useHasRole } from '@/hooks/session/useCurrentMember';
+
+import { compareByUrgency, type AttentionItem } from './attentionItem';
+import { useBackupItems } from './useBackupItems';
+
+/** Most urgent first. Empty for a field member. */
+export function useAttentionItems(): AttentionItem[] {
+  const isDispatcher = useHasRole('dispatcher');
+  const items = [
+    // One hook per feature, in any order.
+    useBackupItems(),
+  ].flat();
+  return isDispatcher ? items.sort(compareByUrgency) : [];
+}
