@@ -10,6 +10,7 @@ import type { Channel, Message, ReadMarker } from './messages';
 import type { Operation } from './operations';
 import type { Organization } from './organizations';
 import type { Report } from './reports';
+import type { Sos } from './sos';
 import type { Task } from './tasks';
 import type { Team } from './teams';
 import type { Unit } from './units';
@@ -28,6 +29,7 @@ export interface RowByCollection {
   organizations: Organization;
   read_markers: ReadMarker;
   reports: Report;
+  sos: Sos;
   tasks: Task;
   teams: Team;
   units: Unit;
@@ -49,6 +51,7 @@ export const EVENT_BY_COLLECTION = {
   organizations: 'organization:change',
   read_markers: 'read_marker:change',
   reports: 'report:change',
+  sos: 'sos:change',
   tasks: 'task:update',
   teams: 'team:change',
   units: 'unit:change',

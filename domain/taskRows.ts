@@ -25,6 +25,7 @@ export function buildOfferedTask(input: TaskInput, author: Author, now: Timestam
     priority: input.priority,
     reassigned_from: null,
     seq: UNSYNCED_SEQ,
+    sos_id: null,
     status: 'offered',
     target_lat: input.target_lat,
     target_lng: input.target_lng,

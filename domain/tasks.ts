@@ -40,6 +40,8 @@ export interface Task extends EtaFields, IncidentDetails, SyncedRow {
   operation_id: null | string;
   /** The task that this one replaces. */
   reassigned_from: null | string;
+  /** Set on the task by which the sender of an SOS shares their position. It has no target. */
+  sos_id: null | string;
   status: TaskStatus;
   /** The time of the last status change. */
   updated_at: Timestamp;
@@ -101,8 +103,8 @@ export function isTravelStatus(status: TaskStatus): boolean {
   return status === 'accepted' || status === 'en_route';
 }
 
-export function canReassignTask(task: Pick<Task, 'status'>): boolean {
-  return task.status === 'declined' || !isFinalStatus(task.status);
+export function canReassignTask(task: Pick<Task, 'sos_id' | 'status'>): boolean {
+  return !task.sos_id && (task.status === 'declined' || !isFinalStatus(task.status));
 }
 
 /** The fields that change when a task moves to `status` at `changedAt`. */

@@ -1,6 +1,6 @@
 import type { EtaFields } from './eta';
 import type { SyncedRow, Timestamp } from './fields';
-import type { TaskStatus } from './tasks';
+import type { Task, TaskStatus } from './tasks';
 import { MINUTE_MS } from './time';
 
 export const STALE_AFTER_MS = 2 * MINUTE_MS;
@@ -31,12 +31,12 @@ export function isPositionStale(recordedAtMs: number, nowMs: number): boolean {
 }
 
 /** The task that a member is working on: one under way before one merely accepted, then the latest. */
-export function pickCurrentTask<Candidate extends { status: TaskStatus; updated_at: Timestamp }>(
+export function pickCurrentTask<Candidate extends Pick<Task, 'sos_id' | 'status' | 'updated_at'>>(
   tasks: readonly Candidate[],
 ): Candidate | undefined {
-  const newestFirst = [...tasks].sort(
-    (a, b) => Date.parse(b.updated_at) - Date.parse(a.updated_at),
-  );
+  const newestFirst = tasks
+    .filter(({ sos_id }) => !sos_id)
+    .sort((a, b) => Date.parse(b.updated_at) - Date.parse(a.updated_at));
   return (
     newestFirst.find(({ status }) => status === 'en_route' || status === 'on_scene') ??
     newestFirst.find(({ status }) => status === 'accepted')

@@ -44,6 +44,11 @@ export function getAudienceCondition(
     case 'member': {
       return isDispatcher ? 'TRUE' : `${audience.column} = acting_member_id()`;
     }
+    case 'members': {
+      return isDispatcher
+        ? 'TRUE'
+        : `acting_member_id() IN (SELECT value FROM json_each(${audience.column}))`;
+    }
     case 'organization': {
       return 'TRUE';
     }
@@ -70,6 +75,10 @@ export function listAudienceRooms(audience: Audience, row: SyncedRow): string[] 
     }
     case 'member': {
       return [...dispatcherRooms, rooms.forActiveMember(id)];
+    }
+    case 'members': {
+      const memberIds = Reflect.get(row, audience.column) as string[];
+      return [...dispatcherRooms, ...memberIds.map((memberId) => rooms.forActiveMember(memberId))];
     }
     case 'owner': {
       return [rooms.forActiveMember(id)];

@@ -5,11 +5,12 @@ import type { CollectionName, RowByCollection } from '@domain/sync';
 type ColumnName<Name extends CollectionName> = Extract<keyof RowByCollection[Name], string>;
 
 /**
- * Who may read a row: everyone, the members of the channel in `column`, or the member in `column`.
+ * Who may read a row: everyone, the members of the channel in `column`, the member in `column`,
+ * or the `members` in its JSON array.
  * Dispatchers and admins read every row of their organization, except another `owner`'s.
  */
 export type Audience =
-  { column: string; kind: 'channel' | 'member' | 'owner' } | { kind: 'organization' };
+  { column: string; kind: 'channel' | 'member' | 'members' | 'owner' } | { kind: 'organization' };
 
 /** Who a row is presented to. `id` is null when one copy goes to every member of a role. */
 export interface Viewer {

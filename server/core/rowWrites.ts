@@ -92,14 +92,18 @@ export function updateRow<Name extends CollectionName>(
 export function createRowOnce<Name extends CollectionName>(
   context: MemberWriteContext,
   name: Name,
-  { authorColumn, id }: { authorColumn: keyof RowByCollection[Name]; id: string },
+  {
+    authorColumn,
+    authorId = context.caller.id,
+    id,
+  }: { authorColumn: keyof RowByCollection[Name]; authorId?: string; id: string },
   createRow: () => RowByCollection[Name],
 ): Created<RowByCollection[Name]> | RowByCollection[Name] {
   const existingRow = findRow(context, name, id);
   if (existingRow === undefined) {
     return new Created(createRow());
   }
-  if (existingRow[authorColumn] !== context.caller.id) {
+  if (existingRow[authorColumn] !== authorId) {
     throw new ApiError('id_taken', `id ${id} is already used in ${name}`, 'id');
   }
   return existingRow;

@@ -20,6 +20,7 @@ import { organizationsCollection, organizationsFeature } from './organizations';
 import { photosFeature } from './photos';
 import { pushesFeature } from './pushes';
 import { reportsCollection, reportsFeature } from './reports';
+import { sosCollection, sosFeature } from './sos';
 import { syncFeature } from './sync';
 import { systemFeature } from './system';
 import { tasksCollection, tasksFeature } from './tasks';
@@ -42,6 +43,7 @@ export const FEATURES: readonly Feature[] = [
   pushesFeature,
   photosFeature,
   reportsFeature,
+  sosFeature,
   syncFeature,
   systemFeature,
   tasksFeature,
@@ -62,6 +64,7 @@ export const COLLECTIONS: CollectionRegistry = {
   organizations: organizationsCollection,
   read_markers: readMarkersCollection,
   reports: reportsCollection,
+  sos: sosCollection,
   tasks: tasksCollection,
   teams: teamsCollection,
   units: unitsCollection,

@@ -28,6 +28,7 @@ import { recipients } from './recipients';
 import { reports } from './reports';
 import { settings } from './settings';
 import { sharing } from './sharing';
+import { sos } from './sos';
 import { tabs } from './tabs';
 import { taskDetail } from './taskDetail';
 import { taskList } from './taskList';
@@ -68,6 +69,7 @@ export const en = {
   reports,
   settings,
   sharing,
+  sos,
   tabs,
   taskDetail,
   taskList,

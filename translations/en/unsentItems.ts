@@ -13,6 +13,7 @@ export const unsentItems = {
   kinds: {
     addFeature: { marker: 'New marker', perimeter: 'New perimeter' },
     acknowledgeAlert: 'Confirm alert',
+    acknowledgeSos: 'Acknowledge SOS',
     addRecipients: 'Add people to operation',
     cancelBackupRequest: 'Cancel backup request',
     changeTaskStatus: 'Task status: {{status}}',

@@ -29,6 +29,7 @@ import { recipients } from './recipients';
 import { reports } from './reports';
 import { settings } from './settings';
 import { sharing } from './sharing';
+import { sos } from './sos';
 import { tabs } from './tabs';
 import { taskDetail } from './taskDetail';
 import { taskList } from './taskList';
@@ -69,6 +70,7 @@ export const tr: typeof en = {
   reports,
   settings,
   sharing,
+  sos,
   tabs,
   taskDetail,
   taskList,

@@ -15,6 +15,7 @@ export const unsentItems: typeof english = {
   kinds: {
     addFeature: { marker: 'Yeni işaret', perimeter: 'Yeni çevre hattı' },
     acknowledgeAlert: 'Uyarı onayı',
+    acknowledgeSos: 'SOS alındı bildirimi',
     addRecipients: 'Operasyona kişi ekleme',
     cancelBackupRequest: 'Destek talebi iptali',
     changeTaskStatus: 'Görev durumu: {{status}}',

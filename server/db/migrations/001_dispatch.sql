@@ -132,6 +132,7 @@ CREATE TABLE tasks (
   backup_of TEXT,
   backup_request_id TEXT,
   reassigned_from TEXT UNIQUE,
+  sos_id TEXT,
   created_by TEXT NOT NULL,
   created_at TEXT NOT NULL,
   accepted_at TEXT,
@@ -144,6 +145,7 @@ CREATE TABLE tasks (
   FOREIGN KEY (org_id, assignee_id) REFERENCES members (org_id, id),
   FOREIGN KEY (org_id, created_by) REFERENCES members (org_id, id),
   FOREIGN KEY (org_id, backup_of) REFERENCES tasks (org_id, id),
+  FOREIGN KEY (org_id, sos_id) REFERENCES sos (org_id, id),
   FOREIGN KEY (org_id, backup_request_id) REFERENCES backup_requests (org_id, id),
   FOREIGN KEY (org_id, reassigned_from) REFERENCES tasks (org_id, id)
 ) STRICT;

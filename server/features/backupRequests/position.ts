@@ -1,34 +1,12 @@
 import { buildBackupPosition, type BackupRequest } from '@domain/backupRequests';
-import { FIX_RETENTION_MS, type FixInput, type PositionFix } from '@domain/fixes';
+import { FIX_RETENTION_MS } from '@domain/fixes';
 import { HOUR_MS, toTimestamp } from '@domain/time';
 import { defineChangeHandler } from '@server/core/changeHandlers';
-import type { MemberWriteContext, WriteContext } from '@server/core/context';
+import type { WriteContext } from '@server/core/context';
 import type { Job } from '@server/core/jobs';
-import { findRow, getRow, selectRows } from '@server/core/rowReads';
+import { getRow, selectRows } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
 import { writeAsSystem } from '@server/core/transactions';
-
-import { storeConsentedFix } from '../fixes/intake';
-
-/** The attached fix if it passes the consent rule, otherwise the fix behind the caller's marker. */
-export function resolveRequesterFix(
-  context: MemberWriteContext,
-  attachedFix: FixInput | null | undefined,
-): null | PositionFix {
-  const { caller, db } = context;
-  const attachedAt = attachedFix ? storeConsentedFix(context, attachedFix)?.recorded_at : null;
-  const recordedAt = attachedAt ?? findRow(context, 'units', caller.id)?.recorded_at;
-  if (!recordedAt) {
-    return null;
-  }
-  // Not an equality: for a fix dated in the future, the unit holds the time of arrival.
-  const fix = db.queryRow<PositionFix>(
-    'SELECT * FROM fixes WHERE member_id = ? AND recorded_at >= ? ORDER BY recorded_at LIMIT 1',
-    caller.id,
-    recordedAt,
-  );
-  return fix ?? null;
-}
 
 function resetPositionsToTarget(context: WriteContext, requests: readonly BackupRequest[]): void {
   for (const { id, task_id } of requests) {

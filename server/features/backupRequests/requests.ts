@@ -13,7 +13,7 @@ import { selectRows } from '@server/core/rowReads';
 import { createRowOnce, insertRow, updateRow, type Created } from '@server/core/rowWrites';
 import { getVisibleRow } from '@server/core/visibleRows';
 
-import { resolveRequesterFix } from './position';
+import { resolveMemberFix } from '../fixes/attachedFix';
 
 export function requestBackup(
   context: MemberWriteContext,
@@ -30,7 +30,7 @@ export function requestBackup(
       const message = `Task ${task.id} is ${task.status}, expected accepted, en_route or on_scene`;
       throw new ApiError(errorCode, message, 'task_id');
     }
-    const fix = resolveRequesterFix(context, input.fix);
+    const fix = resolveMemberFix(context, context.caller.id, input.fix);
     const createdAt = clampTimestamp(at, task.created_at, context.now);
     const request = buildBackupRequest({ ...input, fix }, task, createdAt);
     return insertRow(context, 'backup_requests', request);

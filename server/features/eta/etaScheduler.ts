@@ -51,7 +51,7 @@ export class EtaScheduler {
     } else {
       this.tripsByMemberId.set(task.assignee_id, otherTrips);
     }
-    if (isTravelStatus(task.status)) {
+    if (isTravelStatus(task.status) && !task.sos_id) {
       this.startRefreshIfDue(this.addTrip(task));
     }
   }

@@ -21,7 +21,7 @@ function listTravelTasks(services: Services): Task[] {
         selectRows(context, 'tasks', 'WHERE finished_at IS NULL'),
       ),
     )
-    .filter(({ status }) => isTravelStatus(status));
+    .filter(({ sos_id, status }) => isTravelStatus(status) && !sos_id);
 }
 
 export function startEtaListeners(services: Services): () => Promise<void> {

@@ -4,13 +4,17 @@ import type { RowTables } from '@/types/rows';
 
 import type { ApiClient } from '../apiClient';
 
-/** Highest first. */
-export const WRITE_PRIORITIES = ['urgent', 'position', 'normal', 'bulk'] as const;
+/**
+ * Highest first. An `sos` write aborts other uploads, retries without backoff, and is sent even if
+ * the device cannot store it.
+ */
+export const WRITE_PRIORITIES = ['sos', 'urgent', 'position', 'normal', 'bulk'] as const;
 export type WritePriority = (typeof WRITE_PRIORITIES)[number];
 
 /**
  * Everything that the Outbox needs to know about one kind of write. Payloads are stored on devices,
  * so a released payload type may gain optional fields but must not change otherwise.
+ * An attached fix belongs in the payload's top-level `fix`, which the Outbox checks for consent.
  */
 export interface WriteDefinition<Payload> {
   /** Lays the expected result over a draft of the server's rows, unless they already contradict it. */

@@ -16,7 +16,7 @@ export function useTaskEta(task: Task): null | TaskEta {
   const { formatEta } = useFormatters();
   const unit = useLiveUnit(task.assignee_id);
   const nowMs = useNow(REFRESH_INTERVAL_MS);
-  if (!isTravelStatus(task.status)) {
+  if (!isTravelStatus(task.status) || task.sos_id) {
     return null;
   }
   if (unit?.sharing_enabled === false) {

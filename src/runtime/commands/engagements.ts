@@ -7,8 +7,8 @@ import { createLaterTimestamp } from '@domain/time';
 import { toEngagementReference } from '@/data/writes/engagementReference';
 import { selectEngagementSubject, selectOwnEngagements } from '@/store/selectors/sharing';
 
+import { requestMissingLocation } from '../sharingConsent';
 import type { Runtime } from '../types';
-import { startLocationRequest } from './profile';
 
 function respondToOffer(
   { clock, sessions, store }: Runtime,
@@ -27,18 +27,6 @@ function respondToOffer(
       payload,
       selectEngagementSubject(store.getState(), offer)?.title ?? '',
     );
-}
-
-/** Both phone systems can also prompt to raise an approximate location to a precise one. */
-async function requestMissingLocation(runtime: Runtime): Promise<void> {
-  const grants = await runtime.platform.permissions.getLocationGrants();
-  const isApproximate = grants !== null && grants.foreground && !grants.precise;
-  if (
-    isApproximate ||
-    runtime.store.getState().deviceStatus.locationPermission === 'undetermined'
-  ) {
-    await startLocationRequest(runtime);
-  }
 }
 
 /** The acceptance is recorded whatever the member then answers to the system's location prompt. */

@@ -7,6 +7,7 @@ import * as messages from './messages';
 import * as operations from './operations';
 import * as profile from './profile';
 import * as reports from './reports';
+import * as sos from './sos';
 import * as standDowns from './standDowns';
 import * as tasks from './tasks';
 import * as unsentItems from './unsentItems';
@@ -22,6 +23,7 @@ const COMMANDS = {
   ...profile,
   ...standDowns,
   ...reports,
+  ...sos,
   ...tasks,
   ...unsentItems,
 };

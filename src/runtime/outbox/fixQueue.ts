@@ -1,16 +1,16 @@
 import { getBackoffMs } from '@domain/backoff';
 import type { FixInput } from '@domain/fixes';
-import type { ApiClient } from '@/data/apiClient';
 import { postFixes } from '@/data/services/fixes';
 import type { RootState } from '@/store/createStore';
 import { selectIsOnlineAndActive } from '@/store/selectors/connection';
 import { selectUnsentRowIds } from '@/store/selectors/outbox';
-import { selectCurrentMember, selectRow } from '@/store/selectors/rows';
+import { selectCurrentMember } from '@/store/selectors/rows';
 import { outboxActions } from '@/store/slices/outbox';
 
 import type { SessionContext } from '../sessionContext';
+import { selectIsFixConsented } from './fixConsent';
 import { RecordStorage } from './recordStorage';
-import type { Upload } from './upload';
+import type { Upload, UploadAttempt } from './upload';
 
 /** About 40 kB, which a weak link delivers well within the request timeout. */
 const BACKLOG_BATCH_SIZE = 200;
@@ -29,17 +29,6 @@ function selectIsSharingSettled(state: RootState): boolean {
 /** Being online implies a finished sync, so ended engagements are known before any fix goes out. */
 export function selectCanUploadFixes(state: RootState): boolean {
   return selectIsOnlineAndActive(state) && selectIsSharingSettled(state);
-}
-
-/** False if the fix's Accept was refused, or it was recorded after an ending that we learned of later. */
-function selectIsFixConsented(state: RootState, { engagement_id, recorded_at }: FixInput): boolean {
-  const engagement = selectRow(state, 'engagements', engagement_id);
-  // The server decides about an engagement that is too old for the cache.
-  if (engagement === undefined) {
-    return true;
-  }
-  const { accepted_at, ended_at } = engagement;
-  return accepted_at !== null && (ended_at === null || recorded_at <= ended_at);
 }
 
 /** Queued fixes. The newest goes first and alone; the backlog follows in batches. */
@@ -81,7 +70,8 @@ export class FixQueue {
           (record) => !this.inFlight.has(record) && !unsentRowIds.has(record.fix.engagement_id),
         )
         .slice(0, BACKLOG_BATCH_SIZE);
-      const runUpload = (api: ApiClient): Promise<void> => this.sendRecords(api, records);
+      const runUpload = (attempt: UploadAttempt): Promise<void> =>
+        this.sendRecords(attempt, records);
       return records.length === 0
         ? []
         : [{ dueAtMs: this.nextTryAtMs, key: `fixes:${priority}`, priority, runUpload }];
@@ -118,7 +108,7 @@ export class FixQueue {
     );
   }
 
-  private async sendRecords(api: ApiClient, records: FixRecord[]): Promise<void> {
+  private async sendRecords(attempt: UploadAttempt, records: FixRecord[]): Promise<void> {
     const { clock, store } = this.context;
     for (const record of records) {
       this.inFlight.add(record);
@@ -128,7 +118,7 @@ export class FixQueue {
         .map(({ fix }) => fix)
         .filter((fix) => selectIsFixConsented(store.getState(), fix));
       if (fixes.length > 0) {
-        await postFixes(api, fixes);
+        await postFixes(attempt.api, fixes);
       }
       this.resetBackoff();
       // A switch-off may have overtaken this request and made the server drop it. Then it waits.
@@ -136,8 +126,10 @@ export class FixQueue {
         await this.deleteRecords(records);
       }
     } catch {
-      this.failureCount += 1;
-      this.nextTryAtMs = clock.now() + getBackoffMs(this.failureCount);
+      if (!attempt.isPreempted) {
+        this.failureCount += 1;
+        this.nextTryAtMs = clock.now() + getBackoffMs(this.failureCount);
+      }
     }
     for (const record of records) {
       this.inFlight.delete(record);

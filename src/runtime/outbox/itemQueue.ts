@@ -1,6 +1,6 @@
 import { getBackoffMs } from '@domain/backoff';
-import { MINUTE_MS, toTimestamp } from '@domain/time';
-import { withRequestOptions, type ApiClient } from '@/data/apiClient';
+import { MINUTE_MS, SECOND_MS, toTimestamp } from '@domain/time';
+import { withRequestOptions } from '@/data/apiClient';
 import { toRequestError, type RequestError } from '@/data/requestError';
 import { getWriteDefinition } from '@/data/writes';
 import { findPendingPhotoId, listItemPhotoIds } from '@/store/selectors/reports';
@@ -9,12 +9,18 @@ import { outboxActions, type OutboxItem } from '@/store/slices/outbox';
 
 import type { SessionContext } from '../sessionContext';
 import type { Synchronizer } from '../sync/synchronizer';
+import { removeUnconsentedFix } from './fixConsent';
 import { listUnblockedItems } from './itemOrder';
 import type { PhotoFiles } from './photoFiles';
 import { RecordStorage } from './recordStorage';
-import type { Upload } from './upload';
+import type { Upload, UploadAttempt } from './upload';
 
 const MAX_UNCONFIRMED_WAIT_MS = 10 * MINUTE_MS;
+const SOS_RETRY_DELAY_MS = 3 * SECOND_MS;
+
+function isSosItem({ kind }: OutboxItem): boolean {
+  return getWriteDefinition(kind).priority === 'sos';
+}
 
 /** Every queued write except fixes. */
 export class ItemQueue {
@@ -34,7 +40,10 @@ export class ItemQueue {
     });
   }
 
-  /** Resolves once the item is on the device's disk. If that fails, only a withdrawal of consent is queued. */
+  /**
+   * Resolves once the item is on the device's disk. If that fails, an SOS or a withdrawal of consent
+   * is queued in memory, and only the SOS resolves.
+   */
   async addItem(fields: Pick<OutboxItem, 'kind' | 'payload' | 'summary'>): Promise<void> {
     this.lastOrdinal += 1;
     const item = {
@@ -49,7 +58,9 @@ export class ItemQueue {
       if (getWriteDefinition(item.kind).withdrawsConsent?.(item.payload)) {
         this.setItems([...this.items, item]);
       }
-      throw error;
+      if (!isSosItem(item)) {
+        throw error;
+      }
     }
     this.setItems([...this.items, item]);
   }
@@ -109,9 +120,9 @@ export class ItemQueue {
     return photoId === undefined
       ? {
           priority: getWriteDefinition(item.kind).priority,
-          runUpload: (api) => this.sendItem(api, item),
+          runUpload: (attempt) => this.sendItem(attempt, item),
         }
-      : { priority: 'bulk', runUpload: (api) => this.sendPhoto(api, item, photoId) };
+      : { priority: 'bulk', runUpload: (attempt) => this.sendPhoto(attempt, item, photoId) };
   }
 
   private async recordFailure(item: OutboxItem, error: RequestError): Promise<void> {
@@ -119,7 +130,8 @@ export class ItemQueue {
     const isSessionRefused = error.code === 'unauthenticated' || error.code === 'member_inactive';
     if (error.isRetryable || isSessionRefused) {
       const attempts = item.attempts + 1;
-      const next_try_at = toTimestamp(this.context.clock.now() + getBackoffMs(attempts));
+      const delayMs = isSosItem(item) ? SOS_RETRY_DELAY_MS : getBackoffMs(attempts);
+      const next_try_at = toTimestamp(this.context.clock.now() + delayMs);
       await this.saveChange(item.id, { attempts, error_code: error.code, next_try_at });
     } else {
       await this.saveChange(item.id, { error_code: error.code, state: 'refused' });
@@ -137,7 +149,7 @@ export class ItemQueue {
     }
   }
 
-  private async sendItem(api: ApiClient, item: OutboxItem): Promise<void> {
+  private async sendItem(attempt: UploadAttempt, item: OutboxItem): Promise<void> {
     const { clock, store } = this.context;
     const { hasSideEffects, isTimeSensitive, sendWrite } = getWriteDefinition(item.kind);
     if (isTimeSensitive && clock.now() - Date.parse(item.queued_at) > MAX_UNCONFIRMED_WAIT_MS) {
@@ -148,8 +160,8 @@ export class ItemQueue {
     const deleteItem = (): void => void this.deleteItem(item.id);
     try {
       const rows = await sendWrite(
-        withRequestOptions(api, { headers: { 'Idempotency-Key': item.id } }),
-        item.payload,
+        withRequestOptions(attempt.api, { headers: { 'Idempotency-Key': item.id } }),
+        removeUnconsentedFix(store.getState(), item.payload),
       );
       if (hasSideEffects) {
         // The reply alone would show half of the change, such as a completed task that still shares.
@@ -160,13 +172,19 @@ export class ItemQueue {
         deleteItem();
       }
     } catch (error) {
-      await this.recordFailure(item, toRequestError(error));
+      if (!attempt.isPreempted) {
+        await this.recordFailure(item, toRequestError(error));
+      }
     }
   }
 
-  private async sendPhoto(api: ApiClient, item: OutboxItem, photoId: string): Promise<void> {
+  private async sendPhoto(
+    attempt: UploadAttempt,
+    item: OutboxItem,
+    photoId: string,
+  ): Promise<void> {
     try {
-      await this.photoFiles.uploadPhoto(api, photoId);
+      await this.photoFiles.uploadPhoto(attempt.api, photoId);
       await this.saveChange(item.id, {
         attempts: 0,
         error_code: null,
@@ -174,7 +192,9 @@ export class ItemQueue {
         uploaded_photo_count: item.uploaded_photo_count + 1,
       });
     } catch (error) {
-      await this.recordFailure(item, toRequestError(error));
+      if (!attempt.isPreempted) {
+        await this.recordFailure(item, toRequestError(error));
+      }
     }
   }
 

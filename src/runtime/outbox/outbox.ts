@@ -54,7 +54,7 @@ export class Outbox {
     this.scheduler.startDueUploads();
   }
 
-  /** Rejects with `device_storage` if the write could not be stored. A withdrawal of consent still applies. */
+  /** Rejects with `device_storage` if a write other than an SOS could not be stored. A withdrawal of consent still applies. */
   async enqueueWrite<Kind extends WriteKind>(
     kind: Kind,
     payload: WritePayload<Kind>,

@@ -1,6 +1,12 @@
 import type { ApiClient } from '@/data/apiClient';
 import type { WritePriority } from '@/data/writes/writeDefinition';
 
+export interface UploadAttempt {
+  api: ApiClient;
+  /** Set when an SOS aborts the request. That is not a failure, so no backoff follows. */
+  isPreempted: boolean;
+}
+
 /** One request that a queue is ready to make. */
 export interface Upload {
   /** Server time. The upload does not start before it. */
@@ -9,5 +15,5 @@ export interface Upload {
   key: string;
   priority: WritePriority;
   /** Never rejects: the queue records the outcome. */
-  runUpload: (api: ApiClient) => Promise<void>;
+  runUpload: (attempt: UploadAttempt) => Promise<void>;
 }

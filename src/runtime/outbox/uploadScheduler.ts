@@ -2,14 +2,22 @@ import { withRequestOptions } from '@/data/apiClient';
 import { WRITE_PRIORITIES, type WritePriority } from '@/data/writes/writeDefinition';
 
 import type { SessionContext } from '../sessionContext';
-import type { Upload } from './upload';
+import type { Upload, UploadAttempt } from './upload';
 
 const MAX_CONCURRENT_UPLOADS: Record<WritePriority, number> = {
   bulk: 1,
   normal: 2,
   position: 1,
+  sos: 3,
   urgent: 3,
 };
+
+interface RunningUpload {
+  abortController: AbortController;
+  attempt: UploadAttempt;
+  finished: Promise<void>;
+  upload: Upload;
+}
 
 function getRank({ priority }: Upload): number {
   return WRITE_PRIORITIES.indexOf(priority);
@@ -18,10 +26,7 @@ function getRank({ priority }: Upload): number {
 /** Starts uploads in priority order. One waits for more urgent ones, never for less urgent ones. */
 export class UploadScheduler {
   private isStopped = false;
-  private readonly running = new Map<
-    string,
-    { abortController: AbortController; finished: Promise<void>; upload: Upload }
-  >();
+  private readonly running = new Map<string, RunningUpload>();
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -71,7 +76,9 @@ export class UploadScheduler {
   }
 
   async waitForUrgentUploads(): Promise<void> {
-    const entry = [...this.running.values()].find(({ upload }) => upload.priority === 'urgent');
+    const entry = [...this.running.values()].find(
+      ({ upload }) => upload.priority === 'sos' || upload.priority === 'urgent',
+    );
     if (entry) {
       await entry.finished;
       // Its end may have started the next one.
@@ -89,12 +96,25 @@ export class UploadScheduler {
     );
   }
 
+  /** Frees the whole link for an SOS. */
+  private preemptUploads(): void {
+    for (const { abortController, attempt, upload } of this.running.values()) {
+      if (upload.priority !== 'sos') {
+        attempt.isPreempted = true;
+        abortController.abort();
+      }
+    }
+  }
+
   private async runUpload(upload: Upload): Promise<void> {
+    if (upload.priority === 'sos') {
+      this.preemptUploads();
+    }
     const abortController = new AbortController();
-    const finished = upload.runUpload(
-      withRequestOptions(this.context.api, { signal: abortController.signal }),
-    );
-    this.running.set(upload.key, { abortController, finished, upload });
+    const api = withRequestOptions(this.context.api, { signal: abortController.signal });
+    const attempt = { api, isPreempted: false };
+    const finished = upload.runUpload(attempt);
+    this.running.set(upload.key, { abortController, attempt, finished, upload });
     await finished;
     this.running.delete(upload.key);
     this.startDueUploads();

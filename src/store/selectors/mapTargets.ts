@@ -35,7 +35,7 @@ export const selectMapTargets = createSelector(
   (operations, tasks) => [
     ...operations.map((operation) => toMapTarget(operation, 'operation')),
     ...tasks
-      .filter(({ status }) => !isFinalStatus(status))
+      .filter(({ sos_id, status }) => !sos_id && !isFinalStatus(status))
       .map((task) => toMapTarget(task, 'task')),
   ],
 );

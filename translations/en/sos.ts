@@ -1,0 +1,47 @@
+export const sos = {
+  acknowledge: 'Acknowledge',
+  acknowledgementUnsent: 'Your acknowledgement is not sent yet',
+  buttonHint: 'Hold to send, or activate and confirm',
+  clear: {
+    action: 'Clear SOS',
+    keep: 'Keep it open',
+    message: 'The alarm ends for everyone. Clear it only when {{name}} is safe.',
+    title: 'Clear this SOS?',
+  },
+  dismiss: 'I have seen this',
+  empty: 'No open SOS',
+  explanation:
+    'Hold the SOS button for 1.5 seconds, or send it from here. It alarms your dispatchers and everyone in your operation.',
+  explanationTitle: 'Send an SOS?',
+  from: 'SOS from {{name}}',
+  needsHelp: 'Needs help now.',
+  noPosition: 'No position',
+  open: 'View',
+  ownStatus: {
+    acknowledged: 'SOS acknowledged by {{name}}',
+    sent: 'SOS sent, not acknowledged yet',
+    unsent: 'SOS not sent yet',
+  },
+  ownTitle: 'Your SOS',
+  position: 'Position from {{age}}',
+  raised: 'Raised {{age}}',
+  retrying: 'Kerteriz tries again every few seconds. Use your radio too.',
+  sendNow: 'Send SOS now',
+  several: 'SOS from {{memberCount}} members',
+  share: 'Share my position',
+  shareHint: 'Your organization sees your position until this SOS ends.',
+  shareHintSwitchedOff:
+    'This also turns location sharing back on in Settings. Your organization sees your position while this SOS, or anything else you accepted, lasts.',
+  status: {
+    acknowledged: 'Acknowledged by {{name}}',
+    cleared: 'Cleared by {{name}}',
+    sent: 'Not acknowledged yet',
+  },
+  title: 'SOS',
+  withdraw: {
+    action: 'Withdraw SOS',
+    keep: 'I still need help',
+    message: 'The alarm ends for everyone. Withdraw it only if you are safe.',
+    title: 'Withdraw your SOS?',
+  },
+};
