@@ -1,3 +1,4 @@
+import type { ContactFrame } from './contact';
 import type { ErrorBody } from './errors';
 import type { FixFrame } from './fixFrames';
 import type { Message, MessageInput } from './messages';
@@ -11,6 +12,8 @@ type RowEvents = {
 };
 
 export interface ServerToClientEvents extends RowEvents {
+  /** Paused and resumed together with `fix`. */
+  contact: (frame: ContactFrame) => void;
   fix: (frame: FixFrame) => void;
   /** Sent again on each connect until the session acks it. So is `push:withdraw`. */
   push: (push: Push, acknowledge: () => void) => void;

@@ -1,3 +1,4 @@
+import type { UnitContact } from './contact';
 import type { EtaFields } from './eta';
 import type { SyncedRow, Timestamp } from './fields';
 import type { Task, TaskStatus } from './tasks';
@@ -7,9 +8,12 @@ export const STALE_AFTER_MS = 2 * MINUTE_MS;
 
 /**
  * A member with an accepted engagement. `id` equals `member_id`. A new fix changes the position
- * without changing `seq`: positions travel in `fix` frames and in `GET /units`.
+ * without changing `seq`: positions travel in `fix` frames and in `GET /units`. So does a
+ * contact, in `contact` frames.
  */
-export interface Unit extends EtaFields, SyncedRow {
+export interface Unit extends EtaFields, SyncedRow, UnitContact {
+  /** Set from when the contact timeout expires until the next contact. */
+  contact_lost_at: null | Timestamp;
   /** Set when the member's last accepted engagement ends. */
   deleted_at: null | Timestamp;
   lat: null | number;
@@ -19,6 +23,8 @@ export interface Unit extends EtaFields, SyncedRow {
   operation_ids: string[];
   recorded_at: null | Timestamp;
   sharing_enabled: boolean;
+  /** When the server learned that consent holds. Null while it does not. */
+  sharing_started_at: null | Timestamp;
   task_id: null | string;
   task_status: null | TaskStatus;
   task_title: null | string;

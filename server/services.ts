@@ -10,6 +10,7 @@ export function createServices(dependencies: Dependencies): Services {
     changeHandlers: FEATURES.flatMap(({ changeHandlers = [] }) => changeHandlers),
     collections: COLLECTIONS,
     events: new EventEmitter(),
+    startedAtMs: dependencies.clock.now(),
     writeQueue: new WriteQueue(dependencies.db),
   };
 }

@@ -32,6 +32,7 @@ export interface Services extends Dependencies {
   changeHandlers: readonly ChangeHandler[];
   collections: CollectionRegistry;
   events: EventEmitter<ServerEvents>;
+  startedAtMs: number;
   writeQueue: WriteQueue;
 }
 

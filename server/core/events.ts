@@ -1,3 +1,4 @@
+import type { ContactFrame } from '@domain/contact';
 import type { UnitPosition } from '@domain/fixFrames';
 import type { CollectionName, RowByCollection } from '@domain/sync';
 
@@ -20,5 +21,6 @@ export interface ServerEvents {
   pushStored: [room: string];
   rowChanged: [change: RowChange];
   sessionEnded: [sessionId: string];
+  unitContacted: [orgId: string, memberId: string, contact: ContactFrame[number]];
   unitMoved: [orgId: string, memberId: string, position: UnitPosition];
 }

@@ -13,6 +13,7 @@ import type { KeyValueStorage } from '@/platform/types';
 import { fillMissingKeys } from './fillMissingKeys';
 import { cacheReducer, restoreCache } from './slices/cache';
 import { deviceStatusReducer } from './slices/deviceStatus';
+import { liveContactsReducer } from './slices/liveContacts';
 import { livePositionsReducer } from './slices/livePositions';
 import { messagingReducer } from './slices/messaging';
 import { outboxReducer } from './slices/outbox';
@@ -28,6 +29,7 @@ const CACHE_WRITE_INTERVAL_MS = 1000;
 const reducers = {
   cache: cacheReducer,
   deviceStatus: deviceStatusReducer,
+  liveContacts: liveContactsReducer,
   livePositions: livePositionsReducer,
   messaging: messagingReducer,
   outbox: outboxReducer,

@@ -3,12 +3,13 @@ import { COLLECTION_NAMES, type RowBatch } from '@domain/sync';
 import type { Unit } from '@domain/units';
 import type { RowTables } from '@/types/rows';
 
-type VersionedRow = Partial<Pick<Unit, 'recorded_at'>> & SyncedRow;
+type VersionedRow = Partial<Pick<Unit, 'contact_at' | 'recorded_at'>> & SyncedRow;
 
-/** The higher `seq` wins. A unit moves without a new `seq`, so its position's time breaks a tie. */
+/** The higher `seq` wins. Fixes and contacts leave a unit's `seq` unchanged, so their times break a tie. */
 function isNewerRow(row: VersionedRow, knownRow: undefined | VersionedRow): boolean {
   if (knownRow?.seq === row.seq) {
-    return (row.recorded_at ?? '') > (knownRow.recorded_at ?? '');
+    const column = row.recorded_at === knownRow.recorded_at ? 'contact_at' : 'recorded_at';
+    return (row[column] ?? '') > (knownRow[column] ?? '');
   }
   return knownRow === undefined || row.seq > knownRow.seq;
 }

@@ -6,6 +6,7 @@ import { background } from './background';
 import { backup } from './backup';
 import { common } from './common';
 import { connection } from './connection';
+import { contact } from './contact';
 import { discard } from './discard';
 import { dispatch } from './dispatch';
 import { errors } from './errors';
@@ -47,6 +48,7 @@ export const en = {
   backup,
   common,
   connection,
+  contact,
   discard,
   dispatch,
   errors,

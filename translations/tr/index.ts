@@ -7,6 +7,7 @@ import { background } from './background';
 import { backup } from './backup';
 import { common } from './common';
 import { connection } from './connection';
+import { contact } from './contact';
 import { discard } from './discard';
 import { dispatch } from './dispatch';
 import { errors } from './errors';
@@ -48,6 +49,7 @@ export const tr: typeof en = {
   backup,
   common,
   connection,
+  contact,
   discard,
   dispatch,
   errors,

@@ -249,7 +249,14 @@ CREATE TABLE units (
   lat REAL,
   lng REAL,
   recorded_at TEXT,
+  sharing_started_at TEXT,
+  -- Not indexed, because every fix changes it.
+  contact_at TEXT,
+  contact_lost_at TEXT,
+  -- JSON: the latest DeviceReport
+  device_report TEXT,
   deleted_at TEXT,
+  CHECK (sharing_started_at IS NOT NULL OR coalesce(contact_at, contact_lost_at, device_report) IS NULL),
   UNIQUE (org_id, unit_number),
   FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id)
 ) STRICT;

@@ -9,6 +9,7 @@ import {
 import type { MemberWriteContext } from '@server/core/context';
 import { getTriggerMessage } from '@server/db/sqliteErrors';
 
+import { recordContact } from '../units/contact';
 import { moveUnit } from '../units/moveUnit';
 import { isPastRetention } from './retention';
 
@@ -72,6 +73,8 @@ export function storeFixBatch(
   }
   if (newestFix) {
     moveUnit(context, newestFix);
+  } else if (candidates.length > 0) {
+    recordContact(context);
   }
   return { dropped, stored: candidates.length - dropped.length };
 }

@@ -1,3 +1,4 @@
+import { deviceReportSchema } from '@domain/contact';
 import type { Page } from '@domain/fields';
 import type { Unit } from '@domain/units';
 import { defineChangeHandler } from '@server/core/changeHandlers';
@@ -6,13 +7,15 @@ import { selectRows } from '@server/core/rowReads';
 import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
+import { recordContact } from './contact';
+import { lostContactJob, pushLostContact } from './lostContact';
 import { refreshUnit } from './refreshUnit';
 
 export const unitsCollection: Collection<'units'> = {
   name: 'units',
   audience: { kind: 'organization' },
   booleanColumns: ['eta_approx', 'sharing_enabled'],
-  jsonColumns: ['operation_ids'],
+  jsonColumns: ['device_report', 'operation_ids'],
   snapshot: { condition: 'deleted_at IS NULL', recentCount: 0 },
   sortColumn: 'unit_number',
 };
@@ -28,8 +31,20 @@ export const unitsFeature: Feature = {
     defineChangeHandler('tasks', (context, { row }) => {
       refreshUnit(context, row.assignee_id);
     }),
+    pushLostContact,
   ],
+  jobs: [lostContactJob],
   routes: [
+    defineRoute({
+      method: 'put',
+      path: '/device-report',
+      summary:
+        "Report your device's GPS, permission and battery state. Stored only while you are sharing",
+      access: 'field',
+      body: deviceReportSchema,
+      handle: ({ body, runWrite }) =>
+        runWrite((context) => ({ is_stored: recordContact(context, body) })),
+    }),
     defineRoute({
       method: 'get',
       path: '/units',

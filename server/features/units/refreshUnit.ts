@@ -5,6 +5,12 @@ import { findRow, selectRows } from '@server/core/rowReads';
 import { insertRow, updateRow } from '@server/core/rowWrites';
 
 const NO_POSITION = { lat: null, lng: null, recorded_at: null };
+const NO_CONTACT = {
+  contact_at: null,
+  contact_lost_at: null,
+  device_report: null,
+  sharing_started_at: null,
+};
 
 function describeCurrentTask(context: WriteContext, memberId: string): Partial<Unit> {
   const task = pickCurrentTask(
@@ -22,7 +28,7 @@ function describeCurrentTask(context: WriteContext, memberId: string): Partial<U
   };
 }
 
-/** Derives a member's unit from their engagements and tasks. Without consent it loses its position. */
+/** Derives a member's unit from their engagements and tasks. Without consent it loses its position and contact. */
 export function refreshUnit(context: WriteContext, memberId: string): void {
   const { db, now } = context;
   const engagements = selectRows(
@@ -41,7 +47,9 @@ export function refreshUnit(context: WriteContext, memberId: string): void {
   const isSharingEnabled = findRow(context, 'members', memberId)?.sharing_enabled ?? false;
   const fields: Partial<Unit> = {
     ...describeCurrentTask(context, memberId),
-    ...(isEngaged && isSharingEnabled ? {} : { ...NO_POSITION, ...NO_ETA }),
+    ...(isEngaged && isSharingEnabled
+      ? { sharing_started_at: unit?.sharing_started_at ?? now }
+      : { ...NO_POSITION, ...NO_ETA, ...NO_CONTACT }),
     deleted_at: isEngaged ? null : now,
     operation_ids: [
       ...new Set(engagements.flatMap(({ operation_id }) => operation_id ?? [])),

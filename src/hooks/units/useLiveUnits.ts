@@ -8,7 +8,7 @@ import { useIsScreenVisible } from '../navigation/useIsScreenVisible';
 import { useAppSelector } from '../runtime/useAppSelector';
 import { useRuntime } from '../runtime/useRuntime';
 
-function usePositionFeed(isNeeded: boolean): void {
+export function usePositionFeed(isNeeded: boolean): void {
   const { sessions } = useRuntime();
   useEffect(
     () => (isNeeded ? sessions.findSession()?.positionFeed.addViewer() : undefined),

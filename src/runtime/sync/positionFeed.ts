@@ -1,3 +1,4 @@
+import type { ContactFrame } from '@domain/contact';
 import { decodeFixFrame, type FixFrame } from '@domain/fixFrames';
 import { SECOND_MS, toTimestamp } from '@domain/time';
 import { fetchUnits } from '@/data/services/units';
@@ -6,6 +7,7 @@ import type { RootState } from '@/store/createStore';
 import { selectIsOnlineAndActive } from '@/store/selectors/connection';
 import { selectLiveUnits, selectUnitsByNumber } from '@/store/selectors/units';
 import { cacheActions } from '@/store/slices/cache';
+import { liveContactsActions, type LiveContact } from '@/store/slices/liveContacts';
 import { livePositionsActions, type LivePosition } from '@/store/slices/livePositions';
 import { watchSelector } from '@/store/watchSelector';
 
@@ -17,7 +19,7 @@ function selectCanShowFrames(state: RootState): boolean {
   return selectIsOnlineAndActive(state) && state.deviceStatus.isForeground;
 }
 
-/** Receives `fix` frames only while a screen that shows positions is visible. */
+/** Receives `fix` and `contact` frames only while a screen that shows positions is visible. */
 export class PositionFeed {
   private viewerCount = 0;
 
@@ -25,6 +27,9 @@ export class PositionFeed {
     const { addCleanup, socket, store } = context;
     socket.on('fix', (frame) => {
       this.applyFrame(frame);
+    });
+    socket.on('contact', (frame) => {
+      this.applyContactFrame(frame);
     });
     // The server starts every socket with frames on.
     socket.on('connect', () => {
@@ -45,6 +50,19 @@ export class PositionFeed {
     return () => {
       this.changeViewerCount(-1);
     };
+  }
+
+  private applyContactFrame(frame: ContactFrame): void {
+    const { store } = this.context;
+    const unitsByNumber = selectUnitsByNumber(store.getState());
+    const contacts: Record<string, LiveContact> = {};
+    for (const [unitNumber, contactAtMs, report] of frame) {
+      const unit = unitsByNumber.get(unitNumber);
+      if (unit?.sharing_enabled) {
+        contacts[unit.id] = { contact_at: toTimestamp(contactAtMs), device_report: report };
+      }
+    }
+    store.dispatch(liveContactsActions.received(contacts));
   }
 
   private applyFrame(frame: FixFrame): void {

@@ -1,8 +1,10 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
+import type { Timestamp } from '@domain/fields';
 import type { Unit } from '@domain/units';
 
 import type { RootState } from '../createStore';
+import type { LiveContact } from '../slices/liveContacts';
 import type { LivePosition } from '../slices/livePositions';
 import { selectRow, selectRows } from './rows';
 
@@ -13,12 +15,27 @@ const applyLivePosition = weakMapMemoize((unit: Unit, position: LivePosition | u
     : unit,
 );
 
+const applyLiveContact = weakMapMemoize((unit: Unit, contact: LiveContact | undefined): Unit =>
+  contact &&
+  unit.sharing_started_at &&
+  contact.contact_at >= (unit.contact_at ?? unit.sharing_started_at)
+    ? { ...unit, ...contact }
+    : unit,
+);
+
 const selectUnitRows = (state: RootState): readonly Unit[] => selectRows(state, 'units');
 
 /** Every unit at its newest known position. Changes with each `fix` frame. */
 export const selectLiveUnits = createSelector(
-  [selectUnitRows, (state: RootState) => state.livePositions],
-  (units, positions) => units.map((unit) => applyLivePosition(unit, positions[unit.id])),
+  [
+    selectUnitRows,
+    (state: RootState) => state.livePositions,
+    (state: RootState) => state.liveContacts,
+  ],
+  (units, positions, contacts) =>
+    units.map((unit) =>
+      applyLivePosition(applyLiveContact(unit, contacts[unit.id]), positions[unit.id]),
+    ),
 );
 
 export function selectLiveUnit(
@@ -26,7 +43,19 @@ export function selectLiveUnit(
   memberId: null | string | undefined,
 ): undefined | Unit {
   const unit = selectRow(state, 'units', memberId);
-  return unit && applyLivePosition(unit, state.livePositions[unit.id]);
+  return (
+    unit &&
+    applyLivePosition(
+      applyLiveContact(unit, state.liveContacts[unit.id]),
+      state.livePositions[unit.id],
+    )
+  );
+}
+
+export function selectLastContactAt(state: RootState, memberId: string): null | Timestamp {
+  const { contact_at = null, recorded_at = null } = selectLiveUnit(state, memberId) ?? {};
+  // A `fix` frame carries no arrival time, but a fix cannot arrive before it is recorded.
+  return (recorded_at ?? '') > (contact_at ?? '') ? recorded_at : contact_at;
 }
 
 export const selectUnitsByNumber = createSelector(
