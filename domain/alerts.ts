@@ -9,9 +9,13 @@ import {
   type SyncedRow,
   type Timestamp,
 } from './fields';
+import type { Operation } from './operations';
+import { HOUR_MS } from './time';
 
 export const ALERT_LEVELS = ['info', 'warning', 'critical'] as const;
 export const MAX_ALERT_LENGTH = 2000;
+/** How long a critical alert that someone has not acknowledged is raised to dispatchers. */
+export const UNCONFIRMED_ALERT_TTL_MS = HOUR_MS;
 
 export type AlertLevel = (typeof ALERT_LEVELS)[number];
 
@@ -20,16 +24,33 @@ export interface Alert extends SyncedRow {
   /** The members of this channel may read the alert. */
   channel_id: string;
   level: AlertLevel;
+  /** Set for an evacuation order only, as is `operation_title`. */
+  operation_id: null | string;
+  operation_title: null | string;
   sent_at: Timestamp;
   sent_by: string;
   team_id: null | string;
 }
 
-/** One row for each member whom the alert addressed when it was sent, except its sender. */
+/** One row for each member whom the alert addressed when it was sent. */
 export interface AlertReceipt extends SyncedRow {
   acknowledged_at: null | Timestamp;
   alert_id: string;
   member_id: string;
+}
+
+/** Has the `id` of its alert. Dispatchers replicate this one row instead of every receipt. */
+export interface AlertTally extends SyncedRow {
+  acknowledged_count: number;
+  recipient_count: number;
+  sent_by: string;
+}
+
+export interface EvacuationOrder {
+  /** In the sender's language. The app shows each reader their own. */
+  body: string;
+  id: string;
+  operation: Pick<Operation, 'id' | 'title'>;
 }
 
 export const alertInputSchema = z.object({
@@ -39,6 +60,8 @@ export const alertInputSchema = z.object({
   team_id: idSchema.nullish(),
 });
 export type AlertInput = z.output<typeof alertInputSchema>;
+
+export const evacuationInputSchema = z.object({ id: idSchema });
 
 export const alertAcknowledgementSchema = z.object({ at: timestampSchema.optional() });
 export type AlertAcknowledgement = z.output<typeof alertAcknowledgementSchema>;
@@ -50,10 +73,29 @@ export function buildAlert(input: AlertInput, author: Author, sentAt: Timestamp)
     channel_id: input.team_id ?? author.org_id,
     id: input.id,
     level: input.level,
+    operation_id: null,
+    operation_title: null,
     org_id: author.org_id,
     sent_at: sentAt,
     sent_by: author.id,
     seq: UNSYNCED_SEQ,
     team_id: input.team_id ?? null,
   };
+}
+
+export function buildEvacuation(
+  { body, id, operation }: EvacuationOrder,
+  author: Author,
+  sentAt: Timestamp,
+): Alert {
+  return {
+    ...buildAlert({ body, id, level: 'critical' }, author, sentAt),
+    channel_id: operation.id,
+    operation_id: operation.id,
+    operation_title: operation.title,
+  };
+}
+
+export function isEvacuation({ operation_id }: Alert): boolean {
+  return operation_id !== null;
 }

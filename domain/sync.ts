@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Alert, AlertReceipt } from './alerts';
+import type { Alert, AlertReceipt, AlertTally } from './alerts';
 import type { BackupRequest } from './backupRequests';
 import type { Engagement } from './engagements';
 import type { Timestamp } from './fields';
@@ -10,6 +10,7 @@ import type { Channel, Message, ReadMarker } from './messages';
 import type { Operation } from './operations';
 import type { Organization } from './organizations';
 import type { Report } from './reports';
+import type { RollCall, RollCallAnswer } from './rollCalls';
 import type { Sos } from './sos';
 import type { Task } from './tasks';
 import type { Team } from './teams';
@@ -18,6 +19,7 @@ import type { Unit } from './units';
 /** Every collection that is replicated to devices, by its table name. */
 export interface RowByCollection {
   alert_receipts: AlertReceipt;
+  alert_tallies: AlertTally;
   alerts: Alert;
   backup_requests: BackupRequest;
   channels: Channel;
@@ -29,6 +31,8 @@ export interface RowByCollection {
   organizations: Organization;
   read_markers: ReadMarker;
   reports: Report;
+  roll_call_answers: RollCallAnswer;
+  roll_calls: RollCall;
   sos: Sos;
   tasks: Task;
   teams: Team;
@@ -40,6 +44,7 @@ export type CollectionName = keyof RowByCollection;
 /** The socket event that carries a changed row of each collection. */
 export const EVENT_BY_COLLECTION = {
   alert_receipts: 'alert:receipt',
+  alert_tallies: 'alert:tally',
   alerts: 'alert:new',
   backup_requests: 'backup:change',
   channels: 'channel:change',
@@ -51,6 +56,8 @@ export const EVENT_BY_COLLECTION = {
   organizations: 'organization:change',
   read_markers: 'read_marker:change',
   reports: 'report:change',
+  roll_call_answers: 'roll_call:answer',
+  roll_calls: 'roll_call:change',
   sos: 'sos:change',
   tasks: 'task:update',
   teams: 'team:change',

@@ -11,6 +11,7 @@ import { postTaskStatus } from '@/data/services/tasks';
 import type { LocationReading } from '@/platform/location';
 
 import type { Fleet } from './fleet';
+import { PromptResponder } from './promptResponder';
 import type { SimulatedSession } from './simulatedSession';
 
 const ACCEPT_DELAY_MS = 4 * SECOND_MS;
@@ -19,6 +20,7 @@ const DEPARTURE_DELAY_MS = 4 * SECOND_MS;
 /** A field member who accepts every offer, drives to the target, and completes the task. */
 export class CrewMember {
   private lastFix: null | TimedCoordinates = null;
+  private readonly promptResponder = new PromptResponder();
 
   constructor(
     readonly email: string,
@@ -34,6 +36,7 @@ export class CrewMember {
         this.lastFix = null;
       }
     }
+    await this.promptResponder.answerPrompts(session);
 
     const task = pickCurrentTask([...tasks.values()].filter((row) => row.assignee_id === memberId));
     const isEnRoute = task?.status === 'en_route';

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { CollectionName, RowByCollection } from '@domain/sync';
@@ -8,17 +9,21 @@ import type { RowChange } from './events';
 import { decodeRow, encodeColumns, type SqlRow } from './rowCodec';
 import { createNotFoundError, findRow } from './rowReads';
 
-// Every change to a replicated row goes through this file, so none can miss its sequence number,
-// its change handlers or its socket event. Column names come from code, never from a request.
+// Every change to a replicated row goes through this file, so none can miss its sequence number
+// or its socket event. Column names come from code, never from a request.
+
+const EVENT_BATCH_SIZE = 1000;
 
 /** Marks a result as newly inserted, which answers 201 instead of 200. */
 export class Created<Row> {
   constructor(readonly row: Row) {}
 }
 
-function takeNextSeq({ db, orgId }: WriteContext): number {
+/** Reserves `count` sequence numbers and returns the highest. */
+function takeNextSeq({ db, orgId }: WriteContext, count = 1): number {
   const seq = db.queryValue<number>(
-    'UPDATE main.sync_states SET last_seq = last_seq + 1 WHERE org_id = ? RETURNING last_seq',
+    'UPDATE main.sync_states SET last_seq = last_seq + ? WHERE org_id = ? RETURNING last_seq',
+    count,
     orgId,
   );
   if (seq === undefined) {
@@ -57,6 +62,46 @@ export function insertRow<Name extends CollectionName>(
   const placeholders = columns.map((column) => `@${column}`);
   const sql = `INSERT INTO main.${name} (${columns.join(', ')}) VALUES (${placeholders.join(', ')})`;
   return storeRow(context, name, sql, sqlRow, null);
+}
+
+async function emitInBatches(
+  { services }: WriteContext,
+  changes: readonly RowChange[],
+): Promise<void> {
+  for (const [index, change] of changes.entries()) {
+    if (index > 0 && index % EVENT_BATCH_SIZE === 0) {
+      await setImmediate();
+    }
+    services.events.emit('rowChanged', change);
+  }
+}
+
+/** Inserts one row per recipient in a single statement. Unlike `insertRow`, it runs no change handlers. */
+export function insertRows<Name extends CollectionName>(
+  context: WriteContext,
+  name: Name,
+  valuesList: readonly Omit<RowByCollection[Name], 'org_id' | 'seq'>[],
+): void {
+  const firstSeq = takeNextSeq(context, valuesList.length) - valuesList.length + 1;
+  const rows = valuesList.map(
+    (values, index) =>
+      ({ org_id: context.orgId, seq: firstSeq + index, ...values }) as RowByCollection[Name],
+  );
+  if (rows[0] === undefined) {
+    return;
+  }
+  const columns = Object.keys(rows[0]);
+  const extractions = columns.map((column) => `value ->> '${column}'`);
+  context.db.execute(
+    `INSERT INTO main.${name} (${columns.join(', ')}) SELECT ${extractions.join(', ')} FROM json_each(?)`,
+    JSON.stringify(rows),
+  );
+  const changes = rows.map((row) => ({ name, previous: null, row }));
+  context.runAfterCommit(() => {
+    emitInBatches(context, changes).catch((error: unknown) => {
+      context.services.logger.error({ err: error }, `Broadcasting new ${name} failed`);
+    });
+  });
 }
 
 /** Ignores undefined values, and does nothing if `patch` changes no column. */

@@ -1,6 +1,11 @@
 import type { CollectionRegistry } from '@server/core/collection';
 
-import { alertReceiptsCollection, alertsCollection, alertsFeature } from './alerts';
+import {
+  alertReceiptsCollection,
+  alertsCollection,
+  alertsFeature,
+  alertTalliesCollection,
+} from './alerts';
 import { authFeature } from './auth';
 import { backupRequestsCollection, backupRequestsFeature } from './backupRequests';
 import { engagementsCollection, engagementsFeature } from './engagements';
@@ -20,6 +25,7 @@ import { organizationsCollection, organizationsFeature } from './organizations';
 import { photosFeature } from './photos';
 import { pushesFeature } from './pushes';
 import { reportsCollection, reportsFeature } from './reports';
+import { rollCallAnswersCollection, rollCallsCollection, rollCallsFeature } from './rollCalls';
 import { sosCollection, sosFeature } from './sos';
 import { syncFeature } from './sync';
 import { systemFeature } from './system';
@@ -43,6 +49,7 @@ export const FEATURES: readonly Feature[] = [
   pushesFeature,
   photosFeature,
   reportsFeature,
+  rollCallsFeature,
   sosFeature,
   syncFeature,
   systemFeature,
@@ -53,6 +60,7 @@ export const FEATURES: readonly Feature[] = [
 
 export const COLLECTIONS: CollectionRegistry = {
   alert_receipts: alertReceiptsCollection,
+  alert_tallies: alertTalliesCollection,
   alerts: alertsCollection,
   backup_requests: backupRequestsCollection,
   channels: channelsCollection,
@@ -64,6 +72,8 @@ export const COLLECTIONS: CollectionRegistry = {
   organizations: organizationsCollection,
   read_markers: readMarkersCollection,
   reports: reportsCollection,
+  roll_call_answers: rollCallAnswersCollection,
+  roll_calls: rollCallsCollection,
   sos: sosCollection,
   tasks: tasksCollection,
   teams: teamsCollection,

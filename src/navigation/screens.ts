@@ -4,7 +4,9 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Settings from 'lucide-react-native/icons/settings';
 
+import { AlertReceiptsScreen } from '@/screens/Alerts/AlertReceiptsScreen';
 import { AlertsScreen } from '@/screens/Alerts/AlertsScreen';
+import { EvacuateScreen } from '@/screens/Alerts/EvacuateScreen';
 import { ForgotPasswordScreen } from '@/screens/Auth/ForgotPasswordScreen';
 import { RegisterScreen } from '@/screens/Auth/RegisterScreen';
 import { SignInScreen } from '@/screens/Auth/SignInScreen';
@@ -32,6 +34,8 @@ import { TimeZoneScreen } from '@/screens/Organization/TimeZoneScreen';
 import { NewReportScreen } from '@/screens/Reports/NewReportScreen';
 import { ReportScreen } from '@/screens/Reports/ReportScreen';
 import { ReportsScreen } from '@/screens/Reports/ReportsScreen';
+import { NewRollCallScreen } from '@/screens/RollCalls/NewRollCallScreen';
+import { RollCallScreen } from '@/screens/RollCalls/RollCallScreen';
 import { AccountScreen } from '@/screens/Settings/AccountScreen';
 import { OfflineMapsScreen } from '@/screens/Settings/OfflineMapsScreen';
 import { PrivacyScreen } from '@/screens/Settings/PrivacyScreen';
@@ -106,6 +110,10 @@ export const DETAIL_SCREENS: ScreenEntry[] = [
   },
   { component: AlertsScreen, name: 'Alerts', path: 'alerts' },
   { component: NewAlertScreen, name: 'NewAlert', path: 'new-alert' },
+  { component: AlertReceiptsScreen, name: 'AlertReceipts', path: 'alert/:alertId' },
+  { component: EvacuateScreen, name: 'Evacuate', path: 'evacuate' },
+  { component: NewRollCallScreen, name: 'NewRollCall', path: 'new-roll-call' },
+  { component: RollCallScreen, name: 'RollCall', path: 'roll-call/:operationId' },
   { component: ReportScreen, name: 'Report', path: 'report/:reportId' },
   { component: NewReportScreen, name: 'NewReport', path: 'new-report' },
   { component: MembersScreen, name: 'Members', path: 'members' },

@@ -2,12 +2,14 @@
 export type ScreenParams = {
   Account: undefined;
   AddRecipients: { operationId: string };
+  AlertReceipts: { alertId: string };
   Alerts: undefined;
   AssignBackup: { requestId: string };
   Channel: { channelId: string };
   EditOperation: { operationId: string };
   EditTask: { taskId: string };
   EditTeam: { teamId: string };
+  Evacuate: { operationId?: string } | undefined;
   ForgotPassword: { server?: string } | undefined;
   HomeView: undefined;
   Map: undefined;
@@ -18,6 +20,7 @@ export type ScreenParams = {
   NewAlert: undefined;
   NewOperation: TargetParams | undefined;
   NewReport: undefined;
+  NewRollCall: undefined;
   NewTask: ({ operationId?: string } & TargetParams) | undefined;
   NewTeam: undefined;
   OfflineMaps: undefined;
@@ -31,6 +34,7 @@ export type ScreenParams = {
   Report: { reportId: string };
   Reports: undefined;
   RequestBackup: { taskId: string };
+  RollCall: { operationId: string };
   Settings: undefined;
   SignIn: undefined;
   Task: { taskId: string };

@@ -27,6 +27,7 @@ import { pushes } from './pushes';
 import { readiness } from './readiness';
 import { recipients } from './recipients';
 import { reports } from './reports';
+import { rollCalls } from './rollCalls';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { sos } from './sos';
@@ -69,6 +70,7 @@ export const en = {
   readiness,
   recipients,
   reports,
+  rollCalls,
   settings,
   sharing,
   sos,

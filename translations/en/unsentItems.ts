@@ -15,6 +15,7 @@ export const unsentItems = {
     acknowledgeAlert: 'Confirm alert',
     acknowledgeSos: 'Acknowledge SOS',
     addRecipients: 'Add people to operation',
+    answerRollCall: 'Roll call answer',
     cancelBackupRequest: 'Cancel backup request',
     changeTaskStatus: 'Task status: {{status}}',
     closeOperation: 'Close operation',

@@ -28,6 +28,7 @@ import { pushes } from './pushes';
 import { readiness } from './readiness';
 import { recipients } from './recipients';
 import { reports } from './reports';
+import { rollCalls } from './rollCalls';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { sos } from './sos';
@@ -70,6 +71,7 @@ export const tr: typeof en = {
   readiness,
   recipients,
   reports,
+  rollCalls,
   settings,
   sharing,
   sos,

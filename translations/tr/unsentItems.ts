@@ -17,6 +17,7 @@ export const unsentItems: typeof english = {
     acknowledgeAlert: 'Uyarı onayı',
     acknowledgeSos: 'SOS alındı bildirimi',
     addRecipients: 'Operasyona kişi ekleme',
+    answerRollCall: 'Yoklama yanıtı',
     cancelBackupRequest: 'Destek talebi iptali',
     changeTaskStatus: 'Görev durumu: {{status}}',
     closeOperation: 'Operasyonu kapatma',

@@ -4,6 +4,8 @@ CREATE TABLE alerts (
   seq INTEGER NOT NULL,
   channel_id TEXT NOT NULL,
   team_id TEXT,
+  operation_id TEXT,
+  operation_title TEXT,
   level TEXT NOT NULL CHECK (level IN ('info', 'warning', 'critical')),
   body TEXT NOT NULL,
   sent_by TEXT NOT NULL,
@@ -11,6 +13,7 @@ CREATE TABLE alerts (
   UNIQUE (org_id, id),
   FOREIGN KEY (org_id, channel_id) REFERENCES channels (org_id, id),
   FOREIGN KEY (org_id, team_id) REFERENCES teams (org_id, id),
+  FOREIGN KEY (org_id, operation_id) REFERENCES operations (org_id, id),
   FOREIGN KEY (org_id, sent_by) REFERENCES members (org_id, id)
 ) STRICT;
 CREATE INDEX alerts_by_seq ON alerts (org_id, seq);
@@ -30,3 +33,16 @@ CREATE TABLE alert_receipts (
 ) STRICT;
 CREATE INDEX alert_receipts_by_seq ON alert_receipts (org_id, seq);
 CREATE INDEX alert_receipts_by_member ON alert_receipts (org_id, member_id, acknowledged_at);
+
+CREATE TABLE alert_tallies (
+  id TEXT PRIMARY KEY,
+  org_id TEXT NOT NULL,
+  seq INTEGER NOT NULL,
+  sent_by TEXT NOT NULL,
+  recipient_count INTEGER NOT NULL,
+  acknowledged_count INTEGER NOT NULL DEFAULT 0,
+  FOREIGN KEY (org_id, id) REFERENCES alerts (org_id, id),
+  FOREIGN KEY (org_id, sent_by) REFERENCES members (org_id, id)
+) STRICT;
+CREATE INDEX alert_tallies_by_seq ON alert_tallies (org_id, seq);
+CREATE INDEX alert_tallies_by_sender ON alert_tallies (org_id, sent_by, seq);

@@ -1,17 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
-import {
-  buildAlert,
-  type Alert,
-  type AlertAcknowledgement,
-  type AlertInput,
-  type AlertReceipt,
-} from '@domain/alerts';
-import { clampTimestamp } from '@domain/time';
-import { ApiError } from '@server/core/apiError';
+import { buildAlert, buildEvacuation, type Alert, type AlertInput } from '@domain/alerts';
+import { createI18n } from '@translations/index';
 import type { MemberWriteContext, ReadContext } from '@server/core/context';
-import { getRow, selectRows } from '@server/core/rowReads';
-import { createRowOnce, insertRow, updateRow, type Created } from '@server/core/rowWrites';
+import { getRow } from '@server/core/rowReads';
+import { createRowOnce, insertRow, type Created } from '@server/core/rowWrites';
+
+import { getOpenOperation } from '../operations/operations';
+import { pushEvacuation } from '../pushes/kinds/alerts';
+import { insertRollCall, listActiveParticipantIds } from '../rollCalls/rollCalls';
+import { insertReceipts } from './receipts';
+
+const i18n = createI18n('en');
 
 /** Dispatchers read every alert, but are recipients of a team's only if they belong to that team. */
 function listRecipientIds({ db }: ReadContext, { sent_by, team_id }: Alert): string[] {
@@ -30,25 +28,31 @@ export function sendAlert(context: MemberWriteContext, input: AlertInput): Alert
       'alerts',
       buildAlert({ ...input, team_id: team?.id }, context.caller, context.now),
     );
-    for (const member_id of listRecipientIds(context, alert)) {
-      insertRow(context, 'alert_receipts', { alert_id: alert.id, id: randomUUID(), member_id });
-    }
+    insertReceipts(context, alert, listRecipientIds(context, alert));
     return alert;
   });
 }
 
-export function acknowledgeAlert(
+/** Also starts a roll call, which has the same `id` as the alert. */
+export function orderEvacuation(
   context: MemberWriteContext,
-  alertId: string,
-  { at = context.now }: AlertAcknowledgement,
-): AlertReceipt {
-  const condition = 'WHERE alert_id = ? AND member_id = ?';
-  const [receipt] = selectRows(context, 'alert_receipts', condition, alertId, context.caller.id);
-  if (receipt === undefined) {
-    throw new ApiError('not_found', `No alert with id ${alertId} is addressed to the caller`);
-  }
-  const { sent_at } = getRow(context, 'alerts', alertId);
-  return updateRow(context, 'alert_receipts', receipt.id, {
-    acknowledged_at: receipt.acknowledged_at ?? clampTimestamp(at, sent_at, context.now),
+  operationId: string,
+  id: string,
+): Alert | Created<Alert> {
+  const { caller, now } = context;
+  return createRowOnce(context, 'alerts', { authorColumn: 'sent_by', id }, () => {
+    const operation = getOpenOperation(context, operationId);
+    const memberIds = listActiveParticipantIds(context, operationId);
+    const t = i18n.getFixedT(getRow(context, 'members', caller.id).locale);
+    const body = t('alerts.evacuation.body', { title: operation.title });
+    const alert = insertRow(
+      context,
+      'alerts',
+      buildEvacuation({ body, id, operation }, caller, now),
+    );
+    insertReceipts(context, alert, memberIds);
+    pushEvacuation(context, alert, memberIds);
+    insertRollCall(context, { alert_id: id, id, operation_id: operationId }, memberIds);
+    return alert;
   });
 }

@@ -1,10 +1,16 @@
-import { alertAcknowledgementSchema, alertInputSchema } from '@domain/alerts';
+import {
+  alertAcknowledgementSchema,
+  alertInputSchema,
+  evacuationInputSchema,
+} from '@domain/alerts';
+import { pageQuerySchema } from '@domain/fields';
 import type { Collection } from '@server/core/collection';
 import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
-import { acknowledgeAlert, sendAlert } from './alerts';
+import { orderEvacuation, sendAlert } from './alerts';
+import { acknowledgeAlert, listReceipts } from './receipts';
 
 const UNACKNOWLEDGED_CONDITION = 'member_id = acting_member_id() AND acknowledged_at IS NULL';
 
@@ -25,10 +31,35 @@ export const alertReceiptsCollection: Collection<'alert_receipts'> = {
   sortColumn: 'seq',
 };
 
+export const alertTalliesCollection: Collection<'alert_tallies'> = {
+  name: 'alert_tallies',
+  audience: { kind: 'member', column: 'sent_by' },
+  snapshot: { condition: 'FALSE', recentCount: 50 },
+  sortColumn: 'seq',
+};
+
 export const alertsFeature: Feature = {
   routes: [
     defineListRoute('alerts', { path: '/alerts' }),
     defineGetRoute('alerts', '/alerts/:id'),
+    defineGetRoute('alert_tallies', '/alert-tallies/:id'),
+    defineRoute({
+      method: 'get',
+      path: '/alerts/:id/receipts',
+      summary: "List an alert's recipients, those who have not confirmed it first",
+      access: 'dispatcher',
+      query: pageQuerySchema,
+      handle: ({ id, query, runRead }) => runRead((context) => listReceipts(context, id, query)),
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/operations/:id/evacuate',
+      summary: "Send an evacuation order to an operation's participants and start a roll call",
+      access: 'dispatcher',
+      body: evacuationInputSchema,
+      handle: ({ body, id, runWrite }) =>
+        runWrite((context) => orderEvacuation(context, id, body.id)),
+    }),
     defineRoute({
       method: 'post',
       path: '/alerts',

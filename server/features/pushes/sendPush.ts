@@ -87,7 +87,9 @@ export function sendPush(
 export function withdrawPush(context: WriteContext, topic: string, memberId?: string): void {
   runAsSystem(context, () => {
     const liveRows = context.db.queryRows<PushRow>(
-      'SELECT * FROM pushes WHERE topic = ? AND content_json IS NOT NULL',
+      // One member's withdrawal is one row, however many rooms the push has.
+      `SELECT * FROM pushes WHERE topic = ? AND content_json IS NOT NULL
+       ${memberId === undefined ? '' : 'LIMIT 1'}`,
       topic,
     );
     for (const row of liveRows) {

@@ -1,4 +1,5 @@
 import type { Alert, AlertAcknowledgement, AlertInput, AlertReceipt } from '@domain/alerts';
+import type { Page } from '@domain/fields';
 
 import type { ApiClient } from '../apiClient';
 
@@ -12,4 +13,20 @@ export function postAlertAcknowledgement(
   data: AlertAcknowledgement,
 ): Promise<AlertReceipt> {
   return api.sendRequest({ data, method: 'post', url: `/alerts/${id}/acknowledge` });
+}
+
+export function postEvacuation(api: ApiClient, operationId: string, id: string): Promise<Alert> {
+  return api.sendRequest({
+    data: { id },
+    method: 'post',
+    url: `/operations/${operationId}/evacuate`,
+  });
+}
+
+export function fetchAlertReceipts(
+  api: ApiClient,
+  id: string,
+  params: { after: unknown },
+): Promise<Page<AlertReceipt>> {
+  return api.sendRequest({ params, url: `/alerts/${id}/receipts` });
 }

@@ -1,7 +1,8 @@
-import { buildAlert, type AlertInput } from '@domain/alerts';
+import { buildAlert, buildEvacuation, type AlertInput, type EvacuationOrder } from '@domain/alerts';
 import type { Timestamp } from '@domain/fields';
+import { buildRollCall } from '@domain/rollCalls';
 
-import { postAlert, postAlertAcknowledgement } from '../services/alerts';
+import { postAlert, postAlertAcknowledgement, postEvacuation } from '../services/alerts';
 import type { WriteDefinition } from './writeDefinition';
 
 export const sendAlert: WriteDefinition<AlertInput> = {
@@ -11,6 +12,25 @@ export const sendAlert: WriteDefinition<AlertInput> = {
   sendWrite: async (api, input) => ({ alerts: [await postAlert(api, input)] }),
   applyOverlay: (rows, input, { author, queuedAt }) => {
     rows.alerts[input.id] ??= buildAlert(input, author, queuedAt);
+  },
+};
+
+export const orderEvacuation: WriteDefinition<EvacuationOrder> = {
+  priority: 'urgent',
+  hasSideEffects: true,
+  isTimeSensitive: true,
+  listChangedIds: ({ id }) => [id],
+  sendWrite: async (api, { id, operation }) => ({
+    alerts: [await postEvacuation(api, operation.id, id)],
+  }),
+  applyOverlay: (rows, order, { author, queuedAt }) => {
+    const { id, operation } = order;
+    rows.alerts[id] ??= buildEvacuation(order, author, queuedAt);
+    rows.roll_calls[id] ??= buildRollCall(
+      { alert_id: id, id, operation_id: operation.id },
+      author,
+      queuedAt,
+    );
   },
 };
 

@@ -6,6 +6,7 @@ import * as messages from './messages';
 import * as operations from './operations';
 import * as profile from './profile';
 import * as reports from './reports';
+import * as rollCalls from './rollCalls';
 import * as sos from './sos';
 import * as tasks from './tasks';
 import type { WriteDefinition } from './writeDefinition';
@@ -20,6 +21,7 @@ const WRITE_DEFINITIONS = {
   ...operations,
   ...profile,
   ...reports,
+  ...rollCalls,
   ...sos,
   ...tasks,
 };

@@ -25,6 +25,7 @@ const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Ki
   acknowledgeAlert: (t) => t('unsentItems.kinds.acknowledgeAlert'),
   acknowledgeSos: (t) => t('unsentItems.kinds.acknowledgeSos'),
   addRecipients: (t) => t('unsentItems.kinds.addRecipients'),
+  answerRollCall: (t) => t('unsentItems.kinds.answerRollCall'),
   cancelBackupRequest: (t) => t('unsentItems.kinds.cancelBackupRequest'),
   changeTaskStatus: (t, { change }) =>
     t('unsentItems.kinds.changeTaskStatus', { status: t(`labels.taskStatus.${change.status}`) }),
@@ -36,6 +37,7 @@ const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Ki
   moveReportPin: (t) => t('unsentItems.kinds.moveReportPin'),
   openOperation: (t) => t('unsentItems.kinds.openOperation'),
   raiseSos: (t) => t('sos.ownTitle'),
+  orderEvacuation: (t) => t('alerts.evacuation.order'),
   reassignTask: (t) => t('unsentItems.kinds.reassignTask'),
   removeFeature: (t, { kind }) => t(`unsentItems.kinds.removeFeature.${kind}`),
   requestBackup: (t) => t('unsentItems.kinds.requestBackup'),
@@ -47,6 +49,7 @@ const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Ki
   sendMessage: (t) => t('unsentItems.kinds.sendMessage'),
   sendAlert: (t) => t('unsentItems.kinds.sendAlert'),
   shareSosPosition: (t) => t('sos.share'),
+  startRollCall: (t) => t('rollCalls.title'),
   updateOperation: (t) => t('unsentItems.kinds.updateOperation'),
   updateProfile: (t, { patch }) => describeProfilePatch(t, patch),
   updateTask: (t) => t('unsentItems.kinds.updateTask'),

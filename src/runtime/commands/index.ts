@@ -7,6 +7,7 @@ import * as messages from './messages';
 import * as operations from './operations';
 import * as profile from './profile';
 import * as reports from './reports';
+import * as rollCalls from './rollCalls';
 import * as sos from './sos';
 import * as standDowns from './standDowns';
 import * as tasks from './tasks';
@@ -23,6 +24,7 @@ const COMMANDS = {
   ...profile,
   ...standDowns,
   ...reports,
+  ...rollCalls,
   ...sos,
   ...tasks,
   ...unsentItems,

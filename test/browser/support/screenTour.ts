@@ -24,7 +24,7 @@ export async function seedTurkishIncident(server) {
   await createFeature(admin, buildMarkerInput({ address: null, label: 'Yangın musluğu' }));
   await createFeature(admin, buildPerimeterInput({ label: 'Sıcak bölge' }));
   await sendMessage(member, operation.id, { body: 'Rüzgâr batıya döndü.' });
-  getSuccessBody(
+  const alert = getSuccessBody(
     await admin.post('/alerts', { body: 'Yol kapalı', id: randomUUID(), level: 'warning' }),
   );
   const request = getSuccessBody(
@@ -39,6 +39,7 @@ export async function seedTurkishIncident(server) {
   });
 
   const params = {
+    alertId: alert.id,
     channelId: operation.id,
     memberId: member.id,
     operationId: operation.id,

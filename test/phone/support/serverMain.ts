@@ -4,6 +4,7 @@ import { getSuccessBody } from '../../support/apiClient';
 import { buildMarkerInput, buildPerimeterInput, createFeature } from '../../support/mapFeatures';
 import { sendMessage } from '../../support/messages';
 import { createJpeg, createReport, uploadPhoto } from '../../support/reports';
+import { startRollCall } from '../../support/rollCalls';
 import { createAcceptedTask, createTeam, openOperation, uploadFix } from '../../support/scenarios';
 import { PASSWORD, startTestServer } from '../../support/testServer';
 
@@ -21,7 +22,8 @@ async function seedRows(server, organization, dispatcher) {
   await sendMessage(member, organization.id);
   await createFeature(dispatcher, buildMarkerInput());
   await createFeature(dispatcher, buildPerimeterInput());
-  getSuccessBody(
+  await startRollCall(dispatcher, operation);
+  const alert = getSuccessBody(
     await dispatcher.post('/alerts', { body: 'Bridge closed', id: randomUUID(), level: 'info' }),
   );
   const report = await createReport(member, { operation_id: operation.id, photo_ids: [photoId] });
@@ -29,6 +31,7 @@ async function seedRows(server, organization, dispatcher) {
     await member.post('/backup-requests', { count: 1, id: randomUUID(), task_id: task.id }),
   );
   return {
+    alertId: alert.id,
     channelId: organization.id,
     memberId: member.id,
     operationId: operation.id,

@@ -116,3 +116,35 @@ test('only a recipient can acknowledge', async () => {
     buildErrorReply(404, 'not_found'),
   );
 });
+
+test('dispatchers receive one tally for each first acknowledgement', async () => {
+  const socket = await server.connectSocket(admin);
+  const { body: alert } = await sendAlert();
+  await teamMember.post(`/alerts/${alert.id}/acknowledge`);
+  await teamMember.post(`/alerts/${alert.id}/acknowledge`);
+  await socket.waitForRoundTrip();
+  expect(socket.listEvents('alert:tally')).toMatchObject([
+    { acknowledged_count: 0, recipient_count: 2 },
+    { acknowledged_count: 1, recipient_count: 2 },
+  ]);
+});
+
+test("a receipt's event equals its stored row", async () => {
+  const socket = await server.connectSocket(teamMember);
+  await sendAlert();
+  await socket.waitForRoundTrip();
+  const { alert_receipts } = await getSnapshot(teamMember);
+  expect(socket.listEvents('alert:receipt')).toEqual([alert_receipts[0]]);
+});
+
+test('receipts are paged with the unacknowledged first', async () => {
+  const { body: alert } = await sendAlert();
+  await teamMember.post(`/alerts/${alert.id}/acknowledge`);
+  const path = `/alerts/${alert.id}/receipts?limit=1`;
+  const { body: firstPage } = await admin.get(path);
+  const { body: secondPage } = await admin.get(`${path}&after=${firstPage.next}`);
+  expect([firstPage, secondPage]).toMatchObject([
+    { items: [{ acknowledged_at: null, member_id: otherMember.id }] },
+    { items: [{ acknowledged_at: expect.any(String), member_id: teamMember.id }], next: null },
+  ]);
+});

@@ -1,5 +1,7 @@
+import { isEvacuation, type Alert } from '@domain/alerts';
 import { rooms } from '@server/core/audience';
 import { defineChangeHandler } from '@server/core/changeHandlers';
+import type { WriteContext } from '@server/core/context';
 
 import { sendPush, withdrawPush } from '../sendPush';
 
@@ -8,7 +10,7 @@ function getAlertTopic(alertId: string): string {
 }
 
 export const pushAlert = defineChangeHandler('alerts', (context, { previous, row }) => {
-  if (previous !== null) {
+  if (previous !== null || isEvacuation(row)) {
     return;
   }
   const { body, id, level, org_id, team_id } = row;
@@ -21,6 +23,25 @@ export const pushAlert = defineChangeHandler('alerts', (context, { previous, row
     topic: getAlertTopic(id),
   });
 });
+
+export function pushEvacuation(
+  context: WriteContext,
+  { id, operation_title }: Alert,
+  memberIds: readonly string[],
+): void {
+  sendPush(context, {
+    category: 'alert',
+    formatText: (t) => ({
+      body: t('alerts.evacuation.body', { title: operation_title }),
+      title: t('alerts.evacuation.title'),
+    }),
+    isMandatory: true,
+    isUrgent: true,
+    recipientRooms: memberIds.map((memberId) => rooms.forActiveMember(memberId)),
+    target: { screen: 'Alerts' },
+    topic: getAlertTopic(id),
+  });
+}
 
 export const withdrawAcknowledgedAlert = defineChangeHandler(
   'alert_receipts',

@@ -1,7 +1,9 @@
 import { useHasRole } from '@/hooks/session/useCurrentMember';
 
 import { compareByUrgency, type AttentionItem } from './attentionItem';
+import { useAlertItems } from './useAlertItems';
 import { useBackupItems } from './useBackupItems';
+import { useRollCallItems } from './useRollCallItems';
 
 /** Most urgent first. Empty for a field member. */
 export function useAttentionItems(): AttentionItem[] {
@@ -9,6 +11,8 @@ export function useAttentionItems(): AttentionItem[] {
   const items = [
     // One hook per feature, in any order.
     useBackupItems(),
+    useAlertItems(),
+    useRollCallItems(),
   ].flat();
   return isDispatcher ? items.sort(compareByUrgency) : [];
 }

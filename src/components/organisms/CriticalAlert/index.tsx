@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Alert } from '@domain/alerts';
+import { isEvacuation, type Alert } from '@domain/alerts';
 import { SECOND_MS } from '@domain/time';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/assets/theme/metrics';
 import { AppText } from '@/components/atoms/AppText';
@@ -15,6 +15,7 @@ import { AlertLevelIcon } from '@/components/molecules/AlertLevelIcon';
 import { DoubleTapGuard } from '@/components/molecules/BottomSheet/DoubleTapGuard';
 import { SheetWindow } from '@/components/molecules/BottomSheet/SheetWindow';
 import { useAlertByline } from '@/hooks/alerts/useAlertByline';
+import { useAlertText } from '@/hooks/alerts/useAlertText';
 import { useFormatters } from '@/hooks/text/useFormatters';
 import { useTheme } from '@/hooks/theme/useTheme';
 import { useNow } from '@/hooks/time/useNow';
@@ -28,7 +29,8 @@ export function CriticalAlert({ alert, onDismiss, remainingCount }: Props): Reac
   const { formatAge } = useFormatters();
   const nowMs = useNow(SECOND_MS);
   const byline = useAlertByline(alert);
-  const title = t('alerts.criticalTitle');
+  const text = useAlertText(alert);
+  const title = t(isEvacuation(alert) ? 'alerts.evacuation.title' : 'alerts.criticalTitle');
 
   return (
     <SheetWindow alwaysOnTop label={title}>
@@ -41,7 +43,7 @@ export function CriticalAlert({ alert, onDismiss, remainingCount }: Props): Reac
               {title}
             </AppText>
             <AppText align="center" role="alert" style={styles.body} variant="title">
-              {alert.body}
+              {text}
             </AppText>
             <View>
               <Pill label={formatAge(nowMs - Date.parse(alert.sent_at))} tone="danger" />

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { useCriticalAlertInterruption } from './useCriticalAlertInterruption';
 import { useLocationDisclosureInterruption } from './useLocationDisclosureInterruption';
 import { useOfferInterruption } from './useOfferInterruption';
+import { useRollCallInterruption } from './useRollCallInterruption';
 import { useStandDownInterruption } from './useStandDownInterruption';
 
 /** Shows the one most urgent thing that needs the member's answer, over any screen or sheet. */
@@ -11,6 +12,7 @@ export function Interruptions(): null | ReactElement {
   // Most urgent first. Each hook returns null, or a keyed element whose sheet is `alwaysOnTop`.
   const candidates = [
     useCriticalAlertInterruption(),
+    useRollCallInterruption(),
     useStandDownInterruption(),
     useOfferInterruption(),
     useLocationDisclosureInterruption(),

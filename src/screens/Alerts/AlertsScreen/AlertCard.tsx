@@ -2,37 +2,32 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { InfoLine } from '@/components/atoms/InfoLine';
-import { AlertLevelIcon, APPEARANCE_BY_ALERT_LEVEL } from '@/components/molecules/AlertLevelIcon';
-import { ListRow } from '@/components/molecules/ListRow';
-import { useAlertByline } from '@/hooks/alerts/useAlertByline';
+import { APPEARANCE_BY_ALERT_LEVEL } from '@/components/molecules/AlertLevelIcon';
+import { AlertTallyLink } from '@/components/organisms/AlertTallyLink';
 import { isUnreadAlert, type InboxAlert } from '@/hooks/alerts/useAlerts';
 import { useCommand } from '@/hooks/outbox/useCommand';
 import { useIsUnsent } from '@/hooks/outbox/useIsUnsent';
+import { useHasRole } from '@/hooks/session/useCurrentMember';
+
+import { AlertContent } from '../AlertContent';
 
 type Props = { alert: InboxAlert };
 
 export function AlertCard({ alert }: Props): ReactElement {
   const { t } = useTranslation();
   const acknowledgeAlert = useCommand('acknowledgeAlert');
-  const byline = useAlertByline(alert);
+  const isDispatcher = useHasRole('dispatcher');
   const isUnsent = useIsUnsent(alert.id);
   const isReceiptUnsent = useIsUnsent(alert.receipt?.id);
   const isUnread = isUnreadAlert(alert);
 
   return (
     <Card tone={isUnread ? APPEARANCE_BY_ALERT_LEVEL[alert.level].tone : undefined}>
-      <ListRow
-        leading={<AlertLevelIcon level={alert.level} />}
-        subtitle={byline}
-        title={t(`alerts.levels.${alert.level}`)}
-      />
-      <AppText selectable variant="bodyLarge">
-        {alert.body}
-      </AppText>
+      <AlertContent alert={alert} />
+      {isDispatcher && !isUnsent && <AlertTallyLink alertId={alert.id} />}
       {(isUnsent || isReceiptUnsent) && (
         <InfoLine
           color="warning"

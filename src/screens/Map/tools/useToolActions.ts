@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pentagon from 'lucide-react-native/icons/pentagon';
@@ -6,6 +8,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { MapTools } from '@/hooks/map/useMapTools';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useOpenOperations } from '@/hooks/operations/useOperations';
+import { useOpenRollCall } from '@/hooks/rollCalls/useOpenRollCall';
 
 export interface ToolAction {
   /** Shown in the menu, but not in the toolbar. */
@@ -19,6 +23,9 @@ export interface ToolAction {
 export function useToolActions({ startFeature }: MapTools): ToolAction[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const openRollCall = useOpenRollCall();
+  const operations = useOpenOperations();
+  const onlyOperation = operations.length === 1 ? operations[0] : undefined;
 
   return [
     {
@@ -38,6 +45,21 @@ export function useToolActions({ startFeature }: MapTools): ToolAction[] {
       icon: Megaphone,
       label: t('mapTools.actions.alert'),
       onPress: () => navigation.navigate('NewAlert'),
+    },
+    {
+      hint: t('rollCalls.toolHint'),
+      icon: ListChecks,
+      label: t('rollCalls.title'),
+      onPress: onlyOperation
+        ? () => void openRollCall(onlyOperation)
+        : () => navigation.navigate('NewRollCall'),
+    },
+    {
+      hint: t('alerts.evacuation.toolHint'),
+      icon: LogOut,
+      label: t('alerts.evacuation.action'),
+      onPress: () =>
+        navigation.navigate('Evacuate', onlyOperation && { operationId: onlyOperation.id }),
     },
   ];
 }

@@ -6,6 +6,7 @@ import { isFinalStatus } from '@domain/tasks';
 import { useOperationTasks } from '@/hooks/operations/useOperationRows';
 import { useCommand } from '@/hooks/outbox/useCommand';
 
+import { CloseWarnings } from './CloseWarnings';
 import { ConfirmedAction } from './ConfirmedAction';
 
 type Props = { operation: Operation };
@@ -23,6 +24,8 @@ export function CloseAction({ operation }: Props): ReactElement {
       message={`${t('operations.close.tasks', { count: unfinishedCount })} ${t('operations.close.message')}`}
       onConfirm={() => closeOperation(operation)}
       title={t('operations.close.title', { title: operation.title })}
-    />
+    >
+      <CloseWarnings operationId={operation.id} />
+    </ConfirmedAction>
   );
 }

@@ -1,13 +1,25 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/atoms/Button';
 import { ConfirmSheet } from '@/components/molecules/ConfirmSheet';
 import { useSubmitOnce } from '@/hooks/dispatch/useSubmitOnce';
 
-type Props = { label: string; message: string; onConfirm: () => Promise<boolean>; title: string };
+type Props = {
+  children?: ReactNode;
+  label: string;
+  message: string;
+  onConfirm: () => Promise<boolean>;
+  title: string;
+};
 
 /** A button for an irreversible action, which asks first and succeeds at most once. */
-export function ConfirmedAction({ label, message, onConfirm, title }: Props): ReactElement {
+export function ConfirmedAction({
+  children,
+  label,
+  message,
+  onConfirm,
+  title,
+}: Props): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = (): void => {
     setIsSheetVisible(false);
@@ -31,7 +43,9 @@ export function ConfirmedAction({ label, message, onConfirm, title }: Props): Re
         onConfirm={() => void submitOnce(onConfirm)}
         title={title}
         visible={isSheetVisible}
-      />
+      >
+        {children}
+      </ConfirmSheet>
     </>
   );
 }

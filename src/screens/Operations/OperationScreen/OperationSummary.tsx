@@ -11,7 +11,6 @@ import { InfoLine } from '@/components/atoms/InfoLine';
 import { APPEARANCE_BY_INCIDENT_TYPE } from '@/components/molecules/IncidentIcon';
 import { MiniMap } from '@/components/organisms/MiniMap';
 import { NavigateButton } from '@/components/organisms/NavigateButton';
-import { OperationCard } from '@/components/organisms/OperationCard';
 import { useRow } from '@/hooks/rows/useRows';
 import { useFormatters } from '@/hooks/text/useFormatters';
 
@@ -27,7 +26,6 @@ export function OperationSummary({ operation }: Props): ReactElement {
 
   return (
     <>
-      <OperationCard operation={operation} />
       <MiniMap target={target} />
       {operation.status === 'open' && (
         <>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Operation } from '@domain/operations';
 import { SPACING } from '@/assets/theme/metrics';
 import { Button } from '@/components/atoms/Button';
+import { OperationCard } from '@/components/organisms/OperationCard';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { RowLoader } from '@/components/templates/RowLoader';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -17,6 +18,7 @@ import { ChannelLink } from './ChannelLink';
 import { CloseAction } from './CloseAction';
 import { LeaveAction } from './LeaveAction';
 import { OperationSummary } from './OperationSummary';
+import { SafetyActions } from './SafetyActions';
 
 function OperationDetail({ operation }: { operation: Operation }): ReactElement {
   const { t } = useTranslation();
@@ -67,6 +69,8 @@ function OperationDetail({ operation }: { operation: Operation }): ReactElement 
       <ActivityList
         header={
           <View style={styles.summary}>
+            <OperationCard operation={operation} />
+            {canDispatch && <SafetyActions operation={operation} />}
             <OperationSummary operation={operation} />
             <ChannelLink operation={operation} />
             <LeaveAction operation={operation} />

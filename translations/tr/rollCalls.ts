@@ -1,0 +1,47 @@
+import type { rollCalls as english } from '../en/rollCalls';
+
+export const rollCalls: typeof english = {
+  audienceHint:
+    'Yoklama, bir operasyonu veya görevlerinden birini kabul etmiş ve ayrılmamış herkese gider.',
+  chooseOperation: 'Yoklamasını başlatmak için bir operasyona dokunun.',
+  closeWarning: {
+    missing: 'Yoklamayı yanıtlamayan: {{names}}',
+    sos: 'SOS çağrısı hâlâ açık: {{names}}',
+  },
+  empty: 'Süren bir yoklama yok',
+  ended: 'Sona erdi',
+  evacuationPushTitle: 'Bölgeyi tahliye edin, sonra yoklamayı yanıtlayın',
+  lastContact: 'Son bağlantı {{age}}',
+  lastPosition: 'Son konum {{age}}: {{coordinates}}',
+  missingNames: 'Yanıt yok: {{names}}',
+  nobodyAsked: 'Yoklamaya katılacak kimse yoktu',
+  noContact: 'Son bağlantı bilinmiyor',
+  noOperation: 'Açık operasyon yok',
+  noPosition: 'Henüz konum yok',
+  notSharing: 'Konum paylaşmıyor',
+  progress: '{{totalCount}} kişiden {{okCount}} kişi iyi',
+  prompt: {
+    evacuationHint: 'Tahliye emri verildi. Bölgeden çıkınca “İyiyim” yanıtını verin.',
+    hint: '“Yardım gerek” kurumunuzda SOS çağrısı başlatır. Hiçbir resmî acil durum numarasını aramaz.',
+    needHelp: 'Yardım gerek',
+    ok: 'İyiyim',
+    title: 'Yoklama: iyi misiniz?',
+  },
+  radio: {
+    action: 'Telsiz yanıtını kaydet',
+    hint: 'Yanıt sizin adınızla kaydedilir. “Yardım istiyor” bu kişi için SOS çağrısı başlatır.',
+    ok: 'Durumu iyi',
+    recordedBy: 'Telsizle, kaydeden: {{name}}',
+    title: '{{name}} ne yanıt verdi?',
+  },
+  restart: {
+    action: 'Yeni yoklama',
+    message: 'Bu yoklamanın yerini alır ve herkesin yeniden yanıt vermesi gerekir.',
+    title: 'Yeni yoklama başlatılsın mı?',
+  },
+  start: 'Yoklama başlat',
+  states: { missing: 'Yanıt yok', needsHelp: 'Yardım istiyor', ok: 'İyi' },
+  title: 'Yoklama',
+  toolHint: 'Operasyondaki herkese durumunu sorun',
+  unsent: 'Yoklama henüz gönderilmedi, kimseye sorulmadı.',
+};
