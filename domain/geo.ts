@@ -1,5 +1,6 @@
 import { bearing } from '@turf/bearing';
 import { distance } from '@turf/distance';
+import type { Polygon } from 'geojson';
 
 export interface Coordinates {
   lat: number;
@@ -11,6 +12,12 @@ export type GeoJsonPosition = [lng: number, lat: number];
 
 export function toGeoJsonPosition({ lat, lng }: Coordinates): GeoJsonPosition {
   return [lng, lat];
+}
+
+export function toGeoJsonPolygon(corners: readonly Coordinates[]): Polygon {
+  // A GeoJSON ring ends with its first position.
+  const ring = [...corners, ...corners.slice(0, 1)].map(toGeoJsonPosition);
+  return { coordinates: [ring], type: 'Polygon' };
 }
 
 export function fromGeoJsonPosition(position: readonly number[]): Coordinates {

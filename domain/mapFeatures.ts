@@ -28,7 +28,7 @@ export const MAX_FEATURE_LABEL_LENGTH = 80;
 export type FeatureKind = (typeof FEATURE_KINDS)[number];
 export type MarkerIcon = (typeof MARKER_ICONS)[number];
 /** What a feature is called and drawn as. */
-export type FeatureType = 'perimeter' | MarkerIcon;
+export type FeatureType = 'hazard_zone' | 'perimeter' | MarkerIcon;
 
 export const POINT_LIMITS_BY_KIND: Record<FeatureKind, { maximum: number; minimum: number }> = {
   marker: { maximum: 1, minimum: 1 },
@@ -44,6 +44,8 @@ export interface MapFeature extends SyncedRow {
   deleted_at: null | Timestamp;
   /** Any name is stored, so that other programs can use their own. See `getMarkerIcon`. */
   icon: null | string;
+  /** Only a perimeter can be a hazard zone. */
+  is_hazard: boolean;
   kind: FeatureKind;
   label: string;
   operation_id: null | string;
@@ -52,6 +54,7 @@ export interface MapFeature extends SyncedRow {
 export const featureDetailsSchema = z.object({
   address: incidentDetailsSchema.shape.address,
   icon: createTextSchema(1, 40).nullish(),
+  is_hazard: z.boolean().optional(),
   label: createTextSchema(1, MAX_FEATURE_LABEL_LENGTH),
   operation_id: idSchema.nullish(),
 });
@@ -77,8 +80,15 @@ export function getMarkerIcon(icon: null | string | undefined): MarkerIcon {
   return MARKER_ICONS.find((name) => name === icon) ?? 'pin';
 }
 
-export function getFeatureType({ icon, kind }: Pick<FeatureInput, 'icon' | 'kind'>): FeatureType {
-  return kind === 'marker' ? getMarkerIcon(icon) : kind;
+export function getFeatureType({
+  icon,
+  is_hazard,
+  kind,
+}: Pick<FeatureInput, 'icon' | 'is_hazard' | 'kind'>): FeatureType {
+  if (kind === 'marker') {
+    return getMarkerIcon(icon);
+  }
+  return is_hazard ? 'hazard_zone' : kind;
 }
 
 export function canDeleteFeature(

@@ -4,6 +4,7 @@ import type { Alert, AlertReceipt, AlertTally } from './alerts';
 import type { BackupRequest } from './backupRequests';
 import type { Engagement } from './engagements';
 import type { Timestamp } from './fields';
+import type { HazardEntry } from './hazards';
 import type { MapFeature } from './mapFeatures';
 import type { Member } from './members';
 import type { Channel, Message, ReadMarker } from './messages';
@@ -25,6 +26,7 @@ export interface RowByCollection {
   channels: Channel;
   engagements: Engagement;
   features: MapFeature;
+  hazard_entries: HazardEntry;
   members: Member;
   messages: Message;
   operations: Operation;
@@ -50,6 +52,7 @@ export const EVENT_BY_COLLECTION = {
   channels: 'channel:change',
   engagements: 'engagement:change',
   features: 'feature:change',
+  hazard_entries: 'hazard:change',
   members: 'member:change',
   messages: 'message:new',
   operations: 'operation:change',

@@ -12,6 +12,7 @@ import { engagementsCollection, engagementsFeature } from './engagements';
 import { etaFeature } from './eta';
 import type { Feature } from './feature';
 import { fixesFeature } from './fixes';
+import { hazardEntriesCollection, hazardsFeature } from './hazards';
 import { featuresCollection, mapFeaturesFeature } from './mapFeatures';
 import { membersCollection, membersFeature } from './members';
 import {
@@ -41,6 +42,7 @@ export const FEATURES: readonly Feature[] = [
   backupRequestsFeature,
   engagementsFeature,
   etaFeature,
+  hazardsFeature,
   mapFeaturesFeature,
   membersFeature,
   messagesFeature,
@@ -66,6 +68,7 @@ export const COLLECTIONS: CollectionRegistry = {
   channels: channelsCollection,
   engagements: engagementsCollection,
   features: featuresCollection,
+  hazard_entries: hazardEntriesCollection,
   members: membersCollection,
   messages: messagesCollection,
   operations: operationsCollection,

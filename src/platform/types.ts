@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Battery } from '@domain/contact';
 import type { Coordinates } from '@domain/geo';
 import type { Clock } from '@domain/time';
 
@@ -45,6 +46,8 @@ export interface Device {
   /** BCP 47 tags, most preferred first. */
   getLanguageTags: () => readonly string[];
   kind: 'browser' | 'phone';
+  /** Resolves null where the system does not expose the battery. */
+  readBattery: () => Promise<Battery | null>;
 }
 
 export interface ServerAddress {

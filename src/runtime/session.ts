@@ -5,6 +5,8 @@ import { RequestError, toRequestError } from '@/data/requestError';
 import type { PhotoSource } from '@/platform/photos';
 import { createSocket } from '@/sockets/createSocket';
 
+import { startDeviceReports } from './deviceReports';
+import { HazardMonitor } from './hazardMonitor';
 import { Outbox } from './outbox/outbox';
 import type { PushInbox } from './pushes/pushInbox';
 import { startPushes } from './pushes/startPushes';
@@ -20,6 +22,7 @@ import { Tracker } from './tracker';
 /** Everything that runs while one member is signed in. */
 export interface Session {
   api: ApiClient;
+  hazardMonitor: HazardMonitor;
   /** `path` is a photo's path on the server. */
   loadRemotePhoto: (path: string) => Promise<PhotoSource>;
   memberId: string;
@@ -87,8 +90,15 @@ export async function startSession({
   // Before the tracker: a queued Leave or switch-off must count from the first moment.
   await outbox.startSending();
   const pushInbox = await startPushes(context, i18n, synchronizer);
-  const tracker = new Tracker(context, outbox, new ClockMonitor(context, synchronizer));
+  const hazardMonitor = new HazardMonitor(context, i18n, pushInbox);
+  const tracker = new Tracker(
+    context,
+    outbox,
+    new ClockMonitor(context, synchronizer),
+    hazardMonitor,
+  );
   const positionFeed = new PositionFeed(context);
+  startDeviceReports(context, tracker);
   recordHeartbeats(context);
   uploadReadMarkers(context);
   syncOnNewChannel(context, synchronizer);
@@ -107,6 +117,7 @@ export async function startSession({
   };
   return {
     api,
+    hazardMonitor,
     loadRemotePhoto,
     memberId: options.memberId,
     outbox,

@@ -13,6 +13,7 @@ import {
 import { deviceStatusActions, type DeviceStatus } from '@/store/slices/deviceStatus';
 import { watchSelector } from '@/store/watchSelector';
 
+import { selectMonitoredZones, type HazardMonitor } from './hazardMonitor';
 import type { Outbox } from './outbox/outbox';
 import type { SessionContext } from './sessionContext';
 import type { ClockMonitor } from './sync/clockMonitor';
@@ -24,7 +25,10 @@ function selectWatchPermission(state: RootState): LocationPermission | null {
   return selectIsSharing(state) ? state.deviceStatus.locationPermission : null;
 }
 
-/** Watches the device's location exactly while consent holds, and queues fixes on the cadence. */
+/**
+ * Watches the device's location exactly while consent holds, and queues fixes on the cadence and
+ * at the edges of hazard zones.
+ */
 export class Tracker {
   private lastQueued: null | TimedCoordinates = null;
   private latestFix: FixInput | null = null;
@@ -34,6 +38,7 @@ export class Tracker {
     private readonly context: SessionContext,
     private readonly outbox: Outbox,
     private readonly clockMonitor: ClockMonitor,
+    private readonly hazardMonitor: HazardMonitor,
   ) {
     context.addCleanup(
       watchSelector(context.store, selectWatchPermission, (permission) => {
@@ -43,6 +48,14 @@ export class Tracker {
         } else {
           // If the app were killed before the cache's next write, it would start tracking again.
           void context.store.flushState();
+        }
+      }),
+    );
+    context.addCleanup(
+      watchSelector(context.store, selectMonitoredZones, () => {
+        // A stale fix counts too: a member who went indoors has no newer one.
+        if (hazardMonitor.updateStays(this.latestFix)) {
+          this.lastQueued = null;
         }
       }),
     );
@@ -85,12 +98,18 @@ export class Tracker {
 
     const fix = toFixInput(reading, engagement.id, recordedAtMs);
     this.latestFix = fix;
+    // The server learns of a crossing, and of its time, from this fix.
+    const hasCrossedZoneEdge = this.hazardMonitor.updateStays(fix);
     const candidate = { lat: reading.lat, lng: reading.lng, recordedAtMs };
     // After the clock steps backward, the cadence would otherwise wait for it to catch up.
     const hasClockSteppedBack =
       this.lastQueued !== null && recordedAtMs < this.lastQueued.recordedAtMs;
     try {
-      if (hasClockSteppedBack || isFixDue(this.lastQueued, candidate, selectIsEnRoute(state))) {
+      if (
+        hasCrossedZoneEdge ||
+        hasClockSteppedBack ||
+        isFixDue(this.lastQueued, candidate, selectIsEnRoute(state))
+      ) {
         this.lastQueued = candidate;
         await this.outbox.enqueueFix(fix);
       }

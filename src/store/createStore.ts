@@ -13,6 +13,7 @@ import type { KeyValueStorage } from '@/platform/types';
 import { fillMissingKeys } from './fillMissingKeys';
 import { cacheReducer, restoreCache } from './slices/cache';
 import { deviceStatusReducer } from './slices/deviceStatus';
+import { hazardsReducer } from './slices/hazards';
 import { liveContactsReducer } from './slices/liveContacts';
 import { livePositionsReducer } from './slices/livePositions';
 import { messagingReducer } from './slices/messaging';
@@ -29,6 +30,7 @@ const CACHE_WRITE_INTERVAL_MS = 1000;
 const reducers = {
   cache: cacheReducer,
   deviceStatus: deviceStatusReducer,
+  hazards: hazardsReducer,
   liveContacts: liveContactsReducer,
   livePositions: livePositionsReducer,
   messaging: messagingReducer,
@@ -79,6 +81,7 @@ export function createStore(storage: KeyValueStorage): AppStore {
       // After a restart, an outdated copy would resume tracking for an engagement that has ended.
       writeFailHandler: () => void deleteStoredCache(),
     }),
+    hazards: persistSlice('hazards', hazardsReducer),
     messaging: persistSlice('messaging', messagingReducer),
     preferences: persistSlice('preferences', preferencesReducer),
     session: persistSlice('session', sessionReducer, { blacklist: ['phase'] }),

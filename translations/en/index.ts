@@ -11,6 +11,7 @@ import { discard } from './discard';
 import { dispatch } from './dispatch';
 import { errors } from './errors';
 import { formats } from './formats';
+import { hazards } from './hazards';
 import { labels } from './labels';
 import { map } from './map';
 import { mapAttribution } from './mapAttribution';
@@ -54,6 +55,7 @@ export const en = {
   dispatch,
   errors,
   formats,
+  hazards,
   labels,
   map,
   mapAttribution,

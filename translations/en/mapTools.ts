@@ -36,6 +36,7 @@ export const mapTools = {
     entrance: 'Entrance',
     first_aid: 'First aid',
     hazard: 'Hazard',
+    hazard_zone: 'Hazard zone',
     hydrant: 'Hydrant',
     perimeter: 'Perimeter',
     pin: 'Marker',

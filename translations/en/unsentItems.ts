@@ -19,6 +19,7 @@ export const unsentItems = {
     cancelBackupRequest: 'Cancel backup request',
     changeTaskStatus: 'Task status: {{status}}',
     closeOperation: 'Close operation',
+    acknowledgeHazardEntry: 'Acknowledge hazard zone entry',
     createReport: 'New report',
     createTask: 'New task',
     leaveEngagement: 'Leave assignment',

@@ -12,6 +12,7 @@ import { discard } from './discard';
 import { dispatch } from './dispatch';
 import { errors } from './errors';
 import { formats } from './formats';
+import { hazards } from './hazards';
 import { labels } from './labels';
 import { map } from './map';
 import { mapAttribution } from './mapAttribution';
@@ -55,6 +56,7 @@ export const tr: typeof en = {
   dispatch,
   errors,
   formats,
+  hazards,
   labels,
   map,
   mapAttribution,

@@ -38,6 +38,7 @@ export const mapTools: typeof english = {
     entrance: 'Giriş',
     first_aid: 'İlk yardım',
     hazard: 'Tehlike',
+    hazard_zone: 'Tehlike bölgesi',
     hydrant: 'Hidrant',
     perimeter: 'Çevre hattı',
     pin: 'İşaret',

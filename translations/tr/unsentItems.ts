@@ -21,6 +21,7 @@ export const unsentItems: typeof english = {
     cancelBackupRequest: 'Destek talebi iptali',
     changeTaskStatus: 'Görev durumu: {{status}}',
     closeOperation: 'Operasyonu kapatma',
+    acknowledgeHazardEntry: 'Tehlike bölgesi girişi onayı',
     createReport: 'Yeni rapor',
     createTask: 'Yeni görev',
     leaveEngagement: 'Görevlendirmeden ayrılma',

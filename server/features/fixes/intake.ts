@@ -9,6 +9,7 @@ import {
 import type { MemberWriteContext } from '@server/core/context';
 import { getTriggerMessage } from '@server/db/sqliteErrors';
 
+import { detectCrossings } from '../hazards/crossings';
 import { recordContact } from '../units/contact';
 import { moveUnit } from '../units/moveUnit';
 import { isPastRetention } from './retention';
@@ -61,18 +62,21 @@ export function storeFixBatch(
   candidates: readonly unknown[],
 ): FixBatchResult {
   const dropped: FixBatchResult['dropped'] = [];
-  let newestFix: FixInput | undefined;
+  const storedFixes: FixInput[] = [];
   for (const [index, candidate] of candidates.entries()) {
     const { data: fix } = fixInputSchema.safeParse(candidate);
     const reason = fix ? storeFix(context, fix) : 'invalid';
     if (reason !== null) {
       dropped.push({ index, reason });
-    } else if (fix && (!newestFix || fix.recorded_at > newestFix.recorded_at)) {
-      newestFix = fix;
+    } else if (fix) {
+      storedFixes.push(fix);
     }
   }
+  storedFixes.sort((a, b) => (a.recorded_at < b.recorded_at ? -1 : 1));
+  const newestFix = storedFixes.at(-1);
   if (newestFix) {
     moveUnit(context, newestFix);
+    detectCrossings(context, storedFixes);
   } else if (candidates.length > 0) {
     recordContact(context);
   }

@@ -9,6 +9,7 @@ import { createFeature, deleteFeature, updateFeature } from './mapFeatures';
 export const featuresCollection: Collection<'features'> = {
   name: 'features',
   audience: { kind: 'organization' },
+  booleanColumns: ['is_hazard'],
   jsonColumns: ['coords'],
   snapshot: { condition: 'deleted_at IS NULL', recentCount: 0 },
   sortColumn: 'created_at',

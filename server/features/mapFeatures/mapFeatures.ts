@@ -16,7 +16,7 @@ import { createRowOnce, insertRow, updateRow, type Created } from '@server/core/
 function validateFields(
   context: ReadContext,
   kind: FeatureKind,
-  { coords, operation_id }: FeaturePatch,
+  { coords, is_hazard, operation_id }: FeaturePatch,
 ): void {
   if (coords && !isValidPointCount(kind, coords.length)) {
     const { maximum, minimum } = POINT_LIMITS_BY_KIND[kind];
@@ -24,6 +24,13 @@ function validateFields(
       'invalid_input',
       `coords has length ${coords.length}; a ${kind} needs at least ${minimum} and at most ${maximum}`,
       'coords',
+    );
+  }
+  if (is_hazard && kind !== 'perimeter') {
+    throw new ApiError(
+      'invalid_input',
+      `is_hazard requires kind perimeter, received ${kind}`,
+      'is_hazard',
     );
   }
   if (operation_id) {

@@ -1,3 +1,4 @@
+import type { DeviceReport } from '@domain/contact';
 import type { Page } from '@domain/fields';
 import type { Unit } from '@domain/units';
 
@@ -5,4 +6,11 @@ import type { ApiClient } from '../apiClient';
 
 export function fetchUnits(api: ApiClient): Promise<Page<Unit>> {
   return api.sendRequest({ url: '/units' });
+}
+
+export function putDeviceReport(
+  api: ApiClient,
+  report: DeviceReport,
+): Promise<{ is_stored: boolean }> {
+  return api.sendRequest({ data: report, method: 'put', url: '/device-report' });
 }

@@ -1,6 +1,7 @@
 import * as alerts from './alerts';
 import * as backupRequests from './backupRequests';
 import * as engagements from './engagements';
+import * as hazards from './hazards';
 import * as mapFeatures from './mapFeatures';
 import * as messages from './messages';
 import * as operations from './operations';
@@ -16,6 +17,7 @@ const WRITE_DEFINITIONS = {
   ...alerts,
   ...backupRequests,
   ...engagements,
+  ...hazards,
   ...mapFeatures,
   ...messages,
   ...operations,

@@ -23,6 +23,7 @@ export const addFeature: WriteDefinition<FeatureInput> = {
       created_by: author.id,
       deleted_at: null,
       icon: input.icon ?? null,
+      is_hazard: input.is_hazard ?? false,
       operation_id: input.operation_id ?? null,
       org_id: author.org_id,
       seq: UNSYNCED_SEQ,

@@ -39,6 +39,7 @@ function getInitialValues({ editedFeature, kind }: FeatureDraft): FeatureDetails
   return {
     address: editedFeature?.address ?? null,
     icon: kind === 'marker' ? getMarkerIcon(editedFeature?.icon) : null,
+    is_hazard: editedFeature?.is_hazard ?? false,
     label: editedFeature?.label ?? '',
     operation_id: editedFeature?.operation_id ?? null,
   };
@@ -58,8 +59,8 @@ export function useFeatureForm(
   const initialValues = getInitialValues(draft);
   const { control, formState, handleSubmit } = useZodForm(formSchema, initialValues);
   const { isSubmitting, submitOnce } = useSubmitOnce(onSaved);
-  const icon = useWatch({ control, name: 'icon' });
-  const defaultLabel = t(`mapTools.types.${getFeatureType({ icon, kind })}`);
+  const [icon, is_hazard] = useWatch({ control, name: ['icon', 'is_hazard'] });
+  const defaultLabel = t(`mapTools.types.${getFeatureType({ icon, is_hazard, kind })}`);
 
   async function saveValues(values: FeatureDetails): Promise<void> {
     const details = { ...values, label: values.label || defaultLabel };

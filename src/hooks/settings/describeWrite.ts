@@ -31,6 +31,7 @@ const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Ki
     t('unsentItems.kinds.changeTaskStatus', { status: t(`labels.taskStatus.${change.status}`) }),
   clearSos: (t, { isWithdrawal }) => t(isWithdrawal ? 'sos.withdraw.action' : 'sos.clear.action'),
   closeOperation: (t) => t('unsentItems.kinds.closeOperation'),
+  acknowledgeHazardEntry: (t) => t('unsentItems.kinds.acknowledgeHazardEntry'),
   createReport: (t) => t('unsentItems.kinds.createReport'),
   createTask: (t) => t('unsentItems.kinds.createTask'),
   leaveEngagement: (t) => t('unsentItems.kinds.leaveEngagement'),

@@ -7,10 +7,13 @@ import { useTheme } from '@/hooks/theme/useTheme';
 import { useNow } from '@/hooks/time/useNow';
 
 import { getUnitColor } from './unitColor';
+import { useLastContactAt } from './useLastContactAt';
 import { useLiveUnit } from './useLiveUnits';
 
 interface UnitDetails {
   color: string;
+  /** Formatted for display. Null while the unit has had no contact. */
+  contactAge: null | string;
   fullName: string;
   /** Formatted for display. Null while the unit has no position. */
   lastFix: null | { age: string; time: string };
@@ -24,6 +27,7 @@ export function useUnitDetails(memberId: string): undefined | UnitDetails {
   const { colors } = useTheme();
   const { formatAge, formatClockTime } = useFormatters();
   const unit = useLiveUnit(memberId);
+  const contactAt = useLastContactAt(memberId);
   const member = useRow('members', memberId);
   const team = useRow('teams', member?.team_id);
   const nowMs = useNow(SECOND_MS);
@@ -35,6 +39,7 @@ export function useUnitDetails(memberId: string): undefined | UnitDetails {
   const recordedAt = unit.sharing_enabled ? unit.recorded_at : null;
   return {
     color: getUnitColor(positionState, team, colors),
+    contactAge: contactAt && formatAge(nowMs - Date.parse(contactAt)),
     fullName: member.full_name,
     lastFix: recordedAt
       ? { age: formatAge(nowMs - Date.parse(recordedAt)), time: formatClockTime(recordedAt) }

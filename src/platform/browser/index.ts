@@ -3,6 +3,7 @@ import { appStateLifecycle } from '../shared/lifecycle';
 import { createSocketPushGateway } from '../shared/socketPushGateway';
 import { APP_DATABASE_NAME, createStorage } from '../shared/storage';
 import type { Platform } from '../types';
+import { readBrowserBattery } from './battery';
 import { browserConnectivity } from './connectivity';
 import { browserLocation } from './location';
 import { createConfiguredBaseMap } from './map/baseMap';
@@ -22,6 +23,7 @@ export function createBrowserPlatform(databaseName = APP_DATABASE_NAME): Platfor
       createUuid: () => crypto.randomUUID(),
       getLanguageTags: () => navigator.languages,
       kind: 'browser',
+      readBattery: readBrowserBattery,
     },
     foregroundService: null,
     lifecycle: appStateLifecycle,

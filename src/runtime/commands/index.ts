@@ -2,6 +2,7 @@ import type { Runtime } from '../types';
 import * as alerts from './alerts';
 import * as backupRequests from './backupRequests';
 import * as engagements from './engagements';
+import * as hazards from './hazards';
 import * as mapFeatures from './mapFeatures';
 import * as messages from './messages';
 import * as operations from './operations';
@@ -18,6 +19,7 @@ const COMMANDS = {
   ...alerts,
   ...backupRequests,
   ...engagements,
+  ...hazards,
   ...mapFeatures,
   ...messages,
   ...operations,

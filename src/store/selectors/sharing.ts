@@ -59,6 +59,17 @@ export function selectSharingState(state: RootState): SharingState {
   return locationPermission === 'foreground' && !isForeground ? 'paused_in_background' : 'sharing';
 }
 
+const RECORDING_DEVICE_STATES = new Set<SharingState>([
+  'paused_in_background',
+  'permission_missing',
+  'sharing',
+]);
+
+/** True while consent holds for this device, whether or not the system lets it read positions. */
+export function selectIsRecordingDevice(state: RootState): boolean {
+  return RECORDING_DEVICE_STATES.has(selectSharingState(state));
+}
+
 /** The task that an engagement is for or, if it has none, its operation. */
 export function selectEngagementSubject(
   state: RootState,

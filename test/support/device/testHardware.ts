@@ -19,6 +19,7 @@ export function createTestHardware(
   { clockSkewMs = 0, locationPermission = 'background', permissionAnswer = 'background' },
 ) {
   const state = {
+    battery: { is_charging: false, percent: 80 },
     clockSkewMs,
     isForeground: true,
     locationPermission,
@@ -40,7 +41,12 @@ export function createTestHardware(
       clock,
       connectivity: { watchNetwork: (_url, listener) => subscribe(networkListeners, listener) },
       createPushGateway: createSocketPushGateway,
-      device: { createUuid: randomUUID, getLanguageTags: () => ['en-GB'], kind: 'phone' },
+      device: {
+        createUuid: randomUUID,
+        getLanguageTags: () => ['en-GB'],
+        kind: 'phone',
+        readBattery: async () => state.battery,
+      },
       foregroundService: {
         setServiceState: (serviceState) => {
           if (state.processId === processId) {
@@ -100,6 +106,9 @@ export function createTestHardware(
       isWatchingLocation: () => locationObservers.size > 0,
       notifications,
       photos,
+      setBattery: (battery) => {
+        state.battery = battery;
+      },
       /** Sets the device's clock to the server's plus `skewMs`. */
       setClockSkew: (skewMs) => {
         state.clockSkewMs = skewMs;

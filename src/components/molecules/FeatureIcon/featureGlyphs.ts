@@ -17,6 +17,7 @@ export const GLYPH_BY_FEATURE_TYPE: Record<FeatureType, LucideIcon> = {
   entrance: DoorOpen,
   first_aid: Cross,
   hazard: TriangleAlert,
+  hazard_zone: TriangleAlert,
   hydrant: Droplet,
   perimeter: Pentagon,
   pin: MapPin,

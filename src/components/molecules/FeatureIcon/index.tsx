@@ -11,6 +11,7 @@ type Props = { type: FeatureType };
 const TONE_BY_FEATURE_TYPE: Partial<Record<FeatureType, Tone>> = {
   first_aid: 'success',
   hazard: 'danger',
+  hazard_zone: 'danger',
   perimeter: 'danger',
   roadblock: 'warning',
 };

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useCriticalAlertInterruption } from './useCriticalAlertInterruption';
+import { useHazardInterruption } from './useHazardInterruption';
 import { useLocationDisclosureInterruption } from './useLocationDisclosureInterruption';
 import { useOfferInterruption } from './useOfferInterruption';
 import { useRollCallInterruption } from './useRollCallInterruption';
@@ -11,6 +12,7 @@ import { useStandDownInterruption } from './useStandDownInterruption';
 export function Interruptions(): null | ReactElement {
   // Most urgent first. Each hook returns null, or a keyed element whose sheet is `alwaysOnTop`.
   const candidates = [
+    useHazardInterruption(),
     useCriticalAlertInterruption(),
     useRollCallInterruption(),
     useStandDownInterruption(),

@@ -15,6 +15,7 @@ import { IconButton } from '@/components/atoms/IconButton';
 import { InfoLine } from '@/components/atoms/InfoLine';
 import { Pill } from '@/components/atoms/Pill';
 import { TaskStatusPill } from '@/components/molecules/TaskStatusPill';
+import { UnitContactLines } from '@/components/organisms/UnitContactLines';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRow } from '@/hooks/rows/useRows';
 import { useTravelSummary } from '@/hooks/units/useTravelSummary';
@@ -73,6 +74,7 @@ export function UnitCard({ memberId, onClose }: Props): null | ReactElement {
           <Pill label={t(`units.positionState.${positionState}`)} tone="warning" />
         )}
       </View>
+      <UnitContactLines memberId={memberId} />
       {task && (
         <Button
           label={t('units.openTask')}

@@ -23,22 +23,24 @@ export function UnitRow({ bearing, memberId, onPress }: Props): null | ReactElem
     return null;
   }
 
-  const { color, fullName, lastFix, positionState, teamName, unit } = details;
+  const { color, contactAge, fullName, lastFix, positionState, teamName, unit } = details;
   const eta = formatEta(unit);
-  const subtitleParts = [bearing, teamName, eta && t('units.eta', { eta }), lastFix?.age];
+  const contact =
+    positionState !== 'live' && contactAge && t('contact.inContact', { age: contactAge });
+  const subtitleParts = [bearing, teamName, eta && t('units.eta', { eta }), lastFix?.age, contact];
+  const statePill =
+    positionState === 'live' ? (
+      unit.task_status && <TaskStatusPill status={unit.task_status} />
+    ) : (
+      <Pill label={t(`units.positionState.${positionState}`)} />
+    );
   return (
     <ListRow
       leading={<ColorDot color={color} />}
       onPress={onPress}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       title={fullName}
-      trailing={
-        positionState === 'live' ? (
-          unit.task_status && <TaskStatusPill status={unit.task_status} />
-        ) : (
-          <Pill label={t(`units.positionState.${positionState}`)} />
-        )
-      }
+      trailing={unit.contact_lost_at ? <Pill label={t('contact.lost')} tone="danger" /> : statePill}
     />
   );
 }

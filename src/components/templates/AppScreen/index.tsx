@@ -2,6 +2,7 @@ import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { ConnectionBanner } from '@/components/organisms/ConnectionBanner';
+import { HazardBanner } from '@/components/organisms/HazardBanner';
 import { ScreenLayout } from '@/components/templates/ScreenLayout';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
@@ -18,7 +19,12 @@ export function AppScreen(props: Props): ReactElement {
   return (
     <ScreenLayout
       {...props}
-      banner={<ConnectionBanner />}
+      banner={
+        <>
+          <HazardBanner />
+          <ConnectionBanner />
+        </>
+      }
       hasTabBar
       onBack={isTabRoot ? undefined : goBack}
     />

@@ -1,14 +1,12 @@
 import type { Feature, GeoJsonProperties } from 'geojson';
 
-import { toGeoJsonPosition, type Coordinates } from '@domain/geo';
+import { toGeoJsonPolygon, toGeoJsonPosition, type Coordinates } from '@domain/geo';
 
 export function createPolygonFeature(
   corners: readonly Coordinates[],
   properties: GeoJsonProperties,
 ): Feature {
-  // A GeoJSON ring ends with its first position.
-  const ring = [...corners, ...corners.slice(0, 1)].map(toGeoJsonPosition);
-  return { geometry: { coordinates: [ring], type: 'Polygon' }, properties, type: 'Feature' };
+  return { geometry: toGeoJsonPolygon(corners), properties, type: 'Feature' };
 }
 
 /** Empty for a `path` of fewer than 2 points, which is not a valid LineString. */

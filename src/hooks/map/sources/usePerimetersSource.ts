@@ -11,6 +11,7 @@ import { createLabelPaint, createPointFeature } from './pointFeatures';
 import { createPolygonFeature } from './shapeFeatures';
 
 export const PERIMETERS_SOURCE_ID = 'perimeters';
+const HAZARD_OUTLINE_WIDTH = 5;
 
 function createLayers(colors: ThemeColors): MapLayer[] {
   return [
@@ -18,7 +19,7 @@ function createLayers(colors: ThemeColors): MapLayer[] {
       id: 'perimeters-fill',
       paint: {
         'fill-color': ['case', ['get', 'isUnsent'], colors.warning, colors.dangerMark],
-        'fill-opacity': 0.18,
+        'fill-opacity': ['case', ['get', 'isHazard'], 0.35, 0.18],
       },
       type: 'fill',
     },
@@ -26,7 +27,20 @@ function createLayers(colors: ThemeColors): MapLayer[] {
       filter: ['!', ['get', 'isUnsent']],
       id: 'perimeters-outline',
       layout: { 'line-join': 'round' },
-      paint: { 'line-color': colors.dangerMark, 'line-width': 2.5 },
+      paint: {
+        'line-color': colors.dangerMark,
+        'line-width': ['case', ['get', 'isHazard'], HAZARD_OUTLINE_WIDTH, 2.5],
+      },
+      type: 'line',
+    },
+    {
+      filter: ['all', ['get', 'isHazard'], ['!', ['get', 'isUnsent']]],
+      id: 'perimeters-hazard-stripes',
+      paint: {
+        'line-color': colors.text,
+        'line-dasharray': [1.2, 1.8],
+        'line-width': HAZARD_OUTLINE_WIDTH,
+      },
       type: 'line',
     },
     {
@@ -62,15 +76,22 @@ export function usePerimetersSource(): MapSource {
   const perimeters = useMapFeatures('perimeter');
 
   return useMemo(() => {
-    const features = perimeters.flatMap(({ coords, id, isUnsent, label }) => {
+    const features = perimeters.flatMap(({ coords, id, is_hazard: isHazard, isUnsent, label }) => {
       const corners = coords.map(fromLatLngPair);
+      // A Set, because an unnamed hazard zone has its type as its label.
+      const labelLines = new Set([
+        isHazard && t('mapTools.types.hazard_zone'),
+        label,
+        isUnsent && t('common.unsent'),
+      ]);
       return [
-        createPolygonFeature(corners, { id, isUnsent }),
+        createPolygonFeature(corners, { id, isHazard, isUnsent }),
         // The label goes above the outline, because units and targets crowd the inside.
         createPointFeature(getNorthernmostCorner(corners), {
           id,
+          isHazard,
           isUnsent,
-          label: isUnsent ? `${label}\n${t('common.unsent')}` : label,
+          label: [...labelLines].filter(Boolean).join('\n'),
         }),
       ];
     });

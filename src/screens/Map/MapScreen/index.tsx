@@ -6,6 +6,7 @@ import { MAX_DIALOG_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/assets/theme/metric
 import { CommandMap } from '@/components/organisms/CommandMap';
 import { PRESSABLE_SOURCES } from '@/components/organisms/CommandMap/pressableSources';
 import { ConnectionBanner } from '@/components/organisms/ConnectionBanner';
+import { HazardBanner } from '@/components/organisms/HazardBanner';
 import { useDraftSource } from '@/hooks/map/sources/useDraftSource';
 import { useActionCamera } from '@/hooks/map/useActionCamera';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
@@ -96,6 +97,7 @@ export function MapScreen(): ReactElement {
         style={styles.topPanel}
       >
         <View style={styles.banners}>
+          <HazardBanner shape="rounded" />
           <OperationBanner />
           <ConnectionBanner shape="rounded" />
         </View>

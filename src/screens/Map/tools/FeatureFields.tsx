@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MARKER_ICONS } from '@domain/mapFeatures';
 import { GLYPH_BY_FEATURE_TYPE } from '@/components/molecules/FeatureIcon/featureGlyphs';
 import { FormChipGroup } from '@/components/molecules/FormChipGroup';
 import { FormTextField } from '@/components/molecules/FormTextField';
+import { SwitchRow } from '@/components/molecules/SwitchRow';
 import type { FeatureDraft } from '@/hooks/map/featureDraft';
 import type { FeatureForm } from '@/hooks/map/useFeatureForm';
 import { useRows } from '@/hooks/rows/useRows';
@@ -33,6 +35,20 @@ export function FeatureFields({ draft, form: { control, defaultLabel } }: Props)
         name="label"
         placeholder={defaultLabel}
       />
+      {draft.kind === 'perimeter' && (
+        <Controller
+          control={control}
+          name="is_hazard"
+          render={({ field }) => (
+            <SwitchRow
+              onValueChange={field.onChange}
+              subtitle={t('hazards.switchHint')}
+              title={t('mapTools.types.hazard_zone')}
+              value={field.value ?? false}
+            />
+          )}
+        />
+      )}
       {draft.kind === 'marker' && (
         <FormChipGroup
           control={control}
