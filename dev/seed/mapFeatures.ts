@@ -23,6 +23,20 @@ const HOT_ZONE: DemoFeature = {
   operation_id: WAREHOUSE_FIRE.id,
 };
 
+// Between the streets, so that no simulated crew drives through it.
+const COLLAPSE_ZONE: DemoFeature = {
+  coords: [
+    [57.70129, 11.96758],
+    [57.70181, 11.96758],
+    [57.70181, 11.96857],
+    [57.70129, 11.96857],
+  ],
+  is_hazard: true,
+  kind: 'perimeter',
+  label: 'Collapse risk',
+  operation_id: WAREHOUSE_FIRE.id,
+};
+
 function defineMarker(
   icon: MarkerIcon,
   label: string,
@@ -54,4 +68,5 @@ export const MAP_FEATURE_EVENTS: SeedEvent[] = [
   ...HYDRANTS.map((hydrant) => createFeatureEvent(hydrant, 90)),
   createFeatureEvent(COMMAND_POST, 13),
   createFeatureEvent(HOT_ZONE, 11),
+  createFeatureEvent(COLLAPSE_ZONE, 7),
 ];

@@ -10,6 +10,7 @@ import { fetchProfile } from '@/data/services/profile';
 import { postTaskStatus } from '@/data/services/tasks';
 import type { LocationReading } from '@/platform/location';
 
+import { DeviceReporter } from './deviceReporter';
 import type { Fleet } from './fleet';
 import { PromptResponder } from './promptResponder';
 import type { SimulatedSession } from './simulatedSession';
@@ -19,6 +20,7 @@ const DEPARTURE_DELAY_MS = 4 * SECOND_MS;
 
 /** A field member who accepts every offer, drives to the target, and completes the task. */
 export class CrewMember {
+  private readonly deviceReporter = new DeviceReporter();
   private lastFix: null | TimedCoordinates = null;
   private readonly promptResponder = new PromptResponder();
 
@@ -37,6 +39,8 @@ export class CrewMember {
       }
     }
     await this.promptResponder.answerPrompts(session);
+
+    await this.deviceReporter.sendReportIfDue(session);
 
     const task = pickCurrentTask([...tasks.values()].filter((row) => row.assignee_id === memberId));
     const isEnRoute = task?.status === 'en_route';

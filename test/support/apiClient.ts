@@ -36,6 +36,7 @@ export function createApiClient(baseUrl, token?) {
     },
     patch: (path, body?, headers?) => sendRequest('PATCH', path, body, headers),
     post: (path, body?, headers?) => sendRequest('POST', path, body, headers),
+    put: (path, body?, headers?) => sendRequest('PUT', path, body, headers),
     sendRequest,
     token,
   };

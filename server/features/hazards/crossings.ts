@@ -8,6 +8,8 @@ import type { MemberWriteContext } from '@server/core/context';
 import { findRow, selectRows } from '@server/core/rowReads';
 import { insertRow, updateRow } from '@server/core/rowWrites';
 
+import { listAffectedZones } from './zones';
+
 // A device that was offline uploads its newest fix before its backlog. So a fix can start or end a
 // stay in the past, and the stored fixes after it tell what happened next.
 

@@ -41,7 +41,7 @@ export const pushHazardEntry = defineChangeHandler(
       }),
       isUrgent: previous === null && row.ended_at === null,
       recipientRooms: listDispatcherRooms(row.org_id),
-      target: null,
+      target: { screen: 'NeedsYou' },
       topic: getEntryTopic(row.id),
     });
   },

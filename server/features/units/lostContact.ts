@@ -59,7 +59,7 @@ export const pushLostContact = defineChangeHandler('units', (context, { previous
     }),
     isUrgent: true,
     recipientRooms: listDispatcherRooms(row.org_id),
-    target: null,
+    target: { screen: 'NeedsYou' },
     topic,
   });
 });

@@ -5,7 +5,7 @@ import { fileSystemModule } from './fileSystem';
 import { imagePickerModule, imageResizerModule } from './images';
 import { keychainModule } from './keychain';
 import { netInfoModule } from './netInfo';
-import { clipboardModule, localizeModule, randomValuesModule } from './system';
+import { clipboardModule, deviceInfoModule, localizeModule, randomValuesModule } from './system';
 
 // These libraries run their own JavaScript on top of a double of their native module.
 Object.assign(NativeModules, {
@@ -15,6 +15,7 @@ Object.assign(NativeModules, {
   RNAsyncStorage: asyncStorageModule,
   RNCClipboard: clipboardModule,
   RNCNetInfo: netInfoModule,
+  RNDeviceInfo: deviceInfoModule,
   RNGetRandomValues: randomValuesModule,
   RNKeychainManager: keychainModule,
   RNLocalize: localizeModule,

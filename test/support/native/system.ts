@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
-// Doubles of the native modules for the clipboard, the device language and random bytes.
+// Doubles of the native modules for the battery, the clipboard, the device language and random bytes.
 
-export const systemState = { clipboardText: '', languageTags: ['en-US'] };
+export const systemState = { batteryLevel: 0.8, clipboardText: '', languageTags: ['en-US'] };
 
 export const clipboardModule = {
   addListener: jest.fn(),
@@ -10,6 +10,13 @@ export const clipboardModule = {
   setString: (text) => {
     systemState.clipboardText = text;
   },
+};
+
+export const deviceInfoModule = {
+  addListener: jest.fn(),
+  getBatteryLevel: async () => systemState.batteryLevel,
+  isBatteryCharging: async () => false,
+  removeListeners: jest.fn(),
 };
 
 export const localizeModule = {

@@ -3,6 +3,8 @@ import { useHasRole } from '@/hooks/session/useCurrentMember';
 import { compareByUrgency, type AttentionItem } from './attentionItem';
 import { useAlertItems } from './useAlertItems';
 import { useBackupItems } from './useBackupItems';
+import { useHazardItems } from './useHazardItems';
+import { useLostContactItems } from './useLostContactItems';
 import { useRollCallItems } from './useRollCallItems';
 
 /** Most urgent first. Empty for a field member. */
@@ -13,6 +15,8 @@ export function useAttentionItems(): AttentionItem[] {
     useBackupItems(),
     useAlertItems(),
     useRollCallItems(),
+    useHazardItems(),
+    useLostContactItems(),
   ].flat();
   return isDispatcher ? items.sort(compareByUrgency) : [];
 }

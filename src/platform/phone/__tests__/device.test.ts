@@ -15,3 +15,13 @@ test('language tags are read at each call, in order of preference', () => {
   systemState.languageTags = ['tr-TR', 'en-GB'];
   expect(phoneDevice.getLanguageTags()).toEqual(['tr-TR', 'en-GB']);
 });
+
+test('the battery level is read as a whole percentage', async () => {
+  systemState.batteryLevel = 0.569_999_992;
+  expect(await phoneDevice.readBattery()).toEqual({ is_charging: false, percent: 57 });
+});
+
+test('an unknown battery level is null', async () => {
+  systemState.batteryLevel = -1;
+  expect(await phoneDevice.readBattery()).toBeNull();
+});

@@ -1,0 +1,46 @@
+import Clock from 'lucide-react-native/icons/clock';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getUnitPosition } from '@domain/unitPositions';
+import { InfoLine } from '@/components/atoms/InfoLine';
+import { AttentionCard } from '@/components/molecules/AttentionCard';
+import { UnitContactLines } from '@/components/organisms/UnitContactLines';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useFormatters } from '@/hooks/text/useFormatters';
+import { useUnitDetails } from '@/hooks/units/useUnitDetails';
+
+type Props = { memberId: string };
+
+export function LostContactCard({ memberId }: Props): null | ReactElement {
+  const { t } = useTranslation();
+  const { formatCoordinates } = useFormatters();
+  const navigation = useAppNavigation();
+  const details = useUnitDetails(memberId);
+  if (details === undefined) {
+    return null;
+  }
+
+  const { fullName, lastFix, teamName, unit } = details;
+  const position = getUnitPosition(unit);
+  const taskId = unit.task_id;
+  return (
+    <AttentionCard
+      icon={WifiOff}
+      secondaryAction={
+        taskId
+          ? { label: t('units.openTask'), onPress: () => navigation.navigate('Task', { taskId }) }
+          : undefined
+      }
+      subtitle={`${teamName ?? t('units.noTeam')} · ${unit.task_title ?? t('units.noTask')}`}
+      title={t('contact.lostTitle', { name: fullName })}
+      tone="danger"
+    >
+      {position && <InfoLine icon={LocateFixed} text={formatCoordinates(position)} />}
+      {lastFix && <InfoLine icon={Clock} text={t('units.lastFix', lastFix)} />}
+      <UnitContactLines memberId={memberId} />
+    </AttentionCard>
+  );
+}
