@@ -3,10 +3,19 @@ import { z } from 'zod';
 import { idSchema, timestampSchema, type SyncedRow, type Timestamp } from './fields';
 import { reasonSchema } from './members';
 
+export const DEVICE_KINDS = ['phone', 'browser'] as const;
+
+type DeviceKind = (typeof DEVICE_KINDS)[number];
+
 export type EngagementState = 'accepted' | 'declined' | 'ended' | 'offered';
 
 export type EndReason =
-  'left' | 'operation_closed' | 'suspended' | 'task_cancelled' | 'task_completed';
+  | 'left'
+  | 'offer_withdrawn'
+  | 'operation_closed'
+  | 'suspended'
+  | 'task_cancelled'
+  | 'task_completed';
 
 /**
  * One member's answer to an operation or a task, and so their consent to share a position.
@@ -16,12 +25,19 @@ export interface Engagement extends SyncedRow {
   /** Set once the member accepts, and kept after the engagement ends. */
   accepted_at: null | Timestamp;
   decline_reason: null | string;
+  delivered_at: null | Timestamp;
+  delivered_device: DeviceKind | null;
   end_reason: EndReason | null;
   ended_at: null | Timestamp;
+  /** When dispatchers were first told that the offer is unanswered. */
+  escalated_at: null | Timestamp;
   member_id: string;
   offered_at: Timestamp;
   operation_id: null | string;
+  paged_again_at: null | Timestamp;
   responded_at: null | Timestamp;
+  seen_at: null | Timestamp;
+  seen_device: DeviceKind | null;
   state: EngagementState;
   task_id: null | string;
 }
@@ -41,6 +57,15 @@ export type EngagementEnd = z.output<typeof engagementEndSchema>;
 
 export function isOpenEngagement({ state }: Pick<Engagement, 'state'>): boolean {
   return state === 'offered' || state === 'accepted';
+}
+
+/** The id of the engagement's task or, if it has none, of its operation. */
+export function getSubjectId({ id, operation_id, task_id }: Engagement): string {
+  const subjectId = task_id ?? operation_id;
+  if (subjectId === null) {
+    throw new Error(`Engagement ${id} has neither task_id nor operation_id`);
+  }
+  return subjectId;
 }
 
 export function createResponsePatch(

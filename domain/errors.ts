@@ -25,6 +25,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   storage_unavailable: 503,
   task_finished: 409,
   task_not_accepted: 409,
+  task_not_declined: 409,
   task_reassigned: 409,
   unauthenticated: 401,
   unknown_organization_code: 400,

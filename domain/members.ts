@@ -23,6 +23,8 @@ export interface Member extends SyncedRow {
   email: null | string;
   full_name: string;
   locale: Locale;
+  /** An offer to a team skips its members who are off duty. */
+  on_duty: boolean;
   /** Null unless the reader is this member. */
   push_token: null | string;
   role: Role;
@@ -72,6 +74,7 @@ export const profilePatchSchema = z.object({
   /** When `sharing_enabled` was switched on the device. Defaults to the time of arrival. */
   at: timestampSchema.optional(),
   locale: z.enum(LOCALES).optional(),
+  on_duty: z.boolean().optional(),
   push_token: createTextSchema(0, 200).nullish(),
   sharing_device_id: idSchema.optional(),
   sharing_enabled: z.boolean().optional(),

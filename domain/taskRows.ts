@@ -16,6 +16,7 @@ export function buildOfferedTask(input: TaskInput, author: Author, now: Timestam
     created_at: now,
     created_by: author.id,
     description: input.description ?? '',
+    dismissed_at: null,
     en_route_at: null,
     finished_at: null,
     id: input.id,

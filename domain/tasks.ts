@@ -33,6 +33,8 @@ export interface Task extends EtaFields, IncidentDetails, SyncedRow {
   created_at: Timestamp;
   created_by: string;
   description: string;
+  /** When a dispatcher chose not to reassign this declined task. */
+  dismissed_at: null | Timestamp;
   en_route_at: null | Timestamp;
   /** When the task was completed, declined or cancelled. */
   finished_at: null | Timestamp;

@@ -11,6 +11,7 @@ export function createServices(dependencies: Dependencies): Services {
     collections: COLLECTIONS,
     events: new EventEmitter(),
     startedAtMs: dependencies.clock.now(),
+    occupiedRooms: new Set(),
     writeQueue: new WriteQueue(dependencies.db),
   };
 }

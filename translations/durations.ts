@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { Duration } from 'luxon';
 
 import type { EtaFields } from '@domain/eta';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/time';
@@ -22,6 +23,13 @@ export function formatDuration(t: TFunction, durationMs: number): string {
       : t('formats.hours', { hours });
   }
   return t('formats.minutes', { minutes });
+}
+
+/** Minutes and seconds during the first hour, and `formatDuration` after it. */
+export function formatElapsedTime(t: TFunction, elapsedMs: number): string {
+  return elapsedMs < HOUR_MS
+    ? Duration.fromMillis(Math.max(0, elapsedMs)).toFormat('m:ss')
+    : formatDuration(t, elapsedMs);
 }
 
 export function formatAge(t: TFunction, ageMs: number): string {

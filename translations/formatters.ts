@@ -4,7 +4,7 @@ import { DateTime } from 'luxon';
 import type { Timestamp } from '@domain/fields';
 import type { Coordinates } from '@domain/geo';
 
-import { formatAge, formatDuration, formatEta, type Eta } from './durations';
+import { formatAge, formatDuration, formatElapsedTime, formatEta, type Eta } from './durations';
 import { formatShortName } from './names';
 
 /** A timestamp, or milliseconds since the Unix epoch. */
@@ -26,6 +26,8 @@ export interface Formatters {
   formatDistance: (meters: number) => string;
   /** "1 h 5 min" */
   formatDuration: (durationMs: number) => string;
+  /** "0:42" */
+  formatElapsedTime: (elapsedMs: number) => string;
   /** "3 min", "approx. 6 min", or null if there is no ETA. */
   formatEta: (eta: Eta) => null | string;
   /** "Elif K." */
@@ -70,6 +72,7 @@ export function createFormatters(t: TFunction, locale: string, timeZone?: string
     formatDay,
     formatDistance,
     formatDuration: (durationMs) => formatDuration(t, durationMs),
+    formatElapsedTime: (elapsedMs) => formatElapsedTime(t, elapsedMs),
     formatEta: (eta) => formatEta(t, eta),
     formatShortName,
   };

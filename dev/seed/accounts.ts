@@ -10,6 +10,8 @@ export interface DemoAccount {
   email: string;
   fullName: string;
   isPending?: boolean;
+  /** Set for a simulated member whose phone receives offers that they never look at. */
+  isUnresponsive?: boolean;
   role: Role;
   /** Set for a member who answers offers and drives while no frame is signed in as them. */
   simulation?: { onSceneMinutes: number };
@@ -66,7 +68,7 @@ export const ACCOUNTS = {
   onur: defineAccount('onur', 'Onur Polat', { isPending: true }),
   ozge: defineAccount('ozge', 'Özge Kurt', { simulation: { onSceneMinutes: 2 }, team: 'engine2' }),
   selin: defineAccount('selin', 'Selin Ay', { simulation: { onSceneMinutes: 2 }, team: 'engine1' }),
-  umut: defineAccount('umut', 'Umut Koç', { simulation: { onSceneMinutes: 2 }, team: 'medical' }),
+  umut: defineAccount('umut', 'Umut Koç', { isUnresponsive: true, team: 'medical' }),
   zeynep: defineAccount('zeynep', 'Zeynep Arslan', {
     simulation: { onSceneMinutes: 0.25 },
     startPosition: { lat: 57.7003, lng: 11.9765 },

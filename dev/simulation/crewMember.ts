@@ -1,4 +1,4 @@
-import { pickRecordingEngagement, type Engagement } from '@domain/engagements';
+import { pickRecordingEngagement } from '@domain/engagements';
 import { isFixDue, type TimedCoordinates } from '@domain/fixes';
 import { getTarget } from '@domain/geo';
 import { getNextStatus, type Task } from '@domain/tasks';
@@ -13,8 +13,10 @@ import type { LocationReading } from '@/platform/location';
 import { DeviceReporter } from './deviceReporter';
 import type { Fleet } from './fleet';
 import { PromptResponder } from './promptResponder';
-import type { SimulatedSession } from './simulatedSession';
+import { sendReceipts } from './receipts';
+import { listOwnEngagements, type SimulatedSession } from './simulatedSession';
 
+const SEEN_DELAY_MS = 2 * SECOND_MS;
 const ACCEPT_DELAY_MS = 4 * SECOND_MS;
 const DEPARTURE_DELAY_MS = 4 * SECOND_MS;
 
@@ -32,6 +34,8 @@ export class CrewMember {
 
   async runStep(session: SimulatedSession): Promise<void> {
     const { api, memberId, tasks } = session;
+    await sendReceipts(session, 'delivered');
+    await sendReceipts(session, 'seen', SEEN_DELAY_MS);
     for (const { id, offered_at, state } of listOwnEngagements(session)) {
       if (state === 'offered' && Date.now() - Date.parse(offered_at) >= ACCEPT_DELAY_MS) {
         await postEngagementResponse(api, id, { accept: true });
@@ -87,8 +91,4 @@ export class CrewMember {
       ]);
     }
   }
-}
-
-function listOwnEngagements({ engagements, memberId }: SimulatedSession): Engagement[] {
-  return [...engagements.values()].filter(({ member_id }) => member_id === memberId);
 }

@@ -70,6 +70,10 @@ export async function openSimulatedSession(
   };
 }
 
+export function listOwnEngagements({ engagements, memberId }: SimulatedSession): Engagement[] {
+  return [...engagements.values()].filter(({ member_id }) => member_id === memberId);
+}
+
 async function fetchAllRows<Name extends CollectionName>(
   api: ApiClient,
   name: Name,

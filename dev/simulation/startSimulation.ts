@@ -7,6 +7,7 @@ import { RequestError } from '@/data/requestError';
 import { ACCOUNTS } from '../seed/accounts';
 import { CrewMember } from './crewMember';
 import type { Fleet } from './fleet';
+import { sendReceipts } from './receipts';
 import { openSimulatedSession, type SimulatedSession } from './simulatedSession';
 import { TankerDispatcher } from './tankerDispatcher';
 
@@ -31,7 +32,13 @@ export function startSimulation(options: SimulationOptions): () => Promise<void>
   const crew = Object.values(ACCOUNTS).flatMap(({ email, simulation }) =>
     simulation ? [new CrewMember(email, simulation.onSceneMinutes, fleet)] : [],
   );
-  const actors = [...crew, new TankerDispatcher()];
+  const unresponsiveMembers = Object.values(ACCOUNTS)
+    .filter(({ isUnresponsive }) => isUnresponsive)
+    .map(({ email }): Actor => ({
+      email,
+      runStep: (session) => sendReceipts(session, 'delivered'),
+    }));
+  const actors = [...crew, ...unresponsiveMembers, new TankerDispatcher()];
   const controller = new AbortController();
   setMaxListeners(actors.length, controller.signal);
   const loops = actors.map((actor) => runActor(actor, options, controller.signal));

@@ -32,6 +32,8 @@ export interface Services extends Dependencies {
   changeHandlers: readonly ChangeHandler[];
   collections: CollectionRegistry;
   events: EventEmitter<ServerEvents>;
+  /** The socket rooms that hold at least one socket. */
+  occupiedRooms: Set<string>;
   startedAtMs: number;
   writeQueue: WriteQueue;
 }

@@ -23,6 +23,7 @@ import {
 } from './messages';
 import { operationsCollection, operationsFeature } from './operations';
 import { organizationsCollection, organizationsFeature } from './organizations';
+import { pagingFeature } from './paging';
 import { photosFeature } from './photos';
 import { pushesFeature } from './pushes';
 import { reportsCollection, reportsFeature } from './reports';
@@ -48,6 +49,7 @@ export const FEATURES: readonly Feature[] = [
   messagesFeature,
   operationsFeature,
   organizationsFeature,
+  pagingFeature,
   pushesFeature,
   photosFeature,
   reportsFeature,

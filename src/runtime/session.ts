@@ -8,6 +8,7 @@ import { createSocket } from '@/sockets/createSocket';
 import { startDeviceReports } from './deviceReports';
 import { HazardMonitor } from './hazardMonitor';
 import { Outbox } from './outbox/outbox';
+import { OfferReceipts } from './pushes/offerReceipts';
 import type { PushInbox } from './pushes/pushInbox';
 import { startPushes } from './pushes/startPushes';
 import type { SessionContext } from './sessionContext';
@@ -26,6 +27,7 @@ export interface Session {
   /** `path` is a photo's path on the server. */
   loadRemotePhoto: (path: string) => Promise<PhotoSource>;
   memberId: string;
+  offerReceipts: OfferReceipts;
   outbox: Outbox;
   positionFeed: PositionFeed;
   pushInbox: PushInbox;
@@ -97,6 +99,7 @@ export async function startSession({
     new ClockMonitor(context, synchronizer),
     hazardMonitor,
   );
+  const offerReceipts = new OfferReceipts(context);
   const positionFeed = new PositionFeed(context);
   startDeviceReports(context, tracker);
   recordHeartbeats(context);
@@ -120,6 +123,7 @@ export async function startSession({
     hazardMonitor,
     loadRemotePhoto,
     memberId: options.memberId,
+    offerReceipts,
     outbox,
     positionFeed,
     pushInbox,

@@ -29,6 +29,7 @@ export const errors = {
   storage_unavailable: 'The server cannot save right now. Try again shortly.',
   task_finished: 'This task has already ended.',
   task_not_accepted: 'The task must be accepted first.',
+  task_not_declined: 'Only a declined task can be dismissed.',
   task_reassigned: 'This task was already given to someone else.',
   unauthenticated: 'Your session has ended. Sign in again.',
   unknown_organization_code: 'Unknown organization code. Check it with your admin.',

@@ -9,6 +9,7 @@ import { connection } from './connection';
 import { contact } from './contact';
 import { discard } from './discard';
 import { dispatch } from './dispatch';
+import { duty } from './duty';
 import { errors } from './errors';
 import { formats } from './formats';
 import { hazards } from './hazards';
@@ -23,6 +24,7 @@ import { offers } from './offers';
 import { offlineMaps } from './offlineMaps';
 import { operations } from './operations';
 import { organization } from './organization';
+import { paging } from './paging';
 import { privacy } from './privacy';
 import { pushes } from './pushes';
 import { readiness } from './readiness';
@@ -53,6 +55,7 @@ export const en = {
   contact,
   discard,
   dispatch,
+  duty,
   errors,
   formats,
   hazards,
@@ -66,6 +69,7 @@ export const en = {
   offers,
   offlineMaps,
   operations,
+  paging,
   privacy,
   organization,
   pushes,

@@ -1,6 +1,8 @@
 export const recipients = {
   busy: 'Busy',
   busyCount: '{{busyCount}} busy',
+  connected: 'Connected',
+  disconnected: 'Not connected',
   empty: 'Nobody to choose',
   emptyHint: 'Every active member has already been paged.',
   memberCount_one: '{{count}} member',

@@ -8,6 +8,7 @@ export const taskDetail = {
   },
   endReason: {
     left: 'The assignee left',
+    offer_withdrawn: 'The offer was withdrawn',
     operation_closed: 'The operation was closed',
     suspended: 'The assignee’s account was suspended',
     task_cancelled: 'By a dispatcher',

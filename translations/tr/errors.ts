@@ -30,6 +30,7 @@ export const errors: typeof english = {
   storage_unavailable: 'Sunucu şu anda kayıt yapamıyor. Birazdan tekrar deneyin.',
   task_finished: 'Bu görev zaten sona erdi.',
   task_not_accepted: 'Görevin önce kabul edilmesi gerekiyor.',
+  task_not_declined: 'Yalnızca reddedilen bir görev listeden kaldırılabilir.',
   task_reassigned: 'Bu görev zaten başka birine verildi.',
   unauthenticated: 'Oturumunuz sona erdi. Yeniden giriş yapın.',
   unknown_organization_code: 'Kurum kodu bulunamadı. Kodu yöneticinizden doğrulayın.',

@@ -10,6 +10,7 @@ import { connection } from './connection';
 import { contact } from './contact';
 import { discard } from './discard';
 import { dispatch } from './dispatch';
+import { duty } from './duty';
 import { errors } from './errors';
 import { formats } from './formats';
 import { hazards } from './hazards';
@@ -24,6 +25,7 @@ import { offers } from './offers';
 import { offlineMaps } from './offlineMaps';
 import { operations } from './operations';
 import { organization } from './organization';
+import { paging } from './paging';
 import { privacy } from './privacy';
 import { pushes } from './pushes';
 import { readiness } from './readiness';
@@ -54,6 +56,7 @@ export const tr: typeof en = {
   contact,
   discard,
   dispatch,
+  duty,
   errors,
   formats,
   hazards,
@@ -67,6 +70,7 @@ export const tr: typeof en = {
   offers,
   offlineMaps,
   operations,
+  paging,
   privacy,
   organization,
   pushes,

@@ -3,6 +3,8 @@ import type { recipients as english } from '../en/recipients';
 export const recipients: typeof english = {
   busy: 'Meşgul',
   busyCount: '{{busyCount}} meşgul',
+  connected: 'Bağlı',
+  disconnected: 'Bağlı değil',
   empty: 'Seçilecek kimse yok',
   emptyHint: 'Tüm etkin üyeler zaten çağrıldı.',
   memberCount_one: '{{count}} üye',

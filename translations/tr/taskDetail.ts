@@ -10,6 +10,7 @@ export const taskDetail: typeof english = {
   },
   endReason: {
     left: 'Görevli ayrıldı',
+    offer_withdrawn: 'Çağrı geri çekildi',
     operation_closed: 'Operasyon kapatıldı',
     suspended: 'Görevlinin hesabı askıya alındı',
     task_cancelled: 'Sevk görevlisi tarafından',

@@ -12,7 +12,7 @@ import { updateMember } from './updateMember';
 export const membersCollection: Collection<'members'> = {
   name: 'members',
   audience: { kind: 'organization' },
-  booleanColumns: ['sharing_enabled'],
+  booleanColumns: ['on_duty', 'sharing_enabled'],
   presentRow: presentMember,
   snapshot: { condition: 'deleted_at IS NULL', recentCount: 0 },
   sortColumn: 'created_at',

@@ -23,7 +23,7 @@ function listRecipientIds(
   const namedIds = member_ids.map((id) => getActiveMember(context, id, 'member_ids').id);
   const teamMemberIds = team_ids.flatMap((id) =>
     context.db.queryColumn<string>(
-      "SELECT id FROM members WHERE team_id = ? AND status = 'active'",
+      "SELECT id FROM members WHERE team_id = ? AND status = 'active' AND on_duty",
       getRow(context, 'teams', id, 'team_ids').id,
     ),
   );

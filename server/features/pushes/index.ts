@@ -3,9 +3,14 @@ import { pushExpiryJob } from './expiry';
 import { pushAccountStatus, withdrawPushesNamingDeletedMember } from './kinds/accounts';
 import { pushAlert, withdrawAcknowledgedAlert } from './kinds/alerts';
 import { pushBackupRequest } from './kinds/backupRequests';
-import { pushDropout, withdrawDropoutOnReassignment } from './kinds/dropouts';
+import {
+  pushDropout,
+  withdrawDropoutOnDismissal,
+  withdrawDropoutOnReassignment,
+} from './kinds/dropouts';
 import { pushMessage, withdrawReadMessage } from './kinds/messages';
 import { pushOffer } from './kinds/offers';
+import { withdrawOverduePush } from './kinds/overdueOffers';
 import { pushEngagementEnd, pushOperationMove, pushTaskMove } from './kinds/standDowns';
 import { startPushListeners } from './listeners';
 import { testPageRoute } from './testPage';
@@ -22,7 +27,9 @@ export const pushesFeature: Feature = {
     pushOperationMove,
     pushTaskMove,
     withdrawAcknowledgedAlert,
+    withdrawDropoutOnDismissal,
     withdrawDropoutOnReassignment,
+    withdrawOverduePush,
     withdrawPushesNamingDeletedMember,
     withdrawReadMessage,
   ],

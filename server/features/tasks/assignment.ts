@@ -83,6 +83,14 @@ export function reassignTask(
   );
 }
 
+export function dismissTask(context: MemberWriteContext, id: string): Task {
+  const { dismissed_at, status } = getRow(context, 'tasks', id);
+  if (status !== 'declined') {
+    throw new ApiError('task_not_declined', `Task ${id} is ${status}, expected declined`);
+  }
+  return updateRow(context, 'tasks', id, { dismissed_at: dismissed_at ?? context.now });
+}
+
 export function updateTask(context: MemberWriteContext, id: string, patch: TaskPatch): Task {
   const task = getRow(context, 'tasks', id);
   if (isFinalStatus(task.status)) {

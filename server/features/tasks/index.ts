@@ -9,16 +9,21 @@ import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
-import { createTask, reassignTask, updateTask } from './assignment';
+import { createTask, dismissTask, reassignTask, updateTask } from './assignment';
 import { changeTaskStatus } from './status';
 
-/** Unfinished tasks, and declined ones that an open operation still needs someone for. */
+const UNRESOLVED_CONDITION = `declined.dismissed_at IS NULL
+  AND NOT EXISTS (SELECT 1 FROM tasks WHERE reassigned_from = declined.id)`;
+
+/** Unfinished tasks, and declined ones that a dispatcher has yet to reassign or dismiss. */
 const OPEN_TASK_CONDITION = `id IN (
   SELECT id FROM tasks WHERE finished_at IS NULL
   UNION ALL
   SELECT declined.id FROM operations CROSS JOIN tasks AS declined ON declined.operation_id = operations.id
-  WHERE operations.status = 'open' AND declined.status = 'declined'
-    AND NOT EXISTS (SELECT 1 FROM tasks WHERE reassigned_from = declined.id)
+  WHERE operations.status = 'open' AND declined.status = 'declined' AND ${UNRESOLVED_CONDITION}
+  UNION ALL
+  SELECT id FROM tasks AS declined
+  WHERE status = 'declined' AND operation_id IS NULL AND ${UNRESOLVED_CONDITION}
 )`;
 
 export const tasksCollection: Collection<'tasks'> = {
@@ -68,6 +73,13 @@ export const tasksFeature: Feature = {
       access: 'dispatcher',
       body: reassignmentSchema,
       handle: ({ body, id, runWrite }) => runWrite((context) => reassignTask(context, id, body)),
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/tasks/:id/dismiss',
+      summary: 'Mark a declined task as needing no replacement',
+      access: 'dispatcher',
+      handle: ({ id, runWrite }) => runWrite((context) => dismissTask(context, id)),
     }),
   ],
 };

@@ -19,6 +19,10 @@ export function postReassignment(api: ApiClient, id: string, data: Reassignment)
   return api.sendRequest({ data, method: 'post', url: `/tasks/${id}/reassign` });
 }
 
+export function postTaskDismissal(api: ApiClient, id: string): Promise<Task> {
+  return api.sendRequest({ method: 'post', url: `/tasks/${id}/dismiss` });
+}
+
 export function fetchTaskRoute(api: ApiClient, id: string): Promise<TaskRoute> {
   return api.sendRequest({ url: `/tasks/${id}/route` });
 }

@@ -5,6 +5,7 @@ import * as hazards from './hazards';
 import * as mapFeatures from './mapFeatures';
 import * as messages from './messages';
 import * as operations from './operations';
+import * as paging from './paging';
 import * as profile from './profile';
 import * as reports from './reports';
 import * as rollCalls from './rollCalls';
@@ -21,6 +22,7 @@ const WRITE_DEFINITIONS = {
   ...mapFeatures,
   ...messages,
   ...operations,
+  ...paging,
   ...profile,
   ...reports,
   ...rollCalls,

@@ -11,7 +11,13 @@ import {
   type TaskPatch,
 } from '@domain/tasks';
 
-import { patchTask, postReassignment, postTask, postTaskStatus } from '../services/tasks';
+import {
+  patchTask,
+  postReassignment,
+  postTask,
+  postTaskDismissal,
+  postTaskStatus,
+} from '../services/tasks';
 import { overlayFinishedTask } from './endingOverlay';
 import type { WriteDefinition } from './writeDefinition';
 
@@ -80,5 +86,14 @@ export const reassignTask: WriteDefinition<{ id: string; reassignment: Reassignm
       rows.tasks[reassignment.id] ??= buildReplacementTask(task, reassignment, author, queuedAt);
       overlayFinishedTask(rows, id, 'cancelled', queuedAt);
     }
+  },
+};
+
+export const dismissTask: WriteDefinition<{ id: string }> = {
+  priority: 'normal',
+  listChangedIds: ({ id }) => [id],
+  sendWrite: async (api, { id }) => ({ tasks: [await postTaskDismissal(api, id)] }),
+  applyOverlay: (rows, { id }, { queuedAt }) => {
+    Object.assign(rows.tasks[id] ?? {}, { dismissed_at: queuedAt });
   },
 };

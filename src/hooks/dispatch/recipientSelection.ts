@@ -3,8 +3,11 @@ import type { Recipients } from '@domain/operations';
 
 export const NO_RECIPIENTS: Recipients = { member_ids: [], team_ids: [] };
 
+/** A team stands for its members who are on duty. */
 function listTeamMemberIds(members: readonly Member[], teamId: string): string[] {
-  return members.filter(({ team_id }) => team_id === teamId).map(({ id }) => id);
+  return members
+    .filter(({ on_duty, team_id }) => on_duty && team_id === teamId)
+    .map(({ id }) => id);
 }
 
 function toggleId(ids: readonly string[], toggledId: string): string[] {
@@ -17,7 +20,7 @@ export function resolveMemberIds(recipients: Recipients, members: readonly Membe
   const teamIds = new Set<null | string>(recipients.team_ids);
   return new Set(
     members
-      .filter(({ id, team_id }) => memberIds.has(id) || teamIds.has(team_id))
+      .filter(({ id, on_duty, team_id }) => memberIds.has(id) || (on_duty && teamIds.has(team_id)))
       .map(({ id }) => id),
   );
 }
@@ -37,10 +40,10 @@ export function toggleTeam(
 /** Deselecting one member of a selected team replaces the team with its other members. */
 export function toggleMember(
   { member_ids, team_ids }: Recipients,
-  { id, team_id }: Member,
+  { id, on_duty, team_id }: Member,
   members: readonly Member[],
 ): Recipients {
-  if (team_id !== null && team_ids.includes(team_id)) {
+  if (on_duty && team_id !== null && team_ids.includes(team_id)) {
     return {
       member_ids: toggleId([...member_ids, ...listTeamMemberIds(members, team_id)], id),
       team_ids: toggleId(team_ids, team_id),

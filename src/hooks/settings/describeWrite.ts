@@ -10,6 +10,9 @@ function describeProfilePatch(t: TFunction, patch: ProfilePatch): string {
       `unsentItems.kinds.updateProfile.${patch.sharing_enabled ? 'sharingOn' : 'sharingOff'}`,
     );
   }
+  if (patch.on_duty !== undefined) {
+    return t(patch.on_duty ? 'duty.on' : 'duty.off');
+  }
   if (patch.locale !== undefined) {
     return t('unsentItems.kinds.updateProfile.language', {
       language: LANGUAGE_NAMES[patch.locale],
@@ -34,6 +37,7 @@ const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Ki
   acknowledgeHazardEntry: (t) => t('unsentItems.kinds.acknowledgeHazardEntry'),
   createReport: (t) => t('unsentItems.kinds.createReport'),
   createTask: (t) => t('unsentItems.kinds.createTask'),
+  dismissTask: (t) => t('unsentItems.kinds.dismissTask'),
   leaveEngagement: (t) => t('unsentItems.kinds.leaveEngagement'),
   moveReportPin: (t) => t('unsentItems.kinds.moveReportPin'),
   openOperation: (t) => t('unsentItems.kinds.openOperation'),
@@ -41,6 +45,7 @@ const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Ki
   orderEvacuation: (t) => t('alerts.evacuation.order'),
   reassignTask: (t) => t('unsentItems.kinds.reassignTask'),
   removeFeature: (t, { kind }) => t(`unsentItems.kinds.removeFeature.${kind}`),
+  repeatOffers: (t) => t('unsentItems.kinds.repeatOffers'),
   requestBackup: (t) => t('unsentItems.kinds.requestBackup'),
   respondToOffer: (t, { response }) =>
     t('unsentItems.kinds.respondToOffer', {
@@ -54,6 +59,7 @@ const DESCRIBERS: { [Kind in WriteKind]: (t: TFunction, payload: WritePayload<Ki
   updateOperation: (t) => t('unsentItems.kinds.updateOperation'),
   updateProfile: (t, { patch }) => describeProfilePatch(t, patch),
   updateTask: (t) => t('unsentItems.kinds.updateTask'),
+  withdrawOffers: (t) => t('unsentItems.kinds.withdrawOffers'),
 };
 
 /** Says what a queued write does, such as "Task status: On scene". */

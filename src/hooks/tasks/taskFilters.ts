@@ -8,15 +8,16 @@ export type TaskFilter = 'finished' | 'open' | (typeof OPEN_STATUSES)[number];
 
 export type TasksByFilter = Record<TaskFilter, Task[]>;
 
-/** Declined tasks that nobody has taken over, unless their operation has closed. */
+/** Declined tasks that nobody has taken over or dismissed, unless their operation has closed. */
 export function listTasksAwaitingReassignment(
   tasks: readonly Task[],
   operations: RowTable<'operations'>,
 ): Task[] {
   const reassignedIds = new Set(tasks.map(({ reassigned_from }) => reassigned_from));
   return tasks.filter(
-    ({ id, operation_id, status }) =>
+    ({ dismissed_at, id, operation_id, status }) =>
       status === 'declined' &&
+      !dismissed_at &&
       !reassignedIds.has(id) &&
       (operation_id === null || operations[operation_id]?.status === 'open'),
   );

@@ -6,6 +6,7 @@ import * as hazards from './hazards';
 import * as mapFeatures from './mapFeatures';
 import * as messages from './messages';
 import * as operations from './operations';
+import * as paging from './paging';
 import * as profile from './profile';
 import * as reports from './reports';
 import * as rollCalls from './rollCalls';
@@ -23,6 +24,7 @@ const COMMANDS = {
   ...mapFeatures,
   ...messages,
   ...operations,
+  ...paging,
   ...profile,
   ...standDowns,
   ...reports,

@@ -19,6 +19,10 @@ export function setSharingEnabled(runtime: Runtime, isEnabled: boolean): Promise
   });
 }
 
+export function setOnDuty(runtime: Runtime, isOnDuty: boolean): Promise<void> {
+  return updateProfile(runtime, { on_duty: isOnDuty });
+}
+
 /** Takes over recording from the member's other device. */
 export function shareFromThisDevice(runtime: Runtime): Promise<void> {
   return updateProfile(runtime, { sharing_device_id: runtime.store.getState().session.deviceId });

@@ -45,3 +45,7 @@ export function reassignTask(
 ): Promise<void> {
   return sessions.getSession().outbox.enqueueWrite('reassignTask', { id, reassignment }, title);
 }
+
+export function dismissTask({ sessions }: Runtime, { id, title }: Task): Promise<void> {
+  return sessions.getSession().outbox.enqueueWrite('dismissTask', { id }, title);
+}

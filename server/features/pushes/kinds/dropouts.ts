@@ -40,3 +40,9 @@ export const withdrawDropoutOnReassignment = defineChangeHandler(
     }
   },
 );
+
+export const withdrawDropoutOnDismissal = defineChangeHandler('tasks', (context, { row }) => {
+  if (row.dismissed_at !== null) {
+    withdrawPush(context, getDropoutTopic(row.assignee_id, row.id));
+  }
+});

@@ -1,29 +1,36 @@
+import { getSubjectId, type Engagement } from '@domain/engagements';
 import { getEngagementTarget, getOfferTopic } from '@domain/pushes';
 import { rooms } from '@server/core/audience';
 import { defineChangeHandler } from '@server/core/changeHandlers';
+import type { WriteContext } from '@server/core/context';
 
 import { sendPush, withdrawPush } from '../sendPush';
 import { getSubject } from './engagementSubject';
 
-export const pushOffer = defineChangeHandler('engagements', (context, { previous, row }) => {
-  const topic = getOfferTopic(row.id);
-  if (row.state !== 'offered') {
-    withdrawPush(context, topic);
-  } else if (previous === null) {
-    const { id: subjectId, priority, title, type } = getSubject(context, row);
-    sendPush(context, {
-      category: 'assignment',
-      formatText: (t) => ({
+export function sendOfferPush(context: WriteContext, offer: Engagement): void {
+  sendPush(context, {
+    category: 'assignment',
+    formatText: (t) => {
+      const { priority, title, type } = getSubject(context, offer);
+      return {
         body: t('pushes.offerBody', { priority, title }),
-        title: t(row.task_id === null ? 'offers.newOperation' : 'offers.newTask', {
+        title: t(offer.task_id === null ? 'offers.newOperation' : 'offers.newTask', {
           type: t(`labels.incidentType.${type}`),
         }),
-      }),
-      isUrgent: true,
-      recipientRooms: [rooms.forActiveMember(row.member_id)],
-      target: getEngagementTarget(row),
-      textCacheKey: `offer:${subjectId}`,
-      topic,
-    });
+      };
+    },
+    isUrgent: true,
+    recipientRooms: [rooms.forActiveMember(offer.member_id)],
+    target: getEngagementTarget(offer),
+    textCacheKey: `offer:${getSubjectId(offer)}`,
+    topic: getOfferTopic(offer.id),
+  });
+}
+
+export const pushOffer = defineChangeHandler('engagements', (context, { previous, row }) => {
+  if (row.state !== 'offered') {
+    withdrawPush(context, getOfferTopic(row.id));
+  } else if (previous === null) {
+    sendOfferPush(context, row);
   }
 });

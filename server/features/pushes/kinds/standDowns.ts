@@ -1,4 +1,4 @@
-import { isOpenEngagement, type Engagement } from '@domain/engagements';
+import { getSubjectId, isOpenEngagement, type Engagement } from '@domain/engagements';
 import type { IncidentDetails } from '@domain/incidents';
 import { getEngagementTarget } from '@domain/pushes';
 import { DAY_MS } from '@domain/time';
@@ -8,7 +8,7 @@ import type { WriteContext } from '@server/core/context';
 
 import { listOpenEngagements } from '../../engagements/endings';
 import { sendPush, withdrawPush } from '../sendPush';
-import { getSubject, getSubjectId } from './engagementSubject';
+import { getSubject } from './engagementSubject';
 
 const STAND_DOWN_LIFETIME_MS = 7 * DAY_MS;
 

@@ -5,6 +5,7 @@ import { useAlertItems } from './useAlertItems';
 import { useBackupItems } from './useBackupItems';
 import { useHazardItems } from './useHazardItems';
 import { useLostContactItems } from './useLostContactItems';
+import { usePagingItems } from './usePagingItems';
 import { useRollCallItems } from './useRollCallItems';
 
 /** Most urgent first. Empty for a field member. */
@@ -12,6 +13,7 @@ export function useAttentionItems(): AttentionItem[] {
   const isDispatcher = useHasRole('dispatcher');
   const items = [
     // One hook per feature, in any order.
+    usePagingItems(),
     useBackupItems(),
     useAlertItems(),
     useRollCallItems(),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { BottomSheet } from '@/components/molecules/BottomSheet';
 import type { Offer } from '@/hooks/engagements/useOffers';
+import { useSeenReceipt } from '@/hooks/engagements/useSeenReceipt';
 import { useCommand } from '@/hooks/outbox/useCommand';
 
 import { ConsentLine } from './ConsentLine';
@@ -18,6 +19,7 @@ export function EngagementPrompt({ offer, offerCount }: Props): ReactElement {
   const acceptOffer = useCommand('acceptOffer');
   const [isSaving, startSaving] = useTransition();
   const [isDeclining, setIsDeclining] = useState(false);
+  useSeenReceipt(offer.engagement.id);
   if (isDeclining) {
     return <DeclineSheet offer={offer} onBack={() => setIsDeclining(false)} />;
   }

@@ -9,9 +9,20 @@ import { toggleMember } from '@/hooks/dispatch/recipientSelection';
 import type { RecipientSelection } from '@/hooks/dispatch/useRecipientSelection';
 import { useRow } from '@/hooks/rows/useRows';
 
-type Props = { isSingleChoice: boolean; member: Member; selection: RecipientSelection };
+type Props = {
+  /** Undefined while presence is unknown. */
+  isConnected: boolean | undefined;
+  isSingleChoice: boolean;
+  member: Member;
+  selection: RecipientSelection;
+};
 
-export function MemberOption({ isSingleChoice, member, selection }: Props): ReactElement {
+export function MemberOption({
+  isConnected,
+  isSingleChoice,
+  member,
+  selection,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const team = useRow('teams', member.team_id);
   const unit = useRow('units', member.id);
@@ -32,11 +43,21 @@ export function MemberOption({ isSingleChoice, member, selection }: Props): Reac
       leading={<Avatar name={member.full_name} ringColor={team?.color} />}
       onPress={selectMember}
       role={isSingleChoice ? 'radio' : 'checkbox'}
-      subtitle={[team?.name ?? t('recipients.noTeam'), unit?.task_title ?? operation?.title]
+      subtitle={[
+        team?.name ?? t('recipients.noTeam'),
+        isConnected !== undefined &&
+          t(isConnected ? 'recipients.connected' : 'recipients.disconnected'),
+        unit?.task_title ?? operation?.title,
+      ]
         .filter(Boolean)
         .join(' · ')}
       title={member.full_name}
-      trailing={unit && <Pill label={t('recipients.busy')} tone="warning" />}
+      trailing={
+        <>
+          {!member.on_duty && <Pill label={t('duty.off')} />}
+          {unit && <Pill label={t('recipients.busy')} tone="warning" />}
+        </>
+      }
     />
   );
 }

@@ -17,6 +17,9 @@ export function TeamOption({ selection, team }: Props): ReactElement {
   const { members, recipients, setRecipients } = selection;
   const memberIds = resolveMemberIds({ member_ids: [], team_ids: [team.id] }, members);
   const busyCount = units.filter(({ member_id }) => memberIds.has(member_id)).length;
+  const offDutyCount = members.filter(
+    ({ on_duty, team_id }) => !on_duty && team_id === team.id,
+  ).length;
 
   return (
     <CheckRow
@@ -25,7 +28,12 @@ export function TeamOption({ selection, team }: Props): ReactElement {
       onPress={() => {
         setRecipients(toggleTeam(recipients, team.id, members));
       }}
-      subtitle={t('recipients.memberCount', { count: memberIds.size })}
+      subtitle={[
+        t('recipients.memberCount', { count: memberIds.size + offDutyCount }),
+        offDutyCount > 0 && t('duty.offCount', { offDutyCount }),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       title={team.name}
       trailing={
         busyCount > 0 && <Pill label={t('recipients.busyCount', { busyCount })} tone="warning" />

@@ -9,9 +9,11 @@ import { SectionTitle } from '@/components/atoms/SectionTitle';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { SearchField } from '@/components/molecules/SearchField';
 import { VirtualList } from '@/components/molecules/VirtualList';
+import { useConnectedMemberIds } from '@/hooks/dispatch/useConnectedMemberIds';
 import type { RecipientSelection } from '@/hooks/dispatch/useRecipientSelection';
 import { useRowTable } from '@/hooks/rows/useRows';
 
+import { DutyNotices } from './DutyNotices';
 import { MemberOption } from './MemberOption';
 import { TeamOption } from './TeamOption';
 
@@ -32,6 +34,7 @@ export function RecipientPicker({ mode = 'multiple', selection }: Props): ReactE
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const teamsById = useRowTable('teams');
+  const connectedMemberIds = useConnectedMemberIds();
 
   const teams =
     mode === 'single' ? [] : selection.teams.filter(({ name }) => matchesSearch(name, query));
@@ -48,7 +51,12 @@ export function RecipientPicker({ mode = 'multiple', selection }: Props): ReactE
       return <SectionTitle title={item.heading} />;
     }
     return 'full_name' in item ? (
-      <MemberOption isSingleChoice={mode === 'single'} member={item} selection={selection} />
+      <MemberOption
+        isConnected={connectedMemberIds?.has(item.id)}
+        isSingleChoice={mode === 'single'}
+        member={item}
+        selection={selection}
+      />
     ) : (
       <TeamOption selection={selection} team={item} />
     );
@@ -72,6 +80,7 @@ export function RecipientPicker({ mode = 'multiple', selection }: Props): ReactE
         }
         renderItem={renderItem}
       />
+      <DutyNotices selection={selection} />
     </>
   );
 }

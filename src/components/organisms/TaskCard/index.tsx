@@ -9,6 +9,8 @@ import { InfoLine } from '@/components/atoms/InfoLine';
 import { IncidentIcon } from '@/components/molecules/IncidentIcon';
 import { ListRow } from '@/components/molecules/ListRow';
 import { TaskStatusPill } from '@/components/molecules/TaskStatusPill';
+import { useOfferProgress } from '@/hooks/engagements/useOfferProgress';
+import { useUnansweredTaskOffer } from '@/hooks/engagements/useUnansweredOffers';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useIsUnsent } from '@/hooks/outbox/useIsUnsent';
 import { useRow } from '@/hooks/rows/useRows';
@@ -28,6 +30,7 @@ export function TaskCard({ task }: Props): ReactElement {
   const assignee = useRow('members', task.assignee_id);
   const eta = useTaskEta(task);
   const isUnsent = useIsUnsent(task.id);
+  const offerProgress = useOfferProgress(useUnansweredTaskOffer(task.id));
   const timing = eta
     ? t(`tasks.eta.${eta.kind}`, { replace: eta })
     : formatAge(nowMs - Date.parse(task.updated_at));
@@ -36,7 +39,7 @@ export function TaskCard({ task }: Props): ReactElement {
     <Card onPress={() => navigation.navigate('Task', { taskId: task.id })}>
       <ListRow
         leading={<IncidentIcon type={task.type} />}
-        subtitle={`${assignee?.full_name ?? t('common.formerMember')} · ${timing}`}
+        subtitle={`${assignee?.full_name ?? t('common.formerMember')} · ${offerProgress ?? timing}`}
         title={task.title}
         trailing={<TaskStatusPill status={task.status} />}
       />

@@ -3,10 +3,11 @@ import fc from 'fast-check';
 import { NO_RECIPIENTS, resolveMemberIds, toggleMember, toggleTeam } from '../recipientSelection';
 
 const MEMBERS = [
-  { id: 'a', team_id: 'engine' },
-  { id: 'b', team_id: 'engine' },
-  { id: 'c', team_id: 'rescue' },
-  { id: 'd', team_id: null },
+  { id: 'a', on_duty: true, team_id: 'engine' },
+  { id: 'b', on_duty: true, team_id: 'engine' },
+  { id: 'c', on_duty: true, team_id: 'rescue' },
+  { id: 'd', on_duty: true, team_id: null },
+  { id: 'e', on_duty: false, team_id: 'engine' },
 ];
 
 function applyToggle(recipients, option) {
@@ -39,4 +40,12 @@ test('toggling a member changes that member only, after any earlier toggles', ()
     }),
     { seed: 1 },
   );
+});
+
+test('a team skips its member who is off duty', () => {
+  expect(listSelectedIds(['engine'])).toEqual(['a', 'b']);
+});
+
+test('a member who is off duty can be added by name to their selected team', () => {
+  expect(listSelectedIds(['engine', MEMBERS[4]])).toEqual(['a', 'b', 'e']);
 });

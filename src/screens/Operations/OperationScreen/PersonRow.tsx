@@ -6,6 +6,7 @@ import type { Tone } from '@/assets/theme/colors';
 import { Avatar } from '@/components/atoms/Avatar';
 import { Pill } from '@/components/atoms/Pill';
 import { ListRow } from '@/components/molecules/ListRow';
+import { useOfferProgress } from '@/hooks/engagements/useOfferProgress';
 import { useIsUnsent } from '@/hooks/outbox/useIsUnsent';
 import { useRow } from '@/hooks/rows/useRows';
 import { useFormatters } from '@/hooks/text/useFormatters';
@@ -30,6 +31,7 @@ export function PersonRow({ engagement }: Props): ReactElement {
   const member = useRow('members', engagement.member_id);
   const team = useRow('teams', member?.team_id);
   const isUnsent = useIsUnsent(engagement.id);
+  const offerProgress = useOfferProgress(engagement);
   const name = member?.full_name ?? t('common.formerMember');
   const answer = getAnswer(engagement);
   const isEnding = answer === 'left' || answer === 'took_part' || answer === 'unanswered';
@@ -40,7 +42,7 @@ export function PersonRow({ engagement }: Props): ReactElement {
       leading={<Avatar name={name} ringColor={team?.color} />}
       subtitle={[
         team?.name,
-        isUnsent ? t('common.unsent') : formatClockTime(changedAt),
+        isUnsent ? t('common.unsent') : (offerProgress ?? formatClockTime(changedAt)),
         engagement.decline_reason,
       ]
         .filter(Boolean)

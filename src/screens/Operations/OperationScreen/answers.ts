@@ -6,7 +6,7 @@ export function getAnswer({ accepted_at, end_reason, state }: Engagement): Answe
   if (end_reason === 'left') {
     return 'left';
   }
-  if (end_reason === 'operation_closed') {
+  if (end_reason === 'operation_closed' || end_reason === 'offer_withdrawn') {
     return accepted_at === null ? 'unanswered' : 'took_part';
   }
   return state;

@@ -9,6 +9,7 @@ import { AppScreen } from '@/components/templates/AppScreen';
 import { AccountSection } from './AccountSection';
 import { AdministrationSection } from './AdministrationSection';
 import { DeviceSection } from './DeviceSection';
+import { DutySection } from './DutySection';
 import { LanguageSection } from './LanguageSection';
 import { NotificationsSection } from './NotificationsSection';
 import { ProfileSection } from './ProfileSection';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <AppScreen title={t('tabs.settings')}>
       <ProfileSection />
+      <DutySection />
       <SharingSection />
       <DeviceSection />
       <AdministrationSection />

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@domain/tasks';
 import { Card } from '@/components/atoms/Card';
+import { useReceiptHistory } from '@/hooks/engagements/useReceiptHistory';
 import { useTaskEngagement } from '@/hooks/engagements/useTaskEngagement';
 import { useHasRole } from '@/hooks/session/useCurrentMember';
 import { useReplacementTask } from '@/hooks/tasks/useReplacementTask';
 
 import { LinkedTaskRow } from './LinkedTaskRow';
 import { TimelineRow } from './TimelineRow';
-import { listTimelineSteps } from './timelineSteps';
+import { listTimelineSteps, type TimelineStep } from './timelineSteps';
 
 type Props = { task: Task };
 
@@ -17,12 +18,20 @@ export function Timeline({ task }: Props): ReactElement {
   const { t } = useTranslation();
   const isDispatcher = useHasRole('dispatcher');
   const engagement = useTaskEngagement(task);
+  const receiptHistory = useReceiptHistory(engagement);
   const replacement = useReplacementTask(task.id);
   const endReason = engagement?.end_reason;
   const abortReason =
     endReason && endReason !== 'task_completed'
       ? t(`taskDetail.endReason.${endReason}`)
       : (engagement?.decline_reason ?? null);
+
+  function getStepNote({ state, status }: TimelineStep): null | string {
+    if (status === 'offered') {
+      return receiptHistory.join('\n');
+    }
+    return state === 'aborted' ? abortReason : null;
+  }
 
   return (
     <Card aria-label={t('taskDetail.timeline')}>
@@ -31,11 +40,7 @@ export function Timeline({ task }: Props): ReactElement {
         <LinkedTaskRow label={t('taskDetail.reassignedFrom')} taskId={task.reassigned_from} />
       )}
       {listTimelineSteps(task).map((step) => (
-        <TimelineRow
-          key={step.status}
-          note={step.state === 'aborted' ? abortReason : null}
-          step={step}
-        />
+        <TimelineRow key={step.status} note={getStepNote(step)} step={step} />
       ))}
       {replacement && (
         <LinkedTaskRow label={t('taskDetail.reassignedTo')} taskId={replacement.id} />

@@ -1,0 +1,47 @@
+import { offerIdsSchema, receiptSchema } from '@domain/paging';
+import { defineRoute } from '@server/http/route';
+
+import type { Feature } from '../feature';
+import { offerDeadlineJob, trackOfferDeadlines } from './deadlines';
+import { recordReceipt, repeatOffers, withdrawOffers } from './offerActions';
+import { deleteObsoleteOfferMail, offerMailJob } from './offerMails';
+import { getPresence, trackOccupiedRooms } from './presence';
+
+export const pagingFeature: Feature = {
+  changeHandlers: [deleteObsoleteOfferMail, trackOfferDeadlines],
+  jobs: [offerDeadlineJob, offerMailJob],
+  routes: [
+    defineRoute({
+      method: 'post',
+      path: '/engagements/:id/receipt',
+      summary: 'Report that an offer has reached your device, or is on its screen',
+      access: 'field',
+      body: receiptSchema,
+      handle: ({ body, id, runWrite }) => runWrite((context) => recordReceipt(context, id, body)),
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/engagements/page-again',
+      summary: 'Ring unanswered offers again, and restart their deadlines',
+      access: 'dispatcher',
+      body: offerIdsSchema,
+      handle: ({ body, runWrite }) => runWrite((context) => repeatOffers(context, body)),
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/engagements/withdraw',
+      summary: 'End offers that are still unanswered',
+      access: 'dispatcher',
+      body: offerIdsSchema,
+      handle: ({ body, runWrite }) => runWrite((context) => withdrawOffers(context, body)),
+    }),
+    defineRoute({
+      method: 'get',
+      path: '/presence',
+      summary: 'List the members who have a connected device',
+      access: 'dispatcher',
+      handle: ({ runRead }) => runRead(getPresence),
+    }),
+  ],
+  startListeners: trackOccupiedRooms,
+};

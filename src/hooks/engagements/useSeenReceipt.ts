@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+
+import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useRuntime } from '@/hooks/runtime/useRuntime';
+
+/** Reports the offer as seen once the calling component is mounted with the app in the foreground. */
+export function useSeenReceipt(offerId: string): void {
+  const { sessions } = useRuntime();
+  const isForeground = useAppSelector((state) => state.deviceStatus.isForeground);
+  useEffect(() => {
+    if (isForeground) {
+      sessions.findSession()?.offerReceipts.markSeen(offerId);
+    }
+  }, [isForeground, offerId, sessions]);
+}

@@ -1,0 +1,32 @@
+import type { Engagement } from '@domain/engagements';
+import { MAX_OFFERS_PER_REQUEST } from '@domain/paging';
+
+import type { Runtime } from '../types';
+
+async function enqueueInBatches(
+  { sessions }: Runtime,
+  kind: 'repeatOffers' | 'withdrawOffers',
+  offers: readonly Engagement[],
+  title: string,
+): Promise<void> {
+  for (let index = 0; index < offers.length; index += MAX_OFFERS_PER_REQUEST) {
+    const ids = offers.slice(index, index + MAX_OFFERS_PER_REQUEST).map(({ id }) => id);
+    await sessions.getSession().outbox.enqueueWrite(kind, { ids }, title);
+  }
+}
+
+export function repeatOffers(
+  runtime: Runtime,
+  offers: readonly Engagement[],
+  title: string,
+): Promise<void> {
+  return enqueueInBatches(runtime, 'repeatOffers', offers, title);
+}
+
+export function withdrawOffers(
+  runtime: Runtime,
+  offers: readonly Engagement[],
+  title: string,
+): Promise<void> {
+  return enqueueInBatches(runtime, 'withdrawOffers', offers, title);
+}
