@@ -8,7 +8,8 @@ import {
   type SyncedRow,
   type Timestamp,
 } from './fields';
-import { fixInputSchema, type FixInput } from './fixes';
+import { fixInputSchema, type FixInput, type TimedCoordinates } from './fixes';
+import type { Unit } from './units';
 
 interface SosPosition {
   lat: null | number;
@@ -41,6 +42,26 @@ export const sosInputSchema = z.object({
   id: idSchema,
 });
 export type SosInput = z.output<typeof sosInputSchema>;
+
+export type SosStatus = 'acknowledged' | 'sent' | 'unsent';
+
+export function getSosStatus({ acknowledged_at, seq }: Sos): SosStatus {
+  if (seq === UNSYNCED_SEQ) {
+    return 'unsent';
+  }
+  return acknowledged_at === null ? 'sent' : 'acknowledged';
+}
+
+/** The newer of the SOS's own fix and the position of its sender's `unit`. */
+export function findSosPosition(sos: Sos, unit: undefined | Unit): null | TimedCoordinates {
+  const isUnitNewer = unit?.recorded_at && unit.recorded_at > (sos.position_recorded_at ?? '');
+  const { lat, lng, recorded_at } = isUnitNewer
+    ? unit
+    : { ...sos, recorded_at: sos.position_recorded_at };
+  return lat === null || lng === null || recorded_at === null
+    ? null
+    : { lat, lng, recordedAtMs: Date.parse(recorded_at) };
+}
 
 export function getSosTopic(sosId: string): string {
   return `sos:${sosId}`;

@@ -17,6 +17,10 @@ export async function postReset(): Promise<void> {
   await http.post('/reset', {});
 }
 
+export async function postSimulatedSos(): Promise<void> {
+  await http.post('/sos', {});
+}
+
 /** Calls `onState` with the current state and after each change. Reconnects by itself. */
 export function watchDemoState(
   onState: (state: DemoState) => void,

@@ -13,6 +13,7 @@ import { ensureDemoRoadGraph } from '../roads/ensureDemoRoadGraph';
 import { seedDemoData } from '../seed';
 import { SeedClock } from '../seed/seedClock';
 import { Fleet } from '../simulation/fleet';
+import { raiseSimulatedSos } from '../simulation/simulatedSos';
 import { startSimulation } from '../simulation/startSimulation';
 import { StreetNetwork } from '../simulation/streetNetwork';
 import type { Streets } from '../streets/loadStreets';
@@ -26,7 +27,7 @@ export class Backend {
   readonly fleet: Fleet;
   private pendingReset: null | Promise<void> = null;
   private readonly router: Promise<null | Router>;
-  private running: null | { httpServer: Server; stop: () => Promise<void> } = null;
+  private running: null | { httpServer: Server; stop: () => Promise<void>; url: string } = null;
 
   constructor(
     private readonly directory: string,
@@ -40,6 +41,12 @@ export class Backend {
   /** Undefined during a reset. */
   findHttpServer(): Server | undefined {
     return this.running?.httpServer;
+  }
+
+  async raiseSos(): Promise<void> {
+    if (this.running) {
+      await raiseSimulatedSos(this.running.url);
+    }
   }
 
   /** Concurrent calls share one reset. */
@@ -86,6 +93,7 @@ export class Backend {
         await server.stop();
         db.close();
       },
+      url: server.url,
     };
   }
 

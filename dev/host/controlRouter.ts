@@ -71,5 +71,9 @@ export function createControlRouter(store: DemoStore, backend: Backend, streets:
       await backend.resetData();
       response.sendStatus(204);
     })
+    .post('/sos', async (_request, response) => {
+      await backend.raiseSos();
+      response.sendStatus(204);
+    })
     .use(handleInvalidInput);
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { FRAME_NAMES } from '../control/demoState';
 import { ResetControl } from './controls/ResetControl';
+import { SosControl } from './controls/SosControl';
 import { FramePanel } from './FramePanel';
 import { Mailbox } from './Mailbox';
 import { useDemoState } from './useDemoState';
@@ -20,6 +21,7 @@ export function DemoPage(): ReactElement {
         ) : (
           <p>Accept the task on the phone, tap En route, and watch the unit drive on the map.</p>
         )}
+        <SosControl isDisabled={!dataset || isStopped} />
         <Mailbox mails={state?.mails ?? []} />
         <ResetControl isDisabled={!dataset || isStopped} />
       </header>

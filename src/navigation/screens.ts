@@ -43,6 +43,7 @@ import { ReadinessScreen } from '@/screens/Settings/ReadinessScreen';
 import { SettingsBadge } from '@/screens/Settings/SettingsBadge';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { UnsentItemsScreen } from '@/screens/Settings/UnsentItemsScreen';
+import { SosScreen } from '@/screens/Sos/SosScreen';
 import { RequestBackupScreen } from '@/screens/Tasks/RequestBackupScreen';
 import { TasksBadge } from '@/screens/Tasks/TasksBadge';
 import { TaskScreen } from '@/screens/Tasks/TaskScreen';
@@ -108,6 +109,7 @@ export const DETAIL_SCREENS: ScreenEntry[] = [
     name: 'AssignBackup',
     path: 'backup-requests/:requestId/assign',
   },
+  { component: SosScreen, name: 'Sos', path: 'sos' },
   { component: AlertsScreen, name: 'Alerts', path: 'alerts' },
   { component: NewAlertScreen, name: 'NewAlert', path: 'new-alert' },
   { component: AlertReceiptsScreen, name: 'AlertReceipts', path: 'alert/:alertId' },

@@ -22,6 +22,7 @@ import { preferencesReducer } from './slices/preferences';
 import { pushesReducer } from './slices/pushes';
 import { reportDraftReducer } from './slices/reportDraft';
 import { sessionReducer } from './slices/session';
+import { sosReducer } from './slices/sos';
 
 /** Raise this, with a migration, when a released shape of a persisted slice changes. */
 const STORED_STATE_VERSION = 1;
@@ -39,6 +40,7 @@ const reducers = {
   pushes: pushesReducer,
   reportDraft: reportDraftReducer,
   session: sessionReducer,
+  sos: sosReducer,
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;
@@ -85,6 +87,7 @@ export function createStore(storage: KeyValueStorage): AppStore {
     messaging: persistSlice('messaging', messagingReducer),
     preferences: persistSlice('preferences', preferencesReducer),
     session: persistSlice('session', sessionReducer, { blacklist: ['phase'] }),
+    sos: persistSlice('sos', sosReducer, { blacklist: ['isConfirmationOpen'] }),
   };
   const store = configureStore({
     middleware: () => new Tuple(),

@@ -37,6 +37,7 @@ export type ScreenParams = {
   RollCall: { operationId: string };
   Settings: undefined;
   SignIn: undefined;
+  Sos: undefined;
   Task: { taskId: string };
   Tasks: undefined;
   Teams: undefined;

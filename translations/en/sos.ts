@@ -14,7 +14,7 @@ export const sos = {
     'Hold the SOS button for 1.5 seconds, or send it from here. It alarms your dispatchers and everyone in your operation.',
   explanationTitle: 'Send an SOS?',
   from: 'SOS from {{name}}',
-  needsHelp: 'Needs help now.',
+  needsHelp: 'Needs help now',
   noPosition: 'No position',
   open: 'View',
   ownStatus: {

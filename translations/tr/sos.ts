@@ -16,7 +16,7 @@ export const sos: typeof english = {
     'SOS düğmesini 1,5 saniye basılı tutun ya da buradan gönderin. Sevk görevlilerinize ve operasyonunuzdaki herkese alarm gider.',
   explanationTitle: 'SOS gönderilsin mi?',
   from: 'SOS: {{name}}',
-  needsHelp: 'Hemen yardıma ihtiyacı var.',
+  needsHelp: 'Hemen yardıma ihtiyacı var',
   noPosition: 'Konum yok',
   open: 'Göster',
   ownStatus: {

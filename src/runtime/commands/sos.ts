@@ -1,6 +1,7 @@
-import { listCoveredSos, type Sos } from '@domain/sos';
+import { getSosTopic, listCoveredSos, type Sos } from '@domain/sos';
 import { toTimestamp } from '@domain/time';
 import { selectRow, selectRows } from '@/store/selectors/rows';
+import { sosActions } from '@/store/slices/sos';
 
 import { createSwitchTimestamp, requestMissingLocation } from '../sharingConsent';
 import type { Runtime } from '../types';
@@ -34,9 +35,17 @@ export async function shareSosPosition(runtime: Runtime, { id }: Sos): Promise<v
   void requestMissingLocation(runtime);
 }
 
-export function acknowledgeSos(runtime: Runtime, sos: Sos): Promise<void> {
+/** Closes the prompt and its notification on this device. The SOS stays open. */
+export function dismissSosPrompt({ sessions, store }: Runtime, { id }: Sos): Promise<void> {
+  store.dispatch(sosActions.promptDismissed(id));
+  return sessions.getSession().pushInbox.dismissTopic(getSosTopic(id));
+}
+
+export async function acknowledgeSos(runtime: Runtime, sos: Sos): Promise<void> {
   const { outbox } = runtime.sessions.getSession();
-  return outbox.enqueueWrite('acknowledgeSos', { id: sos.id }, getSenderName(runtime, sos));
+  // First, so that a device that cannot store the write is not blocked by the prompt.
+  await dismissSosPrompt(runtime, sos);
+  await outbox.enqueueWrite('acknowledgeSos', { id: sos.id }, getSenderName(runtime, sos));
 }
 
 /** One write for each covered SOS, because unsent ones can reach the server in any order. */

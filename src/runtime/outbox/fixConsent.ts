@@ -2,6 +2,10 @@ import type { FixInput } from '@domain/fixes';
 import type { RootState } from '@/store/createStore';
 import { selectCurrentMember, selectRow } from '@/store/selectors/rows';
 
+export function selectIsSharingEnabled(state: RootState): boolean {
+  return selectCurrentMember(state)?.sharing_enabled === true;
+}
+
 /** False if the fix's Accept was refused, or it was recorded after an ending that we learned of later. */
 export function selectIsFixConsented(
   state: RootState,
@@ -20,7 +24,6 @@ export function selectIsFixConsented(
 export function removeUnconsentedFix(state: RootState, payload: unknown): unknown {
   const fields = payload as { fix?: FixInput | null };
   const isConsented =
-    selectCurrentMember(state)?.sharing_enabled === true &&
-    (!fields.fix || selectIsFixConsented(state, fields.fix));
+    selectIsSharingEnabled(state) && (!fields.fix || selectIsFixConsented(state, fields.fix));
   return 'fix' in fields && !isConsented ? { ...fields, fix: null } : payload;
 }

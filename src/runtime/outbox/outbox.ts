@@ -5,6 +5,7 @@ import { watchSelector } from '@/store/watchSelector';
 
 import type { SessionContext } from '../sessionContext';
 import type { Synchronizer } from '../sync/synchronizer';
+import { selectIsSharingEnabled } from './fixConsent';
 import { FixQueue, selectCanUploadFixes } from './fixQueue';
 import { ItemQueue } from './itemQueue';
 import { PhotoFiles } from './photoFiles';
@@ -87,6 +88,14 @@ export class Outbox {
     // A request on a dead connection would otherwise hold up the queue until it times out.
     socket.on('disconnect', () => void this.scheduler.abortUploads());
     socket.on('connect', () => void this.scheduler.abortUploads().then(retryNow));
+    // A request that is still waiting for the network may contain a fix.
+    addCleanup(
+      watchSelector(store, selectIsSharingEnabled, (isEnabled) => {
+        if (!isEnabled) {
+          this.scheduler.preemptUploads();
+        }
+      }),
+    );
     for (const selectCanSend of [selectIsOnlineAndActive, selectCanUploadFixes]) {
       addCleanup(
         watchSelector(store, selectCanSend, (canSend) => {

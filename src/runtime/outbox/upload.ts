@@ -3,7 +3,7 @@ import type { WritePriority } from '@/data/writes/writeDefinition';
 
 export interface UploadAttempt {
   api: ApiClient;
-  /** Set when an SOS aborts the request. That is not a failure, so no backoff follows. */
+  /** Set when an SOS or the sharing switch aborts the request. That is not a failure, so no backoff follows. */
   isPreempted: boolean;
 }
 

@@ -49,6 +49,16 @@ export class UploadScheduler {
     await Promise.all(entries.map(({ finished }) => finished));
   }
 
+  /** Aborts running uploads, except those of `exemptPriority`. They start again without backoff. */
+  preemptUploads(exemptPriority?: WritePriority): void {
+    for (const { abortController, attempt, upload } of this.running.values()) {
+      if (upload.priority !== exemptPriority) {
+        attempt.isPreempted = true;
+        abortController.abort();
+      }
+    }
+  }
+
   startDueUploads(): void {
     if (this.isStopped) {
       return;
@@ -96,19 +106,9 @@ export class UploadScheduler {
     );
   }
 
-  /** Frees the whole link for an SOS. */
-  private preemptUploads(): void {
-    for (const { abortController, attempt, upload } of this.running.values()) {
-      if (upload.priority !== 'sos') {
-        attempt.isPreempted = true;
-        abortController.abort();
-      }
-    }
-  }
-
   private async runUpload(upload: Upload): Promise<void> {
     if (upload.priority === 'sos') {
-      this.preemptUploads();
+      this.preemptUploads('sos');
     }
     const abortController = new AbortController();
     const api = withRequestOptions(this.context.api, { signal: abortController.signal });

@@ -1,6 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+
+import { SheetTopBarContext } from './SheetTopBarContext';
 
 type Props = {
   alwaysOnTop: boolean;
@@ -10,6 +12,7 @@ type Props = {
 };
 
 export function SheetWindow({ alwaysOnTop, children, label, onRequestClose }: Props): ReactElement {
+  const topBar = useContext(SheetTopBarContext);
   // A KeyboardAvoidingView ignores a keyboard that was open before it mounted.
   useEffect(() => {
     if (Keyboard.isVisible()) {
@@ -20,7 +23,12 @@ export function SheetWindow({ alwaysOnTop, children, label, onRequestClose }: Pr
   // An iOS view controller presents one Modal or system picker at a time, and drops a second.
   // The overlay is a subview of the window, so it needs no presentation and covers both.
   if (alwaysOnTop && Platform.OS === 'ios') {
-    return <FullWindowOverlay>{children}</FullWindowOverlay>;
+    return (
+      <FullWindowOverlay>
+        {topBar}
+        {children}
+      </FullWindowOverlay>
+    );
   }
   return (
     <Modal
@@ -33,6 +41,7 @@ export function SheetWindow({ alwaysOnTop, children, label, onRequestClose }: Pr
     >
       {/* Takes a browser's focus, so that a key meant for the screen below presses no button. */}
       <View style={styles.focusTarget} tabIndex={alwaysOnTop ? -1 : undefined}>
+        {topBar}
         {children}
       </View>
     </Modal>

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { MotiView } from 'moti';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 import { useTheme } from '@/hooks/theme/useTheme';
 
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { SheetTopBarContext } from './SheetTopBarContext';
 import { SheetWindow } from './SheetWindow';
 
 type Props = {
@@ -46,6 +47,7 @@ export function BottomSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
+  const hasTopBar = useContext(SheetTopBarContext) !== null;
   if (!visible) {
     return null;
   }
@@ -56,7 +58,7 @@ export function BottomSheet({
         style={[
           styles.container,
           isWide && styles.centered,
-          { backgroundColor: colors.scrim, paddingTop: insets.top + SPACING.xl },
+          { backgroundColor: colors.scrim, paddingTop: hasTopBar ? 0 : insets.top + SPACING.xl },
         ]}
       >
         {/* Not a Pressable, which would take the keyboard focus when the sheet opens. */}

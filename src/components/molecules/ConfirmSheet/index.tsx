@@ -6,6 +6,7 @@ import { Button } from '@/components/atoms/Button';
 import { BottomSheet } from '@/components/molecules/BottomSheet';
 
 type Props = {
+  alwaysOnTop?: boolean;
   cancelLabel?: string;
   /** Shown under the message, such as a field for a reason. */
   children?: ReactNode;
@@ -20,6 +21,7 @@ type Props = {
 };
 
 export function ConfirmSheet({
+  alwaysOnTop,
   cancelLabel,
   children,
   confirmLabel,
@@ -34,6 +36,7 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   return (
     <BottomSheet
+      alwaysOnTop={alwaysOnTop}
       footer={
         <>
           <Button

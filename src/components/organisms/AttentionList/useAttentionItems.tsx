@@ -7,6 +7,7 @@ import { useHazardItems } from './useHazardItems';
 import { useLostContactItems } from './useLostContactItems';
 import { usePagingItems } from './usePagingItems';
 import { useRollCallItems } from './useRollCallItems';
+import { useSosItems } from './useSosItems';
 
 /** Most urgent first. Empty for a field member. */
 export function useAttentionItems(): AttentionItem[] {
@@ -15,6 +16,7 @@ export function useAttentionItems(): AttentionItem[] {
     // One hook per feature, in any order.
     usePagingItems(),
     useBackupItems(),
+    useSosItems(),
     useAlertItems(),
     useRollCallItems(),
     useHazardItems(),

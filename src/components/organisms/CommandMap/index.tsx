@@ -8,6 +8,7 @@ import { useOperationsSource } from '@/hooks/map/sources/useOperationsSource';
 import { usePerimetersSource } from '@/hooks/map/sources/usePerimetersSource';
 import { useReportsSource } from '@/hooks/map/sources/useReportsSource';
 import { useRouteSource } from '@/hooks/map/sources/useRouteSource';
+import { useSosSource } from '@/hooks/map/sources/useSosSource';
 import { useTasksSource } from '@/hooks/map/sources/useTasksSource';
 import { useUnitsSource } from '@/hooks/map/sources/useUnitsSource';
 import { useTaskRoute } from '@/hooks/map/useTaskRoute';
@@ -39,6 +40,7 @@ export function CommandMap({ extraSources = [], routeTask, ...viewProps }: Props
     useOperationsSource(),
     useTasksSource(),
     useReportsSource(),
+    useSosSource(units),
     useUnitsSource(units),
     ...extraSources,
   ];

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { ReportRow } from '@/components/organisms/ReportRow';
+import { SosRow } from '@/components/organisms/SosRow';
 import { TargetRow } from '@/components/organisms/TargetRow';
 import { UnitRow } from '@/components/organisms/UnitRow';
 import { MARKERS_SOURCE_ID } from '@/hooks/map/sources/useMarkersSource';
 import { OPERATIONS_SOURCE_ID } from '@/hooks/map/sources/useOperationsSource';
 import { PERIMETERS_SOURCE_ID } from '@/hooks/map/sources/usePerimetersSource';
 import { REPORTS_SOURCE_ID } from '@/hooks/map/sources/useReportsSource';
+import { SOS_SOURCE_ID } from '@/hooks/map/sources/useSosSource';
 import { TASKS_SOURCE_ID } from '@/hooks/map/sources/useTasksSource';
 import { UNITS_SOURCE_ID } from '@/hooks/map/sources/useUnitsSource';
 import type { HitAction, MapHit } from '@/hooks/map/useMapSelection';
@@ -40,6 +42,10 @@ export const PRESSABLE_SOURCES: Record<string, PressableSource> = {
   [REPORTS_SOURCE_ID]: {
     openScreen: (navigation, reportId) => navigation.navigate('Report', { reportId }),
     renderRow: (reportId, { onPress }) => <ReportRow onPress={onPress} reportId={reportId} />,
+  },
+  [SOS_SOURCE_ID]: {
+    openScreen: (navigation) => navigation.navigate('Sos'),
+    renderRow: (sosId, { onPress }) => <SosRow onPress={onPress} sosId={sosId} />,
   },
   [TASKS_SOURCE_ID]: {
     openScreen: (navigation, taskId) => navigation.navigate('Task', { taskId }),

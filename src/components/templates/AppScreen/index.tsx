@@ -3,13 +3,17 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { ConnectionBanner } from '@/components/organisms/ConnectionBanner';
 import { HazardBanner } from '@/components/organisms/HazardBanner';
+import { SosBanner } from '@/components/organisms/SosBanner';
+import { SosButton } from '@/components/organisms/SosButton';
 import { ScreenLayout } from '@/components/templates/ScreenLayout';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
-type Props = Omit<ComponentProps<typeof ScreenLayout>, 'banner' | 'onBack'>;
+type Props = Omit<ComponentProps<typeof ScreenLayout>, 'banner' | 'headerAccessory' | 'onBack'> & {
+  hasSosBanner?: boolean;
+};
 
-/** The frame of an active member's screens: Back where there is a way back, and the connection state. */
-export function AppScreen(props: Props): ReactElement {
+/** The frame of an active member's screens: Back where there is a way back, SOS, and the connection state. */
+export function AppScreen({ hasSosBanner = true, ...props }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { key } = useRoute();
   const isTabRoot = useNavigationState(({ routes }) => routes[0]?.key === key);
@@ -21,11 +25,13 @@ export function AppScreen(props: Props): ReactElement {
       {...props}
       banner={
         <>
+          {hasSosBanner && <SosBanner />}
           <HazardBanner />
           <ConnectionBanner />
         </>
       }
       hasTabBar
+      headerAccessory={<SosButton />}
       onBack={isTabRoot ? undefined : goBack}
     />
   );

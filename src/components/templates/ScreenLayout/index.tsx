@@ -17,6 +17,8 @@ type Props = {
   footer?: ReactNode;
   /** Pass false outside the tabs, where the screen must clear the home indicator itself. */
   hasTabBar?: boolean;
+  /** Keeps the header's right corner, however the title and actions wrap. */
+  headerAccessory?: ReactNode;
   headerActions?: ReactNode;
   /** Omit it on a tab's root screen, which gets a large title. */
   onBack?: () => void;
@@ -31,6 +33,7 @@ export function ScreenLayout({
   children,
   footer,
   hasTabBar = true,
+  headerAccessory,
   headerActions,
   onBack,
   scrollable = true,
@@ -55,8 +58,20 @@ export function ScreenLayout({
       style={[styles.fill, { backgroundColor: colors.page }]}
     >
       <View style={[styles.fill, safeAreaPadding]}>
-        <View style={styles.column}>
-          <ScreenHeader actions={headerActions} onBack={onBack} subtitle={subtitle} title={title} />
+        <View style={[styles.column, styles.header]}>
+          <View style={styles.fill}>
+            <ScreenHeader
+              actions={headerActions}
+              onBack={onBack}
+              subtitle={subtitle}
+              title={title}
+            />
+          </View>
+          {headerAccessory ? (
+            <View style={[styles.accessory, isTabRoot && styles.tabRootAccessory]}>
+              {headerAccessory}
+            </View>
+          ) : null}
         </View>
         {!isTabRoot && <Divider />}
         {banner}
@@ -74,10 +89,13 @@ export function ScreenLayout({
 }
 
 const styles = StyleSheet.create({
+  accessory: { marginLeft: -SPACING.sm, paddingRight: SPACING.lg, paddingTop: SPACING.xs },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   column: { alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH, width: '100%' },
   fill: { flex: 1 },
   footer: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
+  header: { flexDirection: 'row' },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
+  tabRootAccessory: { paddingTop: SPACING.lg },
   tabRootBody: { paddingTop: SPACING.sm },
 });

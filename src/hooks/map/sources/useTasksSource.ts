@@ -45,7 +45,7 @@ export function useTasksSource(): MapSource {
 
   return useMemo(() => {
     const features = tasks
-      .filter(({ status }) => status !== 'on_scene' && !isFinalStatus(status))
+      .filter(({ sos_id, status }) => !sos_id && status !== 'on_scene' && !isFinalStatus(status))
       .map((task) => createPointFeature(getTarget(task), { id: task.id, label: task.title }));
     return {
       data: { features, type: 'FeatureCollection' },

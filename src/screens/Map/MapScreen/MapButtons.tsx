@@ -7,7 +7,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/assets/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '@/assets/theme/metrics';
 import { CountBadge } from '@/components/atoms/CountBadge';
 import { IconButton } from '@/components/atoms/IconButton';
 import { useAttentionItems } from '@/components/organisms/AttentionList/useAttentionItems';
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap-reverse',
     gap: SPACING.md,
     marginRight: SPACING.lg,
+    minHeight: MIN_TOUCH_SIZE,
     pointerEvents: 'box-none',
   },
 });

@@ -2,11 +2,13 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_DIALOG_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/assets/theme/metrics';
+import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
 import { CommandMap } from '@/components/organisms/CommandMap';
 import { PRESSABLE_SOURCES } from '@/components/organisms/CommandMap/pressableSources';
 import { ConnectionBanner } from '@/components/organisms/ConnectionBanner';
 import { HazardBanner } from '@/components/organisms/HazardBanner';
+import { SosBanner } from '@/components/organisms/SosBanner';
+import { SosButton } from '@/components/organisms/SosButton';
 import { useDraftSource } from '@/hooks/map/sources/useDraftSource';
 import { useActionCamera } from '@/hooks/map/useActionCamera';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
@@ -14,6 +16,7 @@ import { useMapTools } from '@/hooks/map/useMapTools';
 import { useOwnAssignment } from '@/hooks/map/useOwnAssignment';
 import { useOpenReadinessOnce } from '@/hooks/readiness/useOpenReadinessOnce';
 import { useRow } from '@/hooks/rows/useRows';
+import { useOpenSos } from '@/hooks/sos/useOpenSos';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 import { useTheme } from '@/hooks/theme/useTheme';
 import type { MapPress, MapViewport } from '@/platform/map';
@@ -28,7 +31,10 @@ import { OperationBanner } from './OperationBanner';
 import { SaveViewportButton } from './SaveViewportButton';
 import { UnitsSheet } from './UnitsSheet';
 
-const BUTTON_COLUMN_WIDTH = MIN_TOUCH_SIZE + SPACING.lg;
+const SOS_DIAMETER = 72;
+/** The attribution in the map's bottom right corner. */
+const ATTRIBUTION_HEIGHT = 36;
+const BUTTON_COLUMN_WIDTH = SOS_DIAMETER + SPACING.lg;
 
 export function MapScreen(): ReactElement {
   const { colors } = useTheme();
@@ -45,6 +51,8 @@ export function MapScreen(): ReactElement {
   const draftSource = useDraftSource(tools.draft);
   const { ownTask } = useOwnAssignment();
   const selectedTask = useRow('tasks', selection.selectedUnit?.task_id);
+  const { ownSos, receivedSos } = useOpenSos();
+  const hasOpenSos = ownSos !== undefined || receivedSos.length > 0;
   const viewportRef = useRef<MapViewport>(null);
   useOpenReadinessOnce();
 
@@ -97,8 +105,8 @@ export function MapScreen(): ReactElement {
         style={styles.topPanel}
       >
         <View style={styles.banners}>
+          {hasOpenSos ? <SosBanner shape="rounded" /> : <OperationBanner />}
           <HazardBanner shape="rounded" />
-          <OperationBanner />
           <ConnectionBanner shape="rounded" />
         </View>
         {isWide && <Toolbar tools={tools} />}
@@ -106,6 +114,14 @@ export function MapScreen(): ReactElement {
       <MapButtons onOpenUnits={() => setIsUnitListOpen(true)} onRecenter={recenterCamera}>
         <SaveViewportButton viewportRef={viewportRef} />
       </MapButtons>
+      <View
+        style={[
+          styles.sos,
+          isWide && [styles.wideSos, { bottom: safeArea.bottom, right: safeArea.right }],
+        ]}
+      >
+        <SosButton diameter={SOS_DIAMETER} />
+      </View>
       <View
         onLayout={({ nativeEvent }) => setBottomHeight(nativeEvent.layout.height)}
         style={styles.bottomPanel}
@@ -143,6 +159,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   screen: { flex: 1 },
+  sos: {
+    alignSelf: 'flex-end',
+    marginBottom: ATTRIBUTION_HEIGHT,
+    marginRight: SPACING.lg,
+    marginTop: SPACING.sm,
+  },
   topPanel: {
     alignItems: 'flex-start',
     flexDirection: 'row',
@@ -151,4 +173,5 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     pointerEvents: 'box-none',
   },
+  wideSos: { position: 'absolute' },
 });

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
+import { SosStatusBanner } from '@/components/organisms/SosBanner/SosStatusBanner';
+import { SosButton } from '@/components/organisms/SosButton';
+import { useOpenSos } from '@/hooks/sos/useOpenSos';
+import { useTheme } from '@/hooks/theme/useTheme';
+
+type Props = { hasStatus: boolean };
+
+/** Keeps the SOS button, and the state of the member's own SOS, available above an interruption. */
+export function SosBar({ hasStatus }: Props): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { ownSos } = useOpenSos();
+  const padding = {
+    paddingLeft: insets.left + SPACING.lg,
+    paddingRight: insets.right + SPACING.lg,
+    paddingTop: insets.top + SPACING.lg,
+  };
+  return (
+    <View style={[styles.bar, padding, { backgroundColor: colors.scrim }]}>
+      {ownSos && hasStatus && (
+        <View style={styles.status}>
+          <SosStatusBanner sos={ownSos} />
+        </View>
+      )}
+      <SosButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    justifyContent: 'flex-end',
+    paddingBottom: SPACING.sm,
+  },
+  status: { flex: 1, maxWidth: MAX_DIALOG_WIDTH },
+});
