@@ -31,8 +31,8 @@ CREATE TABLE alert_receipts (
   FOREIGN KEY (org_id, alert_id) REFERENCES alerts (org_id, id),
   FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id)
 ) STRICT;
+-- No index starts with member_id: each alert would rewrite one of its pages per recipient.
 CREATE INDEX alert_receipts_by_seq ON alert_receipts (org_id, seq);
-CREATE INDEX alert_receipts_by_member ON alert_receipts (org_id, member_id, acknowledged_at);
 
 CREATE TABLE alert_tallies (
   id TEXT PRIMARY KEY,
@@ -46,3 +46,5 @@ CREATE TABLE alert_tallies (
 ) STRICT;
 CREATE INDEX alert_tallies_by_seq ON alert_tallies (org_id, seq);
 CREATE INDEX alert_tallies_by_sender ON alert_tallies (org_id, sent_by, seq);
+CREATE INDEX alert_tallies_incomplete ON alert_tallies (org_id, id)
+  WHERE acknowledged_count < recipient_count;

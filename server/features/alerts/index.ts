@@ -12,7 +12,8 @@ import type { Feature } from '../feature';
 import { orderEvacuation, sendAlert } from './alerts';
 import { acknowledgeAlert, listReceipts } from './receipts';
 
-const UNACKNOWLEDGED_CONDITION = 'member_id = acting_member_id() AND acknowledged_at IS NULL';
+const UNACKNOWLEDGED_CONDITION = `member_id = acting_member_id() AND acknowledged_at IS NULL
+  AND alert_id IN (SELECT id FROM alert_tallies WHERE acknowledged_count < recipient_count)`;
 
 export const alertsCollection: Collection<'alerts'> = {
   name: 'alerts',

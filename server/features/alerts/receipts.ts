@@ -8,18 +8,22 @@ import type { MemberWriteContext, ReadContext, WriteContext } from '@server/core
 import { getRow, selectRows } from '@server/core/rowReads';
 import { insertRow, insertRows, updateRow } from '@server/core/rowWrites';
 
+const ID_COUNTER_LENGTH = 6;
+
 export function insertReceipts(
   context: WriteContext,
   { id, sent_by }: Alert,
   memberIds: readonly string[],
 ): void {
+  // Ascending keys keep one alert's index entries on adjacent pages.
+  const idPrefix = randomUUID().slice(0, -ID_COUNTER_LENGTH);
   insertRows(
     context,
     'alert_receipts',
-    memberIds.map((member_id) => ({
+    [...memberIds].sort().map((member_id, index) => ({
       acknowledged_at: null,
       alert_id: id,
-      id: randomUUID(),
+      id: idPrefix + index.toString(16).padStart(ID_COUNTER_LENGTH, '0'),
       member_id,
     })),
   );
