@@ -23,6 +23,7 @@ export const rollCalls = {
     hint: '“Need help” raises an SOS in your organization. It never calls a public emergency number.',
     needHelp: 'Need help',
     ok: 'I’m OK',
+    postpone: 'Not out yet',
     title: 'Roll call: are you OK?',
   },
   radio: {

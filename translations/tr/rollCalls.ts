@@ -25,6 +25,7 @@ export const rollCalls: typeof english = {
     hint: '“Yardım gerek” kurumunuzda SOS çağrısı başlatır. Hiçbir resmî acil durum numarasını aramaz.',
     needHelp: 'Yardım gerek',
     ok: 'İyiyim',
+    postpone: 'Henüz çıkmadım',
     title: 'Yoklama: iyi misiniz?',
   },
   radio: {

@@ -15,9 +15,9 @@ import { useCommand } from '@/hooks/outbox/useCommand';
 import { useRollCallByline } from '@/hooks/rollCalls/useRollCallByline';
 import { useRow } from '@/hooks/rows/useRows';
 
-type Props = { answer: RollCallAnswer; rollCall: RollCall };
+type Props = { answer: RollCallAnswer; onPostpone: () => void; rollCall: RollCall };
 
-export function RollCallPrompt({ answer, rollCall }: Props): ReactElement {
+export function RollCallPrompt({ answer, onPostpone, rollCall }: Props): ReactElement {
   const { t } = useTranslation();
   const operation = useRow('operations', rollCall.operation_id);
   const byline = useRollCallByline(rollCall);
@@ -25,19 +25,31 @@ export function RollCallPrompt({ answer, rollCall }: Props): ReactElement {
   // The stored answer unmounts the prompt.
   const { submitOnce } = useSubmitOnce(() => undefined);
 
+  async function saveAnswer(ok: boolean): Promise<boolean> {
+    const isSaved = await answerRollCall(answer, ok);
+    // A device that cannot store the answer must not stay blocked by the prompt.
+    if (!isSaved) {
+      onPostpone();
+    }
+    return isSaved;
+  }
+
   return (
     <BottomSheet
       alwaysOnTop
       footer={
         <>
+          {rollCall.alert_id !== null && (
+            <Button label={t('rollCalls.prompt.postpone')} onPress={onPostpone} variant="ghost" />
+          )}
           <Button
             label={t('rollCalls.prompt.ok')}
-            onPress={() => void submitOnce(() => answerRollCall(answer, true))}
+            onPress={() => void submitOnce(() => saveAnswer(true))}
             size="large"
           />
           <Button
             label={t('rollCalls.prompt.needHelp')}
-            onPress={() => void submitOnce(() => answerRollCall(answer, false))}
+            onPress={() => void submitOnce(() => saveAnswer(false))}
             size="large"
             variant="danger"
           />
