@@ -17,7 +17,7 @@ export const privacy = {
     title: 'The map provider',
   },
   position: {
-    text: 'Active members of your organization see it, only after you accept an operation or task, and only until it ends. You can switch sharing off in Settings at any time.',
+    text: 'Active members of your organization see it, only after you accept an operation or task, and only until it ends. During that time they also see your device’s battery, GPS and location permission state. You can switch sharing off in Settings at any time.',
     title: 'Your live position',
   },
   statement:

@@ -19,7 +19,7 @@ export const privacy: typeof english = {
     title: 'Harita sağlayıcısı',
   },
   position: {
-    text: 'Yalnızca bir operasyonu veya görevi kabul ettikten sonra ve o bitene kadar, kurumunuzun etkin üyeleri görür. Paylaşımı istediğiniz zaman Ayarlar’dan kapatabilirsiniz.',
+    text: 'Yalnızca bir operasyonu veya görevi kabul ettikten sonra ve o bitene kadar, kurumunuzun etkin üyeleri görür. Bu sürede cihazınızın pil, GPS ve konum izni durumunu da görürler. Paylaşımı istediğiniz zaman Ayarlar’dan kapatabilirsiniz.',
     title: 'Canlı konumunuz',
   },
   statement:

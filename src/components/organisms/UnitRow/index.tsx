@@ -26,7 +26,10 @@ export function UnitRow({ bearing, memberId, onPress }: Props): null | ReactElem
   const { color, contactAge, fullName, lastFix, positionState, teamName, unit } = details;
   const eta = formatEta(unit);
   const contact =
-    positionState !== 'live' && contactAge && t('contact.inContact', { age: contactAge });
+    positionState !== 'live' &&
+    contactAge &&
+    contactAge !== lastFix?.age &&
+    t('contact.inContact', { age: contactAge });
   const subtitleParts = [bearing, teamName, eta && t('units.eta', { eta }), lastFix?.age, contact];
   const statePill =
     positionState === 'live' ? (
