@@ -1,9 +1,8 @@
-import { hasRole } from '@domain/members';
 import { getSosTopic, type Sos } from '@domain/sos';
 import { listDispatcherRooms, rooms } from '@server/core/audience';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import type { WriteContext } from '@server/core/context';
-import { getRow } from '@server/core/rowReads';
+import { findRow, getRow } from '@server/core/rowReads';
 
 import { sendPush, withdrawPush } from '../pushes/sendPush';
 
@@ -13,11 +12,15 @@ function getReplyTopic({ member_id }: Sos): string {
 
 /** Alarms those recipients of `sos` who were not recipients of `previous`. */
 function sendAlarm(context: WriteContext, sos: Sos, previous: null | Sos): void {
+  const sender = findRow(context, 'members', sos.member_id);
+  if (sender?.deleted_at !== null) {
+    return;
+  }
+  const name = sender.full_name;
   const alarmedIds = new Set(previous?.recipient_ids ?? [sos.member_id]);
   const fieldRooms = sos.recipient_ids
-    .filter((id) => !alarmedIds.has(id) && !hasRole(getRow(context, 'members', id), 'dispatcher'))
+    .filter((id) => !alarmedIds.has(id) && findRow(context, 'members', id)?.role === 'field')
     .map((id) => rooms.forActiveMember(id));
-  const name = getRow(context, 'members', sos.member_id).full_name;
   // sendPush skips the caller, but a member who joins the operation later is the caller.
   sendPush(previous ? { ...context, caller: null } : context, {
     category: 'alert',

@@ -6,6 +6,7 @@ import { waitUntil } from '@test/support/waitUntil';
 
 const SOS_REQUEST = /^POST \/sos$/;
 const fixture = setUpDeviceFixture();
+afterEach(() => jest.restoreAllMocks());
 
 async function submitReport(device) {
   await device.runCommand('updateReportDraft', { body: 'The roof has collapsed' });
@@ -19,6 +20,8 @@ async function reconnect(device) {
 
 test('an SOS is sent although the device cannot store it', async () => {
   const device = await fixture.startDevice();
+  // redux-persist logs each failed write.
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
   device.storage.failWrites();
   await device.runCommand('raiseSos');
   await device.waitForEmptyOutbox();

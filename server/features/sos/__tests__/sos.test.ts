@@ -79,6 +79,13 @@ describe('recipients', () => {
     expect(await listAlarms(colleague)).toHaveLength(1);
   });
 
+  test("a colleague's deleted account does not fail the SOS", async () => {
+    await joinOperation();
+    getSuccessBody(await colleague.delete('/me', { password: PASSWORD }));
+    await raiseSos();
+    expect(await listAlarms(fixture.admin)).toHaveLength(1);
+  });
+
   test('a member outside the operation receives nothing', async () => {
     await raiseSos();
     expect([await colleague.listItems('/sos'), await listAlarms(colleague)]).toEqual([[], []]);
