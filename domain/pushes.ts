@@ -2,7 +2,7 @@ import type { Engagement } from './engagements';
 import type { Timestamp } from './fields';
 import { TEST_PAGE_TOPIC } from './testPage';
 
-/** `dispatch` is what dispatchers must act on: backup requests, and members who decline or leave. */
+/** `dispatch` is what dispatchers must act on, such as backup requests and unanswered offers. */
 export const PUSH_CATEGORIES = [
   'assignment',
   'stand_down',

@@ -47,8 +47,9 @@ function storeRow<Name extends CollectionName>(
   for (const handleChange of changeHandlers) {
     handleChange(context, change);
   }
-  // A change handler may have updated this same row.
-  return findRow(context, name, row.id) ?? row;
+  // A change handler may have updated this same row. Reading `seq` alone is much cheaper.
+  const currentSeq = context.db.queryValue<number>(`SELECT seq FROM ${name} WHERE id = ?`, row.id);
+  return currentSeq === row.seq ? row : (findRow(context, name, row.id) ?? row);
 }
 
 /** Columns left out of `values` take their SQL default. */

@@ -14,12 +14,20 @@ function createReadContext(services: Services, orgId: string): ReadContext {
   return { db: services.db, now: toTimestamp(services.clock.now()), orgId, services };
 }
 
+export interface WriteOptions {
+  /** For a write that may change hundreds of rows. It does not share its transaction. */
+  isBulk?: boolean;
+}
+
 async function commitWork<Result>(
   services: Services,
   work: (runAfterCommit: WriteContext['runAfterCommit']) => Result,
+  { isBulk = false }: WriteOptions = {},
 ): Promise<Result> {
   const effects: (() => void)[] = [];
-  const result = await services.writeQueue.submitJob(() => work((effect) => effects.push(effect)));
+  const { writeQueue } = services;
+  const runWork = (): Result => work((effect) => effects.push(effect));
+  const result = await (isBulk ? writeQueue.submitBulkJob(runWork) : writeQueue.submitJob(runWork));
   for (const runEffect of effects) {
     try {
       runEffect();
@@ -49,9 +57,13 @@ export function writeAsMember<Result>(
   services: Services,
   loadCaller: () => Caller,
   work: (context: MemberWriteContext) => Result,
+  options?: WriteOptions,
 ): Promise<Result> {
-  return commitWork(services, (runAfterCommit) =>
-    readAsMember(services, loadCaller(), (context) => work({ ...context, runAfterCommit })),
+  return commitWork(
+    services,
+    (runAfterCommit) =>
+      readAsMember(services, loadCaller(), (context) => work({ ...context, runAfterCommit })),
+    options,
   );
 }
 
@@ -68,9 +80,15 @@ export function writeAsSystem<Result>(
   services: Services,
   orgId: string,
   work: (context: WriteContext) => Result,
+  options?: WriteOptions,
 ): Promise<Result> {
-  return commitWork(services, (runAfterCommit) =>
-    readAsSystem(services, orgId, (context) => work({ ...context, caller: null, runAfterCommit })),
+  return commitWork(
+    services,
+    (runAfterCommit) =>
+      readAsSystem(services, orgId, (context) =>
+        work({ ...context, caller: null, runAfterCommit }),
+      ),
+    options,
   );
 }
 

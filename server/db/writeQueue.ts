@@ -34,6 +34,17 @@ export class WriteQueue {
     }
   }
 
+  /**
+   * Commits the pending jobs, then `work` in a transaction of its own. Inside a savepoint each
+   * statement walks the savepoint's in-memory journal, which is quadratic for hundreds of rows.
+   */
+  submitBulkJob<Result>(work: () => Result): Promise<Result> {
+    return new Promise((resolve) => {
+      this.flushJobs();
+      resolve(this.db.runTransaction(work));
+    });
+  }
+
   /** Resolves with the result of the synchronous `work` once it is on disk, in submission order. */
   submitJob<Result>(work: () => Result): Promise<Result> {
     return new Promise((resolve, reject) => {

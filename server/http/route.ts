@@ -11,7 +11,12 @@ import {
   renewSession,
   type Access,
 } from '@server/core/sessions';
-import { readAsMember, runAsSystem, writeAsMember } from '@server/core/transactions';
+import {
+  readAsMember,
+  runAsSystem,
+  writeAsMember,
+  type WriteOptions,
+} from '@server/core/transactions';
 import type { Caller } from '@server/db/unscoped';
 
 import { getIdempotencyKey, runIdempotently } from './idempotency';
@@ -41,7 +46,10 @@ interface PublicCall<Body, Query> {
 interface MemberCall<Body, Query> extends PublicCall<Body, Query> {
   runRead: <Result>(work: (context: MemberReadContext) => Result) => Result;
   /** Call once per request: a repeated Idempotency-Key resolves with the first call's result. */
-  runWrite: <Result>(work: (context: MemberWriteContext) => Result) => Promise<Result>;
+  runWrite: <Result>(
+    work: (context: MemberWriteContext) => Result,
+    options?: WriteOptions,
+  ) => Promise<Result>;
 }
 
 export interface Route extends RouteDescription {
@@ -100,9 +108,12 @@ export function defineRoute<Body = undefined, Query = undefined>({
           readAsMember(services, loadCaller(), (context) =>
             runInScope(context, () => work(context)),
           ),
-        runWrite: (work) =>
-          writeAsMember(services, loadCaller, (context) =>
-            runInScope(context, () => runIdempotently(context, idempotencyKey, work)),
+        runWrite: (work, options) =>
+          writeAsMember(
+            services,
+            loadCaller,
+            (context) => runInScope(context, () => runIdempotently(context, idempotencyKey, work)),
+            options,
           ),
       });
     },

@@ -4,7 +4,7 @@ export const notifications = {
     account: 'Account status',
     alert: 'Alerts',
     assignment: 'New tasks and operations',
-    dispatch: 'Backup requests, declines and leaving',
+    dispatch: 'Unanswered offers, backup requests, declines and leaving',
     message: 'Messages',
     stand_down: 'Cancellations and moved targets',
   },

@@ -6,7 +6,7 @@ export const notifications: typeof english = {
     account: 'Hesap durumu',
     alert: 'Uyarılar',
     assignment: 'Yeni görev ve operasyonlar',
-    dispatch: 'Destek talepleri, ret ve ayrılmalar',
+    dispatch: 'Yanıtsız çağrılar, destek talepleri, ret ve ayrılmalar',
     message: 'Mesajlar',
     stand_down: 'İptaller ve hedef değişiklikleri',
   },

@@ -12,11 +12,16 @@ beforeEach(async () => {
 });
 afterAll(() => server.stop());
 
-function submitRename(member, afterUpdate?) {
-  return writeAsSystem(server.services, organization.id, (context) => {
-    updateRow(context, 'members', member.id, { full_name: 'After' });
-    afterUpdate?.();
-  });
+function submitRename(member, afterUpdate?, options?) {
+  return writeAsSystem(
+    server.services,
+    organization.id,
+    (context) => {
+      updateRow(context, 'members', member.id, { full_name: 'After' });
+      afterUpdate?.();
+    },
+    options,
+  );
 }
 
 function readNames() {
@@ -83,4 +88,25 @@ test('the event and the reply follow the commit', async () => {
   server.services.events.once('rowChanged', recordState);
   await submitRename(members[0], recordState).then(recordState);
   expect(transactionStates).toEqual([true, false, false]);
+});
+
+test('a bulk job emits its events after those of earlier jobs', async () => {
+  const changedIds = [];
+  const recordChange = ({ row }) => changedIds.push(row.id);
+  server.services.events.on('rowChanged', recordChange);
+  await Promise.all([
+    submitRename(members[0]),
+    submitRename(members[1], undefined, { isBulk: true }),
+  ]);
+  server.services.events.off('rowChanged', recordChange);
+  expect(changedIds).toEqual([members[0].id, members[1].id]);
+});
+
+test('a failing bulk job is rolled back alone', async () => {
+  await Promise.allSettled([
+    submitRename(members[0]),
+    submitRename(members[1], throwError, { isBulk: true }),
+    submitRename(members[2]),
+  ]);
+  expect(readNames()).toEqual(['After', 'Before', 'After']);
 });

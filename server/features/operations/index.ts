@@ -23,7 +23,8 @@ export const operationsFeature: Feature = {
       summary: 'Open an operation and offer it to teams and members',
       access: 'dispatcher',
       body: operationInputSchema,
-      handle: ({ body, runWrite }) => runWrite((context) => openOperation(context, body)),
+      handle: ({ body, runWrite }) =>
+        runWrite((context) => openOperation(context, body), { isBulk: true }),
     }),
     defineRoute({
       method: 'patch',
@@ -39,14 +40,16 @@ export const operationsFeature: Feature = {
       summary: 'Offer an open operation to more teams and members',
       access: 'dispatcher',
       body: recipientsSchema,
-      handle: ({ body, id, runWrite }) => runWrite((context) => addRecipients(context, id, body)),
+      handle: ({ body, id, runWrite }) =>
+        runWrite((context) => addRecipients(context, id, body), { isBulk: true }),
     }),
     defineRoute({
       method: 'post',
       path: '/operations/:id/close',
       summary: 'Close an operation, cancelling its unfinished tasks and ending its engagements',
       access: 'dispatcher',
-      handle: ({ id, runWrite }) => runWrite((context) => closeOperation(context, id)),
+      handle: ({ id, runWrite }) =>
+        runWrite((context) => closeOperation(context, id), { isBulk: true }),
     }),
   ],
 };

@@ -90,15 +90,18 @@ function escalateDueOffers(context: WriteContext): void {
   }
 }
 
+/** Rings first, because after downtime an offer can be due for both steps. */
+function runDueSteps(context: WriteContext): void {
+  ringDueOffers(context);
+  escalateDueOffers(context);
+}
+
 export const offerDeadlineJob: Job = {
   intervalMs: SECOND_MS,
   name: 'offer deadlines',
   run: async (services, orgId) => {
     if (readAsSystem(services, orgId, hasDueDeadline)) {
-      await writeAsSystem(services, orgId, (context) => {
-        ringDueOffers(context);
-        escalateDueOffers(context);
-      });
+      await writeAsSystem(services, orgId, runDueSteps, { isBulk: true });
     }
   },
 };

@@ -25,7 +25,8 @@ export const pagingFeature: Feature = {
       summary: 'Ring unanswered offers again, and restart their deadlines',
       access: 'dispatcher',
       body: offerIdsSchema,
-      handle: ({ body, runWrite }) => runWrite((context) => repeatOffers(context, body)),
+      handle: ({ body, runWrite }) =>
+        runWrite((context) => repeatOffers(context, body), { isBulk: true }),
     }),
     defineRoute({
       method: 'post',
@@ -33,7 +34,8 @@ export const pagingFeature: Feature = {
       summary: 'End offers that are still unanswered',
       access: 'dispatcher',
       body: offerIdsSchema,
-      handle: ({ body, runWrite }) => runWrite((context) => withdrawOffers(context, body)),
+      handle: ({ body, runWrite }) =>
+        runWrite((context) => withdrawOffers(context, body), { isBulk: true }),
     }),
     defineRoute({
       method: 'get',

@@ -10,7 +10,7 @@ import { getAttentionTone } from '@/components/organisms/AttentionList/attention
 import { useAttentionItems } from '@/components/organisms/AttentionList/useAttentionItems';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
-const MAX_LISTED_KINDS = 3;
+const MAX_LISTED_KINDS = 2;
 
 export function NeedsYouLink(): null | ReactElement {
   const { t } = useTranslation();
