@@ -37,8 +37,7 @@ test('a roll call reaches a member who was offline, and closing names who is una
 
   const [{ id }] = await admin.listItems('/roll-calls');
   await can.post(`/roll-calls/${id}/answer`, { ok: false });
-  const [sos] = await admin.listItems('/sos');
-  await admin.post(`/sos/${sos.id}/acknowledge`);
+  await dispatcherPage.getByRole('button', { exact: true, name: 'Acknowledge' }).click();
   await dispatcherPage.getByRole('button', { exact: true, name: 'Back' }).click();
   await dispatcherPage.getByRole('button', { name: 'Close operation' }).click();
   await expect(dispatcherPage.getByText('SOS still open: Can Demir')).toBeVisible();
@@ -74,6 +73,10 @@ test("an evacuation missed offline shows the order in the reader's language, the
   await expect(order).toContainText('tehlikeli bölgeyi hemen terk edin');
   await order.getByRole('button', { name: 'Okudum' }).click();
   await expect(unconfirmedPills).toHaveCount(0);
+  await memberPage.getByRole('button', { name: 'Henüz çıkmadım' }).click();
+  await expect(memberPage.getByRole('dialog')).toBeHidden();
+  await memberPage.reload();
   await memberPage.getByRole('button', { name: 'Yardım gerek' }).click();
+  await expect(memberPage.getByRole('dialog', { name: 'SOS çağrınız' })).toBeVisible();
   await expect.poll(() => admin.listItems('/sos')).toMatchObject([{ member_id: cagla.id }]);
 });
