@@ -18,7 +18,7 @@ export function isChangeOf<Name extends CollectionName>(
 
 /** In-process events. A write raises them, and listeners receive them only after its commit. */
 export interface ServerEvents {
-  pushStored: [room: string];
+  pushStored: [room: string, isUrgent: boolean];
   rowChanged: [change: RowChange];
   sessionEnded: [sessionId: string];
   unitContacted: [orgId: string, memberId: string, contact: ContactFrame[number]];

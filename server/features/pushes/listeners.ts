@@ -38,12 +38,12 @@ export function startPushListeners(services: Services, io: SocketServer): undefi
     });
   });
 
-  services.events.on('pushStored', (room) => {
+  services.events.on('pushStored', (room, isUrgent) => {
     const { adapter, sockets } = io.sockets;
     for (const socketId of adapter.rooms.get(room) ?? []) {
       const socket = sockets.get(socketId);
       if (socket) {
-        delivery.enqueueSocket(socket);
+        delivery.enqueueSocket(socket, isUrgent);
       }
     }
   });

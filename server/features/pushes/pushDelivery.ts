@@ -10,12 +10,15 @@ const MAX_SOCKETS_PER_BATCH = 100;
 
 /** Sends sockets their due pushes in batches, and yields to the event loop between batches. */
 export class PushDelivery {
+  /** Lifts the batch limit, so that the last recipient does not wait behind the first ones' acks. */
+  private hasUrgentPush = false;
   private readonly lastSeqBySocket = new WeakMap<MemberSocket, number>();
   private readonly queuedSockets = new Set<MemberSocket>();
 
   constructor(private readonly services: Services) {}
 
-  enqueueSocket(socket: MemberSocket): void {
+  enqueueSocket(socket: MemberSocket, isUrgent = false): void {
+    this.hasUrgentPush ||= isUrgent;
     if (this.queuedSockets.size === 0) {
       this.scheduleBatch();
     }
@@ -23,9 +26,11 @@ export class PushDelivery {
   }
 
   private deliverBatch(): void {
+    const maxSocketCount = this.hasUrgentPush ? Infinity : MAX_SOCKETS_PER_BATCH;
+    this.hasUrgentPush = false;
     let socketCount = 0;
     for (const socket of this.queuedSockets) {
-      if (socketCount === MAX_SOCKETS_PER_BATCH) {
+      if (socketCount === maxSocketCount) {
         this.scheduleBatch();
         return;
       }

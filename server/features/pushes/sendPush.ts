@@ -32,13 +32,13 @@ type PushRow = {
   topic: string;
 };
 
-function storePushRow(context: WriteContext, row: PushRow): void {
+function storePushRow(context: WriteContext, row: PushRow, isUrgent = false): void {
   context.db.execute(
     `INSERT OR REPLACE INTO main.pushes (org_id, topic, room, excluded_member_id, content_json, expires_at)
      VALUES (@org_id, @topic, @room, @excluded_member_id, @content_json, @expires_at)`,
     { ...row, org_id: context.orgId },
   );
-  context.runAfterCommit(() => context.services.events.emit('pushStored', row.room));
+  context.runAfterCommit(() => context.services.events.emit('pushStored', row.room, isUrgent));
 }
 
 /**
@@ -78,7 +78,7 @@ export function sendPush(
   // The same transaction may have made the caller inactive.
   runAsSystem(context, () => {
     for (const room of recipientRooms) {
-      storePushRow(context, { ...row, room });
+      storePushRow(context, { ...row, room }, isUrgent);
     }
   });
 }

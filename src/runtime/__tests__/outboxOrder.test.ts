@@ -4,7 +4,11 @@ import { setUpDeviceFixture } from '@test/support/device/deviceFixture';
 import { waitUntil } from '@test/support/waitUntil';
 
 const fixture = setUpDeviceFixture();
-const listWrites = (device) => device.network.listRequests(/^(POST|PATCH) \/(?!socket)/);
+// Receipts bypass the Outbox.
+const listWrites = (device) =>
+  device.network
+    .listRequests(/^(POST|PATCH) \/(?!socket)/)
+    .filter(({ line }) => !line.endsWith('/receipt'));
 const listWriteLines = (device) => listWrites(device).map(({ line }) => line);
 const waitForFailedAttempt = (device) => waitUntil(() => device.listOutboxItems()[0].attempts > 0);
 
