@@ -82,7 +82,7 @@ test('the dispatcher sees why a member declined', async ({ openApp, organization
 
   const page = await openApp(organization.admin, { path: `/tasks/operation/${id}` });
 
-  await expect(page.getByText('Off shift')).toBeVisible();
+  await expect(page.getByText(/ · Off shift$/)).toBeVisible();
   await expectNoAxeViolations(page);
 });
 
