@@ -22,14 +22,11 @@ export function VirtualList<Item extends { id: string }>(props: Props<Item>): Re
   const isPaused = !useIsScreenVisible() && Platform.OS === 'web';
   // A paused FlashList keeps its row indexes, and throws if its data shrinks.
   const data = useHeldWhileCovered(props.data);
-  // A browser reports a removed row's layout late, and a FlashList that has been emptied then throws.
-  const isEmptyInBrowser = data.length === 0 && Platform.OS === 'web';
   return (
     <Activity mode={isPaused ? 'hidden' : 'visible'}>
       <FlashList
         contentContainerStyle={styles.content}
         ItemSeparatorComponent={RowGap}
-        key={isEmptyInBrowser ? 'empty' : 'rows'}
         keyboardShouldPersistTaps="handled"
         keyExtractor={getItemId}
         maintainVisibleContentPosition={{ disabled: true }}
