@@ -1,15 +1,16 @@
+import { listParticipantIds } from '@domain/rollCalls';
 import type { Sos } from '@domain/sos';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import type { ReadContext } from '@server/core/context';
 import { selectRows } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
 
-/** Everyone who accepted one of the sender's open operations or a task in it, finished or not. */
+/** The participants of each open operation that the sender has accepted, even if they have left it. */
 export function resolveRecipients(
-  { db }: ReadContext,
+  context: ReadContext,
   senderId: string,
 ): Pick<Sos, 'operation_ids' | 'recipient_ids'> {
-  const operationIds = db.queryColumn<string>(
+  const operationIds = context.db.queryColumn<string>(
     `SELECT id FROM operations WHERE status = 'open' AND EXISTS (
        SELECT 1 FROM engagements
        WHERE member_id = ? AND operation_id = operations.id AND accepted_at IS NOT NULL
@@ -17,11 +18,7 @@ export function resolveRecipients(
     senderId,
   );
   const memberIds = operationIds.flatMap((operationId) =>
-    db.queryColumn<string>(
-      `SELECT member_id FROM engagements
-       WHERE operation_id = ? AND accepted_at IS NOT NULL AND end_reason IS NOT 'left'`,
-      operationId,
-    ),
+    listParticipantIds(selectRows(context, 'engagements', 'WHERE operation_id = ?', operationId)),
   );
   return { operation_ids: operationIds, recipient_ids: [...new Set([senderId, ...memberIds])] };
 }
