@@ -1,15 +1,17 @@
+import { execFile } from 'node:child_process';
 import { existsSync, rmSync } from 'node:fs';
 import type { Server } from 'node:http';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { pino } from 'pino';
 
 import { startServer } from '@server/app';
 import { parseConfig } from '@server/config';
 import { openDatabase } from '@server/dataDirectory';
+import { hasRoadGraph } from '@server/routing/roadGraph';
 import type { Router } from '@server/routing/router';
 import { loadRouter } from '@server/routing/valhallaRouter';
 
-import { ensureDemoRoadGraph } from '../roads/ensureDemoRoadGraph';
 import { seedDemoData } from '../seed';
 import { SeedClock } from '../seed/seedClock';
 import { Fleet } from '../simulation/fleet';
@@ -112,7 +114,11 @@ export class Backend {
 
 async function loadDemoRouter(graphDirectory: string): Promise<null | Router> {
   try {
-    await ensureDemoRoadGraph(graphDirectory);
+    if (!hasRoadGraph(graphDirectory)) {
+      // In its own process, so that it runs beside the web build instead of blocking it.
+      const script = path.join(__dirname, '../roads/main.ts');
+      await promisify(execFile)(process.execPath, ['--import', 'tsx', script, graphDirectory]);
+    }
     return loadRouter(graphDirectory, logger);
   } catch (error) {
     process.stderr.write(`No road graph, so ETAs are approximate. ${String(error)}\n`);
