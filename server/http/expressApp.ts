@@ -1,5 +1,6 @@
 import express, { type ErrorRequestHandler, type Express, type Response } from 'express';
 
+import { API_REPLY_HEADER } from '@domain/apiReplies';
 import { HTTP_STATUS_BY_ERROR_CODE } from '@domain/errors';
 import { ApiError } from '@server/core/apiError';
 import type { Services } from '@server/core/context';
@@ -14,6 +15,7 @@ import { createWebAppRouter } from './webApp';
 function sendJson(response: Response, status: number, body: unknown): void {
   const json = JSON.stringify(body ?? {});
   response.writeHead(status, {
+    [API_REPLY_HEADER]: '1',
     'Cache-Control': 'no-store',
     'Content-Length': Buffer.byteLength(json),
     'Content-Type': 'application/json; charset=utf-8',

@@ -1,5 +1,6 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { AxiosHeaders, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
+import { API_REPLY_HEADER } from '@domain/apiReplies';
 import { HTTP_STATUS_BY_ERROR_CODE, type ErrorBody } from '@domain/errors';
 import { SECOND_MS } from '@domain/time';
 
@@ -17,14 +18,21 @@ export interface ApiClient {
   sendRequest: <Reply>(request: ApiRequest) => Promise<Reply>;
 }
 
-/** A reply that is not in our API's format, such as a captive portal's page, counts as no reply. */
-function findResponseError({ config, data, status }: AxiosResponse<unknown>): null | RequestError {
+/** A reply that is not our API's, such as a captive portal's page or JSON, counts as no reply. */
+function findResponseError({
+  config,
+  data,
+  headers,
+  status,
+}: AxiosResponse<unknown>): null | RequestError {
+  const isApiReply =
+    headers instanceof AxiosHeaders && headers.has(API_REPLY_HEADER) && typeof data === 'object';
   if (status >= 200 && status < 300) {
-    const hasExpectedBody = config.responseType !== undefined || typeof data === 'object';
+    const hasExpectedBody = config.responseType !== undefined || isApiReply;
     return hasExpectedBody ? null : new RequestError('no_connection');
   }
   const error = (data as null | Partial<ErrorBody>)?.error;
-  return error && error.code in HTTP_STATUS_BY_ERROR_CODE
+  return isApiReply && error && error.code in HTTP_STATUS_BY_ERROR_CODE
     ? new RequestError(error.code, status, error.field)
     : new RequestError('no_connection');
 }

@@ -1,3 +1,5 @@
+import { API_REPLY_HEADER } from '@domain/apiReplies';
+
 import { fillChannel, sendMessage } from '../support/messages';
 import { openOperation } from '../support/scenarios';
 import { expect, expectNoAxeViolations, setOffline, test } from './support/fixtures';
@@ -13,7 +15,11 @@ function openChannel(openApp, member) {
 
 /** Sends "Copy", and answers its first request with a refusal. */
 async function sendRefusedMessage(page) {
-  const refusal = { json: { error: { code: 'forbidden', message: 'Refused' } }, status: 403 };
+  const refusal = {
+    headers: { [API_REPLY_HEADER]: '1' },
+    json: { error: { code: 'forbidden', message: 'Refused' } },
+    status: 403,
+  };
   await page.route('**/channels/*/messages', (route) => route.fulfill(refusal), { times: 1 });
   await getField(page).fill('Copy');
   await getButton(page, 'Send').click();

@@ -3,6 +3,7 @@ import { request as createRequest, createServer } from 'node:http';
 import { connect } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
+import { API_REPLY_HEADER } from '@domain/apiReplies';
 import { HTTP_STATUS_BY_ERROR_CODE } from '@domain/errors';
 
 import { waitUntil } from '../waitUntil';
@@ -109,7 +110,7 @@ export async function startFaultProxy(serverUrl) {
     failRequest: (pattern, code) =>
       addFault(pattern, () => ({
         body: JSON.stringify({ error: { code, message: code } }),
-        headers: { 'content-type': 'application/json' },
+        headers: { [API_REPLY_HEADER]: '1', 'content-type': 'application/json' },
         status: HTTP_STATUS_BY_ERROR_CODE[code],
       })),
     /** Returns `{ waitUntilHeld, release }`. The server has handled a held reply's request. */
@@ -124,6 +125,13 @@ export async function startFaultProxy(serverUrl) {
       addFault(pattern, (forward) => hold.waitForRelease().then(forward));
       return hold;
     },
+    /** Answers with JSON that is not the API's, as a captive portal may. */
+    interceptRequest: (pattern, status, body) =>
+      addFault(pattern, () => ({
+        body: JSON.stringify(body),
+        headers: { 'content-type': 'application/json' },
+        status,
+      })),
     /** The `{ line, body }` of each matching request except those made offline, oldest first. */
     listRequests: (pattern) => requests.filter(({ line }) => pattern.test(line)),
     /** `online`, `offline`, `captive_portal`, or `unresponsive`, which closes no connection. */
