@@ -6,9 +6,10 @@ import type { Feature } from '../feature';
 import { historyQuerySchema, listFixHistory } from './history';
 import { storeFixBatch } from './intake';
 import { fixRetentionJob, queueFixDeletion } from './retention';
+import { deleteFixesAfterEnding } from './withdrawnConsent';
 
 export const fixesFeature: Feature = {
-  changeHandlers: [queueFixDeletion],
+  changeHandlers: [deleteFixesAfterEnding, queueFixDeletion],
   jobs: [fixRetentionJob],
   routes: [
     defineRoute({

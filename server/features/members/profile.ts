@@ -7,6 +7,8 @@ import { getRow } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
 import { getVisibleRow } from '@server/core/visibleRows';
 
+import { deleteFixesAfterSwitchOff } from '../fixes/withdrawnConsent';
+
 export function getProfile(context: MemberReadContext): Profile {
   const member = getRow(context, 'members', context.caller.id);
   const organization = getVisibleRow(context, 'organizations', context.orgId);
@@ -52,6 +54,7 @@ function recordSharingSwitch(
       member.id,
       at,
     );
+    deleteFixesAfterSwitchOff(context, member.id, at);
   } else {
     db.execute(
       'UPDATE main.sharing_pauses SET ended_at = ? WHERE member_id = ? AND ended_at IS NULL',

@@ -41,12 +41,9 @@ export function changeTaskStatus(
   }
 
   if (status === 'completed' || status === 'cancelled') {
-    endEngagements(
-      context,
-      listOpenEngagements(context, 'task_id', id),
-      `task_${status}`,
-      changedAt,
-    );
+    // Only the assignee can backdate the end of their consent, which deletes the later fixes.
+    const endedAt = task.assignee_id === context.caller.id ? changedAt : context.now;
+    endEngagements(context, listOpenEngagements(context, 'task_id', id), `task_${status}`, endedAt);
     return getRow(context, 'tasks', id);
   }
   return updateRow(context, 'tasks', id, createStatusPatch(status, changedAt));
