@@ -22,6 +22,8 @@ export interface KeyValueStorage {
   removeItem: (key: string) => Promise<void>;
   removeMany: (keys: string[]) => Promise<void>;
   setItem: (key: string, value: string) => Promise<void>;
+  /** One transaction: it stores every entry or none. */
+  setMany: (entries: Record<string, string>) => Promise<void>;
 }
 
 /** Holds the session token apart from ordinary app data. */

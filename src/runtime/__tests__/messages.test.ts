@@ -54,9 +54,7 @@ describe('sending', () => {
     await device.runtime.store.flushState();
     // redux-persist logs each failed write.
     jest.spyOn(console, 'error').mockImplementation(() => undefined);
-    jest
-      .spyOn(device.runtime.platform.storage, 'setItem')
-      .mockRejectedValue(new Error('Disk full'));
+    device.storage.failWrites();
     await expect(device.runCommand('sendMessageDraft', channelId)).rejects.toMatchObject({
       code: 'device_storage',
     });

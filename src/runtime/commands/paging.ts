@@ -1,5 +1,5 @@
 import type { Engagement } from '@domain/engagements';
-import { MAX_OFFERS_PER_REQUEST } from '@domain/paging';
+import { MAX_OFFERS_PER_REQUEST, type OfferIds } from '@domain/paging';
 
 import type { Runtime } from '../types';
 
@@ -9,10 +9,12 @@ async function enqueueInBatches(
   offers: readonly Engagement[],
   title: string,
 ): Promise<void> {
+  const batches: OfferIds[] = [];
   for (let index = 0; index < offers.length; index += MAX_OFFERS_PER_REQUEST) {
     const ids = offers.slice(index, index + MAX_OFFERS_PER_REQUEST).map(({ id }) => id);
-    await sessions.getSession().outbox.enqueueWrite(kind, { ids }, title);
+    batches.push({ ids });
   }
+  await sessions.getSession().outbox.enqueueWrites(kind, batches, title);
 }
 
 export function repeatOffers(

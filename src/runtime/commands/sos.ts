@@ -52,9 +52,8 @@ export async function acknowledgeSos(runtime: Runtime, sos: Sos): Promise<void> 
 export async function clearSos(runtime: Runtime, sos: Sos): Promise<void> {
   const { memberId, outbox } = runtime.sessions.getSession();
   const isWithdrawal = sos.member_id === memberId;
-  await Promise.all(
-    listCoveredSos(sos, selectRows(runtime.store.getState(), 'sos')).map(({ id }) =>
-      outbox.enqueueWrite('clearSos', { id, isWithdrawal }, getSenderName(runtime, sos)),
-    ),
+  const payloads = listCoveredSos(sos, selectRows(runtime.store.getState(), 'sos')).map(
+    ({ id }) => ({ id, isWithdrawal }),
   );
+  await outbox.enqueueWrites('clearSos', payloads, getSenderName(runtime, sos));
 }

@@ -9,14 +9,12 @@ export async function offerTasks(
   details: Omit<TaskInput, 'assignee_id' | 'id'>,
   assigneeIds: readonly string[],
 ): Promise<void> {
-  const { outbox } = sessions.getSession();
-  for (const assignee_id of assigneeIds) {
-    await outbox.enqueueWrite(
-      'createTask',
-      { ...details, assignee_id, id: platform.device.createUuid() },
-      details.title,
-    );
-  }
+  const inputs = assigneeIds.map((assignee_id) => ({
+    ...details,
+    assignee_id,
+    id: platform.device.createUuid(),
+  }));
+  await sessions.getSession().outbox.enqueueWrites('createTask', inputs, details.title);
 }
 
 export function updateTask(

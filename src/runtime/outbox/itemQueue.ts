@@ -10,6 +10,7 @@ import { outboxActions, type OutboxItem } from '@/store/slices/outbox';
 import type { SessionContext } from '../sessionContext';
 import type { Synchronizer } from '../sync/synchronizer';
 import { removeUnconsentedFix } from './fixConsent';
+import { isConsentWithdrawal, isSosItem } from './itemKinds';
 import { listUnblockedItems } from './itemOrder';
 import type { PhotoFiles } from './photoFiles';
 import { RecordStorage } from './recordStorage';
@@ -17,10 +18,6 @@ import type { Upload, UploadAttempt } from './upload';
 
 const MAX_UNCONFIRMED_WAIT_MS = 10 * MINUTE_MS;
 const SOS_RETRY_DELAY_MS = 3 * SECOND_MS;
-
-function isSosItem({ kind }: OutboxItem): boolean {
-  return getWriteDefinition(kind).priority === 'sos';
-}
 
 /** Every queued write except fixes. */
 export class ItemQueue {
@@ -41,28 +38,26 @@ export class ItemQueue {
   }
 
   /**
-   * Resolves once the item is on the device's disk. If that fails, an SOS or a withdrawal of consent
-   * is queued in memory, and only the SOS resolves.
+   * Resolves once all items are on the device's disk. If that fails, none is queued, except that an
+   * SOS or a withdrawal of consent is queued in memory, and only the SOS resolves.
    */
-  async addItem(fields: Pick<OutboxItem, 'kind' | 'payload' | 'summary'>): Promise<void> {
-    this.lastOrdinal += 1;
-    const item = {
-      ...fields,
+  async addItems(writes: Pick<OutboxItem, 'kind' | 'payload' | 'summary'>[]): Promise<void> {
+    const items = writes.map((write, index) => ({
+      ...write,
       ...this.createWaitingFields(),
       id: this.context.platform.device.createUuid(),
-      ordinal: this.lastOrdinal,
-    };
+      ordinal: this.lastOrdinal + index + 1,
+    }));
+    this.lastOrdinal += items.length;
     try {
-      await this.storage.saveRecord(item);
+      await this.storage.saveRecords(items);
     } catch (error) {
-      if (getWriteDefinition(item.kind).withdrawsConsent?.(item.payload)) {
-        this.setItems([...this.items, item]);
-      }
-      if (!isSosItem(item)) {
+      if (!items.every(isSosItem)) {
+        this.setItems([...this.items, ...items.filter(isConsentWithdrawal)]);
         throw error;
       }
     }
-    this.setItems([...this.items, item]);
+    this.setItems([...this.items, ...items]);
   }
 
   async deleteItem(id: string): Promise<void> {

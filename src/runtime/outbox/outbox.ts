@@ -56,13 +56,22 @@ export class Outbox {
   }
 
   /** Rejects with `device_storage` if a write other than an SOS could not be stored. A withdrawal of consent still applies. */
-  async enqueueWrite<Kind extends WriteKind>(
+  enqueueWrite<Kind extends WriteKind>(
     kind: Kind,
     payload: WritePayload<Kind>,
     summary: string,
   ): Promise<void> {
+    return this.enqueueWrites(kind, [payload], summary);
+  }
+
+  /** For one action that makes several writes. It queues all or none, so that a retry duplicates nothing. */
+  async enqueueWrites<Kind extends WriteKind>(
+    kind: Kind,
+    payloads: readonly WritePayload<Kind>[],
+    summary: string,
+  ): Promise<void> {
     try {
-      await this.items.addItem({ kind, payload, summary });
+      await this.items.addItems(payloads.map((payload) => ({ kind, payload, summary })));
     } finally {
       this.scheduler.startDueUploads();
     }

@@ -38,15 +38,20 @@ export class RecordStorage<Value extends { id: string }> {
     );
   }
 
-  /** On a full device the record takes the space of the cache, which the server can replace. */
-  async saveRecord(value: Value): Promise<void> {
-    const writeRecord = (): Promise<void> =>
-      this.storage.setItem(this.keyPrefix + value.id, JSON.stringify(value));
+  saveRecord(value: Value): Promise<void> {
+    return this.saveRecords([value]);
+  }
+
+  /** Stores all or none. On a full device they take the space of the cache, which the server can replace. */
+  async saveRecords(values: readonly Value[]): Promise<void> {
+    const jsonByKey = Object.fromEntries(
+      values.map((value) => [this.keyPrefix + value.id, JSON.stringify(value)]),
+    );
     try {
-      await writeRecord();
+      await this.storage.setMany(jsonByKey);
     } catch {
       await this.store.deleteStoredCache();
-      await writeRecord().catch(() => {
+      await this.storage.setMany(jsonByKey).catch(() => {
         throw new RequestError('device_storage');
       });
     }

@@ -10,9 +10,9 @@ export function createMemoryStorage() {
     failWrites: () => {
       capacity = 0;
     },
-    /** Leaves no free space. Deleting an entry frees its size. */
-    fillUp: () => {
-      capacity = getUsedSize();
+    /** Leaves `freeSize` characters of space. Deleting an entry frees its size. */
+    fillUp: (freeSize = 0) => {
+      capacity = getUsedSize() + freeSize;
     },
     freeSpace: () => {
       capacity = Infinity;
@@ -24,6 +24,20 @@ export function createMemoryStorage() {
           keys.forEach((key) => entries.delete(key));
         }
       };
+      const setMany = async (valueByKey: Record<string, string>) => {
+        if (!isProcessAlive()) {
+          return;
+        }
+        const newEntries = Object.entries(valueByKey);
+        const growth = newEntries.reduce(
+          (size, [key, value]) => size + value.length - (entries.get(key)?.length ?? 0),
+          0,
+        );
+        if (capacity !== Infinity && getUsedSize() + growth > capacity) {
+          throw new Error(`Adding ${growth} characters exceeds the capacity of ${capacity}`);
+        }
+        newEntries.forEach(([key, value]) => entries.set(key, value));
+      };
       return {
         getAllKeys: async () => [...entries.keys()],
         getItem: async (key) => entries.get(key) ?? null,
@@ -31,16 +45,8 @@ export function createMemoryStorage() {
           Object.fromEntries(keys.map((key) => [key, entries.get(key) ?? null])),
         removeItem: (key) => removeMany([key]),
         removeMany,
-        setItem: async (key, value) => {
-          if (!isProcessAlive()) {
-            return;
-          }
-          const growth = value.length - (entries.get(key)?.length ?? 0);
-          if (capacity !== Infinity && getUsedSize() + growth > capacity) {
-            throw new Error(`Writing ${key} exceeds the capacity of ${capacity} characters`);
-          }
-          entries.set(key, value);
-        },
+        setItem: (key, value) => setMany({ [key]: value }),
+        setMany,
       };
     },
   };
