@@ -3,6 +3,7 @@ import { EventEmitter } from 'node:events';
 import type { Dependencies, Services } from './core/context';
 import { WriteQueue } from './db/writeQueue';
 import { COLLECTIONS, FEATURES } from './features';
+import { createLimits } from './limits/limits';
 
 export function createServices(dependencies: Dependencies): Services {
   return {
@@ -10,6 +11,7 @@ export function createServices(dependencies: Dependencies): Services {
     changeHandlers: FEATURES.flatMap(({ changeHandlers = [] }) => changeHandlers),
     collections: COLLECTIONS,
     events: new EventEmitter(),
+    limits: createLimits(),
     startedAtMs: dependencies.clock.now(),
     occupiedRooms: new Set(),
     writeQueue: new WriteQueue(dependencies.db),

@@ -1,3 +1,5 @@
+import './configureZod';
+
 import { createBrowserPlatform } from '@/platform/browser';
 
 import { mountApp } from './mountApp';

@@ -7,6 +7,7 @@ import type { Config } from '@server/config';
 import type { Database } from '@server/db/database';
 import type { Caller } from '@server/db/unscoped';
 import type { WriteQueue } from '@server/db/writeQueue';
+import type { Limits } from '@server/limits/limits';
 import type { Mailer } from '@server/mail/mailer';
 import type { Router } from '@server/routing/router';
 
@@ -32,6 +33,7 @@ export interface Services extends Dependencies {
   changeHandlers: readonly ChangeHandler[];
   collections: CollectionRegistry;
   events: EventEmitter<ServerEvents>;
+  limits: Limits;
   /** The socket rooms that hold at least one socket. */
   occupiedRooms: Set<string>;
   startedAtMs: number;

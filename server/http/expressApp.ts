@@ -6,9 +6,11 @@ import { ApiError } from '@server/core/apiError';
 import type { Services } from '@server/core/context';
 import { createErrorBody } from '@server/core/errorReplies';
 import { Created } from '@server/core/rowWrites';
+import { RateLimitError } from '@server/limits/rateLimit';
 
 import { requireTls } from './requireTls';
 import type { Route } from './route';
+import { getApiSecurityHeaders } from './securityHeaders';
 import { createWebAppRouter } from './webApp';
 
 // A plain end(): Express's json() spends more time on content negotiation than a fix takes to store.
@@ -19,6 +21,7 @@ function sendJson(response: Response, status: number, body: unknown): void {
     'Cache-Control': 'no-store',
     'Content-Length': Buffer.byteLength(json),
     'Content-Type': 'application/json; charset=utf-8',
+    ...getApiSecurityHeaders(response.req),
   });
   response.end(json);
 }
@@ -50,7 +53,7 @@ export function createExpressApp(
     });
   }
   if (webAppDirectory !== undefined) {
-    app.use(createWebAppRouter(webAppDirectory));
+    app.use(createWebAppRouter(webAppDirectory, services.config));
   }
   app.use((request) => {
     throw new ApiError('not_found', `No route for method ${request.method} at this path`);
@@ -60,6 +63,9 @@ export function createExpressApp(
     if (response.headersSent) {
       next(error);
       return;
+    }
+    if (error instanceof RateLimitError) {
+      response.setHeader('Retry-After', error.retryAfterSeconds);
     }
     const body = createErrorBody(error, services.logger);
     sendJson(response, HTTP_STATUS_BY_ERROR_CODE[body.error.code], body);

@@ -4,7 +4,13 @@ import https from 'node:https';
 import type { Express } from 'express';
 
 import { DEFAULT_INTERVAL_MS } from '@domain/fixes';
+import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import type { Config } from '@server/config';
+
+const HEADERS_TIMEOUT_MS = 30 * SECOND_MS;
+// Covers the whole body, so it must outlast a photo's upload on a weak link.
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+const TIMEOUT_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 
 /**
  * Express replaces the prototype of every request and response, which deoptimizes them in V8.
@@ -27,8 +33,11 @@ export function createHttpServer(
 ): http.Server {
   const options: ServerOptions = {
     ...createMessageClasses(app),
+    connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS,
+    headersTimeout: HEADERS_TIMEOUT_MS,
     // Longer than the slowest fix cadence, so that a unit pays for one TLS handshake, not one per fix.
     keepAliveTimeout: 2 * DEFAULT_INTERVAL_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
   };
   return TLS_CERT_FILE && TLS_KEY_FILE
     ? https.createServer(

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 
 import { ApiError } from '@server/core/apiError';
+import { checkNestingDepth } from '@server/limits/nesting';
 
 const MAX_JSON_BODY_BYTES = 512 * 1024;
 
@@ -22,6 +23,7 @@ const parseJson = promisify(
 /** A request without a body reads as `{}`. */
 export async function readJsonBody(request: Request, response: Response): Promise<unknown> {
   await parseJson(request, response);
+  checkNestingDepth(request.body);
   return (request.body as unknown) ?? {};
 }
 

@@ -19,6 +19,7 @@ import {
 } from '@server/core/transactions';
 import type { Caller } from '@server/db/unscoped';
 
+import { getClientAddress } from './clientAddress';
 import { getIdempotencyKey, runIdempotently } from './idempotency';
 import { readJsonBody } from './requestBody';
 
@@ -52,6 +53,13 @@ interface MemberCall<Body, Query> extends PublicCall<Body, Query> {
   ) => Promise<Result>;
 }
 
+interface MemberRouteDefinition<Body, Query> extends RouteDescription<Body, Query> {
+  access: Access;
+  handle: (call: MemberCall<Body, Query>) => unknown;
+  /** The member's budget that a request counts against. Other traffic cannot exhaust `sosRequests`. */
+  rateLimit?: 'memberRequests' | 'sosRequests';
+}
+
 export interface Route extends RouteDescription {
   access: 'public' | Access;
   /** Resolves with the JSON reply, unless the handler has already written the response. */
@@ -78,19 +86,22 @@ export function definePublicRoute<Body = undefined, Query = undefined>({
   return {
     ...description,
     access: 'public',
-    handleRequest: async (services, request, response) =>
-      handle(await parseCall(description, services, request, response)),
+    handleRequest: async (services, request, response) => {
+      // Public reads cost no more than a refusal, and every unit behind a proxy makes them.
+      if (description.method !== 'get') {
+        await services.limits.anonymousWrites.consumePoint(getClientAddress(request));
+      }
+      return handle(await parseCall(description, services, request, response));
+    },
   };
 }
 
 /** Declares a route that needs a session. `access` is checked before the body is read. */
 export function defineRoute<Body = undefined, Query = undefined>({
   handle,
+  rateLimit = 'memberRequests',
   ...description
-}: { access: Access; handle: (call: MemberCall<Body, Query>) => unknown } & RouteDescription<
-  Body,
-  Query
->): Route {
+}: MemberRouteDefinition<Body, Query>): Route {
   // The guards show an inactive member nothing, so routes about one's own account run as the system.
   const runInScope = <Result>(context: MemberReadContext, work: () => Result): Result =>
     description.access === 'signed_in' ? runAsSystem(context, work) : work();
@@ -100,7 +111,9 @@ export function defineRoute<Body = undefined, Query = undefined>({
     handleRequest: async (services, request, response) => {
       const tokenHash = hashToken(parseBearerToken(request.headers.authorization));
       const loadCaller = (): Caller => authorizeCaller(services, tokenHash, description.access);
-      renewSession(services, loadCaller());
+      const caller = loadCaller();
+      await services.limits[rateLimit].consumePoint(caller.id);
+      renewSession(services, caller);
       const idempotencyKey = getIdempotencyKey(request);
       return handle({
         ...(await parseCall(description, services, request, response)),

@@ -1,12 +1,19 @@
 import path from 'node:path';
+import compression from 'compression';
 import express, { Router } from 'express';
 
+import type { Config } from '@server/config';
+
+import { createWebAppHeaderMiddleware } from './securityHeaders';
+
 /** Serves the browser build under /app/. Any other path there is a screen's address. */
-export function createWebAppRouter(directory: string): Router {
+export function createWebAppRouter(directory: string, config: Config): Router {
   const router = Router({ strict: true });
-  router.get(['/', '/app'], (_request, response) => {
+  const headerMiddleware = createWebAppHeaderMiddleware(config);
+  router.get(['/', '/app'], ...headerMiddleware, (_request, response) => {
     response.redirect('/app/');
   });
+  router.use('/app', ...headerMiddleware, compression());
   // Asset names contain a content hash.
   router.use(
     '/app/assets',

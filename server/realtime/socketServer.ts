@@ -11,6 +11,7 @@ import { authorizeCaller, hashToken, parseBearerToken, renewSession } from '@ser
 import { startFixBroadcast } from './fixBroadcast';
 import { refreshMemberRooms, refreshSocketRooms } from './roomMembership';
 import { broadcastRow } from './rowBroadcast';
+import { checkSocketCount, limitSocketEvents } from './socketLimits';
 import type { MemberSocket, SocketServer } from './types';
 
 const MAX_EVENT_BYTES = 64 * 1024;
@@ -40,15 +41,25 @@ export function createSocketServer(httpServer: HttpServer, services: Services): 
     serveClient: false,
   });
 
+  const authorizeSocket = async (socket: MemberSocket): Promise<void> => {
+    const tokenHash = hashToken(getHandshakeToken(socket));
+    const caller = authorizeCaller(services, tokenHash, 'signed_in');
+    await services.limits.memberRequests.consumePoint(caller.id);
+    checkSocketCount(io, caller.session_id);
+    renewSession(services, caller);
+    socket.data = { isReceivingFixes: true, memberId: caller.id, tokenHash };
+  };
+
   io.use((socket, next) => {
-    try {
-      socket.data = { isReceivingFixes: true, tokenHash: hashToken(getHandshakeToken(socket)) };
-      renewSession(services, authorizeCaller(services, socket.data.tokenHash, 'signed_in'));
-      next();
-    } catch (error) {
-      const body = createErrorBody(error, services.logger);
-      next(Object.assign(new Error(body.error.code), { data: body }));
-    }
+    authorizeSocket(socket).then(
+      () => {
+        next();
+      },
+      (error: unknown) => {
+        const body = createErrorBody(error, services.logger);
+        next(Object.assign(new Error(body.error.code), { data: body }));
+      },
+    );
   });
 
   io.on('connection', (socket) => {
@@ -57,6 +68,7 @@ export function createSocketServer(httpServer: HttpServer, services: Services): 
       refreshSocketRooms(services, socket);
     };
     refreshSocketRooms(services, socket);
+    limitSocketEvents(services, socket);
     socket.on('fix:pause', () => {
       setReceivingFixes(false);
     });

@@ -4,6 +4,7 @@ import type { ClientToServerEvents, ServerToClientEvents } from '@domain/events'
 
 interface SocketData {
   isReceivingFixes: boolean;
+  memberId: string;
   tokenHash: string;
 }
 

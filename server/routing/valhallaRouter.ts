@@ -2,8 +2,8 @@ import polyline from '@mapbox/polyline';
 import type { Logger } from 'pino';
 
 import type { TravelEstimate } from '@domain/eta';
+import { ConcurrencyLimiter } from '@server/limits/concurrencyLimiter';
 
-import { ConcurrencyLimiter } from './concurrencyLimiter';
 import { getRoadGraphFile, hasRoadGraph } from './roadGraph';
 import { NoRouteError, type Router } from './router';
 import { createRoutingConfig } from './valhallaConfig';

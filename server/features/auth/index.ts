@@ -7,11 +7,13 @@ import {
 } from '@domain/auth';
 import { Created } from '@server/core/rowWrites';
 import { endSession } from '@server/core/sessions';
+import { getClientAddress } from '@server/http/clientAddress';
 import { definePublicRoute, defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
 import { registerMember, signInMember } from './accounts';
 import { watchExternalRevocations } from './externalRevocations';
+import { limitGuesses } from './guessLimits';
 import { authorizePasswordChange, findOwnPasswordHash, replacePassword } from './passwordChanges';
 import { requestSignInCode, signInWithCode } from './signInCodes';
 
@@ -22,14 +24,26 @@ export const authFeature: Feature = {
       path: '/auth/register',
       summary: 'Register as a pending member of an organization',
       body: registrationSchema,
-      handle: async ({ body, services }) => new Created(await registerMember(services, body)),
+      handle: async ({ body, request, services }) =>
+        new Created(
+          await limitGuesses(
+            services,
+            { account: body.email, failureCode: 'unknown_organization_code', request },
+            () => registerMember(services, body),
+          ),
+        ),
     }),
     definePublicRoute({
       method: 'post',
       path: '/auth/login',
       summary: 'Start a session',
       body: credentialsSchema,
-      handle: ({ body, services }) => signInMember(services, body),
+      handle: ({ body, request, services }) =>
+        limitGuesses(
+          services,
+          { account: body.email, failureCode: 'wrong_credentials', request },
+          () => signInMember(services, body),
+        ),
     }),
     defineRoute({
       method: 'post',
@@ -46,14 +60,20 @@ export const authFeature: Feature = {
       path: '/auth/code',
       summary: 'Send a sign-in code by e-mail, if the address has an account',
       body: codeRequestSchema,
-      handle: ({ body, services }) => requestSignInCode(services, body.email),
+      handle: ({ body, request, services }) =>
+        requestSignInCode(services, body.email, getClientAddress(request)),
     }),
     definePublicRoute({
       method: 'post',
       path: '/auth/code/login',
       summary: 'Use a sign-in code to set a new password, start a session and end all others',
       body: codeSignInSchema,
-      handle: ({ body, services }) => signInWithCode(services, body),
+      handle: ({ body, request, services }) =>
+        limitGuesses(
+          services,
+          { account: body.email, failureCode: 'wrong_sign_in_code', request },
+          () => signInWithCode(services, body),
+        ),
     }),
     defineRoute({
       method: 'post',
@@ -61,8 +81,13 @@ export const authFeature: Feature = {
       summary: 'Change your password and end your other sessions',
       access: 'signed_in',
       body: passwordChangeSchema,
-      handle: async ({ body, runRead, runWrite }) => {
-        const passwordHash = await authorizePasswordChange(body, runRead(findOwnPasswordHash));
+      handle: async ({ body, request, runRead, runWrite, services }) => {
+        const memberId = runRead(({ caller }) => caller.id);
+        const passwordHash = await limitGuesses(
+          services,
+          { account: memberId, failureCode: 'wrong_password', request },
+          () => authorizePasswordChange(body, runRead(findOwnPasswordHash)),
+        );
         await runWrite((context) => {
           replacePassword(context, context.caller.id, passwordHash, context.caller.session_id);
         });

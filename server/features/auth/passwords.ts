@@ -1,17 +1,24 @@
 import { randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
 import { promisify } from 'node:util';
 
+import { ConcurrencyLimiter } from '@server/limits/concurrencyLimiter';
+import { MAX_CONCURRENT_HASHES } from '@server/limits/limits';
+
 const SCRYPT_COST = 2 ** 15;
 const KEY_LENGTH_BYTES = 32;
 
 const runScrypt = promisify<string, string, number, ScryptOptions, Buffer>(scrypt);
+// One per process, like the thread pool.
+const scryptLimiter = new ConcurrencyLimiter(MAX_CONCURRENT_HASHES);
 
 function deriveKey(password: string, salt: string, cost: number): Promise<Buffer> {
   // NFC, because keyboards differ in how they encode letters such as ş and İ.
-  return runScrypt(password.normalize('NFC'), salt, KEY_LENGTH_BYTES, {
-    cost,
-    maxmem: 2048 * cost,
-  });
+  return scryptLimiter.runJob(() =>
+    runScrypt(password.normalize('NFC'), salt, KEY_LENGTH_BYTES, {
+      cost,
+      maxmem: 2048 * cost,
+    }),
+  );
 }
 
 /** Returns `scrypt$cost$salt$key`. The cost is stored so that it can be raised later. */

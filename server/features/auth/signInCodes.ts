@@ -21,6 +21,11 @@ import type { Mailer } from '@server/mail/mailer';
 import { replacePassword, revokeSignInCodes } from './passwordChanges';
 import { hashPassword, verifyPassword } from './passwords';
 
+interface NewCode {
+  code: string;
+  codeHash: string;
+}
+
 interface StoredCode {
   code_hash: string;
   id: number;
@@ -50,10 +55,18 @@ function storeCode(context: WriteContext, memberId: string, codeHash: string): b
   return true;
 }
 
-async function sendCode(services: Services, mailer: Mailer, email: string): Promise<void> {
+async function generateCode(): Promise<NewCode> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   // scrypt, because a fast hash of a short code can be reversed by enumeration.
-  const codeHash = await hashPassword(code);
+  return { code, codeHash: await hashPassword(code) };
+}
+
+async function sendCode(
+  services: Services,
+  mailer: Mailer,
+  email: string,
+  { code, codeHash }: NewCode,
+): Promise<void> {
   const account = findAccountByEmail(services.db, email);
   if (account === undefined) {
     return;
@@ -74,18 +87,24 @@ async function sendCode(services: Services, mailer: Mailer, email: string): Prom
 }
 
 /** Resolves before `email` is looked up, so neither the reply nor its timing depends on the account. */
-export async function requestSignInCode(services: Services, email: string): Promise<void> {
-  const { logger, mailer } = services;
+export async function requestSignInCode(
+  services: Services,
+  email: string,
+  clientAddress: string,
+): Promise<void> {
+  const { limits, logger, mailer } = services;
   if (mailer === null) {
     throw new ApiError('mail_unavailable', 'SMTP_URL is not set');
   }
+  await limits.codeRequests.consumePoint(clientAddress);
   try {
     await mailer.verifyConnection();
   } catch (error) {
     logger.error({ err: error }, 'SMTP connection failed');
     throw new ApiError('mail_unavailable', 'The SMTP server is unavailable');
   }
-  sendCode(services, mailer, email).catch((error: unknown) => {
+  const newCode = await limits.credentialQueue.runJob(clientAddress, generateCode);
+  sendCode(services, mailer, email, newCode).catch((error: unknown) => {
     logger.error({ err: error }, 'Sign-in code delivery failed');
   });
 }

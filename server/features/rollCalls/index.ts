@@ -63,6 +63,7 @@ export const rollCallsFeature: Feature = {
       path: '/roll-calls/:id/answer',
       summary: 'Answer a roll call, or record an answer heard by radio. `ok: false` raises an SOS',
       access: 'field',
+      rateLimit: 'sosRequests',
       body: rollCallAnswerInputSchema,
       handle: ({ body, id, runWrite }) => runWrite((context) => answerRollCall(context, id, body)),
     }),

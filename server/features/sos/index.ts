@@ -30,6 +30,7 @@ export const sosFeature: Feature = {
       path: '/sos',
       summary: 'Raise an SOS',
       access: 'field',
+      rateLimit: 'sosRequests',
       body: sosInputSchema,
       handle: ({ body, runWrite }) =>
         runWrite((context) => raiseSos(context, { ...body, memberId: context.caller.id })),
@@ -39,6 +40,7 @@ export const sosFeature: Feature = {
       path: '/sos/:id/acknowledge',
       summary: 'Tell the sender that a dispatcher has seen their SOS',
       access: 'dispatcher',
+      rateLimit: 'sosRequests',
       handle: ({ id, runWrite }) => runWrite((context) => acknowledgeSos(context, id)),
     }),
     defineRoute({
@@ -46,6 +48,7 @@ export const sosFeature: Feature = {
       path: '/sos/:id/clear',
       summary: 'Clear an SOS as a dispatcher, or withdraw your own',
       access: 'field',
+      rateLimit: 'sosRequests',
       handle: ({ id, runWrite }) => runWrite((context) => clearSos(context, id)),
     }),
     defineRoute({
@@ -53,6 +56,7 @@ export const sosFeature: Feature = {
       path: '/sos/:id/share',
       summary: 'Turn sharing on and accept a task that lasts until your SOS is cleared',
       access: 'field',
+      rateLimit: 'sosRequests',
       body: sosSharingSchema,
       handle: ({ body, id, runWrite }) =>
         runWrite((context) => shareSosPosition(context, id, body)),

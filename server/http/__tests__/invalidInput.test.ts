@@ -85,7 +85,7 @@ test('a value nested 100,000 levels deep is refused', async () => {
   const nestedJson = '['.repeat(100_000) + ']'.repeat(100_000);
   const body = JSON.stringify(buildOperationInput({ title: null })).replace('null', nestedJson);
   expect(await postRawBody('/operations', body)).toMatchObject(
-    buildErrorReply(400, 'invalid_input', 'title'),
+    buildErrorReply(400, 'invalid_input', 'body'),
   );
 });
 

@@ -1,3 +1,5 @@
+import '../../../web/configureZod';
+
 import {
   DETAIL_SCREENS,
   INACTIVE_MEMBER_SCREENS,

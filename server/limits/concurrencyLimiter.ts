@@ -6,11 +6,11 @@ export class ConcurrencyLimiter {
   constructor(private readonly maxRunningCount: number) {}
 
   /** If `signal` aborts while `job` is queued, the job is removed from the queue and never runs. */
-  async runJob<Result>(job: () => Promise<Result>, signal: AbortSignal): Promise<Result> {
-    signal.throwIfAborted();
+  async runJob<Result>(job: () => Promise<Result>, signal?: AbortSignal): Promise<Result> {
+    signal?.throwIfAborted();
     await new Promise<void>((resolve, reject) => {
       this.startCallbacks.add(resolve);
-      signal.addEventListener('abort', () => {
+      signal?.addEventListener('abort', () => {
         this.startCallbacks.delete(resolve);
         reject(new Error('Job was aborted while queued'));
       });
