@@ -1,21 +1,27 @@
-import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
+import { isIPv6 } from 'node:net';
 
 import type { Dependencies, Services } from './core/context';
 import { scheduleJob } from './core/jobs';
 import { FEATURES } from './features';
+import { trackConnections } from './http/connections';
 import { createExpressApp } from './http/expressApp';
 import { createHttpServer } from './http/httpServer';
+import { listenOnPort } from './http/listenOnPort';
 import { requireTls } from './http/requireTls';
 import { createSocketServer } from './realtime/socketServer';
+import type { SocketServer } from './realtime/types';
 import { createServices } from './services';
 
 export interface RunningServer {
   httpServer: HttpServer;
+  io: SocketServer;
   services: Services;
-  /** Stops serving and commits what is pending. The caller still owns the database. */
-  stop: () => Promise<void>;
+  /**
+   * Stops listening, gives requests in flight `drainTimeoutMs` to finish, and commits what is
+   * pending. The caller still owns the database.
+   */
+  stop: (drainTimeoutMs?: number) => Promise<void>;
   url: string;
 }
 
@@ -33,21 +39,22 @@ export async function startServer(
     // Handshakes bypass Express's middleware, but createHttpServer makes them Express requests too.
     io.engine.use(requireTls);
   }
-  await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  const drainConnections = trackConnections(httpServer);
+  const port = await listenOnPort(httpServer, config.HOST, config.PORT, 'PORT');
 
   const stopCallbacks = FEATURES.flatMap(({ jobs = [], startListeners }) => [
     startListeners?.(services, io),
     ...jobs.map((job) => scheduleJob(services, job)),
   ]).filter((callback) => callback !== undefined);
 
-  const { port } = httpServer.address() as AddressInfo;
   const host = isIPv6(config.HOST) ? `[${config.HOST}]` : config.HOST;
   return {
     httpServer,
+    io,
     services,
-    stop: async () => {
+    stop: async (drainTimeoutMs = 0) => {
       const closed = io.close();
-      httpServer.closeAllConnections();
+      await drainConnections(drainTimeoutMs);
       await Promise.all([closed, ...stopCallbacks.map((stopWork) => stopWork())]);
       services.writeQueue.flushJobs();
     },

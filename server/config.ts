@@ -21,6 +21,26 @@ const publicUrlSchema = z.string().transform((text, context) => {
   return address.origin;
 });
 
+/** 0 picks a free port. */
+const portSchema = z.coerce.number('Expected a port number').int().min(0).max(65_535);
+
+/** Express knows the three names as subnets. */
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['linklocal', 'loopback', 'uniquelocal']),
+]);
+const proxyListSchema = z
+  .string()
+  .refine(
+    (text) => text.split(',').every((entry) => proxyAddressSchema.safeParse(entry.trim()).success),
+    {
+      error: 'Expected a hop count, or a comma-separated list of IP addresses or subnets',
+    },
+  );
+
 const configSchema = z
   .object({
     /** Holds the database, the photos and the road graph. */
@@ -35,8 +55,9 @@ const configSchema = z
     MAP_STYLE_URL: z.url().optional(),
     /** A public Mapbox token. Members' devices receive it, so a secret (sk.) token is refused. */
     MAPBOX_TOKEN: z.string().startsWith('pk.').optional(),
-    /** 0 picks a free port. */
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    /** Serves Prometheus metrics on this port of 127.0.0.1, whatever HOST is. */
+    METRICS_PORT: portSchema.optional(),
+    PORT: portSchema.default(3000),
     /** The origin at which members reach the server. Invite links use it. */
     PUBLIC_URL: publicUrlSchema.optional(),
     /** `smtps://user:password@host`, or `smtp://…`, which must offer STARTTLS unless it is on loopback. */
@@ -46,7 +67,7 @@ const configSchema = z
     TLS_KEY_FILE: z.string().optional(),
     /** The TLS-terminating proxy: a hop count, or a comma-separated list of addresses or subnets. */
     TRUST_PROXY: z
-      .union([z.coerce.number().int().min(0), z.stringbool().transform(Number), z.string()])
+      .union([z.coerce.number().int().min(0), z.stringbool().transform(Number), proxyListSchema])
       .optional(),
   })
   .refine((config) => !config.SMTP_URL || Boolean(config.MAIL_FROM), {

@@ -31,12 +31,15 @@ test.each([
   ['2', 2],
   ['true', 1],
   ['loopback', 'loopback'],
+  ['10.0.0.0/8, ::1', '10.0.0.0/8, ::1'],
 ])('TRUST_PROXY=%s parses as %j', (TRUST_PROXY, expected) => {
   expect(parseConfig({ TRUST_PROXY }).TRUST_PROXY).toBe(expected);
 });
 
 test.each([
   [{ PORT: '65536' }, 'PORT'],
+  [{ METRICS_PORT: 'on' }, 'METRICS_PORT'],
+  [{ TRUST_PROXY: '10.0.0.1, nginx' }, 'TRUST_PROXY'],
   [{ TLS_CERT_FILE: 'cert.pem' }, 'TLS_KEY_FILE'],
   [{ MAPBOX_TOKEN: 'sk.secret' }, 'MAPBOX_TOKEN'],
   [{ PUBLIC_URL: 'not an address' }, 'PUBLIC_URL'],

@@ -1,8 +1,7 @@
-import { pino } from 'pino';
-
 import { parseConfig } from '@server/config';
 import type { Services } from '@server/core/context';
 import { openDatabase } from '@server/dataDirectory';
+import { createLogger } from '@server/logger';
 import { createServices } from '@server/services';
 
 /** Opens the database for one command. SQLite's locking makes this safe beside a running server. */
@@ -17,7 +16,7 @@ export async function runWithServices<Result>(
         clock: Date,
         config,
         db,
-        logger: pino(process.stderr),
+        logger: createLogger(process.stderr),
         mailer: null,
         router: null,
       }),

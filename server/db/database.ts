@@ -5,7 +5,7 @@ import { installGuards, type Actor } from './guards';
 import { applyMigrations } from './migrate';
 
 // The production build copies the SQL files next to the bundle.
-const MIGRATIONS_DIRECTORY = path.join(__dirname, 'migrations');
+export const MIGRATIONS_DIRECTORY = path.join(__dirname, 'migrations');
 
 export type SqlValue = null | number | string;
 export type SqlParameters = Record<string, SqlValue> | SqlValue;

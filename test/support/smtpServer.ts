@@ -6,8 +6,8 @@ import { SMTPServer } from 'smtp-server';
 
 import { waitUntil } from './waitUntil';
 
-/** A real SMTP server on a free loopback port. `environment` holds the settings that point to it. */
-export async function startSmtpServer() {
+/** A real SMTP server on loopback. `environment` holds the settings that point to it. */
+export async function startSmtpServer(requestedPort = 0) {
   const mails = [];
   const smtpServer = new SMTPServer({
     authOptional: true,
@@ -18,7 +18,7 @@ export async function startSmtpServer() {
       acknowledge();
     },
   });
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  await once(smtpServer.listen(requestedPort, '127.0.0.1'), 'listening');
   const { port } = smtpServer.server.address() as AddressInfo;
   const listMails = (email) => mails.filter(({ to }) => to[0].address === email);
 
@@ -28,6 +28,7 @@ export async function startSmtpServer() {
       SMTP_URL: `smtp://127.0.0.1:${port}`,
     },
     listMails,
+    port,
     stop: () => new Promise<void>((resolve) => smtpServer.close(resolve)),
     /** Returns the sign-in code in the mail at `index` among those sent to `email`. */
     waitForCode: async (email, index = 0) => {

@@ -79,6 +79,14 @@ describe('the first fix', () => {
     expect(await waitForCurrentEta()).toMatchObject({ eta_approx: true, eta_distance_m: 1161 });
   });
 
+  test('gets a road ETA at the next refresh after the router recovers', async () => {
+    findRoute.mockRejectedValueOnce(new Error('Corrupt tile'));
+    await sendFix();
+    await waitForCurrentEta();
+    await sendFix({ elapsedMs: 120_000 });
+    expect(await waitForCurrentEta()).toMatchObject({ eta_approx: false });
+  });
+
   test('is answered before a hanging router times out', async () => {
     blockNextRoute();
     expect(await sendFix()).toMatchObject({ stored: 1 });
