@@ -39,7 +39,9 @@ export function getAudienceCondition(
   switch (audience.kind) {
     case 'channel': {
       const memberCondition = getChannelMemberCondition(`${name}.${audience.column}`);
-      return `EXISTS (SELECT 1 FROM members WHERE id = acting_member_id() AND ${memberCondition})`;
+      return isDispatcher
+        ? 'TRUE'
+        : `EXISTS (SELECT 1 FROM members WHERE id = acting_member_id() AND ${memberCondition})`;
     }
     case 'member': {
       return isDispatcher ? 'TRUE' : `${audience.column} = acting_member_id()`;

@@ -62,8 +62,11 @@ export function getVisibleRow<Name extends CollectionName>(
 
 /** Turns optional query parameters into `column = ?` filters. The keys must be column names. */
 export function createEqualityFilters(values: Record<string, SqlValue | undefined>): RowFilter[] {
+  // An operation has few rows and a status has all history. A unary plus disables a column's index.
+  const toOperand = (column: string): string =>
+    values.operation_id === undefined || column.endsWith('_id') ? column : `+${column}`;
   return Object.entries(values).flatMap(([column, value]) =>
-    value === undefined ? [] : [{ condition: `${column} = ?`, parameters: [value] }],
+    value === undefined ? [] : [{ condition: `${toOperand(column)} = ?`, parameters: [value] }],
   );
 }
 

@@ -36,7 +36,10 @@ test.each([
   ['/tasks?status=offered', 'tasks_by_status'],
   ['/tasks?assignee_id=:id', 'tasks_by_assignee'],
   ['/tasks?operation_id=:id', 'tasks_by_operation'],
+  ['/tasks?operation_id=:id&status=completed', 'tasks_by_operation'],
+  ['/tasks?assignee_id=:id&status=completed', 'tasks_by_assignee_status'],
   ['/engagements', 'engagements_by_age'],
+  ['/engagements?operation_id=:id&state=ended', 'engagements_by_operation'],
   ['/engagements?state=offered', 'engagements_by_state'],
   ['/engagements?member_id=:id', 'engagements_by_member'],
   ['/engagements?operation_id=:id', 'engagements_by_operation'],
@@ -60,7 +63,7 @@ test.each([
   expect(steps).toContainEqual(expect.stringContaining(`INDEX ${indexName} (`));
 });
 
-test.each(['tasks_by_finish', 'engagements_by_state'])(
+test.each(['tasks_by_finish', 'tasks_undismissed', 'engagements_by_state'])(
   "a dispatcher's snapshot uses %s",
   async (indexName) => {
     const steps = await listPlanSteps(() => admin.get('/sync'));

@@ -156,10 +156,13 @@ CREATE INDEX tasks_by_age ON tasks (org_id, created_at, id);
 -- A filter's index ends with the sort columns. Otherwise SQLite walks tasks_by_age to avoid a sort.
 CREATE INDEX tasks_by_assignee ON tasks (org_id, assignee_id, created_at, id);
 CREATE INDEX tasks_by_assignee_seq ON tasks (org_id, assignee_id, seq);
+CREATE INDEX tasks_by_assignee_status ON tasks (org_id, assignee_id, status, created_at, id);
 CREATE INDEX tasks_by_operation ON tasks (org_id, operation_id, created_at, id);
 CREATE INDEX tasks_by_status ON tasks (org_id, status, created_at, id);
 CREATE INDEX tasks_by_backup_request ON tasks (org_id, backup_request_id);
 CREATE INDEX tasks_by_finish ON tasks (org_id, finished_at, assignee_id);
+CREATE INDEX tasks_undismissed ON tasks (org_id, operation_id, status)
+  WHERE status = 'declined' AND dismissed_at IS NULL;
 
 -- Apart from tasks, so that the geometry is not broadcast with every ETA.
 CREATE TABLE task_routes (
@@ -235,6 +238,8 @@ CREATE TABLE fix_deletions (
   engagement_id TEXT PRIMARY KEY,
   org_id TEXT NOT NULL,
   ended_at TEXT NOT NULL,
+  -- Can be after ended_at: an end may be reported late, and a fix may be dated in the future.
+  max_recorded_at TEXT NOT NULL,
   FOREIGN KEY (org_id, engagement_id) REFERENCES engagements (org_id, id)
 ) STRICT;
 CREATE INDEX fix_deletions_by_end ON fix_deletions (org_id, ended_at);

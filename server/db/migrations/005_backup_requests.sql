@@ -29,5 +29,6 @@ CREATE INDEX backup_requests_by_seq ON backup_requests (org_id, seq);
 CREATE INDEX backup_requests_by_age ON backup_requests (org_id, created_at, id);
 CREATE INDEX backup_requests_by_status ON backup_requests (org_id, status, created_at, id);
 CREATE INDEX backup_requests_by_task ON backup_requests (org_id, task_id, created_at, id);
+CREATE INDEX backup_requests_by_requester ON backup_requests (org_id, requester_id, created_at, id);
 CREATE INDEX backup_requests_by_requester_seq ON backup_requests (org_id, requester_id, seq);
 CREATE INDEX backup_requests_by_position_source ON backup_requests (org_id, position_source);

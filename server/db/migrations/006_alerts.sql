@@ -32,7 +32,7 @@ CREATE TABLE alert_receipts (
   FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id)
 ) STRICT;
 -- No index starts with member_id: each alert would rewrite one of its pages per recipient.
-CREATE INDEX alert_receipts_by_seq ON alert_receipts (org_id, seq);
+CREATE INDEX alert_receipts_by_seq ON alert_receipts (org_id, seq, member_id);
 
 CREATE TABLE alert_tallies (
   id TEXT PRIMARY KEY,

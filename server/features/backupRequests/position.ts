@@ -1,12 +1,12 @@
 import { buildBackupPosition, type BackupRequest } from '@domain/backupRequests';
 import { FIX_RETENTION_MS } from '@domain/fixes';
 import { HOUR_MS, toTimestamp } from '@domain/time';
+import { UPDATE_BATCH_SIZE, writeInBatches } from '@server/core/batches';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import type { WriteContext } from '@server/core/context';
 import type { Job } from '@server/core/jobs';
 import { getRow, selectRows } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
-import { writeAsSystem } from '@server/core/transactions';
 
 function resetPositionsToTarget(context: WriteContext, requests: readonly BackupRequest[]): void {
   for (const { id, task_id } of requests) {
@@ -29,14 +29,16 @@ export const positionRetentionJob: Job = {
   name: 'clear-expired-backup-request-positions',
   intervalMs: HOUR_MS,
   run: (services, orgId) =>
-    writeAsSystem(services, orgId, (context) => {
+    writeInBatches(services, orgId, (context) => {
       const expiredRequests = selectRows(
         context,
         'backup_requests',
         `WHERE position_source = 'fix'
-           AND (SELECT ended_at FROM engagements WHERE id = position_engagement_id) < ?`,
+           AND (SELECT ended_at FROM engagements WHERE id = position_engagement_id) < ?
+         LIMIT ${UPDATE_BATCH_SIZE}`,
         toTimestamp(services.clock.now() - FIX_RETENTION_MS),
       );
       resetPositionsToTarget(context, expiredRequests);
+      return expiredRequests.length;
     }),
 };

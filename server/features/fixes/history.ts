@@ -20,7 +20,10 @@ export function listFixHistory(
     requireRole(caller, 'dispatcher');
   }
   const fixes = db.queryRows<PositionFix>(
-    'SELECT * FROM fixes WHERE member_id = ? AND recorded_at > ? ORDER BY recorded_at LIMIT ?',
+    // A deleted account's fixes remain until the retention job has reached them.
+    `SELECT fixes.* FROM members CROSS JOIN fixes ON fixes.member_id = members.id
+     WHERE members.id = ? AND members.deleted_at IS NULL AND recorded_at > ?
+     ORDER BY recorded_at LIMIT ?`,
     member_id,
     after,
     limit + 1,

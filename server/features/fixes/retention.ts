@@ -1,13 +1,20 @@
 import type { Timestamp } from '@domain/fields';
-import { FIX_RETENTION_MS, type FixInput } from '@domain/fixes';
-import { MINUTE_MS, toTimestamp } from '@domain/time';
+import { FIX_RETENTION_MS, MAX_FUTURE_SKEW_MS, type FixInput } from '@domain/fixes';
+import { SECOND_MS, toTimestamp } from '@domain/time';
+import { DELETION_BATCH_SIZE } from '@server/core/batches';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import type { ReadContext, WriteContext } from '@server/core/context';
 import type { Job } from '@server/core/jobs';
 import { findRow, getRow } from '@server/core/rowReads';
-import { writeAsSystem } from '@server/core/transactions';
+import { readAsSystem, writeAsSystem } from '@server/core/transactions';
 
-const DELETION_BATCH_SIZE = 500;
+/** A stopping server waits for the current run, so a long backlog is spread over many. */
+const MAX_BATCHES_PER_RUN = 100;
+
+interface FixDeletion {
+  engagement_id: string;
+  max_recorded_at: Timestamp;
+}
 
 function getRetentionCutoff({ now }: ReadContext): Timestamp {
   return toTimestamp(Date.parse(now) - FIX_RETENTION_MS);
@@ -22,53 +29,75 @@ export function isPastRetention(context: ReadContext, fix: FixInput): boolean {
   return endedAt !== null && endedAt <= getRetentionCutoff(context);
 }
 
-export const queueFixDeletion = defineChangeHandler('engagements', ({ db, orgId }, { row }) => {
-  if (row.accepted_at !== null && row.ended_at !== null) {
-    db.execute(
-      `INSERT INTO main.fix_deletions (engagement_id, org_id, ended_at) VALUES (?, ?, ?)
-       ON CONFLICT DO UPDATE SET ended_at = excluded.ended_at`,
-      row.id,
-      orgId,
-      row.ended_at,
-    );
-  }
-});
+export const queueFixDeletion = defineChangeHandler(
+  'engagements',
+  ({ db, now, orgId }, { row }) => {
+    if (row.accepted_at !== null && row.ended_at !== null) {
+      db.execute(
+        `INSERT INTO main.fix_deletions (engagement_id, org_id, ended_at, max_recorded_at)
+       VALUES (?, ?, ?, ?) ON CONFLICT DO UPDATE SET ended_at = min(ended_at, excluded.ended_at)`,
+        row.id,
+        orgId,
+        row.ended_at,
+        toTimestamp(Date.parse(now) + MAX_FUTURE_SKEW_MS),
+      );
+    }
+  },
+);
 
-/** Returns false if no engagement is due. */
-function deleteNextBatch(context: WriteContext): boolean {
-  const { db } = context;
-  const engagementId = db.queryValue<string>(
-    'SELECT engagement_id FROM fix_deletions WHERE ended_at <= ? ORDER BY ended_at LIMIT 1',
+/** Deletes the newest batch and makes the rest due for `fixRetentionJob`. The member's engagements must have ended. */
+export function deleteMemberFixes({ db, orgId }: WriteContext, memberId: string): void {
+  db.execute(
+    `DELETE FROM main.fixes WHERE member_id = ? ORDER BY recorded_at DESC LIMIT ${DELETION_BATCH_SIZE}`,
+    memberId,
+  );
+  db.execute(
+    `UPDATE main.fix_deletions SET ended_at = ?
+     WHERE org_id = ? AND (SELECT member_id FROM engagements WHERE id = engagement_id) = ?`,
+    toTimestamp(0),
+    orgId,
+    memberId,
+  );
+}
+
+function findDueDeletion(context: ReadContext): FixDeletion | undefined {
+  return context.db.queryRow<FixDeletion>(
+    'SELECT * FROM fix_deletions WHERE ended_at <= ? ORDER BY ended_at LIMIT 1',
     getRetentionCutoff(context),
   );
-  if (engagementId === undefined) {
-    return false;
-  }
-  const { accepted_at, ended_at, member_id } = getRow(context, 'engagements', engagementId);
+}
+
+function deleteFixBatch(
+  context: WriteContext,
+  { engagement_id, max_recorded_at }: FixDeletion,
+): void {
+  const { db } = context;
+  const { accepted_at, member_id } = getRow(context, 'engagements', engagement_id);
   // The time range lets the existing (member_id, recorded_at) index find the engagement's fixes.
   const deletedCount = db.execute(
-    `DELETE FROM main.fixes WHERE id IN (
-       SELECT id FROM fixes
-       WHERE member_id = @member_id AND recorded_at BETWEEN @accepted_at AND @ended_at
-         AND engagement_id = @engagementId
-       LIMIT ${DELETION_BATCH_SIZE}
-     )`,
-    { accepted_at, ended_at, engagementId, member_id },
+    `DELETE FROM main.fixes
+     WHERE member_id = @member_id AND recorded_at BETWEEN @accepted_at AND @max_recorded_at
+       AND engagement_id = @engagement_id
+     LIMIT ${DELETION_BATCH_SIZE}`,
+    { accepted_at, engagement_id, max_recorded_at, member_id },
   );
   if (deletedCount < DELETION_BATCH_SIZE) {
-    db.execute('DELETE FROM main.fix_deletions WHERE engagement_id = ?', engagementId);
+    db.execute('DELETE FROM main.fix_deletions WHERE engagement_id = ?', engagement_id);
   }
-  return true;
 }
 
 export const fixRetentionJob: Job = {
   name: 'delete-expired-fixes',
-  intervalMs: 10 * MINUTE_MS,
+  intervalMs: SECOND_MS,
   run: async (services, orgId) => {
-    let hasDueEngagement = true;
-    // One transaction per batch, so that requests are served in between.
-    while (hasDueEngagement) {
-      hasDueEngagement = await writeAsSystem(services, orgId, deleteNextBatch);
+    for (let batchCount = 0; batchCount < MAX_BATCHES_PER_RUN; batchCount += 1) {
+      const deletion = readAsSystem(services, orgId, findDueDeletion);
+      if (deletion === undefined) {
+        return;
+      }
+      await writeAsSystem(services, orgId, (context) => {
+        deleteFixBatch(context, deletion);
+      });
     }
   },
 };

@@ -1,12 +1,12 @@
 import { FIX_RETENTION_MS } from '@domain/fixes';
 import type { HazardEntry } from '@domain/hazards';
 import { HOUR_MS, toTimestamp } from '@domain/time';
+import { deleteInBatches } from '@server/core/batches';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import type { WriteContext } from '@server/core/context';
 import type { Job } from '@server/core/jobs';
 import { getRow, selectRows } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
-import { writeAsSystem } from '@server/core/transactions';
 
 import { withdrawEntryPush } from './entryPush';
 
@@ -57,12 +57,8 @@ export const deleteEntriesWithAccount = defineChangeHandler('members', (context,
 export const entryRetentionJob: Job = {
   name: 'delete-expired-hazard-entries',
   intervalMs: HOUR_MS,
-  run: (services, orgId) =>
-    writeAsSystem(services, orgId, ({ db, now }) =>
-      db.execute(
-        'DELETE FROM main.hazard_entries WHERE org_id = ? AND ended_at <= ?',
-        orgId,
-        toTimestamp(Date.parse(now) - FIX_RETENTION_MS),
-      ),
-    ),
+  run: (services, orgId) => {
+    const cutoff = toTimestamp(services.clock.now() - FIX_RETENTION_MS);
+    return deleteInBatches(services, orgId, 'hazard_entries', 'ended_at <= ?', cutoff);
+  },
 };

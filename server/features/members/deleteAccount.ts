@@ -5,6 +5,7 @@ import { getRow, selectRows } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
 
 import { deleteCredentials } from '../auth/passwordChanges';
+import { deleteMemberFixes } from '../fixes/retention';
 
 /** Stored replies are copies of rows, and other members' replies can describe this member too. */
 function eraseIdempotencyResults({ db, orgId }: WriteContext, tombstone: Member): void {
@@ -47,13 +48,13 @@ export function deleteAccount(context: MemberWriteContext): Profile {
   const declines = selectRows(
     context,
     'engagements',
-    "WHERE member_id = ? AND state = 'declined'",
+    "WHERE member_id = ? AND state = 'declined' AND decline_reason IS NOT NULL",
     member.id,
   );
   for (const engagement of declines) {
     updateRow(context, 'engagements', engagement.id, { decline_reason: null });
   }
-  db.execute('DELETE FROM main.fixes WHERE member_id = ?', member.id);
+  deleteMemberFixes(context, member.id);
   db.execute('DELETE FROM main.sharing_pauses WHERE member_id = ?', member.id);
   eraseIdempotencyResults(context, member);
   deleteCredentials(context, member.id);

@@ -3,9 +3,10 @@ import { readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { DAY_MS, toTimestamp } from '@domain/time';
+import { deleteInBatches } from '@server/core/batches';
 import type { Services } from '@server/core/context';
 import type { Job } from '@server/core/jobs';
-import { readAsSystem, writeAsSystem } from '@server/core/transactions';
+import { readAsSystem } from '@server/core/transactions';
 import { getPhotoDirectory } from '@server/dataDirectory';
 
 /** A device keeps its copy until the report is stored, so even after this it can upload it again. */
@@ -34,13 +35,8 @@ export const photoCleanupJob: Job = {
   name: 'delete-unattached-photos',
   intervalMs: DAY_MS,
   run: async (services, orgId) => {
-    await writeAsSystem(services, orgId, ({ db }) =>
-      db.execute(
-        'DELETE FROM main.photos WHERE org_id = ? AND is_attached = 0 AND uploaded_at < ?',
-        orgId,
-        toTimestamp(services.clock.now() - UNATTACHED_PHOTO_LIFETIME_MS),
-      ),
-    );
+    const cutoff = toTimestamp(services.clock.now() - UNATTACHED_PHOTO_LIFETIME_MS);
+    await deleteInBatches(services, orgId, 'photos', 'is_attached = 0 AND uploaded_at < ?', cutoff);
     await deleteOrphanFiles(services, orgId);
   },
 };

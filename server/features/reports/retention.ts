@@ -1,10 +1,10 @@
 import { FIX_RETENTION_MS } from '@domain/fixes';
 import { HOUR_MS, toTimestamp } from '@domain/time';
+import { UPDATE_BATCH_SIZE, writeInBatches } from '@server/core/batches';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import type { WriteContext } from '@server/core/context';
 import type { Job } from '@server/core/jobs';
 import { updateRow } from '@server/core/rowWrites';
-import { writeAsSystem } from '@server/core/transactions';
 
 function clearPositions(context: WriteContext, reportIds: readonly string[]): void {
   for (const id of reportIds) {
@@ -26,13 +26,15 @@ export const positionRetentionJob: Job = {
   name: 'clear-expired-report-positions',
   intervalMs: HOUR_MS,
   run: (services, orgId) =>
-    writeAsSystem(services, orgId, (context) => {
+    writeInBatches(services, orgId, (context) => {
       const reportIds = context.db.queryColumn<string>(
         `SELECT id FROM reports
          WHERE position_engagement_id IS NOT NULL
-           AND (SELECT ended_at FROM engagements WHERE id = position_engagement_id) < ?`,
+           AND (SELECT ended_at FROM engagements WHERE id = position_engagement_id) < ?
+         LIMIT ${UPDATE_BATCH_SIZE}`,
         toTimestamp(services.clock.now() - FIX_RETENTION_MS),
       );
       clearPositions(context, reportIds);
+      return reportIds.length;
     }),
 };

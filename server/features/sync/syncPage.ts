@@ -6,7 +6,7 @@ import { COLLECTION_NAMES, type CollectionName, type RowBatch, type SyncPage } f
 import type { MemberReadContext } from '@server/core/context';
 import { presentRows, selectAudienceRows } from '@server/core/visibleRows';
 
-const MAX_ROWS_PER_COLLECTION = 500;
+import { findPageEnd } from './pageEnd';
 
 interface SyncState {
   epoch: string;
@@ -29,19 +29,6 @@ function parseCursor(
 ): null | number {
   const [, seq, cursorKey] = /^(\d+)\.(.+)$/.exec(cursor ?? '') ?? [];
   return cursorKey === accessKey && Number(seq) <= lastSeq ? Number(seq) : null;
-}
-
-/** The highest sequence number up to which no collection has more rows than fit in a page. */
-function findPageEnd({ db }: MemberReadContext, fromSeq: number, lastSeq: number): number {
-  const limits = COLLECTION_NAMES.map(
-    (name) =>
-      db.queryValue<number>(
-        `SELECT seq FROM ${name} WHERE seq > ? ORDER BY seq LIMIT 1 OFFSET ?`,
-        fromSeq,
-        MAX_ROWS_PER_COLLECTION - 1,
-      ) ?? lastSeq,
-  );
-  return Math.min(...limits);
 }
 
 function listChangedRows(
@@ -111,13 +98,13 @@ export function readSyncPage(context: MemberReadContext, cursor: string | undefi
   }
   const accessKey = getAccessKey(context, state.epoch);
   const fromSeq = parseCursor(cursor, accessKey, state.last_seq);
-  const toSeq = fromSeq === null ? state.last_seq : findPageEnd(context, fromSeq, state.last_seq);
+  const pageEnd = fromSeq === null ? null : findPageEnd(context, fromSeq, state.last_seq);
+  const isSnapshot = fromSeq === null || pageEnd === null;
+  const toSeq = pageEnd ?? state.last_seq;
   const rows: RowBatch = Object.fromEntries(
     COLLECTION_NAMES.map((name) => [
       name,
-      fromSeq === null
-        ? listSnapshotRows(context, name)
-        : listChangedRows(context, name, fromSeq, toSeq),
+      isSnapshot ? listSnapshotRows(context, name) : listChangedRows(context, name, fromSeq, toSeq),
     ]),
   );
   return {
@@ -127,6 +114,6 @@ export function readSyncPage(context: MemberReadContext, cursor: string | undefi
     more: toSeq < state.last_seq,
     seq: toSeq,
     server_time: context.now,
-    snapshot: fromSeq === null,
+    snapshot: isSnapshot,
   };
 }

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@domain/time';
+import { listDeletionBatchSizes } from '@test/support/deletionBatches';
 import { buildFix, createAcceptedTask, uploadFix } from '@test/support/scenarios';
 import { startTestServer } from '@test/support/testServer';
 
@@ -55,19 +56,46 @@ test('an end that is reported with an earlier time counts from that time', async
   expect(await listFixesAfter(0)).toEqual([]);
 });
 
-test('a long track is deleted in batches of 500, and is not visited again', async () => {
-  server.clock.advanceTime(MINUTE_MS);
-  const nowMs = server.clock.now();
-  const fixes = Array.from({ length: 700 }, (_, index) =>
-    buildFix(server, engagement, { recorded_at: new Date(nowMs - index).toISOString() }),
-  );
-  await member.post('/fixes', { fixes });
+test('a fix that was dated after the end is deleted too', async () => {
+  const recorded_at = server.clock.getTimestamp(MINUTE_MS);
+  expect(await uploadFix(server, member, engagement, { recorded_at })).toMatchObject({ stored: 1 });
   await cancelTask();
-  const { mock } = jest.spyOn(server.db, 'execute');
-  await listFixesAfter(30 * DAY_MS);
-  await listFixesAfter(DAY_MS);
-  const deletedCounts = mock.results
-    .filter((_, index) => String(mock.calls[index][0]).startsWith('DELETE FROM main.fixes'))
-    .map(({ value }) => value);
-  expect(deletedCounts).toEqual([500, 200]);
+  expect(await listFixesAfter(31 * DAY_MS)).toEqual([]);
+});
+
+describe('a track of 700 fixes', () => {
+  beforeEach(async () => {
+    server.clock.advanceTime(MINUTE_MS);
+    const nowMs = server.clock.now();
+    const fixes = Array.from({ length: 700 }, (_, index) =>
+      buildFix(server, engagement, { recorded_at: new Date(nowMs - index).toISOString() }),
+    );
+    await member.post('/fixes', { fixes });
+  });
+
+  test('expires in batches of 500', async () => {
+    await cancelTask();
+    expect(
+      await listDeletionBatchSizes(server, 'fixes', () => listFixesAfter(30 * DAY_MS)),
+    ).toEqual([500, 200]);
+  });
+
+  test('leaves the deletion queue once it has expired', async () => {
+    await cancelTask();
+    await listFixesAfter(30 * DAY_MS);
+    expect(server.db.queryRows('SELECT * FROM main.fix_deletions')).toEqual([]);
+  });
+
+  test('is deleted with its account in batches of 500', async () => {
+    const batchSizes = await listDeletionBatchSizes(server, 'fixes', async () => {
+      await member.delete('/me');
+      await server.runJobs();
+    });
+    expect(batchSizes).toEqual([500, 200]);
+  });
+
+  test('is unreadable as soon as its account is deleted', async () => {
+    await member.delete('/me');
+    expect(await admin.listItems(`/fixes?member_id=${member.id}`)).toEqual([]);
+  });
 });

@@ -1,6 +1,7 @@
 import { insertRow } from '@server/core/rowWrites';
 import { writeAsSystem } from '@server/core/transactions';
 import { buildOperationInput } from '@test/support/apiClient';
+import { fillChannel } from '@test/support/messages';
 import { createAcceptedTask, createTeam, offerTask, openOperation } from '@test/support/scenarios';
 import { startTestServer } from '@test/support/testServer';
 
@@ -22,14 +23,18 @@ async function readPage(cursor?) {
 }
 
 function insertOperations(rowCount, status) {
-  return writeAsSystem(server.services, organization.id, (context) =>
-    Array.from({ length: rowCount }, () =>
-      insertRow(
-        context,
-        'operations',
-        buildOperationInput({ opened_at: context.now, opened_by: admin.id, status }),
+  return writeAsSystem(
+    server.services,
+    organization.id,
+    (context) =>
+      Array.from({ length: rowCount }, () =>
+        insertRow(
+          context,
+          'operations',
+          buildOperationInput({ opened_at: context.now, opened_by: admin.id, status }),
+        ),
       ),
-    ),
+    { isBulk: true },
   );
 }
 
@@ -79,6 +84,28 @@ test('a row that changes between two pages is sent again', async () => {
   const { body } = await admin.post(`/operations/${id}/close`);
   const { operations } = await readPage(cursor);
   expect(operations).toContainEqual(body);
+});
+
+test('rows that the caller may not read do not end a page', async () => {
+  const otherTeam = await createTeam(admin);
+  await fillChannel(server, admin, otherTeam.id, 501);
+  expect(await readPage(firstPage.cursor)).toMatchObject({
+    messages: [],
+    more: false,
+    snapshot: false,
+  });
+});
+
+test('a backlog of more than 4 pages forces a snapshot', async () => {
+  await insertOperations(2001, 'closed');
+  expect(await readPage(firstPage.cursor)).toMatchObject({ more: false, snapshot: true });
+});
+
+test('a cursor more than 50,000 changes behind forces a snapshot', async () => {
+  await writeAsSystem(server.services, organization.id, ({ db, orgId }) =>
+    db.execute('UPDATE main.sync_states SET last_seq = last_seq + 50001 WHERE org_id = ?', orgId),
+  );
+  expect(await readPage(firstPage.cursor)).toMatchObject({ snapshot: true });
 });
 
 test('a snapshot holds every open row and a bounded history', async () => {
