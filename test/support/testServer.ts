@@ -81,6 +81,7 @@ export async function startTestServer({
   };
 
   return {
+    addMember,
     anonymous: createApiClient(url),
     clock: dependencies.clock,
     /** Connects a socket. `listEvents(name)` returns the payloads that it has received. */
@@ -145,6 +146,8 @@ export async function startTestServer({
       dependencies.db.close();
       rmSync(dataDirectory, { force: true, recursive: true });
     },
+    /** Stops the listeners and the scheduled jobs, and leaves the database open. */
+    stopServing: () => running.stop(),
     url,
   };
 }

@@ -8,8 +8,9 @@ import { createJpeg, createReport, uploadPhoto } from '@test/support/reports';
 import { createAcceptedTask, createTeam, openOperation, uploadFix } from '@test/support/scenarios';
 
 /** Gives every screen something to show, in Turkish. `params` has a value for each path parameter. */
-export async function seedTurkishIncident(server) {
-  const { addMember, admin: founder } = await server.createOrganization('Menteşe İtfaiyesi');
+export async function seedTurkishIncident(server, organization?) {
+  const { addMember, admin: founder } =
+    organization ?? (await server.createOrganization('Menteşe İtfaiyesi'));
   const team = await createTeam(founder, { name: 'Söndürme 1' });
   const addTurkishMember = (full_name, fields) =>
     addMember({ full_name, locale: 'tr', team_id: team.id, ...fields });
@@ -65,7 +66,7 @@ export async function visitScreens(
       expect(params, `a seeded value for ${pattern}`).toHaveProperty(name);
       return params[name];
     });
-    await page.goto(`/app/${path}`);
+    await page.goto(new URL(`/app/${path}`, page.url()).href);
     await expect(page.getByRole('button').first()).toBeVisible();
     await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
     await inspectScreen(pattern);
