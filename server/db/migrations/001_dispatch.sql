@@ -238,8 +238,6 @@ CREATE TABLE fix_deletions (
   engagement_id TEXT PRIMARY KEY,
   org_id TEXT NOT NULL,
   ended_at TEXT NOT NULL,
-  -- Can be after ended_at: an end may be reported late, and a fix may be dated in the future.
-  max_recorded_at TEXT NOT NULL,
   FOREIGN KEY (org_id, engagement_id) REFERENCES engagements (org_id, id)
 ) STRICT;
 CREATE INDEX fix_deletions_by_end ON fix_deletions (org_id, ended_at);

@@ -1,5 +1,5 @@
 import type { Timestamp } from '@domain/fields';
-import { FIX_RETENTION_MS, MAX_FUTURE_SKEW_MS, type FixInput } from '@domain/fixes';
+import { FIX_RETENTION_MS, type FixInput } from '@domain/fixes';
 import { SECOND_MS, toTimestamp } from '@domain/time';
 import { DELETION_BATCH_SIZE } from '@server/core/batches';
 import { defineChangeHandler } from '@server/core/changeHandlers';
@@ -10,11 +10,6 @@ import { readAsSystem, writeAsSystem } from '@server/core/transactions';
 
 /** A stopping server waits for the current run, so a long backlog is spread over many. */
 const MAX_BATCHES_PER_RUN = 100;
-
-interface FixDeletion {
-  engagement_id: string;
-  max_recorded_at: Timestamp;
-}
 
 function getRetentionCutoff({ now }: ReadContext): Timestamp {
   return toTimestamp(Date.parse(now) - FIX_RETENTION_MS);
@@ -29,21 +24,17 @@ export function isPastRetention(context: ReadContext, fix: FixInput): boolean {
   return endedAt !== null && endedAt <= getRetentionCutoff(context);
 }
 
-export const queueFixDeletion = defineChangeHandler(
-  'engagements',
-  ({ db, now, orgId }, { row }) => {
-    if (row.accepted_at !== null && row.ended_at !== null) {
-      db.execute(
-        `INSERT INTO main.fix_deletions (engagement_id, org_id, ended_at, max_recorded_at)
-       VALUES (?, ?, ?, ?) ON CONFLICT DO UPDATE SET ended_at = min(ended_at, excluded.ended_at)`,
-        row.id,
-        orgId,
-        row.ended_at,
-        toTimestamp(Date.parse(now) + MAX_FUTURE_SKEW_MS),
-      );
-    }
-  },
-);
+export const queueFixDeletion = defineChangeHandler('engagements', ({ db, orgId }, { row }) => {
+  if (row.accepted_at !== null && row.ended_at !== null) {
+    db.execute(
+      `INSERT INTO main.fix_deletions (engagement_id, org_id, ended_at) VALUES (?, ?, ?)
+       ON CONFLICT DO UPDATE SET ended_at = min(ended_at, excluded.ended_at)`,
+      row.id,
+      orgId,
+      row.ended_at,
+    );
+  }
+});
 
 /** Deletes the newest batch and makes the rest due for `fixRetentionJob`. The member's engagements must have ended. */
 export function deleteMemberFixes({ db, orgId }: WriteContext, memberId: string): void {
@@ -60,29 +51,26 @@ export function deleteMemberFixes({ db, orgId }: WriteContext, memberId: string)
   );
 }
 
-function findDueDeletion(context: ReadContext): FixDeletion | undefined {
-  return context.db.queryRow<FixDeletion>(
-    'SELECT * FROM fix_deletions WHERE ended_at <= ? ORDER BY ended_at LIMIT 1',
+function findDueEngagementId(context: ReadContext): string | undefined {
+  return context.db.queryValue<string>(
+    'SELECT engagement_id FROM fix_deletions WHERE ended_at <= ? ORDER BY ended_at LIMIT 1',
     getRetentionCutoff(context),
   );
 }
 
-function deleteFixBatch(
-  context: WriteContext,
-  { engagement_id, max_recorded_at }: FixDeletion,
-): void {
+function deleteFixBatch(context: WriteContext, engagementId: string): void {
   const { db } = context;
-  const { accepted_at, member_id } = getRow(context, 'engagements', engagement_id);
+  const { accepted_at, ended_at, member_id } = getRow(context, 'engagements', engagementId);
   // The time range lets the existing (member_id, recorded_at) index find the engagement's fixes.
   const deletedCount = db.execute(
     `DELETE FROM main.fixes
-     WHERE member_id = @member_id AND recorded_at BETWEEN @accepted_at AND @max_recorded_at
-       AND engagement_id = @engagement_id
+     WHERE member_id = @member_id AND recorded_at BETWEEN @accepted_at AND @ended_at
+       AND engagement_id = @engagementId
      LIMIT ${DELETION_BATCH_SIZE}`,
-    { accepted_at, engagement_id, max_recorded_at, member_id },
+    { accepted_at, ended_at, engagementId, member_id },
   );
   if (deletedCount < DELETION_BATCH_SIZE) {
-    db.execute('DELETE FROM main.fix_deletions WHERE engagement_id = ?', engagement_id);
+    db.execute('DELETE FROM main.fix_deletions WHERE engagement_id = ?', engagementId);
   }
 }
 
@@ -91,12 +79,12 @@ export const fixRetentionJob: Job = {
   intervalMs: SECOND_MS,
   run: async (services, orgId) => {
     for (let batchCount = 0; batchCount < MAX_BATCHES_PER_RUN; batchCount += 1) {
-      const deletion = readAsSystem(services, orgId, findDueDeletion);
-      if (deletion === undefined) {
+      const engagementId = readAsSystem(services, orgId, findDueEngagementId);
+      if (engagementId === undefined) {
         return;
       }
       await writeAsSystem(services, orgId, (context) => {
-        deleteFixBatch(context, deletion);
+        deleteFixBatch(context, engagementId);
       });
     }
   },
