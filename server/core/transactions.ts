@@ -17,17 +17,21 @@ function createReadContext(services: Services, orgId: string): ReadContext {
 export interface WriteOptions {
   /** For a write that may change hundreds of rows. It does not share its transaction. */
   isBulk?: boolean;
+  /** For a long write that later ones may overtake. Ignored with `isBulk`. */
+  isLowPriority?: boolean;
 }
 
 async function commitWork<Result>(
   services: Services,
   work: (runAfterCommit: WriteContext['runAfterCommit']) => Result,
-  { isBulk = false }: WriteOptions = {},
+  { isBulk = false, isLowPriority = false }: WriteOptions = {},
 ): Promise<Result> {
   const effects: (() => void)[] = [];
   const { writeQueue } = services;
   const runWork = (): Result => work((effect) => effects.push(effect));
-  const result = await (isBulk ? writeQueue.submitBulkJob(runWork) : writeQueue.submitJob(runWork));
+  const result = await (isBulk
+    ? writeQueue.submitBulkJob(runWork)
+    : writeQueue.submitJob(runWork, { isLowPriority }));
   for (const runEffect of effects) {
     try {
       runEffect();

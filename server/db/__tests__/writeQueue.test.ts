@@ -110,3 +110,32 @@ test('a failing bulk job is rolled back alone', async () => {
   ]);
   expect(readNames()).toEqual(['After', 'Before', 'After']);
 });
+
+describe('with ten low-priority jobs waiting', () => {
+  const submitLowPriorityJobs = (work) =>
+    Array.from({ length: 10 }, () =>
+      server.services.writeQueue.submitJob(work, { isLowPriority: true }),
+    );
+
+  test('a later job is stored before they have all run', async () => {
+    const work = jest.fn();
+    const jobs = submitLowPriorityJobs(work);
+    await submitRename(members[0]);
+    expect(work.mock.calls.length).toBeLessThan(10);
+    await Promise.all(jobs);
+  });
+
+  test('they run in submission order', async () => {
+    let runCount = 0;
+    const results = await Promise.all(submitLowPriorityJobs(() => (runCount += 1)));
+    expect(results).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
+  });
+
+  test('flushJobs runs them all', async () => {
+    const work = jest.fn();
+    const jobs = submitLowPriorityJobs(work);
+    server.services.writeQueue.flushJobs();
+    expect(work).toHaveBeenCalledTimes(10);
+    await Promise.all(jobs);
+  });
+});

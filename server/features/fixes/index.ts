@@ -8,6 +8,9 @@ import { storeFixBatch } from './intake';
 import { fixRetentionJob, queueFixDeletion } from './retention';
 import { deleteFixesAfterEnding } from './withdrawnConsent';
 
+/** A batch of this size is a backlog, which must not delay live fixes, offers or an SOS. */
+const MIN_BACKLOG_FIX_COUNT = 50;
+
 export const fixesFeature: Feature = {
   changeHandlers: [deleteFixesAfterEnding, queueFixDeletion],
   jobs: [fixRetentionJob],
@@ -26,7 +29,9 @@ export const fixesFeature: Feature = {
             'fixes',
           );
         }
-        return runWrite((context) => storeFixBatch(context, fixes));
+        return runWrite((context) => storeFixBatch(context, fixes), {
+          isLowPriority: fixes.length >= MIN_BACKLOG_FIX_COUNT,
+        });
       },
     }),
     defineRoute({
