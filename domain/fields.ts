@@ -39,11 +39,16 @@ function expandUtcOffset(value: string): string {
   return value.replace(/([+-]\d{2})$/, '$1:00').replace(/([+-]\d{2})(\d{2})$/, '$1:$2');
 }
 
+/** `value` is valid ISO 8601. One that is already normalized skips `toISOString`, which is slow. */
+function normalizeTimestamp(value: string): Timestamp {
+  return /\.\d{3}Z$/.test(value) ? value : new Date(value).toISOString();
+}
+
 export const timestampSchema = z
   .string()
   .overwrite(expandUtcOffset)
   .pipe(z.iso.datetime({ offset: true }))
-  .transform((value): Timestamp => new Date(value).toISOString())
+  .transform(normalizeTimestamp)
   // Other years are written with a sign, which breaks the string order.
   .refine((timestamp) => /^\d{4}-/.test(timestamp), 'Expected a UTC year from 0000 to 9999');
 

@@ -1,4 +1,7 @@
+import { z } from 'zod';
+
 import {
+  FIX_RETENTION_MS,
   fixInputSchema,
   isAccurateEnough,
   MAX_FUTURE_SKEW_MS,
@@ -14,6 +17,7 @@ import { recordContact } from '../units/contact';
 import { moveUnit } from '../units/moveUnit';
 import { isPastRetention } from './retention';
 
+const compiledFixSchema = z.compile(fixInputSchema);
 const CONSENT_REFUSALS: FixDropReason[] = ['not_engaged', 'outside_engagement', 'sharing_off'];
 
 /** The consent rule itself is the trigger `fixes_require_consent`. */
@@ -44,14 +48,15 @@ function insertFix({ caller, db, orgId }: MemberWriteContext, fix: FixInput): Fi
 }
 
 /** Returns why the fix was dropped, or null if it was stored. */
-function storeFix(context: MemberWriteContext, fix: FixInput): FixDropReason | null {
+function storeFix(context: MemberWriteContext, fix: FixInput, nowMs: number): FixDropReason | null {
   if (!isAccurateEnough(fix.accuracy_m)) {
     return 'inaccurate';
   }
-  if (Date.parse(fix.recorded_at) - Date.parse(context.now) > MAX_FUTURE_SKEW_MS) {
+  const ageMs = nowMs - Date.parse(fix.recorded_at);
+  if (ageMs < -MAX_FUTURE_SKEW_MS) {
     return 'future';
   }
-  if (isPastRetention(context, fix)) {
+  if (ageMs >= FIX_RETENTION_MS && isPastRetention(context, fix.engagement_id)) {
     return 'expired';
   }
   return insertFix(context, fix);
@@ -63,9 +68,10 @@ export function storeFixBatch(
 ): FixBatchResult {
   const dropped: FixBatchResult['dropped'] = [];
   const storedFixes: FixInput[] = [];
+  const nowMs = Date.parse(context.now);
   for (const [index, candidate] of candidates.entries()) {
-    const { data: fix } = fixInputSchema.safeParse(candidate);
-    const reason = fix ? storeFix(context, fix) : 'invalid';
+    const { data: fix } = compiledFixSchema.safeParse(candidate);
+    const reason = fix ? storeFix(context, fix, nowMs) : 'invalid';
     if (reason !== null) {
       dropped.push({ index, reason });
     } else if (fix) {

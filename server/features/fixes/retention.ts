@@ -1,5 +1,5 @@
 import type { Timestamp } from '@domain/fields';
-import { FIX_RETENTION_MS, type FixInput } from '@domain/fixes';
+import { FIX_RETENTION_MS } from '@domain/fixes';
 import { SECOND_MS, toTimestamp } from '@domain/time';
 import { DELETION_BATCH_SIZE } from '@server/core/batches';
 import { defineChangeHandler } from '@server/core/changeHandlers';
@@ -15,12 +15,9 @@ function getRetentionCutoff({ now }: ReadContext): Timestamp {
   return toTimestamp(Date.parse(now) - FIX_RETENTION_MS);
 }
 
-/** True for a fix that arrives after its engagement's fixes were due for deletion. */
-export function isPastRetention(context: ReadContext, fix: FixInput): boolean {
-  if (Date.parse(context.now) - Date.parse(fix.recorded_at) < FIX_RETENTION_MS) {
-    return false;
-  }
-  const endedAt = findRow(context, 'engagements', fix.engagement_id)?.ended_at ?? null;
+/** True once the engagement's fixes are due for deletion. */
+export function isPastRetention(context: ReadContext, engagementId: string): boolean {
+  const endedAt = findRow(context, 'engagements', engagementId)?.ended_at ?? null;
   return endedAt !== null && endedAt <= getRetentionCutoff(context);
 }
 
