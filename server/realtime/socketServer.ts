@@ -33,6 +33,18 @@ function findAffectedMemberId(change: RowChange): null | string {
   return isChangeOf(change, 'members') ? change.row.id : null;
 }
 
+/** Sends the packets of one flush in one system call. Engine.IO writes each by itself. */
+function coalesceWrites({ conn, request }: MemberSocket): void {
+  conn.on('flush', (packets: unknown[]) => {
+    if (packets.length > 1) {
+      request.socket.cork();
+      process.nextTick(() => {
+        request.socket.uncork();
+      });
+    }
+  });
+}
+
 export function createSocketServer(httpServer: HttpServer, services: Services): SocketServer {
   const io: SocketServer = new Server(httpServer, {
     maxHttpBufferSize: MAX_EVENT_BYTES,
@@ -69,6 +81,7 @@ export function createSocketServer(httpServer: HttpServer, services: Services): 
     };
     refreshSocketRooms(services, socket);
     limitSocketEvents(services, socket);
+    coalesceWrites(socket);
     socket.on('fix:pause', () => {
       setReceivingFixes(false);
     });

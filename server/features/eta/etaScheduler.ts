@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { isEtaRefreshDue } from '@domain/eta';
 import { getTarget, type Coordinates } from '@domain/geo';
 import { isTravelStatus, type Task } from '@domain/tasks';
@@ -6,6 +8,8 @@ import { readAsSystem, writeAsSystem } from '@server/core/transactions';
 import { estimateTravel } from '@server/routing/estimateTravel';
 
 import { findUnitPosition, storeEstimate } from './storedEstimates';
+
+export const ETA_BATCH_INTERVAL_MS = 200;
 
 /** A task in a travel status. Replacing the object discards the estimate in flight for it. */
 interface Trip {
@@ -17,6 +21,7 @@ interface Trip {
 
 /** Decides when each ETA is recomputed. It keeps the trips in memory, so that a fix costs no query. */
 export class EtaScheduler {
+  private batchTimer: null | Promise<void> = null;
   private readonly tripsByMemberId = new Map<string, Trip[]>();
 
   constructor(private readonly services: Services) {}
@@ -85,6 +90,7 @@ export class EtaScheduler {
     trip.isRefreshing = true;
     trip.lastRefresh = { computedAtMs: this.services.clock.now(), origin };
     const estimate = await estimateTravel(this.services, origin, getTarget(task));
+    await this.waitForBatch();
     if (!this.isCurrentTrip(trip)) {
       return;
     }
@@ -109,5 +115,16 @@ export class EtaScheduler {
     }
     void this.refreshTrip(trip, position);
     return true;
+  }
+
+  /**
+   * Resolves at once, unless estimates were stored within the last interval. Those that wait
+   * together share one commit and one network write to each viewer.
+   */
+  private async waitForBatch(): Promise<void> {
+    await this.batchTimer;
+    this.batchTimer ??= sleep(ETA_BATCH_INTERVAL_MS, undefined, { ref: false }).then(() => {
+      this.batchTimer = null;
+    });
   }
 }

@@ -1,9 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { NO_ETA } from '@domain/eta';
 import { getTarget } from '@domain/geo';
 import { getSuccessBody, START, TARGET } from '@test/support/apiClient';
 import { createAcceptedTask, uploadFix } from '@test/support/scenarios';
 import { startTestServer } from '@test/support/testServer';
 import { waitUntil } from '@test/support/waitUntil';
+
+import { ETA_BATCH_INTERVAL_MS } from '../etaScheduler';
 
 const METERS_PER_LATITUDE_DEGREE = 111_195;
 const NEW_TARGET = { target_lat: 57.71, target_lng: 11.98 };
@@ -50,6 +54,7 @@ function blockNextRoute() {
   );
   return async () => {
     resolveRoute();
+    await sleep(ETA_BATCH_INTERVAL_MS);
     await server.services.writeQueue.submitJob(() => null);
   };
 }
