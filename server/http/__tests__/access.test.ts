@@ -1,61 +1,108 @@
-import { randomUUID } from 'node:crypto';
+import { Socket } from 'socket.io';
 
+import { HTTP_STATUS_BY_ERROR_CODE } from '@domain/errors';
 import { FEATURES } from '@server/features';
-import { buildErrorReply } from '@test/support/apiErrors';
-import { startTestServer } from '@test/support/testServer';
+import {
+  createAccessFixture,
+  getRouteKey,
+  sendRawRequest,
+  startAccessServer,
+} from '@test/support/access/accessFixture';
+import { ACCESS_TABLE } from '@test/support/access/accessTable';
 
-let server, organization, dispatcher, member;
+const LIFECYCLE_EVENTS = ['disconnect', 'disconnecting', 'error'];
+const EVENTS_WITHOUT_ACK = ['fix:pause'];
+const INACTIVE_ACTORS = ['pending', 'rejected', 'suspended'];
+
+let server, organizationTables;
 beforeAll(async () => {
-  server = await startTestServer();
-});
-beforeEach(async () => {
-  organization = await server.createOrganization();
-  dispatcher = await organization.addMember({ role: 'dispatcher' });
-  member = await organization.addMember();
+  server = await startAccessServer();
+  organizationTables = server.db.queryColumn(
+    `SELECT tables.name FROM main.sqlite_schema AS tables, pragma_table_info(tables.name, 'main') AS columns
+     WHERE tables.type = 'table' AND columns.name = 'org_id'`,
+  );
 });
 afterAll(() => server.stop());
 
-const SESSION_ROUTES = FEATURES.flatMap(({ routes }) => routes).filter(
-  ({ access }) => access !== 'public',
-);
-const ORGANIZATION_ROUTES = SESSION_ROUTES.filter(({ access }) => access !== 'signed_in');
-
-function callRoute(client, method, path) {
-  return client.sendRequest(method.toUpperCase(), path.replace(':id', randomUUID()));
+function dumpRows(organizations) {
+  return organizations.flatMap(({ id }) =>
+    organizationTables.flatMap((table) =>
+      server.db
+        .queryRows(`SELECT * FROM main.${table} WHERE org_id = ?`, id)
+        .map((row) => JSON.stringify(row)),
+    ),
+  );
 }
 
-test.each(SESSION_ROUTES)('$method $path needs a session', async ({ method, path }) => {
-  expect(await callRoute(server.anonymous, method, path)).toMatchObject(
-    buildErrorReply(401, 'unauthenticated'),
+/** Sends a socket event, and converts the handshake's error or the ack to an HTTP status. */
+async function sendEvent(actor, { body, path: eventName }) {
+  const reply = await server.connectSocket(actor).then(
+    async (socket) => {
+      const eventArguments = body === undefined ? [] : [JSON.parse(body)];
+      const ack = await (EVENTS_WITHOUT_ACK.includes(eventName)
+        ? socket.emit(eventName, ...eventArguments).waitForRoundTrip()
+        : socket.emitWithAck(eventName, ...eventArguments));
+      socket.close();
+      return ack;
+    },
+    (error) => error.data,
   );
+  return {
+    status: reply?.error ? HTTP_STATUS_BY_ERROR_CODE[reply.error.code] : 200,
+    text: JSON.stringify(reply ?? null),
+  };
+}
+
+async function listHandledEvents() {
+  const { admin } = await server.createOrganization();
+  const listenerSpy = jest.spyOn(Socket.prototype, 'on');
+  await server.connectSocket(admin);
+  const eventNames = listenerSpy.mock.calls.map(([name]) => name);
+  listenerSpy.mockRestore();
+  return eventNames.filter((name) => !LIFECYCLE_EVENTS.includes(name));
+}
+
+test('every route and socket event has a row in test/support/access/accessTable.ts', async () => {
+  const routeKeys = FEATURES.flatMap(({ routes }) => routes).map(
+    ({ method, path }) => `${method.toUpperCase()} ${path}`,
+  );
+  const eventKeys = (await listHandledEvents()).map((name) => `EVENT ${name}`);
+
+  const tableKeys = new Set(ACCESS_TABLE.map(([request]) => getRouteKey(request)));
+
+  expect([...tableKeys].sort()).toEqual([...routeKeys, ...eventKeys].sort());
 });
 
-test.each(ORGANIZATION_ROUTES)('$method $path needs an active member', async ({ method, path }) => {
-  const applicant = await organization.addMember({ role: 'admin', status: 'pending' });
-  expect(await callRoute(applicant, method, path)).toMatchObject(
-    buildErrorReply(403, 'member_inactive'),
-  );
-});
+test.each(ACCESS_TABLE.map(([request, policy, body]) => ({ body, policy, request })))(
+  '$request follows its policy',
+  async ({ body, policy, request }) => {
+    const statuses = {};
+    let fixture;
+    for (const actorName of Object.keys(policy)) {
+      fixture ??= await createAccessFixture(server);
+      const { actors, foreignOrganization, organization } = fixture;
+      const call = await fixture.buildRequest(request, body);
+      const rowsBefore = dumpRows([organization, foreignOrganization]);
 
-test.each([
-  ['post', '/operations'],
-  ['patch', '/operations/:id'],
-  ['post', '/operations/:id/recipients'],
-  ['post', '/operations/:id/close'],
-  ['post', '/tasks'],
-  ['patch', '/tasks/:id'],
-  ['post', '/tasks/:id/reassign'],
-])('%s %s is forbidden to a field member', async (method, path) => {
-  expect(await callRoute(member, method, path)).toMatchObject(buildErrorReply(403, 'forbidden'));
-});
+      const { status, text } = await (call.method === 'EVENT'
+        ? sendEvent(actors[actorName], call)
+        : sendRawRequest(server, actors[actorName], call));
 
-test.each([
-  ['patch', '/members/:id'],
-  ['post', '/teams'],
-  ['patch', '/teams/:id'],
-  ['delete', '/teams/:id'],
-])('%s %s is forbidden to a dispatcher', async (method, path) => {
-  expect(await callRoute(dispatcher, method, path)).toMatchObject(
-    buildErrorReply(403, 'forbidden'),
-  );
-});
+      statuses[actorName] = status;
+      if (actorName === 'foreignAdmin' && policy.anonymous === 401) {
+        expect(text).not.toContain(organization.id);
+      }
+      if (INACTIVE_ACTORS.includes(actorName) && status === 403) {
+        expect(JSON.parse(text).error.code).toBe('member_inactive');
+      }
+      if (status >= 400) {
+        expect(dumpRows([organization, foreignOrganization])).toEqual(rowsBefore);
+      } else if (call.method !== 'GET') {
+        // The write has changed the rows, so the next actor needs new ones.
+        fixture = undefined;
+      }
+    }
+    expect(statuses).toEqual(policy);
+  },
+  30_000,
+);

@@ -11,15 +11,16 @@ beforeAll(async () => {
   webAppDirectory = mkdtempSync(path.join(tmpdir(), 'kerteriz-test-'));
   mkdirSync(path.join(webAppDirectory, 'assets'));
   writeFileSync(path.join(webAppDirectory, 'index.html'), INDEX_HTML);
-  writeFileSync(path.join(webAppDirectory, 'assets/main-1a2b.js'), '');
-  server = await startTestServer({ webAppDirectory });
+  writeFileSync(path.join(webAppDirectory, 'assets/main-1a2b.js'), 'void 0;'.repeat(1000));
+  server = await startTestServer({ environment: { TRUST_PROXY: '1' }, webAppDirectory });
 });
 afterAll(async () => {
   await server.stop();
   rmSync(webAppDirectory, { recursive: true });
 });
 
-const fetchPath = (urlPath) => fetch(server.url + urlPath, { redirect: 'manual' });
+const fetchPath = (urlPath, headers = {}) =>
+  fetch(server.url + urlPath, { headers, redirect: 'manual' });
 
 test.each(['/', '/app'])('%s redirects to /app/', async (urlPath) => {
   const { headers } = await fetchPath(urlPath);
@@ -45,4 +46,27 @@ test.each([
 test('a missing asset is a 404, not the page', async () => {
   const { status } = await fetchPath('/app/assets/main-0000.js');
   expect(status).toBe(404);
+});
+
+test.each(['br', 'gzip'])('an asset is compressed with %s', async (encoding) => {
+  const { headers } = await fetchPath('/app/assets/main-1a2b.js', { 'Accept-Encoding': encoding });
+  expect(headers.get('content-encoding')).toBe(encoding);
+});
+
+test.each([
+  ['/app/', "script-src 'self';"],
+  ['/tasks', "default-src 'none';"],
+])('the CSP of %s has %s', async (urlPath, directive) => {
+  const { headers } = await fetchPath(urlPath);
+  expect(headers.get('content-security-policy')).toContain(directive);
+});
+
+test.each([
+  ['/app/', 'http', false],
+  ['/app/', 'https', true],
+  ['/tasks', 'http', false],
+  ['/tasks', 'https', true],
+])('%s over %s has HSTS: %s', async (urlPath, protocol, isExpected) => {
+  const { headers } = await fetchPath(urlPath, { 'X-Forwarded-Proto': protocol });
+  expect(headers.has('strict-transport-security')).toBe(isExpected);
 });
