@@ -79,6 +79,12 @@ test('an incremental sync reads only rows after its cursor', async () => {
   expect(steps.filter((step) => !/seq>\?|engagements_accepted/.test(step))).toEqual([]);
 });
 
+test('account deletion reads only the stored replies that hold personal data', async () => {
+  const leavingMember = await server.addMember(admin.org_id);
+  const steps = await listPlanSteps(() => leavingMember.delete('/me'));
+  expect(steps).toContainEqual(expect.stringContaining('idempotency_keys_with_personal_data'));
+});
+
 test("no write reads an organization's or a member's whole history", async () => {
   const steps = await listPlanSteps(async () => {
     const { engagements, operation } = await createAcceptedOperation(admin, [member]);

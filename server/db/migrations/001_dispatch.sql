@@ -88,6 +88,9 @@ CREATE TABLE idempotency_keys (
   FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id)
 ) STRICT;
 CREATE INDEX idempotency_keys_by_age ON idempotency_keys (org_id, created_at);
+-- The replies that an account deletion may have to rewrite.
+CREATE INDEX idempotency_keys_with_personal_data ON idempotency_keys (org_id)
+  WHERE coalesce(result_json ->> 'full_name', result_json ->> 'lat') IS NOT NULL;
 
 CREATE TABLE operations (
   id TEXT PRIMARY KEY,

@@ -15,13 +15,14 @@ function eraseIdempotencyResults({ db, orgId }: WriteContext, tombstone: Member)
     parameters,
   );
   db.execute(
-    `UPDATE main.idempotency_keys
+    `UPDATE main.idempotency_keys INDEXED BY idempotency_keys_with_personal_data
      SET result_json = iif(
        result_json ->> 'id' = @memberId,
        @tombstoneJson,
        json_replace(result_json, '$.lat', NULL, '$.lng', NULL)
      )
-     WHERE org_id = @orgId AND instr(result_json, @memberId)`,
+     WHERE org_id = @orgId AND instr(result_json, @memberId)
+       AND coalesce(result_json ->> 'full_name', result_json ->> 'lat') IS NOT NULL`,
     { ...parameters, tombstoneJson: JSON.stringify(tombstone) },
   );
 }

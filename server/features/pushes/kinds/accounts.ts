@@ -37,7 +37,8 @@ export const withdrawPushesNamingDeletedMember = defineChangeHandler(
     // These two categories name their author, who is the excluded member.
     const topics = context.db.queryColumn<string>(
       `SELECT DISTINCT topic FROM pushes
-     WHERE excluded_member_id = ? AND content_json ->> '$.en.category' IN ('dispatch', 'message')`,
+     WHERE content_json IS NOT NULL AND excluded_member_id = ?
+         AND content_json ->> '$.en.category' IN ('dispatch', 'message')`,
       row.id,
     );
     for (const topic of topics) {
