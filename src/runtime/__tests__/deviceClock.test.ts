@@ -60,3 +60,18 @@ test('a switch-on counts although the clock was set back after the switch-off', 
   await device.waitForEmptyOutbox();
   expect((await fixture.member.get('/me')).body.member.sharing_enabled).toBe(true);
 });
+
+test('a switch-off deletes no earlier fix although the clock was set back between two runs', async () => {
+  const { device } = await fixture.startEngagedDevice();
+  await device.emitReadingAfter(MINUTE_MS);
+  await device.waitForEmptyOutbox();
+  await device.syncAndPersist();
+  await device.goOffline();
+  device.killApp();
+  device.setClockSkew(-3 * HOUR_MS);
+  await device.launchApp();
+  await device.runCommand('setSharingEnabled', false);
+  await device.goOnline();
+  await device.waitForEmptyOutbox();
+  expect(await fixture.listStoredFixes()).toHaveLength(1);
+});

@@ -32,6 +32,7 @@ export class ClockMonitor {
     );
     addCleanup(platform.lifecycle.watchForeground(checkClock));
     repeatDuringSession(context, CHECK_INTERVAL_MS, checkClock);
+    this.checkAgainstLastSync();
   }
 
   /**
@@ -48,6 +49,19 @@ export class ClockMonitor {
     }
     if (elapsedMs < 0 || elapsedMs > MAX_CHECK_GAP_MS) {
       void this.synchronizer.requestSync();
+    }
+  }
+
+  /**
+   * Detects a clock that was set back while the app was not running. A withdrawal of consent
+   * stamped with it would make the server delete fixes that were recorded with consent.
+   */
+  private checkAgainstLastSync(): void {
+    const { cache, session } = this.context.store.getState();
+    if (cache.replica.lastSyncAt !== null) {
+      const lastSyncDeviceTimeMs = Date.parse(cache.replica.lastSyncAt) - session.clockOffsetMs;
+      this.checkedAtMs = Math.max(this.checkedAtMs, lastSyncDeviceTimeMs);
+      this.checkClock();
     }
   }
 }

@@ -15,7 +15,9 @@ export function recordHeartbeats(context: SessionContext): void {
   };
   // Not on every packet, because each change writes the whole cache to storage.
   const publishHeartbeat = (): void => {
-    store.dispatch(cacheActions.heartbeatRecorded(toTimestamp(lastPacketAtMs)));
+    // The packet may have been dated by a clock that has since been corrected backward.
+    const heartbeatAtMs = Math.min(lastPacketAtMs, clock.now());
+    store.dispatch(cacheActions.heartbeatRecorded(toTimestamp(heartbeatAtMs)));
   };
 
   socket.io.on('ping', recordPacket);

@@ -43,7 +43,9 @@ export async function startFaultProxy(serverUrl) {
   const tunnelEnds = new Set();
   const faults = [];
   const requests = [];
+  const delayedForwards = [];
   let mode = 'online';
+  let pendingRequestCount = 0;
 
   // A handler takes the function that forwards the request. It resolves with a reply, or null for a reset.
   const handlerByMode = {
@@ -69,7 +71,9 @@ export async function startFaultProxy(serverUrl) {
   };
 
   const proxy = createServer(async (request, response) => {
+    pendingRequestCount += 1;
     const reply = await getReply(request).catch(() => null);
+    pendingRequestCount -= 1;
     if (reply === null) {
       response.destroy();
     } else {
@@ -103,6 +107,15 @@ export async function startFaultProxy(serverUrl) {
   };
 
   return {
+    clearFaults: () => void faults.splice(0),
+    /** The device sees a connection reset, and the server gets the request at `deliverDelayedRequests`. */
+    delayRequest: (pattern) =>
+      addFault(pattern, (forward) => {
+        delayedForwards.push(forward);
+        return null;
+      }),
+    deliverDelayedRequests: () =>
+      Promise.allSettled(delayedForwards.splice(0).map((forward) => forward())),
     /** The server handles the request, and the device sees a connection reset. */
     dropReply: (pattern) => addFault(pattern, (forward) => forward().then(() => null)),
     dropRequest: (pattern) => addFault(pattern, () => null),
@@ -113,6 +126,7 @@ export async function startFaultProxy(serverUrl) {
         headers: { [API_REPLY_HEADER]: '1', 'content-type': 'application/json' },
         status: HTTP_STATUS_BY_ERROR_CODE[code],
       })),
+    hasPendingRequest: () => pendingRequestCount > 0,
     /** Returns `{ waitUntilHeld, release }`. The server has handled a held reply's request. */
     holdReply: (pattern) => {
       const hold = createHold();
@@ -134,6 +148,8 @@ export async function startFaultProxy(serverUrl) {
       })),
     /** The `{ line, body }` of each matching request except those made offline, oldest first. */
     listRequests: (pattern) => requests.filter(({ line }) => pattern.test(line)),
+    /** The server gets the request twice, and the device gets the second reply. */
+    repeatRequest: (pattern) => addFault(pattern, (forward) => forward().then(forward)),
     /** `online`, `offline`, `captive_portal`, or `unresponsive`, which closes no connection. */
     setMode: (nextMode) => {
       mode = nextMode;
