@@ -20,7 +20,11 @@ export const COMMON_ACTIONS = {
     listTargets: ({ device }) => device.listRows('channels'),
     runAction: (user, channel) => {
       const body = `Message ${randomUUID()}`;
-      return recordWrite(user, ['sendMessage', channel.id, body], createRowCounter('messages', (row) => row.body === body));
+      return recordWrite(
+        user,
+        ['sendMessage', channel.id, body],
+        createRowCounter('messages', (row) => row.body === body),
+      );
     },
     weight: 2,
   },
@@ -30,19 +34,28 @@ export const FIELD_COMMUNICATION_ACTIONS = {
   clearSos: {
     listTargets: listOwnOpenSos,
     runAction: (user, sos) =>
-      recordWrite(user, ['clearSos', sos], createRowCounter('sos', (row) => row.id === sos.id && row.cleared_at)),
+      recordWrite(
+        user,
+        ['clearSos', sos],
+        createRowCounter('sos', (row) => row.id === sos.id && row.cleared_at),
+      ),
     weight: 2,
   },
   raiseSos: {
     listTargets: (user) => (listOwnOpenSos(user).length === 0 ? [null] : []),
     runAction: async (user) => {
       const sosIds = [];
-      await recordWrite(user, ['raiseSos'], createRowCounter('sos', ({ id }) => sosIds.includes(id)));
+      await recordWrite(
+        user,
+        ['raiseSos'],
+        createRowCounter('sos', ({ id }) => sosIds.includes(id)),
+      );
       sosIds.push(...listOwnOpenSos(user).map(({ id }) => id));
     },
   },
   requestBackup: {
-    listTargets: ({ device }) => device.listRows('tasks').filter(({ status }) => getNextStatus(status)),
+    listTargets: ({ device }) =>
+      device.listRows('tasks').filter(({ status }) => getNextStatus(status)),
     runAction: (user, task) => {
       const note = `Backup ${randomUUID()}`;
       return recordWrite(
@@ -64,7 +77,10 @@ export const FIELD_COMMUNICATION_ACTIONS = {
       await recordWrite(
         user,
         ['submitReportDraft'],
-        createRowCounter('reports', (row) => row.body === body && JSON.parse(row.photo_paths).length === 1),
+        createRowCounter(
+          'reports',
+          (row) => row.body === body && JSON.parse(row.photo_paths).length === 1,
+        ),
       );
     },
   },

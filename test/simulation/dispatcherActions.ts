@@ -12,16 +12,22 @@ const listOpenOperations = ({ device }) =>
 export const DISPATCHER_ACTIONS = {
   acknowledgeSos: {
     listTargets: ({ device }) =>
-      device.listRows('sos').filter((sos) => sos.acknowledged_at === null && sos.cleared_at === null),
+      device
+        .listRows('sos')
+        .filter((sos) => sos.acknowledged_at === null && sos.cleared_at === null),
     runAction: (user, sos) =>
       recordWrite(
         user,
         ['acknowledgeSos', sos],
-        createRowCounter('sos', (row) => row.id === sos.id && (row.acknowledged_at ?? row.cleared_at)),
+        createRowCounter(
+          'sos',
+          (row) => row.id === sos.id && (row.acknowledged_at ?? row.cleared_at),
+        ),
       ),
   },
   cancelTask: {
-    listTargets: ({ device }) => device.listRows('tasks').filter(({ status }) => !isFinalStatus(status)),
+    listTargets: ({ device }) =>
+      device.listRows('tasks').filter(({ status }) => !isFinalStatus(status)),
     runAction: (user, task) =>
       recordWrite(
         user,
@@ -35,7 +41,10 @@ export const DISPATCHER_ACTIONS = {
       recordWrite(
         user,
         ['closeOperation', operation],
-        createRowCounter('operations', ({ id, status }) => id === operation.id && status === 'closed'),
+        createRowCounter(
+          'operations',
+          ({ id, status }) => id === operation.id && status === 'closed',
+        ),
       ),
   },
   offerTask: {
@@ -45,14 +54,19 @@ export const DISPATCHER_ACTIONS = {
       const operation_id = listOpenOperations(user)[0]?.id;
       return recordWrite(
         user,
-        ['offerTasks', { ...TARGET, description: '', operation_id, priority: 1, title, type: 'fire' }, [memberId]],
+        [
+          'offerTasks',
+          { ...TARGET, description: '', operation_id, priority: 1, title, type: 'fire' },
+          [memberId],
+        ],
         createRowCounter('tasks', (row) => row.title === title && row.reassigned_from === null),
       );
     },
     weight: 4,
   },
   openOperation: {
-    listTargets: (user, { memberIds }) => (listOpenOperations(user).length === 0 ? [memberIds] : []),
+    listTargets: (user, { memberIds }) =>
+      listOpenOperations(user).length === 0 ? [memberIds] : [],
     runAction: (user, member_ids) => {
       const input = buildOperationInput({ member_ids, title: `Operation ${randomUUID()}` });
       return recordWrite(
@@ -69,7 +83,9 @@ export const DISPATCHER_ACTIONS = {
         .listRows('tasks')
         .filter(canReassignTask)
         .flatMap((task) =>
-          memberIds.filter((id) => id !== task.assignee_id).map((assignee_id) => ({ assignee_id, task })),
+          memberIds
+            .filter((id) => id !== task.assignee_id)
+            .map((assignee_id) => ({ assignee_id, task })),
         ),
     runAction: (user, { assignee_id, task }) => {
       const reassignment = { assignee_id, id: randomUUID() };

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@domain/time';
 import { getNextStatus } from '@domain/tasks';
+import { MINUTE_MS } from '@domain/time';
 
 import { START } from '../support/apiClient';
 import { createRowCounter, recordWrite } from './recordWrite';
@@ -7,7 +7,9 @@ import { createRowCounter, recordWrite } from './recordWrite';
 const LATITUDE_STEP = 0.001;
 
 const listEngagements = ({ device, member }, state) =>
-  device.listRows('engagements').filter((row) => row.member_id === member.id && row.state === state);
+  device
+    .listRows('engagements')
+    .filter((row) => row.member_id === member.id && row.state === state);
 
 const createEngagementCounter = ({ id }, isMatch) =>
   createRowCounter('engagements', (row) => row.id === id && isMatch(row));
@@ -37,12 +39,17 @@ export const ENGAGEMENT_ACTIONS = {
     listTargets: (user) => listEngagements(user, 'offered'),
     runAction: (user, offer) => {
       user.acceptedOffers.push(offer);
-      return recordWrite(user, ['acceptOffer', offer], createEngagementCounter(offer, (row) => row.accepted_at));
+      return recordWrite(
+        user,
+        ['acceptOffer', offer],
+        createEngagementCounter(offer, (row) => row.accepted_at),
+      );
     },
     weight: 14,
   },
   advanceTask: {
-    listTargets: ({ device }) => device.listRows('tasks').filter(({ status }) => getNextStatus(status)),
+    listTargets: ({ device }) =>
+      device.listRows('tasks').filter(({ status }) => getNextStatus(status)),
     runAction: (user, task) => {
       const status = getNextStatus(task.status);
       if (status === 'completed') {
@@ -51,7 +58,10 @@ export const ENGAGEMENT_ACTIONS = {
       return recordWrite(
         user,
         ['changeTaskStatus', task, status],
-        createRowCounter('tasks', (row) => row.id === task.id && (row.status === status || row[`${status}_at`])),
+        createRowCounter(
+          'tasks',
+          (row) => row.id === task.id && (row.status === status || row[`${status}_at`]),
+        ),
       );
     },
     weight: 10,
@@ -74,7 +84,9 @@ export const ENGAGEMENT_ACTIONS = {
     listTargets: (user) => listEngagements(user, 'accepted'),
     runAction: (user, engagement) => {
       withdrawConsent(user, ({ id, operation_id }) =>
-        engagement.task_id === null ? operation_id === engagement.operation_id : id === engagement.id,
+        engagement.task_id === null
+          ? operation_id === engagement.operation_id
+          : id === engagement.id,
       );
       return recordWrite(
         user,
@@ -92,7 +104,11 @@ export const ENGAGEMENT_ACTIONS = {
         user,
         ['setSharingEnabled', isEnabled],
         // A later switch replaces this one, so the server must hold the user's last.
-        createRowCounter('members', (row) => row.id === user.member.id && Boolean(row.sharing_enabled) === user.isSharingEnabled),
+        createRowCounter(
+          'members',
+          (row) =>
+            row.id === user.member.id && Boolean(row.sharing_enabled) === user.isSharingEnabled,
+        ),
       );
     },
     weight: 3,

@@ -9,7 +9,13 @@ import { waitForAssertion } from './settle';
 
 const TABLE_NAMES = [...COLLECTION_NAMES, 'fixes', 'sharing_pauses'];
 /** These reach devices in position and contact frames, not as row changes. */
-const LIVE_UNIT_FIELDS = { contact_at: null, device_report: null, lat: null, lng: null, recorded_at: null };
+const LIVE_UNIT_FIELDS = {
+  contact_at: null,
+  device_report: null,
+  lat: null,
+  lng: null,
+  recorded_at: null,
+};
 /** Another user's write, or another of the same user, can have the same effect as these. */
 const SHARED_EFFECT_COMMANDS = ['acknowledgeSos', 'changeTaskStatus', 'leaveEngagement'];
 const MAX_CLOCK_ERROR_MS = MINUTE_MS;
@@ -34,14 +40,17 @@ function assertWritesStoredOnce({ device, name, writes }, rows) {
 }
 
 function isWithinRecordedConsent({ engagement_id, recorded_at }, memberId, rows) {
-  const { accepted_at, ended_at, member_id } = rows.engagements.find(({ id }) => id === engagement_id);
+  const { accepted_at, ended_at, member_id } = rows.engagements.find(
+    ({ id }) => id === engagement_id,
+  );
   const isPaused = rows.sharing_pauses.some(
     (pause) =>
       pause.member_id === memberId &&
       pause.started_at < recorded_at &&
       (pause.ended_at === null || recorded_at < pause.ended_at),
   );
-  const isEngaged = accepted_at !== null && accepted_at <= recorded_at && recorded_at <= (ended_at ?? recorded_at);
+  const isEngaged =
+    accepted_at !== null && accepted_at <= recorded_at && recorded_at <= (ended_at ?? recorded_at);
   return member_id === memberId && isEngaged && !isPaused;
 }
 
@@ -50,19 +59,33 @@ function assertFixesConsented({ hasClockChanged, member, name, readings }, rows)
     const reading = readings.find(({ lat }) => lat === fix.lat);
     const subject = `${name}: the fix of reading ${readings.indexOf(reading)}`;
     assert.ok(reading?.isConsented, `${subject} was recorded without the member's consent`);
-    assert.ok(isWithinRecordedConsent(fix, member.id, rows), `${subject} is outside the recorded consent`);
+    assert.ok(
+      isWithinRecordedConsent(fix, member.id, rows),
+      `${subject} is outside the recorded consent`,
+    );
     const errorMs = Math.abs(Date.parse(fix.recorded_at) - reading.emittedAtMs);
     // Until its next sync, a device cannot tell a forward change of its clock from elapsed time.
-    assert.ok(hasClockChanged || errorMs < MAX_CLOCK_ERROR_MS, `${subject} is misdated by ${errorMs} ms`);
+    assert.ok(
+      hasClockChanged || errorMs < MAX_CLOCK_ERROR_MS,
+      `${subject} is misdated by ${errorMs} ms`,
+    );
   }
 }
 
-function assertFixesStoredOnce({ hasClockChanged, isSharingEnabled, member, name, readings }, rows) {
+function assertFixesStoredOnce(
+  { hasClockChanged, isSharingEnabled, member, name, readings },
+  rows,
+) {
   for (const [index, { lat, queuedFix }] of readings.entries()) {
-    const storedCount = rows.fixes.filter((fix) => fix.member_id === member.id && fix.lat === lat).length;
+    const storedCount = rows.fixes.filter(
+      (fix) => fix.member_id === member.id && fix.lat === lat,
+    ).length;
     // Queued fixes wait while sharing is off, and the server drops those dated in the future.
     const isRequired =
-      queuedFix && isSharingEnabled && !hasClockChanged && isWithinRecordedConsent(queuedFix, member.id, rows);
+      queuedFix &&
+      isSharingEnabled &&
+      !hasClockChanged &&
+      isWithinRecordedConsent(queuedFix, member.id, rows);
     assert.ok(
       isRequired ? storedCount === 1 : storedCount <= 1,
       `${name}: the fix of reading ${index} is stored ${storedCount} times`,
@@ -81,7 +104,9 @@ function toComparableTable(collectionName, rows) {
 async function assertStoreEqualsServer(world, { device, member, name }) {
   const snapshot = getSuccessBody(await member.get('/sync'));
   // A snapshot has only each channel's newest messages. Older ones that the device holds must match too.
-  snapshot.messages.push(...readTables(world, ['messages']).messages.filter(({ id }) => device.getRow('messages', id)));
+  snapshot.messages.push(
+    ...readTables(world, ['messages']).messages.filter(({ id }) => device.getRow('messages', id)),
+  );
   for (const collectionName of COLLECTION_NAMES) {
     const key = `${collectionName} of ${name}`;
     assert.deepEqual(
@@ -93,7 +118,9 @@ async function assertStoreEqualsServer(world, { device, member, name }) {
 
 /** Call it on a settled world. It requests no sync, so the last changes must arrive by socket. */
 export async function assertInvariants(world) {
-  await waitForAssertion(() => Promise.all(world.users.map((user) => assertStoreEqualsServer(world, user))));
+  await waitForAssertion(() =>
+    Promise.all(world.users.map((user) => assertStoreEqualsServer(world, user))),
+  );
   const rows = readTables(world, TABLE_NAMES);
   for (const user of world.users) {
     assertWritesStoredOnce(user, rows);

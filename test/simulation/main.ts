@@ -12,7 +12,9 @@ const optionsSchema = z.object({
 });
 
 async function runBatches() {
-  const { values } = parseArgs({ options: { schedules: { type: 'string' }, seed: { type: 'string' } } });
+  const { values } = parseArgs({
+    options: { schedules: { type: 'string' }, seed: { type: 'string' } },
+  });
   const options = optionsSchema.parse(values);
   let passedCount = 0;
   for (let offset = 0; offset < options.schedules; offset += BATCH_SIZE) {
@@ -21,7 +23,9 @@ async function runBatches() {
     try {
       await runSimulation({ scheduleCount, seed });
       passedCount += scheduleCount;
-      console.log(`Seed ${seed}: ${passedCount} of ${options.schedules} schedules passed in ${Math.round(process.uptime())} s`);
+      console.log(
+        `Seed ${seed}: ${passedCount} of ${options.schedules} schedules passed in ${Math.round(process.uptime())} s`,
+      );
     } catch (error) {
       process.exitCode = 1;
       console.error(`FAILED: npm run simulate -- --schedules ${scheduleCount} --seed ${seed}`);

@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
+import { MINUTE_MS } from '@domain/time';
+
 import { waitUntil } from '../support/waitUntil';
 import { EVENTS, setMemberStatus } from './events';
 
+/** Generous, so that only a real fault reaches it, also on an overloaded machine. */
+export const SETTLE_TIMEOUT_MS = 2 * MINUTE_MS;
 const IDLE_ITERATION_COUNT = 12;
 
 /** Only paces the steps: returning early makes them overlap, which is a valid schedule too. */
@@ -17,8 +21,12 @@ export async function waitForIdleNetwork({ users }) {
 
 /** Retries `assertState` until it passes. After the timeout it throws the assertion's own error. */
 export async function waitForAssertion(assertState) {
-  const hasPassed = () => assertState().then(() => true, () => false);
-  await waitUntil(hasPassed).catch(assertState);
+  const hasPassed = () =>
+    assertState().then(
+      () => true,
+      () => false,
+    );
+  await waitUntil(hasPassed, SETTLE_TIMEOUT_MS).catch(assertState);
 }
 
 function isSettled({ device, isSharingEnabled, member }) {

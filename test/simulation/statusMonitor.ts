@@ -1,4 +1,12 @@
-const RANK_BY_STATUS = { offered: 0, accepted: 1, en_route: 2, on_scene: 3, cancelled: 4, completed: 4, declined: 4 };
+const RANK_BY_STATUS = {
+  offered: 0,
+  accepted: 1,
+  en_route: 2,
+  on_scene: 3,
+  cancelled: 4,
+  completed: 4,
+  declined: 4,
+};
 
 /** Collects in `regressions` every change of a task's status that is not a step forward. */
 export function createStatusMonitor() {
@@ -25,7 +33,9 @@ export function createStatusMonitor() {
       const { store } = device.runtime;
       const observeTask = createObserver(name);
       cleanups.push(
-        store.subscribe(() => Object.values(store.getState().cache.replica.rows.tasks).forEach(observeTask)),
+        store.subscribe(() =>
+          Object.values(store.getState().cache.replica.rows.tasks).forEach(observeTask),
+        ),
       );
     },
     watchServer: ({ services: { events } }) => {

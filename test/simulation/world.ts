@@ -1,11 +1,15 @@
 import { startTestDevice } from '../support/device/testDevice';
+import { SETTLE_TIMEOUT_MS } from './settle';
 import { createStatusMonitor } from './statusMonitor';
 
 /** A member, their device, and the simulation's own record of what they did. */
 async function startUser(server, organization, index, clockSkewMs) {
   const role = index === 0 ? 'dispatcher' : 'field';
   const member = await organization.addMember({ role });
-  const device = await startTestDevice(server, { clockSkewMs });
+  const device = await startTestDevice(server, {
+    clockSkewMs,
+    connectionTimeoutMs: SETTLE_TIMEOUT_MS,
+  });
   await device.signIn(member);
   return {
     acceptedOffers: [],

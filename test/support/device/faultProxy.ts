@@ -15,7 +15,7 @@ const CAPTIVE_PORTAL_REPLY = {
 };
 
 async function forwardRequest(serverUrl, { headers, method, url }, body) {
-  const upstream = createRequest(serverUrl, { agent: false, headers, method, path: url });
+  const upstream = createRequest(serverUrl, { headers, method, path: url });
   const [reply] = await once(upstream.end(body), 'response');
   return { body: await buffer(reply), headers: reply.headers, status: reply.statusCode };
 }

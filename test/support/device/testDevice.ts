@@ -11,9 +11,13 @@ import { createTestHardware } from './testHardware';
 
 /**
  * The app's real runtime on in-memory hardware, behind its own fault proxy. It starts signed out.
- * `adapters` replaces or adds members of the `Platform`; the other options are the hardware's.
+ * `adapters` replaces or adds members of the `Platform`, and `connectionTimeoutMs` limits
+ * `waitForConnection`. The other options are the hardware's.
  */
-export async function startTestDevice(server, { adapters = {}, ...hardwareOptions } = {}) {
+export async function startTestDevice(
+  server,
+  { adapters = {}, connectionTimeoutMs = undefined, ...hardwareOptions } = {},
+) {
   const network = await startFaultProxy(server.url);
   const hardware = createTestHardware(server.clock, network.url, hardwareOptions);
 
@@ -81,7 +85,7 @@ export async function startTestDevice(server, { adapters = {}, ...hardwareOption
       await device.runtime.store.flushState();
     },
     waitForConnection: (status) =>
-      waitUntil(() => device.getState().deviceStatus.connection === status),
+      waitUntil(() => device.getState().deviceStatus.connection === status, connectionTimeoutMs),
     waitForEmptyOutbox: () =>
       waitUntil(() => device.listOutboxItems().length + device.getState().outbox.fixCount === 0),
     waitForRow: (name, id, isExpected = (_row) => true) =>
