@@ -3,7 +3,8 @@ import type { SqlValue } from '@server/db/database';
 import type { Services, WriteContext } from './context';
 import { writeAsSystem } from './transactions';
 
-export const DELETION_BATCH_SIZE = 500;
+/** Each row rewrites its own page of an index on a random key. */
+const DELETION_BATCH_SIZE = 100;
 /** Smaller, because `updateRow` also runs the change handlers and broadcasts the row. */
 export const UPDATE_BATCH_SIZE = 50;
 

@@ -1,13 +1,13 @@
 import type { Timestamp } from '@domain/fields';
 import { FIX_RETENTION_MS } from '@domain/fixes';
 import { SECOND_MS, toTimestamp } from '@domain/time';
-import { DELETION_BATCH_SIZE } from '@server/core/batches';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import type { ReadContext, WriteContext } from '@server/core/context';
 import type { Job } from '@server/core/jobs';
 import { findRow, getRow } from '@server/core/rowReads';
 import { readAsSystem, writeAsSystem } from '@server/core/transactions';
 
+const DELETION_BATCH_SIZE = 500;
 /** A stopping server waits for the current run, so a long backlog is spread over many. */
 const MAX_BATCHES_PER_RUN = 100;
 
