@@ -9,6 +9,7 @@ export const sendAlert: WriteDefinition<AlertInput> = {
   priority: 'urgent',
   isTimeSensitive: true,
   listChangedIds: ({ id }) => [id],
+  hasCreatedRow: (rows, { id }) => id in rows.alerts,
   sendWrite: async (api, input) => ({ alerts: [await postAlert(api, input)] }),
   applyOverlay: (rows, input, { author, queuedAt }) => {
     rows.alerts[input.id] ??= buildAlert(input, author, queuedAt);
@@ -20,6 +21,7 @@ export const orderEvacuation: WriteDefinition<EvacuationOrder> = {
   hasSideEffects: true,
   isTimeSensitive: true,
   listChangedIds: ({ id }) => [id],
+  hasCreatedRow: (rows, { id }) => id in rows.alerts,
   sendWrite: async (api, { id, operation }) => ({
     alerts: [await postEvacuation(api, operation.id, id)],
   }),

@@ -11,6 +11,7 @@ export const requestBackup: WriteDefinition<BackupRequestInput> = {
   priority: 'urgent',
   listChangedIds: ({ id }) => [id],
   listReferencedIds: ({ fix, task_id }) => [task_id, fix?.engagement_id],
+  hasCreatedRow: (rows, { id }) => id in rows.backup_requests,
   sendWrite: async (api, input) => ({ backup_requests: [await postBackupRequest(api, input)] }),
   applyOverlay: (rows, input, { queuedAt }) => {
     const task = rows.tasks[input.task_id];

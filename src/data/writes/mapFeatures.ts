@@ -14,6 +14,7 @@ export const addFeature: WriteDefinition<FeatureInput> = {
   priority: 'normal',
   listChangedIds: ({ id }) => [id],
   listReferencedIds: ({ operation_id }) => [operation_id],
+  hasCreatedRow: (rows, { id }) => id in rows.features,
   sendWrite: async (api, input) => ({ features: [await postFeature(api, input)] }),
   applyOverlay: (rows, input, { author, queuedAt }) => {
     rows.features[input.id] ??= {

@@ -16,6 +16,7 @@ export const openOperation: WriteDefinition<OperationInput> = {
   priority: 'urgent',
   isTimeSensitive: true,
   listChangedIds: ({ id }) => [id],
+  hasCreatedRow: (rows, { id }) => id in rows.operations,
   sendWrite: async (api, input) => ({ operations: [await postOperation(api, input)] }),
   applyOverlay: (rows, input, { author, queuedAt }) => {
     rows.operations[input.id] ??= {

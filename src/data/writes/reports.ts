@@ -11,6 +11,7 @@ export const createReport: WriteDefinition<ReportInput> = {
   listChangedIds: ({ id }) => [id],
   listPhotoIds: ({ photo_ids }) => photo_ids,
   listReferencedIds: ({ fix, operation_id }) => [operation_id, fix?.engagement_id],
+  hasCreatedRow: (rows, { id }) => id in rows.reports,
   sendWrite: async (api, input) => ({ reports: [await postReport(api, input)] }),
   applyOverlay: (rows, input, { author, queuedAt }) => {
     const incident = rows.operations[input.operation_id ?? ''] ?? rows.tasks[input.task_id ?? ''];

@@ -19,6 +19,7 @@ export const startRollCall: WriteDefinition<RollCallInput> = {
   priority: 'urgent',
   isTimeSensitive: true,
   listChangedIds: ({ id }) => [id],
+  hasCreatedRow: (rows, { id }) => id in rows.roll_calls,
   sendWrite: async (api, input) => toRowBatch(await postRollCall(api, input)),
   applyOverlay: (rows, input, { author, queuedAt }) => {
     rows.roll_calls[input.id] ??= buildRollCall({ ...input, alert_id: null }, author, queuedAt);

@@ -16,6 +16,7 @@ function hasOpenSos(rows: RowTables, memberId: string): boolean {
 export const raiseSos: WriteDefinition<SosInput> = {
   priority: 'sos',
   listChangedIds: ({ id }) => [id],
+  hasCreatedRow: (rows, { id }) => id in rows.sos,
   sendWrite: async (api, input) => ({ sos: [await postSos(api, input)] }),
   applyOverlay: (rows, input, { author, queuedAt }) => {
     rows.sos[input.id] ??= buildSos(input, author, input.at ?? queuedAt);
@@ -31,6 +32,7 @@ export const shareSosPosition: WriteDefinition<{
   hasSideEffects: true,
   listChangedIds: ({ memberId, sharing }) => [memberId, sharing.engagement_id, sharing.task_id],
   listReferencedIds: ({ id }) => [id],
+  hasCreatedRow: (rows, { sharing }) => sharing.task_id in rows.tasks,
   sendWrite: async (api, { id, sharing }) => ({ tasks: [await postSosSharing(api, id, sharing)] }),
   applyOverlay: (rows, { id, memberId, sharing }) => {
     const sos = rows.sos[id];

@@ -28,6 +28,7 @@ export const createTask: WriteDefinition<TaskInput> = {
   listChangedIds: ({ backup_request_id, id }) =>
     backup_request_id ? [id, backup_request_id] : [id],
   listReferencedIds: ({ operation_id }) => [operation_id],
+  hasCreatedRow: (rows, { id }) => id in rows.tasks,
   sendWrite: async (api, input) => ({ tasks: [await postTask(api, input)] }),
   applyOverlay: (rows, input, { author, queuedAt }) => {
     if (rows.tasks[input.id]) {
@@ -77,6 +78,7 @@ export const reassignTask: WriteDefinition<{ id: string; reassignment: Reassignm
   hasSideEffects: true,
   isTimeSensitive: true,
   listChangedIds: ({ id, reassignment }) => [id, reassignment.id],
+  hasCreatedRow: (rows, { reassignment }) => reassignment.id in rows.tasks,
   sendWrite: async (api, { id, reassignment }) => ({
     tasks: [await postReassignment(api, id, reassignment)],
   }),

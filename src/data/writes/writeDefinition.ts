@@ -23,6 +23,8 @@ export interface WriteDefinition<Payload> {
     payload: Payload,
     origin: { author: Author; queuedAt: Timestamp },
   ) => void;
+  /** For a write that creates a row: true if the server's `rows` contain it. */
+  hasCreatedRow?: (rows: RowTables, payload: Payload) => boolean;
   /** True if the server also changes rows that its reply does not carry, so a sync must follow. */
   hasSideEffects?: boolean;
   /** True for offers and alerts, which ask their author again before going out late. */

@@ -136,7 +136,7 @@ describe('a refused write', () => {
 
   test('does not block later writes', async () => {
     await device.runCommand('openOperation', input);
-    await waitUntil(() => device.listOutboxItems().length === 1);
+    await device.waitForEmptyOutbox();
     expect(await listOperations()).toHaveLength(1);
   });
 

@@ -8,6 +8,7 @@ import type { Synchronizer } from '../sync/synchronizer';
 import { selectIsSharingEnabled } from './fixConsent';
 import { FixQueue, selectCanUploadFixes } from './fixQueue';
 import { ItemQueue } from './itemQueue';
+import { selectOutdatedRefusalId } from './outdatedRefusals';
 import { PhotoFiles } from './photoFiles';
 import { ReportDraftStore } from './reportDraftStore';
 import { UploadScheduler } from './uploadScheduler';
@@ -102,6 +103,13 @@ export class Outbox {
       watchSelector(store, selectIsSharingEnabled, (isEnabled) => {
         if (!isEnabled) {
           this.scheduler.preemptUploads();
+        }
+      }),
+    );
+    addCleanup(
+      watchSelector(store, selectOutdatedRefusalId, (itemId) => {
+        if (itemId !== undefined) {
+          void this.discardItem(itemId);
         }
       }),
     );
