@@ -1,4 +1,5 @@
 import { getSuccessBody } from '../support/apiClient';
+import { waitUntil } from '../support/waitUntil';
 
 export async function setMemberStatus({ admin }, user, status) {
   getSuccessBody(await admin.patch(`/members/${user.member.id}`, { status }));
@@ -16,6 +17,8 @@ export const EVENTS = {
   restartServer: async ({ server, statusMonitor, users }) => {
     await server.restart();
     statusMonitor.watchServer(server);
+    // fetch may still pool connections to the stopped server, and a request on one fails.
+    await waitUntil(() => server.anonymous.get('/health').catch(() => null));
     // Stands in for Socket.IO's reconnection timer, which runs in real time.
     users.filter(({ isOffline }) => !isOffline).forEach(({ device }) => device.restoreNetwork());
   },
