@@ -33,6 +33,7 @@ const NATIVE_ONLY_PACKAGES = [
   '@dr.pogodin/react-native-fs',
   '@notifee/react-native',
   '@react-native-community/geolocation',
+  '@react-native-documents/picker',
   '@rnmapbox/maps',
   'react-native-get-random-values',
   'react-native-image-picker',

@@ -55,6 +55,7 @@ export async function startServer(
     stop: async (drainTimeoutMs = 0) => {
       const closed = io.close();
       await drainConnections(drainTimeoutMs);
+      await services.workers.stopWorkers();
       await Promise.all([closed, ...stopCallbacks.map((stopWork) => stopWork())]);
       services.writeQueue.flushJobs();
     },

@@ -4,6 +4,7 @@ import type { Dependencies, Services } from './core/context';
 import { WriteQueue } from './db/writeQueue';
 import { COLLECTIONS, FEATURES } from './features';
 import { createLimits } from './limits/limits';
+import { WorkerRunner } from './workers/workerRunner';
 
 export function createServices(dependencies: Dependencies): Services {
   return {
@@ -14,6 +15,7 @@ export function createServices(dependencies: Dependencies): Services {
     limits: createLimits(),
     startedAtMs: dependencies.clock.now(),
     occupiedRooms: new Set(),
+    workers: new WorkerRunner(),
     writeQueue: new WriteQueue(dependencies.db),
   };
 }

@@ -10,6 +10,7 @@ import type { WriteQueue } from '@server/db/writeQueue';
 import type { Limits } from '@server/limits/limits';
 import type { Mailer } from '@server/mail/mailer';
 import type { Router } from '@server/routing/router';
+import type { WorkerRunner } from '@server/workers/workerRunner';
 
 import type { CollectionRegistry } from './collection';
 import type { RowChange, ServerEvents } from './events';
@@ -37,6 +38,7 @@ export interface Services extends Dependencies {
   /** The socket rooms that hold at least one socket. */
   occupiedRooms: Set<string>;
   startedAtMs: number;
+  workers: WorkerRunner;
   writeQueue: WriteQueue;
 }
 

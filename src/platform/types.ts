@@ -4,6 +4,7 @@ import type { Battery } from '@domain/contact';
 import type { Coordinates } from '@domain/geo';
 import type { Clock } from '@domain/time';
 
+import type { Files } from './files';
 import type { ForegroundService } from './foregroundService';
 import type { LocationProvider, Permissions } from './location';
 import type { MapViewProps } from './map';
@@ -70,6 +71,7 @@ export interface Platform {
   connectivity: Connectivity;
   createPushGateway: PushGatewayFactory;
   device: Device;
+  files: Files;
   /** Null except on Android. */
   foregroundService: ForegroundService | null;
   lifecycle: Lifecycle;

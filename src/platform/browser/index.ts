@@ -5,6 +5,7 @@ import { APP_DATABASE_NAME, createStorage } from '../shared/storage';
 import type { Platform } from '../types';
 import { readBrowserBattery } from './battery';
 import { browserConnectivity } from './connectivity';
+import { browserFiles } from './files';
 import { browserLocation } from './location';
 import { createConfiguredBaseMap } from './map/baseMap';
 import { createMapView } from './map/createMapView';
@@ -25,6 +26,7 @@ export function createBrowserPlatform(databaseName = APP_DATABASE_NAME): Platfor
       kind: 'browser',
       readBattery: readBrowserBattery,
     },
+    files: browserFiles,
     foregroundService: null,
     lifecycle: appStateLifecycle,
     location: browserLocation,

@@ -4,25 +4,12 @@ import { MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY_PERCENT } from '@domain/photos';
 
 import { PhotoError, type PhotoOrigin, type Photos } from '../photos';
 import { loadRemoteSource, toPhotoSource } from '../shared/photoSource';
+import { openFileChooser } from './files';
 
 function pickFiles(origin: PhotoOrigin, maxCount: number): Promise<File[]> {
-  const input = document.createElement('input');
-  Object.assign(input, { accept: 'image/*', hidden: true, type: 'file' });
-  if (origin === 'camera') {
-    input.capture = 'environment';
-  } else {
-    input.multiple = maxCount > 1;
-  }
-  // Safari fires no event on a detached input.
-  document.body.append(input);
-  return new Promise((resolve) => {
-    const finishPicking = (): void => {
-      input.remove();
-      resolve([...(input.files ?? [])]);
-    };
-    input.addEventListener('change', finishPicking);
-    input.addEventListener('cancel', finishPicking);
-    input.click();
+  return openFileChooser({
+    accept: 'image/*',
+    ...(origin === 'camera' ? { capture: 'environment' } : { multiple: maxCount > 1 }),
   });
 }
 

@@ -8,6 +8,7 @@ import { APP_DATABASE_NAME, createStorage } from '../shared/storage';
 import type { Platform } from '../types';
 import { phoneConnectivity } from './connectivity';
 import { phoneDevice } from './device';
+import { phoneFiles } from './files';
 import { createPhoneLocation } from './location';
 import { createPhoneOfflineMaps } from './map/offlineMaps';
 import { PhoneMapView } from './map/PhoneMapView';
@@ -31,6 +32,7 @@ export function createPhonePlatform(): Platform {
     connectivity: phoneConnectivity,
     createPushGateway: createSocketPushGateway,
     device: phoneDevice,
+    files: phoneFiles,
     foregroundService:
       NativePlatform.OS === 'android' ? createForegroundService(appStateLifecycle) : null,
     lifecycle: appStateLifecycle,

@@ -47,6 +47,7 @@ export function createTestHardware(
         kind: 'phone',
         readBattery: async () => state.battery,
       },
+      files: { pickFile: async () => null, saveDownload: async () => false },
       foregroundService: {
         setServiceState: (serviceState) => {
           if (state.processId === processId) {

@@ -24,6 +24,7 @@ Object.assign(NativeModules, {
 // These libraries are replaced whole.
 jest.mock('@notifee/react-native', () => jest.requireActual('./notifee'));
 jest.mock('@react-native-community/geolocation', () => jest.requireActual('./geolocation'));
+jest.mock('@react-native-documents/picker', () => jest.requireActual('./documentPicker'));
 jest.mock('@rnmapbox/maps', () => jest.requireActual('./mapbox'));
 jest.mock('react-native-permissions', () => jest.requireActual('./permissions'));
 jest.mock(
