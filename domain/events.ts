@@ -18,6 +18,8 @@ export interface ServerToClientEvents extends RowEvents {
   /** Sent again on each connect until the session acks it. So is `push:withdraw`. */
   push: (push: Push, acknowledge: () => void) => void;
   'push:withdraw': (withdrawal: Pick<Push, 'topic'>, acknowledge: () => void) => void;
+  /** To dispatchers: the operation's timeline has new entries to fetch. */
+  'timeline:change': (change: { operation_id: string }) => void;
 }
 
 export interface ClientToServerEvents {

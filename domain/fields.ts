@@ -28,7 +28,7 @@ export interface Page<Item> {
 }
 
 const DEFAULT_PAGE_SIZE = 200;
-const MAX_PAGE_SIZE = 1000;
+export const MAX_PAGE_SIZE = 1000;
 
 export const idSchema = z.guid().toLowerCase();
 export const latitudeSchema = z.number().min(-90).max(90);

@@ -21,6 +21,7 @@ export interface ServerEvents {
   pushStored: [room: string, isUrgent: boolean];
   rowChanged: [change: RowChange];
   sessionEnded: [sessionId: string];
+  timelineAppended: [orgId: string, operationId: string];
   unitContacted: [orgId: string, memberId: string, contact: ContactFrame[number]];
   unitMoved: [orgId: string, memberId: string, position: UnitPosition];
 }

@@ -33,11 +33,14 @@ import { syncFeature } from './sync';
 import { systemFeature } from './system';
 import { tasksCollection, tasksFeature } from './tasks';
 import { teamsCollection, teamsFeature } from './teams';
+import { timelineFeature } from './timeline';
 import { unitsCollection, unitsFeature } from './units';
 
 export const FEATURES: readonly Feature[] = [
   // First, because Express tries routes in order and most requests are fixes.
   fixesFeature,
+  // Before the rest, so that a change is recorded ahead of those that their handlers derive from it.
+  timelineFeature,
   alertsFeature,
   authFeature,
   backupRequestsFeature,

@@ -4,6 +4,7 @@ import { createApiClient, type ApiClient, type ApiRequest } from '@/data/apiClie
 import { RequestError, toRequestError } from '@/data/requestError';
 import type { PhotoSource } from '@/platform/photos';
 import { createSocket } from '@/sockets/createSocket';
+import { subscribeToTimeline } from '@/sockets/timelineChanges';
 
 import { startDeviceReports } from './deviceReports';
 import { HazardMonitor } from './hazardMonitor';
@@ -32,6 +33,8 @@ export interface Session {
   positionFeed: PositionFeed;
   pushInbox: PushInbox;
   stop: () => void;
+  /** Returns the function that unsubscribes. */
+  subscribeToTimeline: (operationId: string, onChange: () => void) => () => void;
   synchronizer: Synchronizer;
   tracker: Tracker;
 }
@@ -128,6 +131,8 @@ export async function startSession({
     positionFeed,
     pushInbox,
     stop,
+    subscribeToTimeline: (operationId, onChange) =>
+      subscribeToTimeline(context.socket, operationId, onChange),
     synchronizer,
     tracker,
   };

@@ -39,6 +39,7 @@ import { taskDetail } from './taskDetail';
 import { taskList } from './taskList';
 import { tasks } from './tasks';
 import { teams } from './teams';
+import { timeline } from './timeline';
 import { units } from './units';
 import { unsentItems } from './unsentItems';
 import { validation } from './validation';
@@ -85,6 +86,7 @@ export const en = {
   taskList,
   tasks,
   teams,
+  timeline,
   units,
   unsentItems,
   validation,

@@ -40,6 +40,7 @@ import { taskDetail } from './taskDetail';
 import { taskList } from './taskList';
 import { tasks } from './tasks';
 import { teams } from './teams';
+import { timeline } from './timeline';
 import { units } from './units';
 import { unsentItems } from './unsentItems';
 import { validation } from './validation';
@@ -86,6 +87,7 @@ export const tr: typeof en = {
   taskList,
   tasks,
   teams,
+  timeline,
   units,
   unsentItems,
   validation,

@@ -11,7 +11,7 @@ const DELETION_BATCH_SIZE = 500;
 /** A stopping server waits for the current run, so a long backlog is spread over many. */
 const MAX_BATCHES_PER_RUN = 100;
 
-function getRetentionCutoff({ now }: ReadContext): Timestamp {
+export function getRetentionCutoff({ now }: ReadContext): Timestamp {
   return toTimestamp(Date.parse(now) - FIX_RETENTION_MS);
 }
 

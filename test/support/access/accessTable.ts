@@ -97,6 +97,8 @@ export const ACCESS_TABLE: [request: string, policy: Policy, body?: unknown][] =
   // Another member's fix is listed as dropped in a 200, because a bad fix never fails its batch.
   ['POST /fixes', ANY_MEMBER, { fixes: [FIX] }],
   ['GET /fixes?member_id={owner}', { ...ANY_MEMBER, colleague: 403 }],
+  ['GET /operations/{operation}/timeline', DISPATCHERS],
+  ['GET /operations/{operation}/fixes', DISPATCHERS],
   ['GET /units', ANY_MEMBER],
   ['PUT /device-report', ANY_MEMBER, { gps: 'ok', permission: 'background' }],
 
