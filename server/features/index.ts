@@ -29,6 +29,7 @@ import { pushesFeature } from './pushes';
 import { reportsCollection, reportsFeature } from './reports';
 import { rollCallAnswersCollection, rollCallsCollection, rollCallsFeature } from './rollCalls';
 import { sosCollection, sosFeature } from './sos';
+import { suggestionsFeature } from './suggestions';
 import { syncFeature } from './sync';
 import { systemFeature } from './system';
 import { tasksCollection, tasksFeature } from './tasks';
@@ -58,6 +59,7 @@ export const FEATURES: readonly Feature[] = [
   reportsFeature,
   rollCallsFeature,
   sosFeature,
+  suggestionsFeature,
   syncFeature,
   systemFeature,
   tasksFeature,

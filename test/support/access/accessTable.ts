@@ -93,6 +93,7 @@ export const ACCESS_TABLE: [request: string, policy: Policy, body?: unknown][] =
   ['POST /engagements/page-again', DISPATCHERS, { ids: ['{offer}'] }],
   ['POST /engagements/withdraw', DISPATCHERS, { ids: ['{offer}'] }],
   ['GET /presence', ANY_DISPATCHER],
+  ['GET /suggestions?lat=57.7&lng=11.97', ANY_DISPATCHER],
 
   // Another member's fix is listed as dropped in a 200, because a bad fix never fails its batch.
   ['POST /fixes', ANY_MEMBER, { fixes: [FIX] }],
