@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGES = [
   '@reduxjs/toolkit',
   '@rnmapbox',
   '@shopify/flash-list',
+  'geodesy',
   'immer',
   'lucide-react-native',
   'moti',
@@ -31,7 +32,7 @@ module.exports = {
         '<rootDir>/src/{data,runtime,sockets,store}/**/*.test.ts',
       ],
       transform: {
-        '\\.tsx?$': [
+        '\\.(js|tsx?)$': [
           'babel-jest',
           {
             configFile: false,
@@ -42,6 +43,7 @@ module.exports = {
           },
         ],
       },
+      transformIgnorePatterns: ['node_modules/(?!geodesy/)'],
     },
     {
       displayName: 'react-native',

@@ -3,7 +3,7 @@ export function foldCase(text: string): string {
   return text.toLowerCase().replaceAll(/ı|i\u0307/g, 'i');
 }
 
-function foldForSearch(text: string): string {
+export function foldForSearch(text: string): string {
   return foldCase(text)
     .normalize('NFD')
     .replaceAll(/[\u0300-\u036F]/g, '');

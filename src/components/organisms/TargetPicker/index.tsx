@@ -1,18 +1,21 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { parseCoordinates } from '@domain/coordinateText';
+import { resolveLocation } from '@domain/coordinateText/location';
 import type { Coordinates } from '@domain/geo';
 import { SPACING } from '@/assets/theme/metrics';
-import { MapFrame } from '@/components/atoms/MapFrame';
-import { MapUnavailable } from '@/components/molecules/MapUnavailable';
+import { Icon } from '@/components/atoms/Icon';
+import { InfoLine } from '@/components/atoms/InfoLine';
+import { ListRow } from '@/components/molecules/ListRow';
 import { TextField } from '@/components/molecules/TextField';
-import { MapCanvas } from '@/components/organisms/MapCanvas';
-import { usePerimetersSource } from '@/hooks/map/sources/usePerimetersSource';
-import { usePinSource } from '@/hooks/map/sources/usePinSource';
-import { usePickerCamera } from '@/hooks/map/usePickerCamera';
+import { useMapFeatures } from '@/hooks/map/useMapFeatures';
+import { useMapPointRequest } from '@/hooks/map/useMapPointRequest';
 import { useFormatters } from '@/hooks/text/useFormatters';
+
+import { PickerMap } from './PickerMap';
+import { PointWarningBanner } from './PointWarningBanner';
 
 type Props = {
   error?: string;
@@ -27,11 +30,12 @@ interface PickerInput {
   text: null | string;
 }
 
-const MAP_HEIGHT = 240;
+const MAX_MARKER_ROWS = 4;
 
 export function TargetPicker({ error, onChange, value }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatCoordinates } = useFormatters();
+  const markers = useMapFeatures('marker');
   const [lastInput, setLastInput] = useState<PickerInput>({ coordinates: null, text: null });
   const [isFocused, setIsFocused] = useState(false);
 
@@ -39,43 +43,62 @@ export function TargetPicker({ error, onChange, value }: Props): ReactElement {
   const isInputCurrent =
     lastInput.coordinates?.lat === value?.lat && lastInput.coordinates?.lng === value?.lng;
   const typedText = isInputCurrent ? lastInput.text : null;
-  const parseError = typedText ? parseCoordinates(typedText).error : null;
-  const isParseErrorShown = parseError !== null && (!isFocused || error !== undefined);
-
   const isSetByPress = isInputCurrent && typedText === null;
-  const camera = usePickerCamera(isSetByPress ? null : value);
-  const sources = [usePerimetersSource(), usePinSource(value)];
+  const location = typedText ? resolveLocation(typedText, markers) : null;
+  const valueText = value ? formatCoordinates(value) : '';
+  const fieldText = typedText ?? valueText;
+  const parseMessage = location?.error ? t(`map.picker.errors.${location.error}`) : undefined;
+  // Unfinished text is not a mistake, so its message is a hint until the field is left or submitted.
+  const isEditing = isFocused && error === undefined;
 
   function applyInput(input: PickerInput): void {
     setLastInput(input);
     onChange(input.coordinates);
   }
 
+  function applyMapPress(coordinates: Coordinates): void {
+    applyInput({ coordinates, text: null });
+  }
+
+  function replaceText(coordinates: Coordinates): void {
+    applyInput({ coordinates, text: formatCoordinates(coordinates) });
+  }
+
+  const hasAdjacentMap = useMapPointRequest({ onChange: applyMapPress, value });
+
   return (
     <View style={styles.container}>
-      <MapFrame height={MAP_HEIGHT}>
-        <MapCanvas
-          accessibilityLabel={t('map.picker.map')}
-          camera={camera}
-          fallback={<MapUnavailable hint={t('map.picker.typeInstead')} />}
-          onPress={({ coordinates }) => applyInput({ coordinates, text: null })}
-          sources={sources}
-        />
-      </MapFrame>
+      {!hasAdjacentMap && (
+        <PickerMap center={isSetByPress ? null : value} onPress={applyMapPress} pin={value} />
+      )}
       <TextField
         autoCapitalize="none"
         autoCorrect={false}
-        error={isParseErrorShown ? t(`map.picker.errors.${parseError}`) : error}
-        hint={t('map.picker.hint')}
-        keyboardType="numbers-and-punctuation"
+        error={isEditing ? undefined : (parseMessage ?? error)}
+        hint={isEditing && parseMessage ? parseMessage : t('map.picker.hint')}
         label={t('map.picker.coordinates')}
         onBlur={() => setIsFocused(false)}
         onChangeText={(text) =>
-          applyInput({ coordinates: parseCoordinates(text).coordinates, text })
+          applyInput({ coordinates: resolveLocation(text, markers).coordinates, text })
         }
         onFocus={() => setIsFocused(true)}
-        value={typedText ?? (value ? formatCoordinates(value) : '')}
+        value={fieldText}
       />
+      {location?.matches.slice(0, MAX_MARKER_ROWS).map(({ coordinates, id, label }) => (
+        <ListRow
+          key={id}
+          leading={<Icon color="mutedText" icon={MapPin} />}
+          onPress={() => replaceText(coordinates)}
+          subtitle={formatCoordinates(coordinates)}
+          title={label}
+        />
+      ))}
+      {value && fieldText !== valueText && (
+        <InfoLine icon={MapPin} size="small" text={t('map.picker.readAs', { point: valueText })} />
+      )}
+      {value && (
+        <PointWarningBanner isTyped={typedText !== null} onSwap={replaceText} point={value} />
+      )}
     </View>
   );
 }
