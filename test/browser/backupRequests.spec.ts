@@ -24,7 +24,7 @@ test('acceptance check 9: a request for 2 reaches the dispatcher, and assigning 
   await expect(requestCard).toContainText('0 of 2 assigned');
   await expect(requestCard).toContainText('1.2 km from the target');
   await expectNoAxeViolations(dispatcherPage);
-  await requestCard.getByRole('button', { name: 'Assign' }).click();
+  await requestCard.getByRole('button', { exact: true, name: 'Assign' }).click();
   await dispatcherPage.getByRole('checkbox', { name: 'Can Demir' }).click();
   await dispatcherPage.getByRole('button', { name: 'Page 1 person' }).click();
 

@@ -1,6 +1,7 @@
 export const backup = {
   alreadyOpen: 'You already have an open request. This one asks for more people in addition.',
   assign: 'Assign',
+  assignNearest: 'Assign nearest · {{eta}}',
   assignTitle: 'Assign backup',
   cancel: {
     action: 'Cancel request',

@@ -8,7 +8,6 @@ export const dispatch = {
     description: 'Description (optional)',
     operation: 'Operation (optional)',
     priority: 'Priority',
-    target: 'Target',
     title: 'Title',
     type: 'Type',
   },
@@ -23,6 +22,8 @@ export const dispatch = {
   priorities: { level1: '1 · High', level2: '2 · Medium', level3: '3 · Low' },
   reassignTask: 'Reassign task',
   selectionRequired: 'Choose who to page',
+  send_one: 'Send',
+  send_other: 'Send to {{count}} people',
   skip: {
     action: 'Open without paging',
     confirm: 'Open operation',

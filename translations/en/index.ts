@@ -34,6 +34,7 @@ import { rollCalls } from './rollCalls';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { sos } from './sos';
+import { suggestions } from './suggestions';
 import { tabs } from './tabs';
 import { taskDetail } from './taskDetail';
 import { taskList } from './taskList';
@@ -84,6 +85,7 @@ export const en = {
   tabs,
   taskDetail,
   taskList,
+  suggestions,
   tasks,
   teams,
   timeline,

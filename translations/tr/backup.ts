@@ -3,6 +3,7 @@ import type { backup as english } from '../en/backup';
 export const backup: typeof english = {
   alreadyOpen: 'Zaten açık bir talebiniz var. Bu talep, ona ek olarak kişi ister.',
   assign: 'Kişi ata',
+  assignNearest: 'En yakını ata · {{eta}}',
   assignTitle: 'Destek ata',
   cancel: {
     action: 'Talebi iptal et',

@@ -10,7 +10,6 @@ export const dispatch: typeof english = {
     description: 'Açıklama (isteğe bağlı)',
     operation: 'Operasyon (isteğe bağlı)',
     priority: 'Öncelik',
-    target: 'Hedef',
     title: 'Başlık',
     type: 'Tür',
   },
@@ -26,6 +25,8 @@ export const dispatch: typeof english = {
   priorities: { level1: '1 · Yüksek', level2: '2 · Orta', level3: '3 · Düşük' },
   reassignTask: 'Görevi yeniden ata',
   selectionRequired: 'Çağrılacak kişiyi seç',
+  send_one: 'Gönder',
+  send_other: '{{count}} kişiye gönder',
   skip: {
     action: 'Kimseyi çağırmadan aç',
     confirm: 'Operasyonu aç',

@@ -35,6 +35,7 @@ import { rollCalls } from './rollCalls';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { sos } from './sos';
+import { suggestions } from './suggestions';
 import { tabs } from './tabs';
 import { taskDetail } from './taskDetail';
 import { taskList } from './taskList';
@@ -85,6 +86,7 @@ export const tr: typeof en = {
   tabs,
   taskDetail,
   taskList,
+  suggestions,
   tasks,
   teams,
   timeline,

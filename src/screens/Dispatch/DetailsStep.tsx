@@ -12,6 +12,8 @@ type Props = {
   children: ReactNode;
   isSubmitting?: boolean;
   onSubmit: () => Promise<void>;
+  /** Shown above the submit button. */
+  secondaryAction?: ReactNode;
   submitLabel: string;
   title: string;
 };
@@ -22,6 +24,7 @@ export function DetailsStep({
   children,
   isSubmitting,
   onSubmit,
+  secondaryAction,
   submitLabel,
   title,
 }: Props): ReactElement {
@@ -35,6 +38,7 @@ export function DetailsStep({
       footer={
         <>
           <FieldError message={blockingError ?? validationError} />
+          {secondaryAction}
           <Button
             disabled={blockingError !== undefined}
             label={submitLabel}

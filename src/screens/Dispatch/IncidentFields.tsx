@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { INCIDENT_TYPES, MAX_TITLE_LENGTH, PRIORITIES } from '@domain/incidents';
 import { MAX_DESCRIPTION_LENGTH } from '@domain/tasks';
-import { AppText } from '@/components/atoms/AppText';
 import { FormChipGroup } from '@/components/molecules/FormChipGroup';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { APPEARANCE_BY_INCIDENT_TYPE } from '@/components/molecules/IncidentIcon';
@@ -12,10 +11,14 @@ import { APPEARANCE_BY_INCIDENT_TYPE } from '@/components/molecules/IncidentIcon
 import type { TaskFormValues } from './formValues';
 import { TargetField } from './TargetField';
 
-type Props = { hasDescription?: boolean };
+type Props = {
+  /** Shown right under the title and the target. */
+  children?: ReactNode;
+  hasDescription?: boolean;
+};
 
 /** The fields of an operation or a task. Requires a `FormProvider`. */
-export function IncidentFields({ hasDescription = false }: Props): ReactElement {
+export function IncidentFields({ children, hasDescription = false }: Props): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<TaskFormValues>();
   const typeOptions = INCIDENT_TYPES.map((type) => ({
@@ -36,6 +39,8 @@ export function IncidentFields({ hasDescription = false }: Props): ReactElement 
         label={t('dispatch.fields.title')}
         name="title"
       />
+      <TargetField />
+      {children}
       <FormChipGroup
         control={control}
         label={t('dispatch.fields.type')}
@@ -48,10 +53,6 @@ export function IncidentFields({ hasDescription = false }: Props): ReactElement 
         name="priority"
         options={priorityOptions}
       />
-      <AppText color="mutedText" variant="label">
-        {t('dispatch.fields.target')}
-      </AppText>
-      <TargetField />
       <FormTextField control={control} label={t('dispatch.fields.address')} name="address" />
       {hasDescription && (
         <FormTextField

@@ -28,6 +28,7 @@ export function RecipientStep({
   onSubmit,
   selection,
   subtitle,
+  target,
   title,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -70,7 +71,7 @@ export function RecipientStep({
       subtitle={subtitle}
       title={title}
     >
-      <RecipientPicker mode={mode} selection={selection} />
+      <RecipientPicker mode={mode} selection={selection} target={target} />
     </AppScreen>
   );
 }

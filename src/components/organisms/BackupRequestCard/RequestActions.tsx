@@ -34,6 +34,7 @@ export function RequestActions({ request }: Props): ReactElement {
           label={t('backup.assign')}
           onPress={() => navigation.navigate('AssignBackup', { requestId: request.id })}
           style={styles.button}
+          variant="secondary"
         />
       )}
       <Button

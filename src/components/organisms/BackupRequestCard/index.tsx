@@ -17,7 +17,9 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useIsUnsent } from '@/hooks/outbox/useIsUnsent';
 import { useRowDetail } from '@/hooks/rows/useRowDetail';
 import { useRow } from '@/hooks/rows/useRows';
+import { useHasRole } from '@/hooks/session/useCurrentMember';
 
+import { AssignNearestButton } from './AssignNearestButton';
 import { PositionLine } from './PositionLine';
 import { RequestActions } from './RequestActions';
 
@@ -41,6 +43,7 @@ export function BackupRequestCard({ placement, request }: Props): ReactElement {
   const { row: task } = useRowDetail('tasks', request.task_id);
   const summary = useBackupSummary(request);
   const isUnsent = useIsUnsent(request.id);
+  const isDispatcher = useHasRole('dispatcher');
   const isOpen = request.status === 'open';
   const title = placement === 'list' ? requesterName : t(`backup.status.${request.status}`);
 
@@ -68,6 +71,7 @@ export function BackupRequestCard({ placement, request }: Props): ReactElement {
           />
         </>
       )}
+      {isOpen && isDispatcher && task && <AssignNearestButton request={request} task={task} />}
       {/* Keyed, because a list recycles this card while a confirmation may be open. */}
       {isOpen && <RequestActions key={request.id} request={request} />}
     </Card>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildBackupTaskDetails, type BackupRequest } from '@domain/backupRequests';
+import { getTarget } from '@domain/geo';
 import { isFinalStatus, type Task } from '@domain/tasks';
 import { RowLoader } from '@/components/templates/RowLoader';
 import { useBackupSummary } from '@/hooks/backup/useBackupSummary';
@@ -45,6 +46,7 @@ function AssignBackupForm({ request, requestingTask }: FormProps): ReactElement 
       onSubmit={submitAssignment}
       selection={selection}
       subtitle={summary}
+      target={getTarget(requestingTask)}
       title={t('backup.assignTitle')}
     />
   );

@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getTarget } from '@domain/geo';
+import { Button } from '@/components/atoms/Button';
 import { DiscardSheet } from '@/components/molecules/DiscardSheet';
 import { useOfferTasks } from '@/hooks/dispatch/useOfferTasks';
 import { useRecipientSelection } from '@/hooks/dispatch/useRecipientSelection';
@@ -16,6 +18,7 @@ import { DispatcherGate } from '../DispatcherGate';
 import { taskFormSchema, type TaskFormValues } from '../formValues';
 import { IncidentFields } from '../IncidentFields';
 import { RecipientStep } from '../RecipientStep';
+import { AssigneeField } from './AssigneeField';
 import { OperationField } from './OperationField';
 
 type Props = { initialValues: Partial<TaskFormValues> };
@@ -28,7 +31,9 @@ export function NewTaskForm({ initialValues }: Props): ReactElement {
     address: '',
     description: '',
     operation_id: null,
+    priority: 2,
     title: '',
+    type: 'other',
     ...initialValues,
   });
   const operation = useRow('operations', useWatch({ control: form.control, name: 'operation_id' }));
@@ -51,6 +56,12 @@ export function NewTaskForm({ initialValues }: Props): ReactElement {
     isSubmitting,
     title: t('dispatch.newTask'),
   };
+  const count = selection.selectedMemberIds.size;
+  const sendTasks = (values: TaskFormValues): Promise<void> =>
+    submitOnce(() => offerTasks(values, selection.selectedMemberIds));
+  const openPicker = form.handleSubmit((values) => {
+    setDetails(values);
+  });
 
   return (
     <FormProvider {...form}>
@@ -58,20 +69,30 @@ export function NewTaskForm({ initialValues }: Props): ReactElement {
         {details ? (
           <RecipientStep
             {...stepProps}
-            onSubmit={() => void submitOnce(() => offerTasks(details, selection.selectedMemberIds))}
+            onSubmit={() => void sendTasks(details)}
             selection={selection}
             subtitle={details.title}
+            target={getTarget(details)}
           />
         ) : (
           <DetailsStep
             {...stepProps}
-            onSubmit={form.handleSubmit((values) => {
-              setDetails(values);
-            })}
-            submitLabel={t('dispatch.choosePeople')}
+            onSubmit={count > 0 ? form.handleSubmit(sendTasks) : openPicker}
+            secondaryAction={
+              count > 0 && (
+                <Button
+                  label={t('dispatch.choosePeople')}
+                  onPress={() => void openPicker()}
+                  variant="secondary"
+                />
+              )
+            }
+            submitLabel={count > 0 ? t('dispatch.send', { count }) : t('dispatch.choosePeople')}
           >
-            <OperationField selected={operation} />
-            <IncidentFields hasDescription />
+            <IncidentFields hasDescription>
+              <AssigneeField selection={selection} />
+              <OperationField selected={operation} />
+            </IncidentFields>
           </DetailsStep>
         )}
       </DispatcherGate>

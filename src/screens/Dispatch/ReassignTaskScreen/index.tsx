@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getTarget } from '@domain/geo';
 import { canReassignTask, type Task } from '@domain/tasks';
 import { RowLoader } from '@/components/templates/RowLoader';
 import { useRecipientSelection } from '@/hooks/dispatch/useRecipientSelection';
@@ -47,6 +48,7 @@ function ReassignTaskForm({ task }: { task: Task }): ReactElement {
       onSubmit={submitReassignment}
       selection={selection}
       subtitle={task.title}
+      target={getTarget(task)}
       title={t('dispatch.reassignTask')}
     />
   );

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import { getSuccessBody, START, TARGET } from '@test/support/apiClient';
+import { createAcceptedTask, createTeam } from '@test/support/scenarios';
+
+import { expect, expectNoAxeViolations, test } from './support/fixtures';
+
+async function addStationMember({ addMember, admin }, fullName, latitude) {
+  const station = { name: `Station ${latitude}`, station_lat: latitude, station_lng: START.lng };
+  const team = await createTeam(admin, station);
+  return addMember({ full_name: fullName, team_id: team.id });
+}
+
+test('a swapped coordinate is corrected and sent to the suggested unit', async ({
+  openApp,
+  organization,
+}) => {
+  const member = await addStationMember(organization, 'Can Demir', START.lat);
+  const page = await openApp(organization.admin, { path: '/tasks/new-task' });
+
+  await page.getByRole('textbox', { name: 'Title' }).fill('Roof check');
+  await page.getByRole('textbox', { name: 'Coordinates' }).fill('11,9705 57,7005');
+  await page.getByRole('button', { name: 'Swap' }).click();
+  const suggestion = page.getByRole('checkbox', { name: 'Can Demir' });
+  await expect(suggestion).toContainText('approx. 2 min · from station');
+  await suggestion.click();
+  await expectNoAxeViolations(page);
+  await page.getByRole('button', { exact: true, name: 'Send' }).click();
+
+  await expect
+    .poll(() => member.listItems('/tasks'))
+    .toMatchObject([{ ...TARGET, title: 'Roof check' }]);
+});
+
+test('a double-tapped "Assign nearest" offers one backup task', async ({
+  openApp,
+  organization,
+}) => {
+  const { admin } = organization;
+  const nearMember = await addStationMember(organization, 'Can Demir', START.lat);
+  await addStationMember(organization, 'Mert Işık', 57.6);
+  const requester = await organization.addMember();
+  const { task } = await createAcceptedTask(admin, requester);
+  getSuccessBody(
+    await requester.post('/backup-requests', { count: 2, id: randomUUID(), task_id: task.id }),
+  );
+  const page = await openApp(admin, { path: '/tasks' });
+
+  await page.getByRole('button', { name: 'Needs you' }).click();
+  await page.getByRole('button', { name: 'Assign nearest · approx. 2 min' }).dblclick();
+
+  await expect(page.getByText('1 of 2 assigned')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Assign nearest · approx. 17 min' })).toBeEnabled();
+  const tasks = await admin.listItems('/tasks');
+  expect(tasks.filter(({ backup_of }) => backup_of === task.id)).toMatchObject([
+    { assignee_id: nearMember.id },
+  ]);
+});
