@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 type Props = { minHeight: number; minWidth: number; title: string; url: string };
 
 // Below this, text is too small to read, so the app gets a smaller window instead.
-const MIN_SCALE = 0.7;
+const MIN_SCALE = 0.65;
 
 /** An iframe that is drawn smaller when needed, so that the app keeps a window of the minimum size. */
 export function ScaledFrame({ minHeight, minWidth, title, url }: Props): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Interruptions } from '@/components/organisms/Interruptions';
+import { ConsoleLayout } from '@/screens/Console/ConsoleLayout';
 
 import { TabNavigator } from './TabNavigator';
 
@@ -8,7 +9,9 @@ import { TabNavigator } from './TabNavigator';
 export function ActiveMemberArea(): ReactElement {
   return (
     <>
-      <TabNavigator />
+      <ConsoleLayout>
+        <TabNavigator />
+      </ConsoleLayout>
       <Interruptions />
     </>
   );

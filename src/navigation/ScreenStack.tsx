@@ -18,11 +18,31 @@ function renderScreenLayout({ children }: { children: ReactNode }): ReactElement
   return <ScreenVisibilityProvider>{children}</ScreenVisibilityProvider>;
 }
 
+/** The map can open another row in the screen that is showing, which must not keep its state. */
+function renderRowScreenLayout({
+  children,
+  route,
+}: {
+  children: ReactNode;
+  route: { params?: object };
+}): ReactElement {
+  return (
+    <ScreenVisibilityProvider key={JSON.stringify(route.params)}>
+      {children}
+    </ScreenVisibilityProvider>
+  );
+}
+
 export function ScreenStack({ screens }: Props): ReactElement {
   return (
-    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
-      {screens.map(({ component, name }) => (
-        <Stack.Screen component={component as ComponentType} key={name} name={name} />
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {screens.map(({ component, name, path }) => (
+        <Stack.Screen
+          component={component as ComponentType}
+          key={name}
+          layout={path.includes(':') ? renderRowScreenLayout : renderScreenLayout}
+          name={name}
+        />
       ))}
     </Stack.Navigator>
   );

@@ -8,13 +8,16 @@ import { RADIUS, SPACING } from '@/assets/theme/metrics';
 import { AppText } from '@/components/atoms/AppText';
 import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
+import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 import { useTheme } from '@/hooks/theme/useTheme';
 
 import { TABS } from './screens';
+import { TabBarFrame } from './TabBarFrame';
 
-export function TabBar({ insets, navigation, state }: BottomTabBarProps): ReactElement {
+export function TabBar({ navigation, state }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isRail = useIsWideWindow();
 
   const openTab = (index: number): void => {
     const route = state.routes[index];
@@ -26,19 +29,7 @@ export function TabBar({ insets, navigation, state }: BottomTabBarProps): ReactE
   };
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        {
-          backgroundColor: colors.page,
-          borderColor: colors.line,
-          paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-        },
-      ]}
-    >
+    <TabBarFrame>
       {TABS.map(({ Badge, icon, path }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'accent' : 'mutedText';
@@ -50,11 +41,15 @@ export function TabBar({ insets, navigation, state }: BottomTabBarProps): ReactE
               openTab(index);
             }}
             role="tab"
-            style={styles.tab}
+            style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
           >
             <MotiView
               animate={{ opacity: isSelected ? 1 : 0, scaleX: isSelected ? 1 : 0.2 }}
-              style={[styles.indicator, { backgroundColor: colors.accentMark }]}
+              style={[
+                styles.indicator,
+                isRail ? styles.railIndicator : styles.barIndicator,
+                { backgroundColor: colors.accentMark },
+              ]}
               transition={{ duration: 180, type: 'timing' }}
             />
             <View>
@@ -71,13 +66,16 @@ export function TabBar({ insets, navigation, state }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
-    </View>
+    </TabBarFrame>
   );
 }
 
 const styles = StyleSheet.create({
   badge: { left: 14, position: 'absolute', top: -6 },
-  bar: { borderTopWidth: 1, flexDirection: 'row' },
-  indicator: { borderRadius: RADIUS.pill, height: 3, marginBottom: SPACING.xs, width: 46 },
-  tab: { alignItems: 'center', flex: 1, gap: SPACING.xs, paddingBottom: SPACING.sm },
+  barIndicator: { height: 3, marginBottom: SPACING.xs, width: 46 },
+  barTab: { flex: 1, paddingBottom: SPACING.sm },
+  indicator: { borderRadius: RADIUS.pill },
+  railIndicator: { bottom: SPACING.md, left: 0, position: 'absolute', top: SPACING.md, width: 3 },
+  railTab: { paddingVertical: SPACING.md },
+  tab: { alignItems: 'center', gap: SPACING.xs },
 });

@@ -2,6 +2,8 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
+
 import { DETAIL_SCREENS, TABS } from './screens';
 import { ScreenStack } from './ScreenStack';
 import { TabBar } from './TabBar';
@@ -16,10 +18,11 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  const isWide = useIsWideWindow();
   return (
     <Tabs.Navigator
       backBehavior={BACK_BEHAVIOR}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
       tabBar={renderTabBar}
     >
       {TABS.map((tab) => (

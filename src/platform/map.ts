@@ -36,10 +36,18 @@ export interface MapViewport {
 export type MapCamera =
   { center: Coordinates; kind: 'center'; zoom?: number } | { kind: 'fit'; points: Coordinates[] };
 
+/** Pixels from the map view's top left corner. */
+export interface ViewPoint {
+  x: number;
+  y: number;
+}
+
 export interface MapPress {
   coordinates: Coordinates;
   /** Every pressable feature within a finger's width of the press, topmost first, each once. */
   hits: { featureId: string; sourceId: string }[];
+  /** Reported by browsers only. */
+  viewPoint?: ViewPoint;
 }
 
 /** The parts of the view under cards and buttons. Cameras and the map's credits stay clear of them. */
@@ -63,7 +71,7 @@ export interface MapViewProps {
   /** False for a mini-map, which ignores gestures. */
   isInteractive?: boolean;
   /** A long press, or a right click with a mouse. */
-  onLongPress?: (coordinates: Coordinates) => void;
+  onLongPress?: (coordinates: Coordinates, viewPoint?: ViewPoint) => void;
   onPress?: (press: MapPress) => void;
   onViewportChange?: (viewport: MapViewport) => void;
   /** Drawn in order, the last on top. */

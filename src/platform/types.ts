@@ -44,6 +44,14 @@ export interface Lifecycle {
   watchForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
 }
 
+export interface Keyboard {
+  /**
+   * Calls `listener` for `key` (a lowercase character, or `escape`), except in a text field or under
+   * a dialog. Only the latest listener of a key is called.
+   */
+  watchKey: (key: string, listener: () => void) => Unsubscribe;
+}
+
 export interface Device {
   createUuid: () => string;
   /** BCP 47 tags, most preferred first. */
@@ -74,6 +82,8 @@ export interface Platform {
   files: Files;
   /** Null except on Android. */
   foregroundService: ForegroundService | null;
+  /** Null on a phone. */
+  keyboard: Keyboard | null;
   lifecycle: Lifecycle;
   location: LocationProvider;
   MapView: ComponentType<MapViewProps>;

@@ -7,6 +7,7 @@ import { backup } from './backup';
 import { common } from './common';
 import { connection } from './connection';
 import { contact } from './contact';
+import { desk } from './desk';
 import { discard } from './discard';
 import { dispatch } from './dispatch';
 import { duty } from './duty';
@@ -55,6 +56,7 @@ export const en = {
   common,
   connection,
   contact,
+  desk,
   discard,
   dispatch,
   duty,

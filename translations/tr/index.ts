@@ -8,6 +8,7 @@ import { backup } from './backup';
 import { common } from './common';
 import { connection } from './connection';
 import { contact } from './contact';
+import { desk } from './desk';
 import { discard } from './discard';
 import { dispatch } from './dispatch';
 import { duty } from './duty';
@@ -56,6 +57,7 @@ export const tr: typeof en = {
   common,
   connection,
   contact,
+  desk,
   discard,
   dispatch,
   duty,

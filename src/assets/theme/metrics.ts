@@ -11,5 +11,6 @@ export const ICON_STROKE_WIDTH = 1.8;
 
 export const MAX_CONTENT_WIDTH = 720;
 export const MAX_DIALOG_WIDTH = 460;
-/** From this width on, a window is laid out for a desk. */
-export const WIDE_WINDOW_WIDTH = 900;
+/** From this size on, screens open beside the map. The height excludes a phone in landscape. */
+export const WIDE_WINDOW_SIZE = { height: 480, width: 800 } as const;
+export const RAIL_WIDTH = 84;

@@ -11,6 +11,7 @@ import { selectLiveUnit } from '@/store/selectors/units';
 
 interface ActionCamera {
   camera: MapCamera;
+  centerOnPoint: (center: Coordinates) => void;
   /** Leaves the camera unchanged if the unit has no position. */
   centerOnUnit: (memberId: string) => void;
   recenterCamera: () => void;
@@ -54,6 +55,11 @@ export function useActionCamera(coveredHeight: number): ActionCamera {
     setCamera(selectActionCamera(store.getState()));
   }
 
+  function centerOnPoint(center: Coordinates): void {
+    suspendAutoFit();
+    setCamera({ center, kind: 'center' });
+  }
+
   function centerOnUnit(memberId: string): void {
     suspendAutoFit();
     const center = getUnitPosition(selectLiveUnit(store.getState(), memberId));
@@ -63,5 +69,5 @@ export function useActionCamera(coveredHeight: number): ActionCamera {
     }
   }
 
-  return { camera, centerOnUnit, recenterCamera, suspendAutoFit };
+  return { camera, centerOnPoint, centerOnUnit, recenterCamera, suspendAutoFit };
 }

@@ -20,17 +20,21 @@ export interface MapSelection {
   ambiguousHits: readonly MapHit[];
   clearSelection: () => void;
   handlePress: (press: MapPress) => void;
+  /** Whether a wide window's map keeps `selectedUnit` centered. */
+  isFollowing: boolean;
   openHit: (hit: MapHit) => void;
   selectedFeature: MapFeature | undefined;
   /** The cached row, which a `fix` frame does not change. */
   selectedUnit: undefined | Unit;
   selectUnit: (memberId: string) => void;
+  setIsFollowing: (isFollowing: boolean) => void;
 }
 
 export function useMapSelection(actionsBySourceId: Record<string, HitAction>): MapSelection {
   const navigation = useAppNavigation();
   const [ambiguousHits, setAmbiguousHits] = useState<readonly MapHit[]>([]);
   const [selectedId, setSelectedId] = useState<null | string>(null);
+  const [isFollowing, setIsFollowing] = useState(false);
   const selectedFeature = useRow('features', selectedId);
   const selectedUnit = useRow('units', selectedId);
 
@@ -44,13 +48,18 @@ export function useMapSelection(actionsBySourceId: Record<string, HitAction>): M
     setSelectedId(null);
   }
 
+  function selectRow(rowId: string): void {
+    setSelectedId(rowId);
+    setIsFollowing(true);
+  }
+
   function openHit({ featureId, sourceId }: MapHit): void {
     clearSelection();
     const openScreen = actionsBySourceId[sourceId]?.openScreen;
     if (openScreen) {
       openScreen(navigation, featureId);
     } else {
-      setSelectedId(featureId);
+      selectRow(featureId);
     }
   }
 
@@ -71,9 +80,11 @@ export function useMapSelection(actionsBySourceId: Record<string, HitAction>): M
     ambiguousHits,
     clearSelection,
     handlePress,
+    isFollowing,
     openHit,
     selectedFeature,
     selectedUnit,
-    selectUnit: setSelectedId,
+    selectUnit: selectRow,
+    setIsFollowing,
   };
 }

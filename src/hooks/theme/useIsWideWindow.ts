@@ -1,7 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-import { WIDE_WINDOW_WIDTH } from '@/assets/theme/metrics';
+import { WIDE_WINDOW_SIZE } from '@/assets/theme/metrics';
 
 export function useIsWideWindow(): boolean {
-  return useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
+  const { height, width } = useWindowDimensions();
+  return width >= WIDE_WINDOW_SIZE.width && height >= WIDE_WINDOW_SIZE.height;
 }

@@ -6,6 +6,7 @@ import type { Platform } from '../types';
 import { readBrowserBattery } from './battery';
 import { browserConnectivity } from './connectivity';
 import { browserFiles } from './files';
+import { createBrowserKeyboard } from './keyboard';
 import { browserLocation } from './location';
 import { createConfiguredBaseMap } from './map/baseMap';
 import { createMapView } from './map/createMapView';
@@ -28,6 +29,7 @@ export function createBrowserPlatform(databaseName = APP_DATABASE_NAME): Platfor
     },
     files: browserFiles,
     foregroundService: null,
+    keyboard: createBrowserKeyboard(),
     lifecycle: appStateLifecycle,
     location: browserLocation,
     MapView: createMapView(createConfiguredBaseMap),

@@ -35,6 +35,7 @@ export function createPhonePlatform(): Platform {
     files: phoneFiles,
     foregroundService:
       NativePlatform.OS === 'android' ? createForegroundService(appStateLifecycle) : null,
+    keyboard: null,
     lifecycle: appStateLifecycle,
     location: createPhoneLocation(),
     MapView: PhoneMapView,

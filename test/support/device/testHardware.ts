@@ -55,6 +55,7 @@ export function createTestHardware(
           }
         },
       },
+      keyboard: null,
       lifecycle: {
         isForeground: () => state.isForeground,
         watchForeground: (listener) => subscribe(foregroundListeners, listener),

@@ -1,7 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
 import { IconButton } from '@/components/atoms/IconButton';
@@ -11,10 +12,11 @@ type Props = {
   /** The placeholder and accessible name. Defaults to "Search". */
   label?: string;
   onChangeText: (query: string) => void;
+  ref?: Ref<TextInput>;
   value: string;
 };
 
-export function SearchField({ label, onChangeText, value }: Props): ReactElement {
+export function SearchField({ label, onChangeText, ref, value }: Props): ReactElement {
   const { t } = useTranslation();
   const placeholder = label ?? t('common.search');
   return (
@@ -26,6 +28,7 @@ export function SearchField({ label, onChangeText, value }: Props): ReactElement
       leading={<Icon color="mutedText" icon={Search} />}
       onChangeText={onChangeText}
       placeholder={placeholder}
+      ref={ref}
       role="searchbox"
       trailing={
         value !== '' && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@domain/tasks';
+import type { Unit } from '@domain/units';
 import { MapCanvas } from '@/components/organisms/MapCanvas';
 import { useMarkersSource } from '@/hooks/map/sources/useMarkersSource';
 import { useOperationsSource } from '@/hooks/map/sources/useOperationsSource';
@@ -10,9 +11,10 @@ import { useReportsSource } from '@/hooks/map/sources/useReportsSource';
 import { useRouteSource } from '@/hooks/map/sources/useRouteSource';
 import { useSosSource } from '@/hooks/map/sources/useSosSource';
 import { useTasksSource } from '@/hooks/map/sources/useTasksSource';
+import { useTrailSource } from '@/hooks/map/sources/useTrailSource';
 import { useUnitsSource } from '@/hooks/map/sources/useUnitsSource';
 import { useTaskRoute } from '@/hooks/map/useTaskRoute';
-import { useLiveUnits } from '@/hooks/units/useLiveUnits';
+import { useThrottledUnits } from '@/hooks/units/useThrottledUnits';
 import type { MapSource, MapViewProps } from '@/platform/map';
 
 import { BearingList } from './BearingList';
@@ -25,11 +27,17 @@ type Props = Pick<
   extraSources?: readonly MapSource[];
   /** The task whose route is drawn. */
   routeTask?: Task;
+  selectedUnit?: Unit;
 };
 
-export function CommandMap({ extraSources = [], routeTask, ...viewProps }: Props): ReactElement {
+export function CommandMap({
+  extraSources = [],
+  routeTask,
+  selectedUnit,
+  ...viewProps
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const units = useLiveUnits();
+  const units = useThrottledUnits();
   const path = useTaskRoute(routeTask);
   // In drawing order. Each hook keeps its source's identity until its own data changes.
   // A pressable source also needs an entry in PRESSABLE_SOURCES.
@@ -40,6 +48,7 @@ export function CommandMap({ extraSources = [], routeTask, ...viewProps }: Props
     useOperationsSource(),
     useTasksSource(),
     useReportsSource(),
+    useTrailSource(selectedUnit),
     useSosSource(units),
     useUnitsSource(units),
     ...extraSources,

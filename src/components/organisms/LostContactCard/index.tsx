@@ -8,6 +8,7 @@ import { getUnitPosition } from '@domain/unitPositions';
 import { InfoLine } from '@/components/atoms/InfoLine';
 import { AttentionCard } from '@/components/molecules/AttentionCard';
 import { UnitContactLines } from '@/components/organisms/UnitContactLines';
+import { useShowUnitOnMap } from '@/hooks/map/useShowUnitOnMap';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useFormatters } from '@/hooks/text/useFormatters';
 import { useUnitDetails } from '@/hooks/units/useUnitDetails';
@@ -18,6 +19,7 @@ export function LostContactCard({ memberId }: Props): null | ReactElement {
   const { t } = useTranslation();
   const { formatCoordinates } = useFormatters();
   const navigation = useAppNavigation();
+  const showUnitOnMap = useShowUnitOnMap();
   const details = useUnitDetails(memberId);
   if (details === undefined) {
     return null;
@@ -29,6 +31,11 @@ export function LostContactCard({ memberId }: Props): null | ReactElement {
   return (
     <AttentionCard
       icon={WifiOff}
+      primaryAction={
+        showUnitOnMap && position
+          ? { label: t('desk.showOnMap'), onPress: () => showUnitOnMap(memberId) }
+          : undefined
+      }
       secondaryAction={
         taskId
           ? { label: t('units.openTask'), onPress: () => navigation.navigate('Task', { taskId }) }

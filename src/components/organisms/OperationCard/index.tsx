@@ -15,9 +15,9 @@ import { useIsUnsent } from '@/hooks/outbox/useIsUnsent';
 import { useFormatters } from '@/hooks/text/useFormatters';
 import { useNow } from '@/hooks/time/useNow';
 
-type Props = { onPress?: () => void; operation: Operation };
+type Props = { onPress?: () => void; operation: Operation; selected?: boolean };
 
-export function OperationCard({ onPress, operation }: Props): ReactElement {
+export function OperationCard({ onPress, operation, selected }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatDuration } = useFormatters();
   const nowMs = useNow(operation.status === 'open' ? SECOND_MS : HOUR_MS);
@@ -32,7 +32,7 @@ export function OperationCard({ onPress, operation }: Props): ReactElement {
       : formatDateTime(operation.closed_at);
 
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} selected={selected}>
       <ListRow
         leading={<IncidentIcon type={operation.type} />}
         subtitle={subtitle}

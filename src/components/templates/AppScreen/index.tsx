@@ -7,6 +7,7 @@ import { SosBanner } from '@/components/organisms/SosBanner';
 import { SosButton } from '@/components/organisms/SosButton';
 import { ScreenLayout } from '@/components/templates/ScreenLayout';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 
 type Props = Omit<ComponentProps<typeof ScreenLayout>, 'banner' | 'headerAccessory' | 'onBack'> & {
   hasSosBanner?: boolean;
@@ -15,6 +16,7 @@ type Props = Omit<ComponentProps<typeof ScreenLayout>, 'banner' | 'headerAccesso
 /** The frame of an active member's screens: Back where there is a way back, SOS, and the connection state. */
 export function AppScreen({ hasSosBanner = true, ...props }: Props): ReactElement {
   const navigation = useAppNavigation();
+  const isBesideMap = useIsWideWindow();
   const { key } = useRoute();
   const isTabRoot = useNavigationState(({ routes }) => routes[0]?.key === key);
   const goBack = (): void => {
@@ -31,7 +33,7 @@ export function AppScreen({ hasSosBanner = true, ...props }: Props): ReactElemen
         </>
       }
       hasTabBar
-      headerAccessory={<SosButton />}
+      headerAccessory={!isBesideMap && <SosButton />}
       onBack={isTabRoot ? undefined : goBack}
     />
   );

@@ -44,11 +44,12 @@ export function ScreenLayout({
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
   const isTabRoot = onBack === undefined;
+  const isBesideMap = hasTabBar && isWide;
   const safeAreaPadding = {
     // On a narrow window, the tab bar already covers the bottom inset.
     paddingBottom: hasTabBar && !isWide ? 0 : insets.bottom,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
+    paddingLeft: isBesideMap ? 0 : insets.left,
+    paddingRight: isBesideMap ? 0 : insets.right,
     paddingTop: insets.top,
   };
   const bodyStyle = [styles.column, styles.body, isTabRoot && styles.tabRootBody];

@@ -34,6 +34,13 @@ function createLayers(colors: ThemeColors): MapLayer[] {
       type: 'circle',
     },
     {
+      // Labels avoid symbols but not circles, so an invisible one keeps lower labels off the marker.
+      id: 'units-collision-box',
+      layout: { 'icon-allow-overlap': true, 'icon-image': 'marker:pin', 'icon-size': 0.35 },
+      paint: { 'icon-opacity': 0 },
+      type: 'symbol',
+    },
+    {
       id: 'units-label',
       layout: {
         'text-field': ['get', 'label'],

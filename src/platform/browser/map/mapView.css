@@ -56,3 +56,14 @@
   content: '';
   mask: url('simple-icons/icons/mapbox.svg');
 }
+
+/* Marks the point that Enter presses. */
+.maplibregl-map:has(.maplibregl-canvas:focus-visible)::after {
+  border: 2px solid #fff;
+  border-radius: 50%;
+  box-shadow: 0 0 0 2px #000;
+  content: '';
+  inset: calc(50% - 8px);
+  pointer-events: none;
+  position: absolute;
+}

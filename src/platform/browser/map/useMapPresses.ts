@@ -1,4 +1,4 @@
-import type { MapLibreMap, MapMouseEvent } from 'maplibre-gl';
+import type { MapLibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent } from 'react';
 
 import { fromGeoJsonPosition, type Coordinates } from '@domain/geo';
@@ -6,16 +6,20 @@ import { fromGeoJsonPosition, type Coordinates } from '@domain/geo';
 import type { MapPress, MapSource, MapViewProps } from '../../map';
 import { getPressableSources, HIT_RADIUS, toHits } from '../../shared/mapHits';
 import { toOverlayId } from './overlay';
-import { watchPresses } from './watchPresses';
+import { watchPresses, type PressEvent } from './watchPresses';
 
 export function useMapPresses(map: MapLibreMap | null, props: MapViewProps): void {
   const { isInteractive = true, onLongPress, onPress, sources } = props;
 
-  const handlePress = useEffectEvent((event: MapMouseEvent) => {
-    onPress?.({ coordinates: getCoordinates(event), hits: findHits(event, sources) });
+  const handlePress = useEffectEvent((event: PressEvent) => {
+    onPress?.({
+      coordinates: getCoordinates(event),
+      hits: findHits(event, sources),
+      viewPoint: event.point,
+    });
   });
-  const handleLongPress = useEffectEvent((event: MapMouseEvent) => {
-    onLongPress?.(getCoordinates(event));
+  const handleLongPress = useEffectEvent((event: PressEvent) => {
+    onLongPress?.(getCoordinates(event), event.point);
   });
 
   useEffect(() => {
@@ -26,7 +30,7 @@ export function useMapPresses(map: MapLibreMap | null, props: MapViewProps): voi
   }, [isInteractive, map]);
 }
 
-function findHits({ point, target: map }: MapMouseEvent, sources: MapSource[]): MapPress['hits'] {
+function findHits({ point, target: map }: PressEvent, sources: MapSource[]): MapPress['hits'] {
   return getPressableSources(sources).flatMap((source) => {
     const features = map.queryRenderedFeatures(
       [
@@ -39,6 +43,6 @@ function findHits({ point, target: map }: MapMouseEvent, sources: MapSource[]): 
   });
 }
 
-function getCoordinates({ lngLat }: MapMouseEvent): Coordinates {
+function getCoordinates({ lngLat }: PressEvent): Coordinates {
   return fromGeoJsonPosition(lngLat.wrap().toArray());
 }

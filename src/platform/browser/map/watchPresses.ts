@@ -2,9 +2,11 @@ import type { MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 
 import type { Unsubscribe } from '../../types';
 
+export type PressEvent = Pick<MapMouseEvent, 'lngLat' | 'point' | 'target'>;
+
 interface PressHandlers {
-  onLongPress: (event: MapMouseEvent) => void;
-  onPress: (event: MapMouseEvent) => void;
+  onLongPress: (event: PressEvent) => void;
+  onPress: (event: PressEvent) => void;
 }
 
 const LONG_PRESS_MS = 500;
@@ -32,7 +34,14 @@ export function watchPresses(
       onLongPress(event);
     }
   };
+  const pressCenterOnEnter = ({ key }: KeyboardEvent): void => {
+    if (key === 'Enter') {
+      const lngLat = map.getCenter();
+      onPress({ lngLat, point: map.project(lngLat), target: map });
+    }
+  };
 
+  canvas.addEventListener('keydown', pressCenterOnEnter);
   canvas.addEventListener('pointerdown', startGesture);
   const subscriptions = [
     // MapLibre fires `contextmenu` for a right click and a held finger, but not a held button.
@@ -53,6 +62,7 @@ export function watchPresses(
 
   return () => {
     cancelHold();
+    canvas.removeEventListener('keydown', pressCenterOnEnter);
     canvas.removeEventListener('pointerdown', startGesture);
     for (const subscription of subscriptions) {
       subscription.unsubscribe();

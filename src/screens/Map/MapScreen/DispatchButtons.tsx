@@ -7,16 +7,14 @@ import { SPACING } from '@/assets/theme/metrics';
 import { Button } from '@/components/atoms/Button';
 import type { MapTools } from '@/hooks/map/useMapTools';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 
 import { ToolsMenu } from '../tools/ToolsMenu';
 
-type Props = { tools: MapTools };
+type Props = { hasToolbar: boolean; tools: MapTools };
 
-export function DispatchButtons({ tools }: Props): ReactElement {
+export function DispatchButtons({ hasToolbar, tools }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isWide = useIsWideWindow();
 
   return (
     <View style={styles.row}>
@@ -25,7 +23,7 @@ export function DispatchButtons({ tools }: Props): ReactElement {
         label={t('map.newOperation')}
         onPress={() => navigation.navigate('NewOperation')}
       />
-      {isWide ? (
+      {hasToolbar ? (
         <Button
           icon={Plus}
           label={t('map.newTask')}

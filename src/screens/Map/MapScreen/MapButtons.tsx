@@ -14,6 +14,10 @@ import { useAttentionItems } from '@/components/organisms/AttentionList/useAtten
 import { useOpenOperationCount } from '@/hooks/map/useActiveOperation';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRows } from '@/hooks/rows/useRows';
+import { useConsoleColumns } from '@/hooks/theme/useConsoleColumns';
+import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
+
+import { FollowButton } from './FollowButton';
 
 type Props = {
   /** Further buttons, at the foot of the column. */
@@ -47,10 +51,12 @@ export function MapButtons({ children, onOpenUnits, onRecenter }: Props): ReactE
   const unitCount = useRows('units').length;
   const operationCount = useOpenOperationCount();
   const itemCount = useAttentionItems().length;
+  const isWide = useIsWideWindow();
+  const { hasAttentionPanel } = useConsoleColumns();
 
   return (
     <View style={styles.column}>
-      {itemCount > 0 && (
+      {!hasAttentionPanel && itemCount > 0 && (
         <CountButton
           count={itemCount}
           icon={BellRing}
@@ -65,13 +71,17 @@ export function MapButtons({ children, onOpenUnits, onRecenter }: Props): ReactE
         onPress={onRecenter}
         variant="surface"
       />
-      <CountButton
-        count={unitCount}
-        icon={Users}
-        label={t('units.button', { unitCount })}
-        onPress={onOpenUnits}
-      />
-      {operationCount > 0 && (
+      {isWide ? (
+        <FollowButton />
+      ) : (
+        <CountButton
+          count={unitCount}
+          icon={Users}
+          label={t('units.button', { unitCount })}
+          onPress={onOpenUnits}
+        />
+      )}
+      {!isWide && operationCount > 0 && (
         <CountButton
           count={operationCount}
           icon={Siren}

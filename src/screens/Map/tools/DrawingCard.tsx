@@ -14,6 +14,7 @@ import { DiscardSheet } from '@/components/molecules/DiscardSheet';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useSubmitOnce } from '@/hooks/dispatch/useSubmitOnce';
 import { useCloseGuard } from '@/hooks/forms/useCloseGuard';
+import { useShortcut } from '@/hooks/keyboard/useShortcut';
 import type { FeatureDraft } from '@/hooks/map/featureDraft';
 import type { MapTools } from '@/hooks/map/useMapTools';
 import { useAndroidBack } from '@/hooks/navigation/useAndroidBack';
@@ -34,6 +35,7 @@ export function DrawingCard({ draft, tools }: Props): ReactElement {
   const title = editedFeature?.label ?? t(`mapTools.${kind}.newTitle`);
   const cancelDrawing = (): void => guard.requestExit(tools.closeDraft);
   useAndroidBack(cancelDrawing);
+  useShortcut('close', cancelDrawing);
 
   function getHint(): string {
     if (kind === 'marker') {

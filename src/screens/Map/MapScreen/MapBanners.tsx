@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
+import { ConnectionBanner } from '@/components/organisms/ConnectionBanner';
+import { HazardBanner } from '@/components/organisms/HazardBanner';
+import { SosBanner } from '@/components/organisms/SosBanner';
+import { useOpenSos } from '@/hooks/sos/useOpenSos';
+
+import { OperationBanner } from './OperationBanner';
+
+export function MapBanners(): ReactElement {
+  const { ownSos, receivedSos } = useOpenSos();
+  const hasOpenSos = ownSos !== undefined || receivedSos.length > 0;
+
+  return (
+    <View style={styles.banners}>
+      {hasOpenSos ? <SosBanner shape="rounded" /> : <OperationBanner />}
+      <HazardBanner shape="rounded" />
+      <ConnectionBanner shape="rounded" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: {
+    gap: SPACING.sm,
+    maxWidth: MAX_DIALOG_WIDTH - 2 * SPACING.lg,
+    pointerEvents: 'box-none',
+    width: '100%',
+  },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/assets/theme/metrics';
+import { UnitRow } from '@/components/organisms/UnitRow';
+import { useMapWorkspace } from '@/hooks/map/useMapWorkspace';
+import { useTheme } from '@/hooks/theme/useTheme';
+
+type Props = { memberId: string };
+
+export function SelectableUnitRow({ memberId }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { selectedUnit, selectUnit } = useMapWorkspace().selection;
+  const rowColors =
+    selectedUnit?.id === memberId
+      ? { backgroundColor: colors.card, borderColor: colors.accentMark }
+      : { borderColor: colors.page };
+
+  return (
+    <View style={[styles.row, rowColors]}>
+      <UnitRow memberId={memberId} onPress={() => selectUnit(memberId)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: RADIUS.control, borderWidth: 1, padding: SPACING.xs },
+});

@@ -1,0 +1,36 @@
+import type { desk as english } from '../en/desk';
+
+export const desk: typeof english = {
+  allOperations: 'Tüm operasyonlar',
+  anyStatus: 'Tüm durumlar',
+  anyTeam: 'Tüm ekipler',
+  clearFilters: 'Filtreleri temizle',
+  filterUnits: 'Birimleri filtrele',
+  mapKeysHint:
+    'Haritada ok tuşları kaydırır, + ve − ölçeği değiştirir, Enter ortadaki noktayı seçer. Siz yazarken kısayollar çalışmaz; Esc ile alandan çıkarsınız.',
+  moreOperations: '{{operationCount}} açık operasyon daha',
+  new: 'Yeni',
+  newMarkerHere: 'Buraya yeni işaret',
+  noMatch: 'Eşleşen birim yok',
+  noMatchHint: 'Aramayı veya filtreleri değiştirin.',
+  notLive: 'Canlı konum yok',
+  shortcuts: {
+    alert: 'Uyarı gönder',
+    close: 'Kapat veya geri dön',
+    follow: 'Seçili birimi takip et',
+    help: 'Klavye kısayolları',
+    marker: 'İşaret ekle',
+    newOperation: 'Yeni operasyon',
+    newTask: 'Yeni görev',
+    perimeter: 'Çevre hattı çiz',
+    recenter: 'Haritayı ortala',
+    search: 'Birim ara',
+    tabs: 'Sekme değiştir',
+  },
+  showOnMap: 'Haritada göster',
+  soundBlocked: 'Tarayıcı alarm seslerini engelliyor. Açmak için buraya tıklayın.',
+  status: 'Durum',
+  stopFollowing: 'Takibi bırak',
+  team: 'Ekip',
+  timeline: 'Zaman çizelgesi · {{title}}',
+};
