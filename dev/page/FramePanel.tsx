@@ -11,7 +11,7 @@ import { TestLogins } from './TestLogins';
 type Props = FrameControlProps & { isDisabled: boolean; joinCode: string; port: number };
 
 const DEVICES = {
-  desk: { minHeight: 600, minWidth: 1220, title: 'Command center' },
+  desk: { minHeight: 600, minWidth: 1240, title: 'Command center' },
   phone: { minHeight: 700, minWidth: 360, title: 'Field phone' },
 };
 

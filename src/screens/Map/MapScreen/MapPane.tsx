@@ -114,7 +114,7 @@ export function MapPane(): ReactElement {
         style={styles.topPanel}
       >
         {!isWide && <MapBanners />}
-        {hasToolbar && <Toolbar tools={tools} />}
+        {hasToolbar && <Toolbar mapWidth={size.width} tools={tools} />}
         {isWide && <SoundBlockedBanner />}
       </View>
       <MapButtons onOpenUnits={() => setIsUnitListOpen(true)} onRecenter={showAction}>

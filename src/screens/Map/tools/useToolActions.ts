@@ -15,6 +15,7 @@ export interface ToolAction {
   /** Shown in the menu, but not in the toolbar. */
   hint: string;
   icon: LucideIcon;
+  isDrawingTool?: boolean;
   label: string;
   onPress: () => void;
 }
@@ -31,12 +32,14 @@ export function useToolActions({ startFeature }: MapTools): ToolAction[] {
     {
       hint: t('mapTools.actions.markerHint'),
       icon: MapPin,
+      isDrawingTool: true,
       label: t('mapTools.actions.marker'),
       onPress: () => startFeature('marker'),
     },
     {
       hint: t('mapTools.actions.perimeterHint'),
       icon: Pentagon,
+      isDrawingTool: true,
       label: t('mapTools.actions.perimeter'),
       onPress: () => startFeature('perimeter'),
     },
