@@ -1,5 +1,6 @@
 import type { ContactFrame } from './contact';
 import type { ErrorBody } from './errors';
+import type { EtaUpdate } from './etaFrames';
 import type { FixFrame } from './fixFrames';
 import type { Message, MessageInput } from './messages';
 import type { Push } from './pushes';
@@ -14,6 +15,8 @@ type RowEvents = {
 export interface ServerToClientEvents extends RowEvents {
   /** Paused and resumed together with `fix`. */
   contact: (frame: ContactFrame) => void;
+  /** Replaces `task:update` and `unit:change` for ETAs when more than a few change per second. */
+  eta: (updates: EtaUpdate[]) => void;
   fix: (frame: FixFrame) => void;
   /** Sent again on each connect until the session acks it. So is `push:withdraw`. */
   push: (push: Push, acknowledge: () => void) => void;

@@ -8,6 +8,7 @@ import { createErrorBody } from '@server/core/errorReplies';
 import { isChangeOf, type RowChange } from '@server/core/events';
 import { authorizeCaller, hashToken, parseBearerToken, renewSession } from '@server/core/sessions';
 
+import { EtaBroadcast } from './etaBroadcast';
 import { startFixBroadcast } from './fixBroadcast';
 import { refreshMemberRooms, refreshSocketRooms } from './roomMembership';
 import { broadcastRow } from './rowBroadcast';
@@ -93,13 +94,16 @@ export function createSocketServer(httpServer: HttpServer, services: Services): 
     });
   });
 
+  const etaBroadcast = new EtaBroadcast(io, services.clock);
   services.events.on('rowChanged', (change) => {
     // Rooms first: a suspended member must not receive what the same commit changes next.
     const memberId = findAffectedMemberId(change);
     if (memberId !== null) {
       refreshMemberRooms(services, io, memberId);
     }
-    broadcastRow(io, services.collections, change);
+    if (!etaBroadcast.tryDeferChange(change)) {
+      broadcastRow(io, services.collections, change);
+    }
   });
   services.events.on('sessionEnded', (sessionId) => {
     io.in(rooms.forSession(sessionId)).disconnectSockets(true);

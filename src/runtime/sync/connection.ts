@@ -26,6 +26,7 @@ function applyRowEvents({ socket, store }: SessionContext): void {
       store.dispatch(cacheActions.rowsReceived({ [name]: [row] }));
     });
   }
+  socket.on('eta', (updates) => store.dispatch(cacheActions.etasReceived(updates)));
 }
 
 /** A member who is no longer active loses the cache at once, even if no request succeeds afterwards. */

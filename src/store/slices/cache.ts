@@ -1,11 +1,13 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import type { EtaUpdate } from '@domain/etaFrames';
 import type { Timestamp } from '@domain/fields';
 import type { Member } from '@domain/members';
 import { COLLECTION_NAMES, type RowBatch, type SyncPage } from '@domain/sync';
 import type { RowTables } from '@/types/rows';
 
 import { fillMissingKeys } from '../fillMissingKeys';
+import { mergeEtas } from '../mergeEtas';
 import { countRows, createEmptyTables, listRowsAfterSeq, mergeRows } from '../mergeRows';
 import { sessionActions } from './session';
 
@@ -34,6 +36,7 @@ const EMPTY_REPLICA: Replica = {
 };
 
 export const cacheActions = {
+  etasReceived: createAction<EtaUpdate[]>('cache/etasReceived'),
   /** The socket was alive at this time, so every earlier event has been applied. */
   heartbeatRecorded: createAction<Timestamp>('cache/heartbeatRecorded'),
   /** Drops all organization data and keeps only the member's own row. */
@@ -64,6 +67,9 @@ function reduceReplica(replica: Replica, action: UnknownAction): Replica {
   if (cacheActions.rowsReceived.match(action)) {
     const rows = mergeRows(replica.rows, action.payload);
     return rows === replica.rows ? replica : { ...replica, rows };
+  }
+  if (cacheActions.etasReceived.match(action)) {
+    return { ...replica, rows: mergeEtas(replica.rows, action.payload) };
   }
   if (cacheActions.syncPageReceived.match(action)) {
     return applySyncPage(replica, action.payload);
