@@ -10,6 +10,7 @@ import { authFeature } from './auth';
 import { backupRequestsCollection, backupRequestsFeature } from './backupRequests';
 import { engagementsCollection, engagementsFeature } from './engagements';
 import { etaFeature } from './eta';
+import { exportsFeature } from './exports';
 import type { Feature } from './feature';
 import { fixesFeature } from './fixes';
 import { hazardEntriesCollection, hazardsFeature } from './hazards';
@@ -47,6 +48,7 @@ export const FEATURES: readonly Feature[] = [
   backupRequestsFeature,
   engagementsFeature,
   etaFeature,
+  exportsFeature,
   hazardsFeature,
   mapFeaturesFeature,
   membersFeature,

@@ -12,6 +12,7 @@ import { discard } from './discard';
 import { dispatch } from './dispatch';
 import { duty } from './duty';
 import { errors } from './errors';
+import { exportFiles } from './exportFiles';
 import { formats } from './formats';
 import { hazards } from './hazards';
 import { labels } from './labels';
@@ -61,6 +62,7 @@ export const en = {
   dispatch,
   duty,
   errors,
+  exportFiles,
   formats,
   hazards,
   labels,

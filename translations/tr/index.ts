@@ -13,6 +13,7 @@ import { discard } from './discard';
 import { dispatch } from './dispatch';
 import { duty } from './duty';
 import { errors } from './errors';
+import { exportFiles } from './exportFiles';
 import { formats } from './formats';
 import { hazards } from './hazards';
 import { labels } from './labels';
@@ -62,6 +63,7 @@ export const tr: typeof en = {
   dispatch,
   duty,
   errors,
+  exportFiles,
   formats,
   hazards,
   labels,

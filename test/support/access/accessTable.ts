@@ -72,6 +72,7 @@ export const ACCESS_TABLE: [request: string, policy: Policy, body?: unknown][] =
   ['POST /operations', expectCreated(DISPATCHERS), { ...OPERATION, member_ids: ['{owner}'] }],
   ['PATCH /operations/{operation}', DISPATCHERS, { priority: 2 }],
   ['POST /operations/{operation}/recipients', DISPATCHERS, { member_ids: ['{colleague}'] }],
+  ['GET /operations/{operation}/export?format=csv', DISPATCHERS],
   ['POST /operations/{operation}/close', DISPATCHERS],
   ['POST /operations/{operation}/evacuate', expectCreated(DISPATCHERS), { id }],
 

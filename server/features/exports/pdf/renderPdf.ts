@@ -1,0 +1,99 @@
+import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
+
+import { createLocalization } from '../localization';
+import type { ExportData } from '../types';
+import { buildFieldReportsSection } from './fieldReports';
+import { collapseWhitespace, PAGE_MARGIN, PRINT_COLORS, STYLES } from './layout';
+import {
+  buildPeopleSection,
+  buildSummarySection,
+  buildTasksSection,
+  buildTimelineSection,
+  type PdfContext,
+} from './sections';
+
+/** Roboto covers Latin, Greek and Cyrillic. Any other character prints as an empty box. */
+const FONT_FILES = {
+  bold: require.resolve('pdfmake/fonts/Roboto/Roboto-Medium.ttf'),
+  normal: require.resolve('pdfmake/fonts/Roboto/Roboto-Regular.ttf'),
+};
+const FOOTER_HEIGHT = 56;
+const SIGNATURE_LINE = '_'.repeat(36);
+
+async function printDocument(definition: TDocumentDefinitions): Promise<Buffer> {
+  // Only this format needs pdfmake, and tsx cannot `require` its ESM-only dependencies.
+  const { default: pdfmake } = await import('pdfmake');
+  pdfmake.setFonts({ Roboto: FONT_FILES });
+  pdfmake.setUrlAccessPolicy(() => false);
+  pdfmake.setLocalAccessPolicy((filePath) => Object.values(FONT_FILES).includes(filePath));
+  return pdfmake.createPdf(definition).getBuffer();
+}
+
+function buildTitle({ operation, organizationName, t, timeZone }: PdfContext): Content {
+  return [
+    {
+      bold: true,
+      color: PRINT_COLORS.accent,
+      fontSize: 11,
+      text: `${collapseWhitespace(organizationName)} · ${t('exportFiles.pdf.title')}`,
+    },
+    { style: 'title', text: collapseWhitespace(operation.title) },
+    { style: 'caption', text: t('exportFiles.pdf.timeZone', { timeZone }) },
+  ];
+}
+
+function buildSignature({
+  exportedAt,
+  exportedBy,
+  formatDateTime,
+  getMemberName,
+  t,
+}: PdfContext): Content {
+  return {
+    columns: [
+      t('exportFiles.pdf.preparedBy', {
+        name: getMemberName(exportedBy),
+        time: formatDateTime(exportedAt),
+      }),
+      { alignment: 'right', text: `${t('exportFiles.pdf.signature')} ${SIGNATURE_LINE}` },
+    ],
+    marginTop: 32,
+  };
+}
+
+function buildFooter({ operation, t }: PdfContext, number: number, total: number): Content {
+  return {
+    columns: [
+      { text: collapseWhitespace(operation.title), width: '80%' },
+      { alignment: 'right', text: t('exportFiles.pdf.page', { number, total }), width: '20%' },
+    ],
+    margin: [PAGE_MARGIN, 16, PAGE_MARGIN, 0],
+    style: 'caption',
+  };
+}
+
+export async function renderPdf(data: ExportData): Promise<Buffer> {
+  const members = data.members.map(({ full_name, id }) => ({
+    full_name: collapseWhitespace(full_name),
+    id,
+  }));
+  const context = { ...data, ...createLocalization({ ...data, members }) };
+  return printDocument({
+    content: [
+      buildTitle(context),
+      buildSummarySection(context),
+      buildPeopleSection(context),
+      buildTasksSection(context),
+      buildTimelineSection(context),
+      await buildFieldReportsSection(context),
+      buildSignature(context),
+    ],
+    defaultStyle: { color: PRINT_COLORS.text, fontSize: 9, lineHeight: 1.15 },
+    footer: (pageNumber, pageCount) => buildFooter(context, pageNumber, pageCount),
+    info: { author: data.organizationName, creator: 'Kerteriz', title: data.operation.title },
+    language: data.locale,
+    pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, FOOTER_HEIGHT],
+    pageSize: 'A4',
+    styles: STYLES,
+  });
+}
