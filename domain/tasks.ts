@@ -20,8 +20,11 @@ export const TASK_PROGRESSION = [
   'completed',
 ] as const;
 export const TASK_STATUSES = [...TASK_PROGRESSION, 'declined', 'cancelled'] as const;
+/** What a dispatcher may record for the assignee. Acceptance is consent, so it is not among them. */
+const RADIO_STATUSES = ['en_route', 'on_scene', 'completed'] as const;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 
+export type RadioStatus = (typeof RADIO_STATUSES)[number];
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 
 export interface Task extends EtaFields, IncidentDetails, SyncedRow {
@@ -30,15 +33,19 @@ export interface Task extends EtaFields, IncidentDetails, SyncedRow {
   /** The task that requested this one as backup. */
   backup_of: null | string;
   backup_request_id: null | string;
+  /** The dispatcher who entered that status by radio, as in the other `_recorded_by` columns. */
+  completed_recorded_by: null | string;
   created_at: Timestamp;
   created_by: string;
   description: string;
   /** When a dispatcher chose not to reassign this declined task. */
   dismissed_at: null | Timestamp;
   en_route_at: null | Timestamp;
+  en_route_recorded_by: null | string;
   /** When the task was completed, declined or cancelled. */
   finished_at: null | Timestamp;
   on_scene_at: null | Timestamp;
+  on_scene_recorded_by: null | string;
   operation_id: null | string;
   /** The task that this one replaces. */
   reassigned_from: null | string;
@@ -103,6 +110,18 @@ export function isFinalStatus(status: TaskStatus): boolean {
 /** True while the assignee is heading for the target, which is when a task has an ETA. */
 export function isTravelStatus(status: TaskStatus): boolean {
   return status === 'accepted' || status === 'en_route';
+}
+
+/** The statuses that a dispatcher can still record for the assignee. */
+export function listRadioStatuses(task: Task): RadioStatus[] {
+  return RADIO_STATUSES.filter(
+    (status) => !task.sos_id && findStatusChangeError(task, status, task.updated_at) === null,
+  );
+}
+
+export function getRadioRecorderId(task: Task, status: TaskStatus): null | string {
+  const radioStatus = RADIO_STATUSES.find((candidate) => candidate === status);
+  return radioStatus ? task[`${radioStatus}_recorded_by`] : null;
 }
 
 export function canReassignTask(task: Pick<Task, 'sos_id' | 'status'>): boolean {

@@ -28,6 +28,8 @@ import { MessagesBadge } from '@/screens/Messages/MessagesBadge';
 import { MessagesScreen } from '@/screens/Messages/MessagesScreen';
 import { OperationScreen } from '@/screens/Operations/OperationScreen';
 import { OperationsScreen } from '@/screens/Operations/OperationsScreen';
+import { RecordScreen } from '@/screens/Operations/RecordScreen';
+import { ReplayScreen } from '@/screens/Operations/ReplayScreen';
 import { HomeViewScreen } from '@/screens/Organization/HomeViewScreen';
 import { OrganizationScreen } from '@/screens/Organization/OrganizationScreen';
 import { TimeZoneScreen } from '@/screens/Organization/TimeZoneScreen';
@@ -91,6 +93,8 @@ export const DETAIL_SCREENS: ScreenEntry[] = [
   { component: TaskScreen, name: 'Task', path: 'task/:taskId' },
   { component: OperationsScreen, name: 'Operations', path: 'operations' },
   { component: OperationScreen, name: 'Operation', path: 'operation/:operationId' },
+  { component: RecordScreen, name: 'Record', path: 'operation/:operationId/record' },
+  { component: ReplayScreen, name: 'Replay', path: 'operation/:operationId/replay' },
   { component: NewOperationScreen, name: 'NewOperation', path: 'new-operation' },
   { component: EditOperationScreen, name: 'EditOperation', path: 'operation/:operationId/edit' },
   {

@@ -30,7 +30,9 @@ export type ScreenParams = {
   Privacy: undefined;
   Readiness: undefined;
   ReassignTask: { taskId: string };
+  Record: { operationId: string };
   Register: { code?: string; server?: string } | undefined;
+  Replay: { operationId: string };
   Report: { reportId: string };
   Reports: undefined;
   RequestBackup: { taskId: string };

@@ -31,6 +31,8 @@ import { privacy } from './privacy';
 import { pushes } from './pushes';
 import { readiness } from './readiness';
 import { recipients } from './recipients';
+import { record } from './record';
+import { replay } from './replay';
 import { reports } from './reports';
 import { rollCalls } from './rollCalls';
 import { settings } from './settings';
@@ -81,6 +83,8 @@ export const en = {
   pushes,
   readiness,
   recipients,
+  record,
+  replay,
   reports,
   rollCalls,
   settings,

@@ -25,6 +25,11 @@ export const taskDetail = {
     unknown: 'No ETA yet',
   },
   operation: 'Operation',
+  radio: {
+    action: 'Record status by radio',
+    hint: 'Choose the status that you heard. The timeline will show that you entered it. This cannot be undone.',
+    status: 'Status',
+  },
   reassign: 'Reassign',
   reassignedFrom: 'Reassigned from',
   reassignedTo: 'Reassigned to',

@@ -32,6 +32,8 @@ import { privacy } from './privacy';
 import { pushes } from './pushes';
 import { readiness } from './readiness';
 import { recipients } from './recipients';
+import { record } from './record';
+import { replay } from './replay';
 import { reports } from './reports';
 import { rollCalls } from './rollCalls';
 import { settings } from './settings';
@@ -82,6 +84,8 @@ export const tr: typeof en = {
   pushes,
   readiness,
   recipients,
+  record,
+  replay,
   reports,
   rollCalls,
   settings,

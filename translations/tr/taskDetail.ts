@@ -27,6 +27,11 @@ export const taskDetail: typeof english = {
     unknown: 'Henüz tahmini varış yok',
   },
   operation: 'Operasyon',
+  radio: {
+    action: 'Telsizle gelen durumu kaydet',
+    hint: 'Duyduğunuz durumu seçin. Kaydı sizin girdiğiniz görünecek. Bu işlem geri alınamaz.',
+    status: 'Durum',
+  },
   reassign: 'Yeniden ata',
   reassignedFrom: 'Önceki görevli',
   reassignedTo: 'Yeni görevli',

@@ -15,10 +15,12 @@ import type { Caller } from '@server/db/unscoped';
 import { endEngagements, listOpenEngagements } from '../engagements/endings';
 
 function requireStatusPermission(caller: Caller, task: Task, status: StatusChange['status']): void {
-  if (status === 'cancelled') {
+  const isAssignee = task.assignee_id === caller.id;
+  if (status === 'cancelled' || !isAssignee) {
     requireRole(caller, 'dispatcher');
-  } else if (task.assignee_id !== caller.id) {
-    throw new ApiError('forbidden', `Only the assignee can set status ${status}`);
+  }
+  if (status !== 'cancelled' && !isAssignee && task.sos_id !== null) {
+    throw new ApiError('forbidden', `Only the assignee can set status ${status} on an SOS task`);
   }
 }
 
@@ -40,6 +42,9 @@ export function changeTaskStatus(
     throw new ApiError(errorCode, message, 'status');
   }
 
+  if (status !== 'cancelled' && task.assignee_id !== context.caller.id) {
+    updateRow(context, 'tasks', id, { [`${status}_recorded_by`]: context.caller.id });
+  }
   if (status === 'completed' || status === 'cancelled') {
     // Only the assignee can backdate the end of their consent, which deletes the later fixes.
     const endedAt = task.assignee_id === context.caller.id ? changedAt : context.now;

@@ -81,7 +81,7 @@ export const ACCESS_TABLE: [request: string, policy: Policy, body?: unknown][] =
   ['GET /tasks/{task}/route', OWNER_AND_DISPATCHERS],
   ['POST /tasks', expectCreated(DISPATCHERS), { ...OPERATION, assignee_id: '{owner}' }],
   ['PATCH /tasks/{task}', DISPATCHERS, { priority: 2 }],
-  ['POST /tasks/{task}/status', OWNER, { status: 'en_route' }],
+  ['POST /tasks/{task}/status', OWNER_AND_DISPATCHERS, { status: 'en_route' }],
   ['POST /tasks/{task}/status', { ...DISPATCHERS, colleague: 404 }, { status: 'cancelled' }],
   ['POST /tasks/{task}/reassign', expectCreated(DISPATCHERS), { assignee_id: '{colleague}', id }],
   ['POST /tasks/{declinedTask}/dismiss', DISPATCHERS],

@@ -15,7 +15,7 @@ import { createLabelPaint, createPointFeature } from './pointFeatures';
 
 export const UNITS_SOURCE_ID = 'units';
 
-function createLayers(colors: ThemeColors): MapLayer[] {
+export function createUnitLayers(colors: ThemeColors): MapLayer[] {
   return [
     {
       // Outlines the white ring on a light map.
@@ -59,7 +59,7 @@ export function useUnitsSource(units: readonly Unit[]): MapSource {
   const members = useRowTable('members');
   const teams = useRowTable('teams');
   const nowMs = useNow(SECOND_MS);
-  const layers = useMemo(() => createLayers(colors), [colors]);
+  const layers = useMemo(() => createUnitLayers(colors), [colors]);
   // A string compares by value, so a clock tick rebuilds the source only if a unit became stale.
   const joinedStaleIds = units
     .filter((unit) => getPositionState(unit, nowMs) === 'stale')

@@ -18,6 +18,7 @@ import { ChannelLink } from './ChannelLink';
 import { CloseAction } from './CloseAction';
 import { LeaveAction } from './LeaveAction';
 import { OperationSummary } from './OperationSummary';
+import { RecordLink } from './RecordLink';
 import { SafetyActions } from './SafetyActions';
 
 function OperationDetail({ operation }: { operation: Operation }): ReactElement {
@@ -73,6 +74,7 @@ function OperationDetail({ operation }: { operation: Operation }): ReactElement 
             {canDispatch && <SafetyActions operation={operation} />}
             <OperationSummary operation={operation} />
             <ChannelLink operation={operation} />
+            <RecordLink operationId={operation.id} />
             <LeaveAction operation={operation} />
             {canDispatch && <CloseAction operation={operation} />}
           </View>

@@ -16,6 +16,7 @@ import { AssigneeActions } from './AssigneeActions';
 import { DetailsCard } from './DetailsCard';
 import { DispatcherActions } from './DispatcherActions';
 import { LeaveButton } from './LeaveButton';
+import { RadioStatusButton } from './RadioStatusButton';
 import { SummaryCard } from './SummaryCard';
 import { Timeline } from './Timeline';
 
@@ -50,6 +51,7 @@ export function TaskDetail({ task }: Props): ReactElement {
       <MiniMap target={getTarget(task)} task={task} />
       {!isFinalStatus(task.status) && <NavigateButton target={getTarget(task)} />}
       <SummaryCard task={task} />
+      {isDispatcher && !isAssignee && <RadioStatusButton task={task} />}
       <DetailsCard task={task} />
       <Timeline task={task} />
       {canAdvance && dispatcherActions}

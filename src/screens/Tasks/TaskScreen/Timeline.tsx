@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Task } from '@domain/tasks';
+import { getRadioRecorderId, type Task } from '@domain/tasks';
 import { Card } from '@/components/atoms/Card';
 import { useReceiptHistory } from '@/hooks/engagements/useReceiptHistory';
 import { useTaskEngagement } from '@/hooks/engagements/useTaskEngagement';
+import { useRowTable } from '@/hooks/rows/useRows';
 import { useHasRole } from '@/hooks/session/useCurrentMember';
 import { useReplacementTask } from '@/hooks/tasks/useReplacementTask';
 
@@ -20,6 +21,7 @@ export function Timeline({ task }: Props): ReactElement {
   const engagement = useTaskEngagement(task);
   const receiptHistory = useReceiptHistory(engagement);
   const replacement = useReplacementTask(task.id);
+  const members = useRowTable('members');
   const endReason = engagement?.end_reason;
   const abortReason =
     endReason && endReason !== 'task_completed'
@@ -29,6 +31,12 @@ export function Timeline({ task }: Props): ReactElement {
   function getStepNote({ state, status }: TimelineStep): null | string {
     if (status === 'offered') {
       return receiptHistory.join('\n');
+    }
+    const recorderId = getRadioRecorderId(task, status);
+    if (recorderId) {
+      const recorder = members[recorderId];
+      const actor = recorder?.deleted_at === null ? recorder.full_name : t('common.formerMember');
+      return t('timeline.byRadio', { actor });
     }
     return state === 'aborted' ? abortReason : null;
   }
