@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
+import { ExportActions } from '@/components/organisms/ExportActions';
 import { OperationTimeline } from '@/components/organisms/OperationTimeline';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -15,22 +16,25 @@ export function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { operationId } = route.params;
-  const header = (
-    <>
-      <Button
-        icon={Play}
-        label={t('replay.open')}
-        onPress={() => navigation.navigate('Replay', { operationId })}
-      />
-      <UnitTimesSection operationId={operationId} />
-    </>
-  );
 
   return (
     <RecordGate operationId={operationId} title={t('record.title')}>
       {(operation) => (
         <AppScreen scrollable={false} subtitle={operation.title} title={t('record.title')}>
-          <OperationTimeline header={header} operationId={operationId} />
+          <OperationTimeline
+            header={
+              <>
+                <Button
+                  icon={Play}
+                  label={t('replay.open')}
+                  onPress={() => navigation.navigate('Replay', { operationId })}
+                />
+                <UnitTimesSection operationId={operationId} />
+                <ExportActions operation={operation} />
+              </>
+            }
+            operationId={operationId}
+          />
         </AppScreen>
       )}
     </RecordGate>
