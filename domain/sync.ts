@@ -5,6 +5,7 @@ import type { BackupRequest } from './backupRequests';
 import type { Engagement } from './engagements';
 import type { Timestamp } from './fields';
 import type { HazardEntry } from './hazards';
+import type { Layer } from './layers';
 import type { MapFeature } from './mapFeatures';
 import type { Member } from './members';
 import type { Channel, Message, ReadMarker } from './messages';
@@ -27,6 +28,7 @@ export interface RowByCollection {
   engagements: Engagement;
   features: MapFeature;
   hazard_entries: HazardEntry;
+  layers: Layer;
   members: Member;
   messages: Message;
   operations: Operation;
@@ -53,6 +55,7 @@ export const EVENT_BY_COLLECTION = {
   engagements: 'engagement:change',
   features: 'feature:change',
   hazard_entries: 'hazard:change',
+  layers: 'layer:change',
   members: 'member:change',
   messages: 'message:new',
   operations: 'operation:change',

@@ -6,6 +6,7 @@ import type { DemoAccount } from './accounts';
 import { ALERT_EVENTS } from './alerts';
 import { BACKUP_REQUEST_EVENTS } from './backupRequests';
 import { seedBrigade } from './brigade';
+import { LAYER_EVENTS } from './layers';
 import { MAP_FEATURE_EVENTS } from './mapFeatures';
 import { MESSAGE_EVENTS } from './messages';
 import { REPORT_EVENTS } from './reports';
@@ -16,6 +17,7 @@ import { WAREHOUSE_FIRE_EVENTS } from './warehouseFire';
 
 /** One entry for each topic's file. */
 const SEED_EVENTS = [
+  ...LAYER_EVENTS,
   ...MAP_FEATURE_EVENTS,
   ...MESSAGE_EVENTS,
   ...ALERT_EVENTS,

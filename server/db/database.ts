@@ -7,7 +7,7 @@ import { applyMigrations } from './migrate';
 // The production build copies the SQL files next to the bundle.
 export const MIGRATIONS_DIRECTORY = path.join(__dirname, 'migrations');
 
-export type SqlValue = null | number | string;
+export type SqlValue = Buffer | null | number | string;
 export type SqlParameters = Record<string, SqlValue> | SqlValue;
 
 /**

@@ -14,6 +14,7 @@ import { exportsFeature } from './exports';
 import type { Feature } from './feature';
 import { fixesFeature } from './fixes';
 import { hazardEntriesCollection, hazardsFeature } from './hazards';
+import { layersCollection, layersFeature } from './layers';
 import { featuresCollection, mapFeaturesFeature } from './mapFeatures';
 import { membersCollection, membersFeature } from './members';
 import {
@@ -50,6 +51,7 @@ export const FEATURES: readonly Feature[] = [
   etaFeature,
   exportsFeature,
   hazardsFeature,
+  layersFeature,
   mapFeaturesFeature,
   membersFeature,
   messagesFeature,
@@ -78,6 +80,7 @@ export const COLLECTIONS: CollectionRegistry = {
   engagements: engagementsCollection,
   features: featuresCollection,
   hazard_entries: hazardEntriesCollection,
+  layers: layersCollection,
   members: membersCollection,
   messages: messagesCollection,
   operations: operationsCollection,

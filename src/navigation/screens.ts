@@ -20,6 +20,7 @@ import { NewAlertScreen } from '@/screens/Dispatch/NewAlertScreen';
 import { NewOperationScreen } from '@/screens/Dispatch/NewOperationScreen';
 import { NewTaskScreen } from '@/screens/Dispatch/NewTaskScreen';
 import { ReassignTaskScreen } from '@/screens/Dispatch/ReassignTaskScreen';
+import { LayersScreen } from '@/screens/Layers/LayersScreen';
 import { MapScreen } from '@/screens/Map/MapScreen';
 import { MemberScreen } from '@/screens/Members/MemberScreen';
 import { MembersScreen } from '@/screens/Members/MembersScreen';
@@ -133,6 +134,7 @@ export const DETAIL_SCREENS: ScreenEntry[] = [
   { component: AccountScreen, name: 'Account', path: 'account' },
   { component: PrivacyScreen, name: 'Privacy', path: 'privacy' },
   { component: ReadinessScreen, name: 'Readiness', path: 'readiness' },
+  { component: LayersScreen, name: 'Layers', path: 'layers' },
   { component: OfflineMapsScreen, name: 'OfflineMaps', path: 'offline-maps' },
   { component: UnsentItemsScreen, name: 'UnsentItems', path: 'unsent' },
 ];

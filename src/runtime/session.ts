@@ -5,9 +5,11 @@ import { RequestError, toRequestError } from '@/data/requestError';
 import type { PhotoSource } from '@/platform/photos';
 import { createSocket } from '@/sockets/createSocket';
 import { subscribeToTimeline } from '@/sockets/timelineChanges';
+import { selectRows } from '@/store/selectors/rows';
 
 import { startDeviceReports } from './deviceReports';
 import { HazardMonitor } from './hazardMonitor';
+import { deleteCachedLayers } from './layerCache';
 import { Outbox } from './outbox/outbox';
 import { OfferReceipts } from './pushes/offerReceipts';
 import type { PushInbox } from './pushes/pushInbox';
@@ -109,6 +111,11 @@ export async function startSession({
   uploadReadMarkers(context);
   syncOnNewChannel(context, synchronizer);
   startConnection(context, synchronizer);
+  // Frees the space of deleted layers. If this fails, the next start repeats it.
+  deleteCachedLayers(
+    options.platform.storage,
+    selectRows(options.store.getState(), 'layers'),
+  ).catch(() => undefined);
 
   const loadRemotePhoto = (path: string): Promise<PhotoSource> =>
     options.platform.photos.loadRemoteSource({

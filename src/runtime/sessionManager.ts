@@ -12,6 +12,7 @@ import { selectCurrentMember } from '@/store/selectors/rows';
 import { cacheActions } from '@/store/slices/cache';
 import { sessionActions } from '@/store/slices/session';
 
+import { deleteCachedLayers } from './layerCache';
 import { startSession, type Session } from './session';
 
 /** Starts, restores and ends the device's one session. */
@@ -94,7 +95,11 @@ export class SessionManager {
     this.current?.session.stop();
     this.current = null;
     this.store.dispatch(sessionActions.ended(phase));
-    await Promise.all([this.platform.secrets.deleteToken(), this.store.flushState()]);
+    await Promise.all([
+      this.platform.secrets.deleteToken(),
+      this.store.flushState(),
+      deleteCachedLayers(this.platform.storage),
+    ]);
   }
 
   private async openSession(serverUrl: string, memberId: string, token: string): Promise<void> {

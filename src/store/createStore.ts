@@ -14,6 +14,7 @@ import { fillMissingKeys } from './fillMissingKeys';
 import { cacheReducer, restoreCache } from './slices/cache';
 import { deviceStatusReducer } from './slices/deviceStatus';
 import { hazardsReducer } from './slices/hazards';
+import { layersReducer } from './slices/layers';
 import { liveContactsReducer } from './slices/liveContacts';
 import { livePositionsReducer } from './slices/livePositions';
 import { messagingReducer } from './slices/messaging';
@@ -32,6 +33,7 @@ const reducers = {
   cache: cacheReducer,
   deviceStatus: deviceStatusReducer,
   hazards: hazardsReducer,
+  layers: layersReducer,
   liveContacts: liveContactsReducer,
   livePositions: livePositionsReducer,
   messaging: messagingReducer,
@@ -84,6 +86,7 @@ export function createStore(storage: KeyValueStorage): AppStore {
       writeFailHandler: () => void deleteStoredCache(),
     }),
     hazards: persistSlice('hazards', hazardsReducer),
+    layers: persistSlice('layers', layersReducer),
     messaging: persistSlice('messaging', messagingReducer),
     preferences: persistSlice('preferences', preferencesReducer),
     session: persistSlice('session', sessionReducer, { blacklist: ['phase'] }),

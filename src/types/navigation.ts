@@ -12,6 +12,7 @@ export type ScreenParams = {
   Evacuate: { operationId?: string } | undefined;
   ForgotPassword: { server?: string } | undefined;
   HomeView: undefined;
+  Layers: undefined;
   Map: undefined;
   Member: { memberId: string };
   Members: undefined;

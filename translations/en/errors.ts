@@ -11,6 +11,18 @@ export const errors = {
   invalid_input: 'Some details are not valid. Check them and try again.',
   invalid_photo: 'A photo is damaged or missing.',
   last_admin: 'The organization needs an admin. Make someone else an admin first.',
+  layer_duplicate_columns:
+    'The file has more than one latitude or longitude column. Keep one of each.',
+  layer_empty: 'The file has no points, lines or areas that can be shown.',
+  layer_malformed: 'The file is damaged, or is not the kind that its name says. Export it again.',
+  layer_missing_columns:
+    'No coordinate columns were found. Head them “lat” and “lng”, or “latitude” and “longitude”.',
+  layer_not_utf8:
+    'The file is not saved as UTF-8, so its letters would be garbled. Save it again as UTF-8; in Excel, choose “CSV UTF-8”.',
+  layer_too_many_features: 'The file has more than 50,000 shapes. Split it into smaller files.',
+  layer_unsupported_crs:
+    'The file uses another coordinate system. Export it in WGS 84 (EPSG:4326).',
+  layer_unsupported_format: 'Choose a GPX, KML, KMZ, GeoJSON or CSV file.',
   mail_unavailable:
     'The server cannot send email right now. Try again later, or contact your admin.',
   tls_required: 'This connection is not encrypted. Use the address that starts with https://.',

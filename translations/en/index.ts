@@ -16,6 +16,7 @@ import { exportFiles } from './exportFiles';
 import { formats } from './formats';
 import { hazards } from './hazards';
 import { labels } from './labels';
+import { layers } from './layers';
 import { map } from './map';
 import { mapAttribution } from './mapAttribution';
 import { mapTools } from './mapTools';
@@ -68,6 +69,7 @@ export const en = {
   formats,
   hazards,
   labels,
+  layers,
   map,
   mapAttribution,
   mapTools,

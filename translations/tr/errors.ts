@@ -11,6 +11,18 @@ export const errors: typeof english = {
   invalid_input: 'Bazı bilgiler geçersiz. Kontrol edip tekrar deneyin.',
   invalid_photo: 'Bir fotoğraf bozuk veya eksik.',
   last_admin: 'Kurumda en az bir yönetici olmalı. Önce başka birini yönetici yapın.',
+  layer_duplicate_columns:
+    'Dosyada birden fazla enlem veya boylam sütunu var. Her birinden yalnızca birini bırakın.',
+  layer_empty: 'Dosyada gösterilebilecek nokta, çizgi veya alan yok.',
+  layer_malformed: 'Dosya bozuk veya içeriği uzantısıyla uyuşmuyor. Yeniden dışa aktarın.',
+  layer_missing_columns:
+    'Koordinat sütunları bulunamadı. Sütun başlıklarını “enlem” ve “boylam” yapın.',
+  layer_not_utf8:
+    'Dosya UTF-8 olarak kaydedilmediği için harfleri bozuk görünür. UTF-8 olarak yeniden kaydedin; Excel’de “CSV UTF-8” türünü seçin.',
+  layer_too_many_features: 'Dosyada 50.000’den fazla şekil var. Daha küçük dosyalara bölün.',
+  layer_unsupported_crs:
+    'Dosya başka bir koordinat sistemi kullanıyor. WGS 84 (EPSG:4326) olarak dışa aktarın.',
+  layer_unsupported_format: 'GPX, KML, KMZ, GeoJSON veya CSV dosyası seçin.',
   mail_unavailable:
     'Sunucu şu anda e-posta gönderemiyor. Daha sonra deneyin veya yöneticinize başvurun.',
   tls_required: 'Bu bağlantı şifreli değil. https:// ile başlayan adresi kullanın.',

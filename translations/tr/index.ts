@@ -17,6 +17,7 @@ import { exportFiles } from './exportFiles';
 import { formats } from './formats';
 import { hazards } from './hazards';
 import { labels } from './labels';
+import { layers } from './layers';
 import { map } from './map';
 import { mapAttribution } from './mapAttribution';
 import { mapTools } from './mapTools';
@@ -69,6 +70,7 @@ export const tr: typeof en = {
   formats,
   hazards,
   labels,
+  layers,
   map,
   mapAttribution,
   mapTools,

@@ -1,4 +1,5 @@
 import { buildOperationInput, START } from '../apiClient';
+import { HYDRANT_CSV } from '../layers';
 import { buildMarkerInput } from '../mapFeatures';
 import { createJpeg } from '../reports';
 import { PASSWORD } from '../testServer';
@@ -122,6 +123,16 @@ export const ACCESS_TABLE: [request: string, policy: Policy, body?: unknown][] =
   ['GET /channels/{channel}/messages', OWNER_AND_DISPATCHERS],
   ['POST /channels/{channel}/messages', expectCreated(OWNER_AND_DISPATCHERS), MESSAGE],
   ['POST /read-markers', OWNER_AND_DISPATCHERS, { message_id: '{message}' }],
+
+  ['GET /layers', ANY_MEMBER],
+  ['GET /layers/{layer}', MEMBERS],
+  [
+    'PUT /layers/{uuid}?name=hydrants.csv',
+    expectCreated(ANY_DISPATCHER),
+    () => Buffer.from(HYDRANT_CSV),
+  ],
+  ['PATCH /layers/{layer}', DISPATCHERS, { name: 'Wells' }],
+  ['DELETE /layers/{layer}', DISPATCHERS],
 
   ['PUT /photos/{uuid}', expectCreated(ANY_MEMBER), createJpeg],
   ['GET /photos/{photo}', MEMBERS],

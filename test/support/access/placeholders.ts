@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getSuccessBody } from '../apiClient';
 import { buildHazardZoneInput, INSIDE_ZONE } from '../hazards';
+import { createLayer } from '../layers';
 import { buildMarkerInput, createFeature } from '../mapFeatures';
 import { sendMessage } from '../messages';
 import { createJpeg, createReport, uploadPhoto } from '../reports';
@@ -48,6 +49,7 @@ export const PLACEHOLDER_FACTORIES = {
   operation: async ({ founder, owner }) =>
     (await createAcceptedOperation(founder, [owner])).operation,
   owner: ({ owner }) => owner,
+  layer: ({ dispatcher, server }) => createLayer(server, dispatcher),
   photo: async ({ owner, server }) => {
     const photo = getSuccessBody(await uploadPhoto(server, owner, await createJpeg()));
     await createReport(owner, { photo_ids: [photo.id] });

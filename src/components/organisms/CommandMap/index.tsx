@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Task } from '@domain/tasks';
 import type { Unit } from '@domain/units';
 import { MapCanvas } from '@/components/organisms/MapCanvas';
+import { useLayersSource } from '@/hooks/map/sources/useLayersSource';
 import { useMarkersSource } from '@/hooks/map/sources/useMarkersSource';
 import { useOperationsSource } from '@/hooks/map/sources/useOperationsSource';
 import { usePerimetersSource } from '@/hooks/map/sources/usePerimetersSource';
@@ -42,6 +43,7 @@ export function CommandMap({
   // In drawing order. Each hook keeps its source's identity until its own data changes.
   // A pressable source also needs an entry in PRESSABLE_SOURCES.
   const sources = [
+    useLayersSource(),
     usePerimetersSource(),
     useRouteSource(path),
     useMarkersSource(),

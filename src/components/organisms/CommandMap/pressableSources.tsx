@@ -1,9 +1,13 @@
+import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 
+import { IconTile } from '@/components/atoms/IconTile';
+import { ListRow } from '@/components/molecules/ListRow';
 import { ReportRow } from '@/components/organisms/ReportRow';
 import { SosRow } from '@/components/organisms/SosRow';
 import { TargetRow } from '@/components/organisms/TargetRow';
 import { UnitRow } from '@/components/organisms/UnitRow';
+import { LAYERS_SOURCE_ID } from '@/hooks/map/sources/useLayersSource';
 import { MARKERS_SOURCE_ID } from '@/hooks/map/sources/useMarkersSource';
 import { OPERATIONS_SOURCE_ID } from '@/hooks/map/sources/useOperationsSource';
 import { PERIMETERS_SOURCE_ID } from '@/hooks/map/sources/usePerimetersSource';
@@ -12,6 +16,7 @@ import { SOS_SOURCE_ID } from '@/hooks/map/sources/useSosSource';
 import { TASKS_SOURCE_ID } from '@/hooks/map/sources/useTasksSource';
 import { UNITS_SOURCE_ID } from '@/hooks/map/sources/useUnitsSource';
 import type { HitAction, MapHit } from '@/hooks/map/useMapSelection';
+import { showToast } from '@/hooks/toasts/showToast';
 
 import { FeatureRow } from './FeatureRow';
 
@@ -28,6 +33,18 @@ interface PressableSource extends HitAction {
 
 /** Has an entry for each source of the command map that sets `isPressable`, by source id. */
 export const PRESSABLE_SOURCES: Record<string, PressableSource> = {
+  [LAYERS_SOURCE_ID]: {
+    // Also its points, so that a hydrant never competes with a unit for a press.
+    isArea: true,
+    openScreen: (_navigation, featureName) => showToast({ message: featureName, tone: 'neutral' }),
+    renderRow: (featureName, { onPress }) => (
+      <ListRow
+        leading={<IconTile icon={Layers} tone="neutral" />}
+        onPress={onPress}
+        title={featureName}
+      />
+    ),
+  },
   [MARKERS_SOURCE_ID]: {
     renderRow: (featureId, props) => <FeatureRow {...props} featureId={featureId} />,
   },

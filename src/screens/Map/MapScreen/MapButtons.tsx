@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Siren from 'lucide-react-native/icons/siren';
 import Users from 'lucide-react-native/icons/users';
@@ -89,6 +90,12 @@ export function MapButtons({ children, onOpenUnits, onRecenter }: Props): ReactE
           onPress={() => navigation.navigate('Operations')}
         />
       )}
+      <IconButton
+        icon={Layers}
+        label={t('layers.title')}
+        onPress={() => navigation.navigate('Layers')}
+        variant="surface"
+      />
       {children}
     </View>
   );

@@ -1,0 +1,25 @@
+import { pipeline } from 'node:stream/promises';
+import { createGunzip } from 'node:zlib';
+import type { Request, Response } from 'express';
+import type { Logger } from 'pino';
+
+/** Streams `chunks` as they are, or inflated if the client does not accept gzip. */
+export async function sendGzippedJson(
+  request: Request,
+  response: Response,
+  logger: Logger,
+  chunks: AsyncIterable<Uint8Array> | Uint8Array[],
+): Promise<void> {
+  const acceptsGzip = request.acceptsEncodings('gzip') === 'gzip';
+  response.writeHead(200, {
+    'Cache-Control': 'no-store',
+    'Content-Type': 'application/json; charset=utf-8',
+    ...(acceptsGzip && { 'Content-Encoding': 'gzip' }),
+  });
+  try {
+    await (acceptsGzip ? pipeline(chunks, response) : pipeline(chunks, createGunzip(), response));
+  } catch (error) {
+    // `pipeline` has destroyed the response, so no error reply can follow.
+    logger.warn({ err: error }, 'Layer download was interrupted');
+  }
+}

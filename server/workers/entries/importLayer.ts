@@ -1,0 +1,5 @@
+import { convertLayerFile } from '@server/features/layers/parsing/convertLayerFile';
+
+import { serveJob } from '../serveJob';
+
+serveJob(convertLayerFile);
