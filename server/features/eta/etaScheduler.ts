@@ -5,11 +5,14 @@ import { getTarget, type Coordinates } from '@domain/geo';
 import { isTravelStatus, type Task } from '@domain/tasks';
 import type { Services } from '@server/core/context';
 import { readAsSystem, writeAsSystem } from '@server/core/transactions';
+import { ConcurrencyLimiter } from '@server/limits/concurrencyLimiter';
 import { estimateTravel } from '@server/routing/estimateTravel';
 
 import { findUnitPosition, storeEstimate } from './storedEstimates';
 
 export const ETA_BATCH_INTERVAL_MS = 200;
+// Further refreshes wait before their timeout starts, or a burst would time out in the router's queue.
+const MAX_CONCURRENT_ESTIMATES = 32;
 
 /** A task in a travel status. Replacing the object discards the estimate in flight for it. */
 interface Trip {
@@ -22,6 +25,7 @@ interface Trip {
 /** Decides when each ETA is recomputed. It keeps the trips in memory, so that a fix costs no query. */
 export class EtaScheduler {
   private batchTimer: null | Promise<void> = null;
+  private readonly limiter = new ConcurrencyLimiter(MAX_CONCURRENT_ESTIMATES);
   private readonly tripsByMemberId = new Map<string, Trip[]>();
 
   constructor(private readonly services: Services) {}
@@ -89,7 +93,9 @@ export class EtaScheduler {
     const { task } = trip;
     trip.isRefreshing = true;
     trip.lastRefresh = { computedAtMs: this.services.clock.now(), origin };
-    const estimate = await estimateTravel(this.services, origin, getTarget(task));
+    const estimate = await this.limiter.runJob(() =>
+      estimateTravel(this.services, origin, getTarget(task)),
+    );
     await this.waitForBatch();
     if (!this.isCurrentTrip(trip)) {
       return;
