@@ -47,7 +47,7 @@ export function PinSheet({ initialPin, onClose, onSave }: Props): ReactElement {
       title={t('reports.position.sheetTitle')}
       visible
     >
-      <TargetPicker onChange={movePin} value={pin} />
+      <TargetPicker isInSheet onChange={movePin} value={pin} />
     </BottomSheet>
   );
 }

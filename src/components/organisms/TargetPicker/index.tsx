@@ -19,6 +19,8 @@ import { PointWarningBanner } from './PointWarningBanner';
 
 type Props = {
   error?: string;
+  /** A sheet covers the console's map, so the picker keeps its own. */
+  isInSheet?: boolean;
   /** Receives null while the text is not a valid point, so that a form cannot save an earlier one. */
   onChange: (coordinates: Coordinates | null) => void;
   value: Coordinates | null;
@@ -32,7 +34,7 @@ interface PickerInput {
 
 const MAX_MARKER_ROWS = 4;
 
-export function TargetPicker({ error, onChange, value }: Props): ReactElement {
+export function TargetPicker({ error, isInSheet = false, onChange, value }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatCoordinates } = useFormatters();
   const markers = useMapFeatures('marker');
@@ -68,7 +70,7 @@ export function TargetPicker({ error, onChange, value }: Props): ReactElement {
 
   return (
     <View style={styles.container}>
-      {!hasAdjacentMap && (
+      {(isInSheet || !hasAdjacentMap) && (
         <PickerMap center={isSetByPress ? null : value} onPress={applyMapPress} pin={value} />
       )}
       <TextField

@@ -78,6 +78,7 @@ export function FeatureSheet({ draft, tools }: Props): ReactElement {
       {isNew && !pressedPoint && (
         <TargetPicker
           error={form.isSubmitted && !typedPoint ? t('validation.required') : undefined}
+          isInSheet
           onChange={setTypedPoint}
           value={typedPoint}
         />
