@@ -30,5 +30,4 @@ export const desk = {
   status: 'Status',
   stopFollowing: 'Stop following',
   team: 'Team',
-  timeline: 'Timeline · {{title}}',
 };

@@ -32,5 +32,4 @@ export const desk: typeof english = {
   status: 'Durum',
   stopFollowing: 'Takibi bırak',
   team: 'Ekip',
-  timeline: 'Zaman çizelgesi · {{title}}',
 };

@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Operation } from '@domain/operations';
 import { SPACING } from '@/assets/theme/metrics';
-import { SectionTitle } from '@/components/atoms/SectionTitle';
+import { AppText } from '@/components/atoms/AppText';
 import { ScreenHeader } from '@/components/molecules/ScreenHeader';
 import { AttentionList } from '@/components/organisms/AttentionList';
+import { OperationTimeline } from '@/components/organisms/OperationTimeline';
 import { useConsoleColumns } from '@/hooks/theme/useConsoleColumns';
 import { useTheme } from '@/hooks/theme/useTheme';
 
@@ -40,7 +41,10 @@ export function AttentionPanel({ operation }: Props): ReactElement {
       </View>
       {operation && (
         <View style={[styles.section, styles.timeline, { borderColor: colors.line }]}>
-          <SectionTitle title={t('desk.timeline', { title: operation.title })} />
+          <AppText numberOfLines={1} variant="subheading">
+            {operation.title}
+          </AppText>
+          <OperationTimeline key={operation.id} operationId={operation.id} />
         </View>
       )}
     </View>
@@ -50,5 +54,5 @@ export function AttentionPanel({ operation }: Props): ReactElement {
 const styles = StyleSheet.create({
   panel: { borderLeftWidth: 1 },
   section: { flex: 1, paddingHorizontal: SPACING.lg },
-  timeline: { borderTopWidth: 1, gap: SPACING.sm, paddingTop: SPACING.xs },
+  timeline: { borderTopWidth: 1, paddingTop: SPACING.md },
 });

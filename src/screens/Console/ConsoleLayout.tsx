@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,6 +27,11 @@ export function ConsoleLayout({ children }: Props): ReactElement {
   const { hasAttentionPanel, screenPanelWidth } = useConsoleColumns();
   const workspace = useMapWorkspaceState(PRESSABLE_SOURCES);
   const { registerPointRequest, selectedOperation, tools } = workspace;
+  // Memoized, so that a selection on the map does not render the panel again.
+  const attentionPanel = useMemo(
+    () => <AttentionPanel operation={selectedOperation} />,
+    [selectedOperation],
+  );
   const panelStyle = [
     styles.panel,
     { borderColor: colors.line, width: insets.left + RAIL_WIDTH + screenPanelWidth },
@@ -41,7 +46,7 @@ export function ConsoleLayout({ children }: Props): ReactElement {
           </MapPointRequestContext>
         </View>
         {isWide && <MapPane />}
-        {hasAttentionPanel && <AttentionPanel operation={selectedOperation} />}
+        {hasAttentionPanel && attentionPanel}
       </View>
       {tools.draft?.step === 'details' && <FeatureSheet draft={tools.draft} tools={tools} />}
     </MapWorkspaceContext>

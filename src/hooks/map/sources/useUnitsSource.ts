@@ -37,6 +37,7 @@ export function createUnitLayers(colors: ThemeColors): MapLayer[] {
       // Labels avoid symbols but not circles, so an invisible one keeps lower labels off the marker.
       id: 'units-collision-box',
       layout: { 'icon-allow-overlap': true, 'icon-image': 'marker:pin', 'icon-size': 0.35 },
+      minzoom: 12,
       paint: { 'icon-opacity': 0 },
       type: 'symbol',
     },

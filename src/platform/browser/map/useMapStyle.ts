@@ -1,9 +1,10 @@
-import type { GeoJSONSource, MapLibreMap, StyleSpecification } from 'maplibre-gl';
+import type { MapLibreMap, StyleSpecification } from 'maplibre-gl';
 import { useEffect, useRef } from 'react';
 
 import type { MapSource } from '../../map';
 import type { BaseMap } from './baseMap';
 import { addOverlay, toOverlayId } from './overlay';
+import { replacePendingData, updateSource } from './sourceUpdates';
 import { useRemoteStyle } from './useRemoteStyle';
 
 /** Draws `sources` over `baseMap`, updating only what changed. */
@@ -23,12 +24,15 @@ export function useMapStyle(map: MapLibreMap | null, baseMap: BaseMap, sources: 
       // Sources are absent while MapLibre rebuilds a style that it could not diff.
       sources.every(({ id }) => map.getSource(toOverlayId(id)) !== undefined);
     if (!isDataUpdate) {
+      for (const { data, id } of sources) {
+        replacePendingData(map, toOverlayId(id), data);
+      }
       map.setStyle(addOverlay(baseStyle, sources));
       return;
     }
     for (const [index, { data, id }] of sources.entries()) {
       if (data !== drawn.sources[index]?.data) {
-        void map.getSource<GeoJSONSource>(toOverlayId(id))?.setData(data);
+        void updateSource(map, toOverlayId(id), data);
       }
     }
   }, [baseStyle, map, sources]);
