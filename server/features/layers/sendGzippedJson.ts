@@ -3,6 +3,8 @@ import { createGunzip } from 'node:zlib';
 import type { Request, Response } from 'express';
 import type { Logger } from 'pino';
 
+import { API_REPLY_HEADER } from '@domain/apiReplies';
+
 /** Streams `chunks` as they are, or inflated if the client does not accept gzip. */
 export async function sendGzippedJson(
   request: Request,
@@ -12,8 +14,10 @@ export async function sendGzippedJson(
 ): Promise<void> {
   const acceptsGzip = request.acceptsEncodings('gzip') === 'gzip';
   response.writeHead(200, {
+    [API_REPLY_HEADER]: '1',
     'Cache-Control': 'no-store',
     'Content-Type': 'application/json; charset=utf-8',
+    'X-Content-Type-Options': 'nosniff',
     ...(acceptsGzip && { 'Content-Encoding': 'gzip' }),
   });
   try {

@@ -22,6 +22,14 @@ test.each([
   ['CSV', '\uFEFFHidrantlar, 2026;;\r\n;;\r\nBOYLAM;İSİM;Enlem\r\n\r\n28,364;Çarşı;37,215\r\n;;'],
   ['csv', 'Ad,Latitude (°),Longitude (°)\n Çarşı ,"37,215","28,364",'],
   ['csv', 'ad\tenlem\tboylam\nÇarşı\t37.215° K\t28.364°D'],
+  ['csv', 'name,lat,lng\nÇarşı\0,37.215,28.364'.normalize('NFD')],
+  [
+    'geojson',
+    JSON.stringify({
+      ...EXPECTED_FEATURES[0],
+      geometry: { ...POINT, coordinates: ['28.364', '37.215'] },
+    }),
+  ],
   ['gpx', '<gpx><wpt lat="37.215" lon="28.364"><name>Çarşı</name></wpt></gpx>'],
   ['kml', buildKml('28.364, 37.215, 0')],
   ['kmz', zipSync({ 'doc.kml': Buffer.from(buildKml('28.364,37.215')) })],

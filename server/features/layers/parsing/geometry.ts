@@ -2,6 +2,8 @@ import type { Geometry, Position } from 'geojson';
 
 import type { SkipCause } from '@domain/layers';
 
+import { isDecimalNumber } from './degrees';
+
 /** A larger value is a distance in meters or feet rather than a mistyped angle. */
 const MIN_PROJECTED_VALUE = 1000;
 const MAX_COLLECTION_DEPTH = 8;
@@ -23,10 +25,17 @@ function parseList<Item>(
   return value.map((item) => parseItem(item));
 }
 
+/** Some exporters write numbers as strings. Returns NaN for any other value. */
+function parseCoordinate(value: unknown): number {
+  const isNumeric =
+    typeof value === 'number' || (typeof value === 'string' && isDecimalNumber(value));
+  return isNumeric ? Number(value) : NaN;
+}
+
 /** Drops the altitude, and any numbers after it. */
 function parsePosition(value: unknown): Position {
-  const [lng, lat] = parseList(value, 2, (item) => item);
-  if (typeof lng !== 'number' || typeof lat !== 'number' || Number.isNaN(lng + lat)) {
+  const [lng = NaN, lat = NaN] = parseList(value, 2, parseCoordinate);
+  if (Number.isNaN(lng) || Number.isNaN(lat)) {
     throw new GeometryError('invalid_coordinate');
   }
   if (Math.abs(lng) > 180 || Math.abs(lat) > 90) {

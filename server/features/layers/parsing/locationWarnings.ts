@@ -1,7 +1,6 @@
-import { getDistanceMeters, type Coordinates } from '@domain/geo';
+import { findPointWarning } from '@domain/coordinateText/plausibility';
+import type { Coordinates } from '@domain/geo';
 import type { ImportIssue } from '@domain/layers';
-
-const FAR_DISTANCE_METERS = 200_000;
 
 export interface LocatedRow extends Coordinates {
   row: number;
@@ -17,13 +16,11 @@ export function listLocationWarnings(rows: LocatedRow[], home: Coordinates | nul
     lat: getMedian(rows.map(({ lat }) => lat)),
     lng: getMedian(rows.map(({ lng }) => lng)),
   };
-  return rows.flatMap(({ lat, lng, row }): ImportIssue[] => {
-    if (getDistanceMeters(center, { lat, lng }) <= FAR_DISTANCE_METERS) {
-      return [];
-    }
-    if (getDistanceMeters(center, { lat: lng, lng: lat }) <= FAR_DISTANCE_METERS) {
+  return rows.flatMap(({ row, ...point }): ImportIssue[] => {
+    const warning = findPointWarning(point, [center]);
+    if (warning?.swappedPoint) {
       return [{ cause: 'looks_swapped', row }];
     }
-    return home ? [{ cause: 'far_from_home', row }] : [];
+    return warning && home ? [{ cause: 'far_from_home', row }] : [];
   });
 }

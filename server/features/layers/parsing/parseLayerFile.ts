@@ -37,6 +37,14 @@ function readSourceFile(fileName: string, bytes: Uint8Array): SourceFile {
   }
 }
 
+/** One line in NFC. Composed letter by letter, because NFC is quadratic in a run of combining marks. */
+function normalizeLabel(label: string): string {
+  return label
+    .replaceAll(/[\s\p{Cc}]+/gu, ' ')
+    .replaceAll(/\p{L}\p{M}{1,4}/gu, (letter) => letter.normalize('NFC'))
+    .trim();
+}
+
 /** `home` is the center of the organization's area, if it has one. */
 export function parseLayerFile(
   fileName: string,
@@ -55,7 +63,7 @@ export function parseLayerFile(
     try {
       const geometry = parseGeometry(item.geometry);
       const [firstPosition = []] = listPositions(geometry);
-      const label = item.label.replaceAll(/\s+/g, ' ').trim();
+      const label = normalizeLabel(item.label);
       features.push({ geometry, properties: { label }, type: 'Feature' });
       locatedRows.push({ ...fromGeoJsonPosition(firstPosition), row: item.row });
     } catch (error) {
