@@ -4,6 +4,7 @@ import type { Request, Response } from 'express';
 import type { Logger } from 'pino';
 
 import { API_REPLY_HEADER } from '@domain/apiReplies';
+import { getApiSecurityHeaders } from '@server/http/securityHeaders';
 
 /** Streams `chunks` as they are, or inflated if the client does not accept gzip. */
 export async function sendGzippedJson(
@@ -17,7 +18,7 @@ export async function sendGzippedJson(
     [API_REPLY_HEADER]: '1',
     'Cache-Control': 'no-store',
     'Content-Type': 'application/json; charset=utf-8',
-    'X-Content-Type-Options': 'nosniff',
+    ...getApiSecurityHeaders(request),
     ...(acceptsGzip && { 'Content-Encoding': 'gzip' }),
   });
   try {
