@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getSuccessBody, START, TARGET } from '@test/support/apiClient';
 import { createAcceptedTask, createTeam } from '@test/support/scenarios';
 
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { expect, expectNoAxeViolations, longPressMapAt, test } from './support/fixtures';
 
 async function addStationMember({ addMember, admin }, fullName, latitude) {
   const station = { name: `Station ${latitude}`, station_lat: latitude, station_lng: START.lng };
@@ -55,4 +55,26 @@ test('a double-tapped "Assign nearest" offers one backup task', async ({
   expect(tasks.filter(({ backup_of }) => backup_of === task.id)).toMatchObject([
     { assignee_id: nearMember.id },
   ]);
+});
+
+test('the console dispatches in four clicks without scrolling', async ({
+  openApp,
+  organization,
+}) => {
+  const { admin } = organization;
+  const member = await addStationMember(organization, 'Can Demir', START.lat);
+  getSuccessBody(
+    await admin.patch('/organization', { home_lat: START.lat, home_lng: START.lng, home_zoom: 14 }),
+  );
+  const page = await openApp(admin, { viewport: { height: 900, width: 1440 } });
+
+  await longPressMapAt(page, 'Command map', START);
+  await page.getByRole('button', { name: 'New task here' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Roof check');
+  const suggestion = page.getByRole('checkbox', { name: 'Can Demir' });
+  await expect(suggestion).toBeInViewport({ ratio: 1 });
+  await suggestion.click();
+  await page.getByRole('button', { exact: true, name: 'Send' }).click();
+
+  await expect.poll(() => member.listItems('/tasks')).toMatchObject([{ title: 'Roof check' }]);
 });

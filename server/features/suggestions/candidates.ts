@@ -28,9 +28,8 @@ export function listCandidates({ db }: ReadContext): Candidate[] {
     .queryRows<CandidateRow>(
       `SELECT members.id AS member_id, units.lat, units.lng, units.recorded_at,
          teams.station_lat, teams.station_lng,
-         units.id IS NOT NULL OR EXISTS (
-           SELECT 1 FROM engagements
-           WHERE member_id = members.id AND state = 'offered' AND task_id IS NOT NULL
+         units.id IS NOT NULL OR members.id IN (
+           SELECT member_id FROM engagements WHERE state = 'offered' AND task_id IS NOT NULL
          ) AS busy
        FROM members
        LEFT JOIN units ON units.id = members.id AND units.deleted_at IS NULL
