@@ -17,7 +17,7 @@ export const exportFiles: typeof english = {
     status: 'Durum',
     task: 'Görev',
     time: 'Zaman',
-    travel: 'Yol',
+    travel: 'İntikal',
     turnout: 'Çıkış',
     utcOffset: 'Saat dilimi',
   },
@@ -27,7 +27,7 @@ export const exportFiles: typeof english = {
     closed: 'Kapanış',
     duration: 'Süre',
     durationLegend:
-      'Çıkış: çağrıdan yola çıkışa. Yol: yola çıkıştan olay yerine varışa. Olay yerinde: varıştan görevin bitişine. Saat, dakika ve saniye olarak.',
+      'Çıkış: çağrıdan yola çıkışa. İntikal: yola çıkıştan olay yerine varışa. Olay yerinde: varıştan görevin bitişine. Saat, dakika ve saniye olarak.',
     noAnswer: 'Yanıt yok',
     operationOffer: 'Operasyon çağrısı',
     fieldReports: 'Saha raporları',

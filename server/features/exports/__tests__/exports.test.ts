@@ -4,12 +4,16 @@ import { parse as parseCsv } from 'papaparse';
 
 import { FIX_RETENTION_MS } from '@domain/fixes';
 import { HOUR_MS, MINUTE_MS, toTimestamp } from '@domain/time';
+import { readAsMember } from '@server/core/transactions';
 import { getPhotoDirectory } from '@server/dataDirectory';
 import { getSuccessBody } from '@test/support/apiClient';
 import { downloadExport, extractPdfText } from '@test/support/exports';
 import { createJpeg, createReport, uploadPhoto } from '@test/support/reports';
 import { buildFix, createAcceptedTask, openOperation, uploadFix } from '@test/support/scenarios';
 import { startTestServer } from '@test/support/testServer';
+
+import { readExportJob } from '../readExportJob';
+import { renderExport } from '../renderExport';
 
 const TASK_TITLE = 'Çatıyı soğut; İĞŞÖÜ';
 
@@ -36,9 +40,11 @@ async function downloadBytes(query) {
   return bytes;
 }
 
-async function downloadText(query) {
-  const bytes = await downloadBytes(query);
-  return bytes.toString();
+/** Renders in this thread, because a worker takes seconds to compile its sources. */
+async function renderText(query) {
+  const runRead = (work) => readAsMember(server.services, admin, work);
+  const file = await renderExport(await readExportJob(runRead, operation.id, query));
+  return Buffer.from(await file.arrayBuffer()).toString();
 }
 
 async function downloadPdfText(locale) {
@@ -46,8 +52,8 @@ async function downloadPdfText(locale) {
 }
 
 /** For each member, the latitudes of each segment. */
-async function downloadTrackLatitudes() {
-  const { features } = JSON.parse(await downloadText({ format: 'geojson' }));
+async function renderTrackLatitudes() {
+  const { features } = JSON.parse(await renderText({ format: 'geojson' }));
   return features.map(({ geometry }) =>
     geometry.coordinates.map((line) => line.map(([, lat]) => lat)),
   );
@@ -80,22 +86,20 @@ test('the file name holds only the letters and digits of the title', async () =>
 
 describe('CSV', () => {
   test('starts with a byte-order mark and the header in the requested language', async () => {
-    expect(await downloadText({ format: 'csv', locale: 'tr' })).toMatch(
+    expect(await renderText({ format: 'csv', locale: 'tr' })).toMatch(
       /^\uFEFFZaman;Saat dilimi;Üye;Görev;Olay\r\n/,
     );
   });
 
   test("gives each entry's task title and its time in the organization's zone", async () => {
     const localTimestamp = toTimestamp(Date.parse(task.created_at) + 3 * HOUR_MS);
-    expect(parseCsv(await downloadText({ format: 'csv' }), { delimiter: ',' }).data).toContainEqual(
-      [
-        localTimestamp.slice(0, 19).replace('T', ' '),
-        'UTC+03:00',
-        member.full_name,
-        TASK_TITLE,
-        expect.stringContaining('offered'),
-      ],
-    );
+    expect(parseCsv(await renderText({ format: 'csv' }), { delimiter: ',' }).data).toContainEqual([
+      localTimestamp.slice(0, 19).replace('T', ' '),
+      'UTC+03:00',
+      member.full_name,
+      TASK_TITLE,
+      expect.stringContaining('offered'),
+    ]);
   });
 });
 
@@ -105,7 +109,7 @@ describe('tracks', () => {
     await member.patch('/me', { sharing_enabled: false });
     await member.patch('/me', { sharing_enabled: true });
     await recordLatitudes([3, 4]);
-    expect(await downloadTrackLatitudes()).toEqual([
+    expect(await renderTrackLatitudes()).toEqual([
       [
         [1, 2],
         [3, 4],
@@ -118,7 +122,7 @@ describe('tracks', () => {
     await member.post(`/tasks/${task.id}/status`, { status: 'completed' });
     const second = await createAcceptedTask(admin, member, { operation_id: operation.id });
     await recordLatitudes([3, 4], second.engagement);
-    expect(await downloadTrackLatitudes()).toEqual([
+    expect(await renderTrackLatitudes()).toEqual([
       [
         [1, 2],
         [3, 4],
@@ -131,12 +135,12 @@ describe('tracks', () => {
     await recordLatitudes([1]);
     await member.post(`/tasks/${task.id}/status`, { status: 'completed' });
     await recordLatitudes([2], second.engagement);
-    expect(await downloadTrackLatitudes()).toEqual([[[1, 2]]]);
+    expect(await renderTrackLatitudes()).toEqual([[[1, 2]]]);
   });
 
   test('repeat a single fix, so that its GeoJSON line is valid', async () => {
     await recordLatitudes([1]);
-    expect(await downloadTrackLatitudes()).toEqual([[[1, 1]]]);
+    expect(await renderTrackLatitudes()).toEqual([[[1, 1]]]);
   });
 
   test('hold every fix of several pages', async () => {
@@ -147,7 +151,7 @@ describe('tracks', () => {
       buildFix(server, engagement, { lat, recorded_at: toTimestamp(startMs + index) }),
     );
     await member.post('/fixes', { fixes });
-    expect(await downloadTrackLatitudes()).toEqual([[latitudes]]);
+    expect(await renderTrackLatitudes()).toEqual([[latitudes]]);
   });
 
   test('are empty once the retention period has passed', async () => {
@@ -155,14 +159,14 @@ describe('tracks', () => {
     await admin.post(`/operations/${operation.id}/close`);
     server.clock.advanceTime(FIX_RETENTION_MS + MINUTE_MS);
     admin = await server.signInMember(admin);
-    expect(await downloadTrackLatitudes()).toEqual([]);
+    expect(await renderTrackLatitudes()).toEqual([]);
   });
 
   test('in GPX have escaped names, and coordinates that its schema allows', async () => {
     const time = server.clock.getTimestamp();
     await uploadFix(server, member, engagement, { lat: 1e-7, lng: 180, recorded_at: time });
     const parser = new XMLParser({ attributeNamePrefix: '', ignoreAttributes: false });
-    expect(parser.parse(await downloadText({ format: 'gpx' })).gpx.trk).toEqual({
+    expect(parser.parse(await renderText({ format: 'gpx' })).gpx.trk).toEqual({
       name: member.full_name,
       trkseg: { trkpt: { lat: '0.0000001', lon: '-180.0000000', time } },
     });

@@ -8,6 +8,7 @@ import { findReportCoordinates } from '@domain/reports';
 import type { ReportWithPhotos } from '../types';
 import { buildSection } from './layout';
 import { formatEventTime, type PdfContext } from './sections';
+import { buildMultilineText, buildText } from './text';
 
 const PHOTOS_PER_ROW = 2;
 const PHOTO_WIDTH = 242;
@@ -73,9 +74,9 @@ function buildReportText(context: PdfContext, report: ReportWithPhotos): TableCe
     border: [false, true, false, false],
     margin: [0, 4],
     stack: [
-      { bold: true, text: `${time} · ${context.getMemberName(report.author_id)}` },
+      buildText(`${time} · ${context.getMemberName(report.author_id)}`, { bold: true }),
       { marginBottom: 4, style: 'caption', text: describePosition(context, report) },
-      report.body,
+      buildMultilineText(report.body),
     ],
   };
 }

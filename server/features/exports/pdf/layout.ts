@@ -80,8 +80,3 @@ export function buildSection(
     },
   };
 }
-
-/** For titles, names and table cells, which line breaks would stretch over pages. */
-export function collapseWhitespace(text: string): string {
-  return text.replaceAll(/[\s\p{Cc}]+/gu, ' ');
-}

@@ -3,7 +3,7 @@ import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { createLocalization } from '../localization';
 import type { ExportData } from '../types';
 import { buildFieldReportsSection } from './fieldReports';
-import { collapseWhitespace, PAGE_MARGIN, PRINT_COLORS, STYLES } from './layout';
+import { PAGE_MARGIN, PRINT_COLORS, STYLES } from './layout';
 import {
   buildPeopleSection,
   buildSummarySection,
@@ -11,6 +11,7 @@ import {
   buildTimelineSection,
   type PdfContext,
 } from './sections';
+import { buildText } from './text';
 
 /** Roboto covers Latin, Greek and Cyrillic. Any other character prints as an empty box. */
 const FONT_FILES = {
@@ -31,13 +32,12 @@ async function printDocument(definition: TDocumentDefinitions): Promise<Buffer> 
 
 function buildTitle({ operation, organizationName, t, timeZone }: PdfContext): Content {
   return [
-    {
+    buildText(`${organizationName} · ${t('exportFiles.pdf.title')}`, {
       bold: true,
       color: PRINT_COLORS.accent,
       fontSize: 11,
-      text: `${collapseWhitespace(organizationName)} · ${t('exportFiles.pdf.title')}`,
-    },
-    { style: 'title', text: collapseWhitespace(operation.title) },
+    }),
+    buildText(operation.title, { style: 'title' }),
     { style: 'caption', text: t('exportFiles.pdf.timeZone', { timeZone }) },
   ];
 }
@@ -51,10 +51,12 @@ function buildSignature({
 }: PdfContext): Content {
   return {
     columns: [
-      t('exportFiles.pdf.preparedBy', {
-        name: getMemberName(exportedBy),
-        time: formatDateTime(exportedAt),
-      }),
+      buildText(
+        t('exportFiles.pdf.preparedBy', {
+          name: getMemberName(exportedBy),
+          time: formatDateTime(exportedAt),
+        }),
+      ),
       { alignment: 'right', text: `${t('exportFiles.pdf.signature')} ${SIGNATURE_LINE}` },
     ],
     marginTop: 32,
@@ -64,7 +66,7 @@ function buildSignature({
 function buildFooter({ operation, t }: PdfContext, number: number, total: number): Content {
   return {
     columns: [
-      { text: collapseWhitespace(operation.title), width: '80%' },
+      { ...buildText(operation.title), width: '80%' },
       { alignment: 'right', text: t('exportFiles.pdf.page', { number, total }), width: '20%' },
     ],
     margin: [PAGE_MARGIN, 16, PAGE_MARGIN, 0],
@@ -73,11 +75,7 @@ function buildFooter({ operation, t }: PdfContext, number: number, total: number
 }
 
 export async function renderPdf(data: ExportData): Promise<Buffer> {
-  const members = data.members.map(({ full_name, id }) => ({
-    full_name: collapseWhitespace(full_name),
-    id,
-  }));
-  const context = { ...data, ...createLocalization({ ...data, members }) };
+  const context = { ...data, ...createLocalization(data) };
   return printDocument({
     content: [
       buildTitle(context),

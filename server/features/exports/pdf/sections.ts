@@ -11,7 +11,8 @@ import { describeTimelineEntry } from '@translations/timelineEntries';
 
 import type { Localization } from '../localization';
 import type { ExportData } from '../types';
-import { buildSection, collapseWhitespace, EMPTY_CELL } from './layout';
+import { buildSection, EMPTY_CELL } from './layout';
+import { buildText } from './text';
 
 export type PdfContext = ExportData & Localization;
 
@@ -70,7 +71,7 @@ export function buildSummarySection(context: PdfContext): Content {
   const responderIds = new Set(acceptedEngagements.map(({ member_id }) => member_id));
   const facts = [
     ['type', describeIncident(context, operation)],
-    ['address', collapseWhitespace(operation.address ?? EMPTY_CELL)],
+    ['address', operation.address ?? EMPTY_CELL],
     ['target', formatCoordinates(getTarget(operation))],
     ['opened', formatDateTime(opened_at)],
     ['openedBy', getMemberName(operation.opened_by)],
@@ -82,7 +83,10 @@ export function buildSummarySection(context: PdfContext): Content {
     ['responders', String(responderIds.size)],
   ] as const;
   return buildSection(t, {
-    rows: facts.map(([name, value]) => [{ bold: true, text: t(`exportFiles.pdf.${name}`) }, value]),
+    rows: facts.map(([name, value]) => [
+      { bold: true, text: t(`exportFiles.pdf.${name}`) },
+      buildText(value),
+    ]),
     title: t('exportFiles.pdf.summary'),
     widthPercents: [22, 78],
   });
@@ -91,7 +95,7 @@ export function buildSummarySection(context: PdfContext): Content {
 /** One row for each offer, grouped by member. */
 export function buildPeopleSection(context: PdfContext): Content {
   const { compareNames, engagements, getMemberName, t, tasks } = context;
-  const titleByTaskId = new Map(tasks.map(({ id, title }) => [id, collapseWhitespace(title)]));
+  const titleByTaskId = new Map(tasks.map(({ id, title }) => [id, title]));
   const timesByTaskId = new Map(listUnitTimes(tasks).map((times) => [times.taskId, times]));
   const rows = [...engagements]
     .sort((a, b) => compareNames(getMemberName(a.member_id), getMemberName(b.member_id)))
@@ -99,11 +103,8 @@ export function buildPeopleSection(context: PdfContext): Content {
       const taskId = engagement.task_id ?? '';
       const times = timesByTaskId.get(taskId);
       return [
-        getMemberName(engagement.member_id),
-        titleByTaskId.get(taskId) ?? {
-          style: 'caption',
-          text: t('exportFiles.pdf.operationOffer'),
-        },
+        buildText(getMemberName(engagement.member_id)),
+        buildText(titleByTaskId.get(taskId) ?? t('exportFiles.pdf.operationOffer')),
         describeAnswer(context, engagement),
         ...[times?.turnoutMs, times?.travelMs, times?.onSceneMs].map(formatExactDuration),
         formatEventTime(context, engagement.accepted_at === null ? null : engagement.ended_at),
@@ -125,14 +126,11 @@ export function buildTasksSection(context: PdfContext): Content {
     const location = task.address ?? formatCoordinates(getTarget(task));
     return [
       [
-        { bold: true, text: collapseWhitespace(task.title) },
-        {
-          style: 'caption',
-          text: collapseWhitespace(`${describeIncident(context, task)} · ${location}`),
-        },
-        collapseWhitespace(task.description),
+        buildText(task.title, { bold: true }),
+        buildText(`${describeIncident(context, task)} · ${location}`, { style: 'caption' }),
+        task.description === '' ? [] : buildText(task.description),
       ],
-      getMemberName(task.assignee_id),
+      buildText(getMemberName(task.assignee_id)),
       t(`labels.taskStatus.${task.status}`),
       formatEventTime(context, task.created_at),
       formatEventTime(context, task.finished_at),
@@ -152,7 +150,7 @@ export function buildTimelineSection(context: PdfContext): Content {
     columns: ['time', 'event'],
     rows: groupOffers(entries).map((entry) => [
       formatEventTime(context, entry.occurred_at),
-      collapseWhitespace(describeTimelineEntry(t, entry, getMemberName)),
+      buildText(describeTimelineEntry(t, entry, getMemberName)),
     ]),
     title: t('exportFiles.pdf.timeline'),
     widthPercents: [22, 78],

@@ -49,7 +49,7 @@ export function ExportActions({ operation }: Props): ReactElement {
             loading={pendingFormat === format}
             onPress={() => void saveExport({ format, locale })}
             style={styles.button}
-            variant={format === 'pdf' ? 'primary' : 'secondary'}
+            variant="secondary"
           />
         ))}
       </View>
@@ -62,6 +62,6 @@ export function ExportActions({ operation }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { flexBasis: 220, flexGrow: 1 },
+  button: { flexBasis: 140, flexGrow: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });
