@@ -14,10 +14,11 @@ const JOB_TIMEOUT_MS = 2 * MINUTE_MS;
 /** `.js` in the production build, and `.ts` when the server runs from source. */
 const ENTRY_EXTENSION = path.extname(__filename);
 
-function startWorker(entryName: string, input: unknown): Worker {
+function startWorker(entryName: string, input: unknown, transferList: ArrayBuffer[]): Worker {
   return new Worker(path.join(__dirname, 'entries', entryName + ENTRY_EXTENSION), {
     execArgv: ENTRY_EXTENSION === '.ts' ? ['--require', 'tsx/cjs'] : [],
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
+    transferList,
     workerData: input,
   });
 }
@@ -48,13 +49,20 @@ export class WorkerRunner {
   private readonly limiter = new ConcurrencyLimiter(MAX_WORKER_COUNT);
   private readonly workers = new Set<Worker>();
 
-  /** Runs the function that entries/`entryName`.ts passes to `serveJob`. Input and output are cloned. */
-  runJob<Output>(entryName: string, input: unknown): Promise<Output> {
+  /**
+   * Runs the function that entries/`entryName`.ts passes to `serveJob`. Input and output are cloned,
+   * except the buffers in `transferList`, which are moved and become unusable in this thread.
+   */
+  runJob<Output>(
+    entryName: string,
+    input: unknown,
+    transferList: ArrayBuffer[] = [],
+  ): Promise<Output> {
     return this.limiter.runJob(async () => {
       if (this.isStopped) {
         throw new Error(`Job ${entryName} was queued when the server stopped`);
       }
-      const worker = startWorker(entryName, input);
+      const worker = startWorker(entryName, input, transferList);
       this.workers.add(worker);
       try {
         const reply = await waitForReply<Output>(worker);

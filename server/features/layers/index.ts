@@ -32,8 +32,11 @@ export const layersFeature: Feature = {
       handle: async ({ id, query, request, response, runRead, runWrite, services }) => {
         const name = query.layer_name ?? query.name;
         const isPreview = query.preview === '1';
+        const bytes = await readBinaryBody(request, response, MAX_LAYER_FILE_BYTES);
+        // Cloning a large file would block the event loop. A small one shares Node's buffer pool.
+        const transferList = bytes.length > Buffer.poolSize ? [bytes.buffer as ArrayBuffer] : [];
         const input: ConversionInput = {
-          bytes: await readBinaryBody(request, response, MAX_LAYER_FILE_BYTES),
+          bytes,
           fileName: query.name,
           home: runRead(findHome),
           previewFields: isPreview ? { id, name } : null,
@@ -41,6 +44,7 @@ export const layersFeature: Feature = {
         const { gzippedJson, report } = await services.workers.runJob<ConversionOutput>(
           'importLayer',
           input,
+          transferList,
         );
         if (isPreview) {
           return sendGzippedJson(request, response, services.logger, [gzippedJson]);
