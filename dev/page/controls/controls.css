@@ -111,3 +111,7 @@ dialog p {
   margin: 0;
   user-select: all;
 }
+
+.phone .device-controls button {
+  padding-inline: 6px;
+}

@@ -36,7 +36,7 @@ export function AttentionPanel({ operation }: Props): ReactElement {
       ]}
     >
       <ScreenHeader title={t('attention.title')} />
-      <View style={styles.section}>
+      <View style={[styles.section, styles.attention]}>
         <AttentionList />
       </View>
       {operation && (
@@ -53,6 +53,7 @@ export function AttentionPanel({ operation }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { borderLeftWidth: 1 },
-  section: { flex: 1, paddingHorizontal: SPACING.lg },
-  timeline: { borderTopWidth: 1, paddingTop: SPACING.md },
+  attention: { flex: 3 },
+  section: { paddingHorizontal: SPACING.lg },
+  timeline: { borderTopWidth: 1, flex: 2, paddingTop: SPACING.md },
 });

@@ -95,7 +95,7 @@ export function MapPane(): ReactElement {
           insets={{
             bottom: bottomHeight,
             bottomRight: hasToolbar ? safeArea.bottom : bottomHeight,
-            right: safeArea.right + BUTTON_COLUMN_WIDTH,
+            right: safeArea.right + (hasToolbar ? 0 : BUTTON_COLUMN_WIDTH),
             top: safeArea.top + topHeight,
           }}
           onLongPress={handleLongPress}
