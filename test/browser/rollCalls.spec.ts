@@ -69,7 +69,7 @@ test("an evacuation missed offline shows the order in the reader's language, the
   await expect(unconfirmedPills).toHaveCount(1);
 
   await setOffline(memberPage, false);
-  const order = memberPage.getByRole('dialog', { name: 'Hemen tahliye edin' });
+  const order = memberPage.getByRole('dialog', { name: 'Bölgeyi hemen terk edin' });
   await expect(order).toContainText('tehlikeli bölgeyi hemen terk edin');
   await order.getByRole('button', { name: 'Okudum' }).click();
   await expect(unconfirmedPills).toHaveCount(0);

@@ -1,8 +1,8 @@
 import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
-  alreadyOpen: 'Zaten açık bir talebiniz var. Bu talep, ona ek olarak kişi ister.',
-  assign: 'Kişi ata',
+  alreadyOpen: 'Zaten açık bir talebiniz var. Bu taleple ek personel istersiniz.',
+  assign: 'Personel ata',
   assignNearest: 'En yakını ata · {{eta}}',
   assignTitle: 'Destek ata',
   cancel: {
@@ -11,7 +11,7 @@ export const backup: typeof english = {
     message: 'Başka kimse gönderilmeyecek. Atanmış olanların görevi sürer.',
     title: 'Destek talebi iptal edilsin mi?',
   },
-  fields: { count: 'Gereken kişi', note: 'Not (isteğe bağlı)' },
+  fields: { count: 'Gereken personel', note: 'Not (isteğe bağlı)' },
   forMember: '{{name}} için destek',
   position: {
     fix: 'Hedefe {{distance}} uzaklıkta (saat {{time}})',

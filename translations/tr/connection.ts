@@ -2,8 +2,8 @@ import type { connection as english } from '../en/connection';
 
 export const connection: typeof english = {
   connecting: 'Bağlanıyor — son eşitleme {{time}}',
-  needsDecision_one: '{{count}} kayıt gönderilmedi',
-  needsDecision_other: '{{count}} kayıt gönderilmedi',
+  needsDecision_one: '{{count}} öğe gönderilmedi',
+  needsDecision_other: '{{count}} öğe gönderilmedi',
   offline: 'Çevrimdışı — son eşitleme {{time}}',
   offlineWithoutSync: 'Çevrimdışı — henüz eşitlenmedi',
   review: 'İncele',

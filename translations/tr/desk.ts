@@ -10,7 +10,7 @@ export const desk: typeof english = {
     'Haritada ok tuşları kaydırır, + ve − ölçeği değiştirir, Enter ortadaki noktayı seçer. Siz yazarken kısayollar çalışmaz; Esc ile alandan çıkarsınız.',
   moreOperations: '{{operationCount}} açık operasyon daha',
   new: 'Yeni',
-  newMarkerHere: 'Buraya yeni işaret',
+  newMarkerHere: 'Burada yeni işaret',
   noMatch: 'Eşleşen birim yok',
   noMatchHint: 'Aramayı veya filtreleri değiştirin.',
   notLive: 'Canlı konum yok',

@@ -1,8 +1,8 @@
 import type { dispatch as english } from '../en/dispatch';
 
 export const dispatch: typeof english = {
-  addPeople: 'Kişi ekle',
-  choosePeople: 'Kişileri seç',
+  addPeople: 'Personel ekle',
+  choosePeople: 'Personel seç',
   editOperation: 'Operasyonu düzenle',
   editTask: 'Görevi düzenle',
   fields: {
@@ -13,7 +13,7 @@ export const dispatch: typeof english = {
     title: 'Başlık',
     type: 'Tür',
   },
-  forbidden: 'Rolünüz için uygun değil',
+  forbidden: 'Bu işlem için yetkiniz yok',
   forbiddenHint:
     'Bunu yalnızca sevk görevlileri ve yöneticiler yapabilir. Yetki için yöneticinize başvurun.',
   incomplete: 'Yukarıdaki işaretli alanları kontrol edin.',
@@ -24,13 +24,13 @@ export const dispatch: typeof english = {
   page_other: '{{count}} kişiyi çağır',
   priorities: { level1: '1 · Yüksek', level2: '2 · Orta', level3: '3 · Düşük' },
   reassignTask: 'Görevi yeniden ata',
-  selectionRequired: 'Çağrılacak kişiyi seç',
+  selectionRequired: 'Çağrılacak personeli seç',
   send_one: 'Gönder',
   send_other: '{{count}} kişiye gönder',
   skip: {
     action: 'Kimseyi çağırmadan aç',
     confirm: 'Operasyonu aç',
-    message: 'Kimseye çağrı gitmeyecek. Daha sonra kişi ve görev ekleyebilirsiniz.',
+    message: 'Kimseye çağrı gitmeyecek. Daha sonra personel ve görev ekleyebilirsiniz.',
     title: 'Kimse çağrılmadan açılsın mı?',
   },
   targetRequired: 'Hedefi haritadan seçin.',

@@ -26,7 +26,7 @@ export const errors: typeof english = {
   mail_unavailable:
     'Sunucu şu anda e-posta gönderemiyor. Daha sonra deneyin veya yöneticinize başvurun.',
   tls_required: 'Bu bağlantı şifreli değil. https:// ile başlayan adresi kullanın.',
-  wrong_password: 'Mevcut şifreniz bu değil.',
+  wrong_password: 'Mevcut şifre hatalı.',
   wrong_sign_in_code:
     'Bu kod yanlış veya artık geçerli değil. Kontrol edin ya da yeni kod isteyin.',
   member_inactive: 'Hesabınız etkin değil. Yöneticinize başvurun.',
@@ -45,6 +45,6 @@ export const errors: typeof english = {
   task_not_declined: 'Yalnızca reddedilen bir görev listeden kaldırılabilir.',
   task_reassigned: 'Bu görev zaten başka birine verildi.',
   unauthenticated: 'Oturumunuz sona erdi. Yeniden giriş yapın.',
-  unknown_organization_code: 'Kurum kodu bulunamadı. Kodu yöneticinizden doğrulayın.',
+  unknown_organization_code: 'Kurum kodu bulunamadı. Kodu yöneticinizle teyit edin.',
   wrong_credentials: 'E-posta veya şifre hatalı.',
 };

@@ -52,7 +52,7 @@ export const exportFiles: typeof english = {
   retention:
     'Konumlar, üyenin katılımı bittikten sonra {{days}} gün saklanır. İzleri bu süre dolmadan dışa aktarın.',
   saved: 'Kaydedildi: {{fileName}}',
-  saveFailed: 'Dosya bu cihaza kaydedilemedi. Boş alanı kontrol edip yeniden deneyin.',
+  saveFailed: 'Dosya bu cihaza kaydedilemedi. Boş alanı kontrol edip tekrar deneyin.',
   title: 'Dışa aktar',
-  tooLarge: 'Bu operasyon o biçim için çok büyük. En az yeri zaman çizelgesi (CSV) kaplar.',
+  tooLarge: 'Bu operasyon seçilen biçim için çok büyük. En az yeri zaman çizelgesi (CSV) kaplar.',
 };

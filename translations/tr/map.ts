@@ -51,7 +51,7 @@ export const map: typeof english = {
     hint: 'Haritadan seçin veya derece, UTM, MGRS, harita bağlantısı ya da işaret adı girin.',
     looksSwapped: 'Bölgenize {{distance}} uzaklıkta. Enlem ile boylam ters görünüyor.',
     readAs: 'Okunan nokta: {{point}}',
-    swap: 'Değiştir',
+    swap: 'Yer değiştir',
     map: 'Hedef seçme haritası',
     typeInstead: 'Koordinatları aşağıya yazın.',
   },

@@ -29,7 +29,7 @@ export const operations: typeof english = {
   notPaged: 'Bu operasyon gönderilene kadar kimse çağrılmaz.',
   opened: '{{name}} açtı · {{time}}',
   people: {
-    dispatcher: { empty: 'Kimse eklenmedi.', title: 'Kişiler' },
+    dispatcher: { empty: 'Kimse eklenmedi.', title: 'Personel' },
     field: { empty: 'Bu operasyona eklenmediniz.', title: 'Yanıtınız' },
   },
   summary_one: '{{duration}} · {{count}} birim',

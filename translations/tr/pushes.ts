@@ -9,7 +9,10 @@ export const pushes: typeof english = {
     },
   },
   alertTitle: { critical: 'Kritik uyarı', info: 'Uyarı · Bilgi', warning: 'Uyarı · Dikkat' },
-  backup: { body: '{{title}} · Gereken birim: {{missingCount}}', title: '{{name}} destek istiyor' },
+  backup: {
+    body: '{{title}} · Gereken personel: {{missingCount}}',
+    title: '{{name}} destek istiyor',
+  },
   dropout: {
     bodyWithReason: '{{title}} · Gerekçe: {{reason}}',
     declined: '{{name}} reddetti',

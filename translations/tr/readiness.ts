@@ -54,7 +54,7 @@ export const readiness: typeof english = {
     choice: 'Telefonunuz sorduğunda tam konumu seçin, ardından her zaman izin verin.',
     decline: 'Şimdi değil',
     duration:
-      'Paylaşım, bir operasyonu veya görevi kabul edince başlar, o bitince durur. Ayarlardan istediğiniz an kapatabilirsiniz.',
+      'Paylaşım, bir operasyonu veya görevi kabul edince başlar, o bitince durur. Ayarlar’dan istediğiniz an kapatabilirsiniz.',
     purpose:
       'Kerteriz, sizi komuta haritasında göstermek ve tahmini varışınızı hesaplamak için, uygulama kapalıyken veya kullanılmıyorken bile tam konumunuzu toplar.',
     title: 'Konumunuzun paylaşılması',
@@ -81,7 +81,7 @@ export const readiness: typeof english = {
     delayHint: 'Ekranı kilitlemeniz için süre tanır',
     hint: 'Sunucu bu cihazı yeni bir görev gelmiş gibi çaldırır. Başka kimseye haber gitmez.',
     muted:
-      'Yeni görev ve operasyon bildirimlerini Ayarlardan kapattığınız için deneme çağrısı çalmaz.',
+      'Yeni görev ve operasyon bildirimlerini Ayarlar’dan kapattığınız için deneme çağrısı çalmaz.',
     scheduled: 'Ekranı şimdi kilitleyin. Deneme çağrısı {{seconds}} saniye sonra gönderilecek.',
     send: 'Deneme çağrısı gönder',
     title: 'Çağrı sesini deneyin',

@@ -1,7 +1,7 @@
 import type { sharing as english } from '../en/sharing';
 
 export const sharing: typeof english = {
-  active: 'Konumunuz {{titles}} için paylaşılıyor',
+  active: 'Konumunuz paylaşılıyor: {{titles}}',
   allow: 'Konuma izin ver',
   blockedByBrowser:
     'Konumunuz paylaşılamıyor. Tarayıcının adres çubuğundaki site ayarlarından konuma izin verin.',
@@ -16,7 +16,7 @@ export const sharing: typeof english = {
   openSettings: 'Ayarları aç',
   otherDevice: 'Konumunuz bu cihazdan paylaşılmıyor.',
   permissionMissing: 'Konum izni olmadan konumunuz paylaşılamaz.',
-  recordingOffline: 'Konumunuz {{titles}} için kaydediliyor, bağlantı gelince gönderilecek',
+  recordingOffline: 'Konumunuz kaydediliyor, bağlantı gelince gönderilecek: {{titles}}',
   shareFromThisDevice: 'Bu cihazdan paylaş',
   switchedOff: 'Konum paylaşımı kapalı',
   turnOn: 'Paylaşımı aç',

@@ -1,8 +1,8 @@
 import type { sos as english } from '../en/sos';
 
 export const sos: typeof english = {
-  acknowledge: 'Alındı bildir',
-  acknowledgementUnsent: 'Alındı bildiriminiz henüz gönderilmedi',
+  acknowledge: 'Çağrıyı aldım',
+  acknowledgementUnsent: 'Onayınız henüz gönderilmedi',
   buttonHint: 'Göndermek için basılı tutun ya da etkinleştirip onaylayın',
   clear: {
     action: 'SOS çağrısını kapat',

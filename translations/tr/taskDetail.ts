@@ -5,7 +5,7 @@ export const taskDetail: typeof english = {
   cancel: {
     action: 'Görevi iptal et',
     dismiss: 'Vazgeç',
-    message: '“{{title}}” görevli için sona erecek. Bu işlem geri alınamaz.',
+    message: '“{{title}}” görevi sona erecek. Bu işlem geri alınamaz.',
     title: 'Görev iptal edilsin mi?',
   },
   endReason: {
@@ -13,7 +13,7 @@ export const taskDetail: typeof english = {
     offer_withdrawn: 'Çağrı geri çekildi',
     operation_closed: 'Operasyon kapatıldı',
     suspended: 'Görevlinin hesabı askıya alındı',
-    task_cancelled: 'Sevk görevlisi tarafından',
+    task_cancelled: 'Sevk görevlisi iptal etti',
   },
   leave: {
     action: 'Görevden ayrıl',

@@ -15,8 +15,8 @@ export const unsentItems: typeof english = {
   kinds: {
     addFeature: { marker: 'Yeni işaret', perimeter: 'Yeni çevre hattı' },
     acknowledgeAlert: 'Uyarı onayı',
-    acknowledgeSos: 'SOS alındı bildirimi',
-    addRecipients: 'Operasyona kişi ekleme',
+    acknowledgeSos: 'SOS onayı',
+    addRecipients: 'Operasyona personel ekleme',
     answerRollCall: 'Yoklama yanıtı',
     cancelBackupRequest: 'Destek talebi iptali',
     changeTaskStatus: 'Görev durumu: {{status}}',
@@ -51,7 +51,7 @@ export const unsentItems: typeof english = {
   send: 'Gönder',
   states: {
     refused: 'Reddedildi',
-    unconfirmed: 'Onay bekliyor',
+    unconfirmed: 'Onayınızı bekliyor',
     waiting: 'Bekliyor',
   },
   stillSend: 'Uzun süre bekledi, güncelliğini yitirmiş olabilir. Yine de gönderilsin mi?',

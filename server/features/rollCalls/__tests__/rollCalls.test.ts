@@ -133,7 +133,7 @@ describe('an evacuation', () => {
   test("is a mandatory push in the reader's language", async () => {
     await orderEvacuation(admin, operation);
     const [firstPush] = await fixture.receivePushes(colleague);
-    expect(firstPush).toMatchObject({ is_mandatory: true, title: 'Hemen tahliye edin' });
+    expect(firstPush).toMatchObject({ is_mandatory: true, title: 'Bölgeyi hemen terk edin' });
   });
 
   test('starts one roll call if its id is repeated', async () => {
