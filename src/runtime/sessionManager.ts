@@ -15,6 +15,15 @@ import { sessionActions } from '@/store/slices/session';
 import { deleteCachedLayers } from './layerCache';
 import { startSession, type Session } from './session';
 
+/** Saved areas carry the titles and locations of operations, so they end with the session. */
+async function deleteOfflineAreas({ offlineMaps }: Platform): Promise<void> {
+  if (offlineMaps !== null) {
+    for (const { id } of await offlineMaps.listAreas()) {
+      await offlineMaps.deleteArea(id);
+    }
+  }
+}
+
 /** Starts, restores and ends the device's one session. */
 export class SessionManager {
   private current: { serverUrl: string; session: Session; token: string } | null = null;
@@ -99,6 +108,7 @@ export class SessionManager {
       this.platform.secrets.deleteToken(),
       this.store.flushState(),
       deleteCachedLayers(this.platform.storage),
+      deleteOfflineAreas(this.platform),
     ]);
   }
 
