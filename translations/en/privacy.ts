@@ -9,7 +9,7 @@ export const privacy = {
   },
   hint: 'What is shared, and with whom',
   history: {
-    text: 'Your organization’s dispatchers and admins can see it. It is deleted {{days}} days after your part in the operation or task ends, or at once if you delete your account.',
+    text: 'Your organization’s dispatchers and admins can see it. It is deleted {{days}} days after your part in the operation or task ends, or when you delete your account.',
     title: 'Your position history',
   },
   map: {

@@ -11,7 +11,7 @@ export const privacy: typeof english = {
   },
   hint: 'Neler, kimlerle paylaşılır',
   history: {
-    text: 'Kurumunuzun sevk görevlileri ve yöneticileri görebilir. Operasyona veya göreve katılımınız bittikten {{days}} gün sonra, hesabınızı silerseniz hemen silinir.',
+    text: 'Kurumunuzun sevk görevlileri ve yöneticileri görebilir. Operasyona veya göreve katılımınız bittikten {{days}} gün sonra ya da hesabınızı sildiğinizde silinir.',
     title: 'Konum geçmişiniz',
   },
   map: {

@@ -10,6 +10,7 @@ fieldset {
 .control-row {
   display: flex;
   flex: 1 1 auto;
+  padding: 0 4px;
   gap: 6px;
   align-items: center;
   min-width: 0;
