@@ -34,13 +34,14 @@ test.each(SKEWS_MS)('a clock changed by %d ms in the background is corrected', a
 test('a clock set back while offline loses no fix', async () => {
   const { device } = await fixture.startEngagedDevice();
   await device.goOffline();
-  await device.emitReadingAfter(SECOND_MS);
+  await device.emitReadingAfter(SECOND_MS, { lat: 57.1 });
   device.setClockSkew(-3 * HOUR_MS);
   await device.emitReadingAfter(SECOND_MS);
-  await device.emitReadingAfter(MINUTE_MS + SECOND_MS);
+  await device.emitReadingAfter(MINUTE_MS + SECOND_MS, { lat: 57.2 });
   await device.goOnline();
   await device.waitForEmptyOutbox();
-  expect(await fixture.listStoredFixes()).toHaveLength(2);
+  const fixes = await fixture.listStoredFixes();
+  expect([fixes.at(0).lat, fixes.at(-1).lat]).toEqual([57.1, 57.2]);
 });
 
 test('the clock offset survives an offline restart', async () => {

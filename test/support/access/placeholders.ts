@@ -14,7 +14,7 @@ import {
   offerTask,
   uploadFix,
 } from '../scenarios';
-import { waitUntil } from '../waitUntil';
+import { waitUntil, waitUntil } from '../waitUntil';
 
 async function postRow(member, path, fields = {}) {
   return getSuccessBody(await member.post(path, { id: randomUUID(), ...fields }));
@@ -41,6 +41,10 @@ export const PLACEHOLDER_FACTORIES = {
   hazardEntry: async ({ founder, getValue, owner, server }) => {
     await createFeature(founder, buildHazardZoneInput());
     await uploadFix(server, owner, await getValue('engagement'), INSIDE_ZONE);
+    // The ETA is stored in the background, and would look like a refused request's doing.
+    await waitUntil(
+      async () => (await owner.get(`/tasks/${await getValue('task')}`)).body.eta_updated_at,
+    );
     return (await founder.listItems('/hazard-entries'))[0];
   },
   joinCode: ({ organization }) => organization.join_code,
