@@ -17,6 +17,8 @@ type Props = {
   message: string;
   /** `strip` spans the screen under a header; `rounded` sits among cards or over the map. */
   shape?: 'rounded' | 'strip';
+  /** `small` is for a status that stays on screen, where height is scarce. */
+  size?: 'regular' | 'small';
   tone?: Tone;
 };
 
@@ -25,6 +27,7 @@ export function Banner({
   icon,
   message,
   shape = 'rounded',
+  size = 'regular',
   tone = 'accent',
 }: Props): ReactElement {
   const { colors } = useTheme();
@@ -41,9 +44,9 @@ export function Banner({
           accessible
           aria-live="polite"
           role={tone === 'danger' ? 'alert' : 'status'}
-          style={styles.message}
+          style={[styles.message, styles[size]]}
         >
-          <InfoLine color={tone} icon={icon ?? ICON_BY_TONE[tone]} text={message} />
+          <InfoLine color={tone} icon={icon ?? ICON_BY_TONE[tone]} size={size} text={message} />
         </View>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
@@ -68,6 +71,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: SPACING.lg,
   },
-  message: { flexBasis: 180, flexGrow: 1, paddingVertical: SPACING.md },
+  message: { flexBasis: 180, flexGrow: 1 },
+  regular: { paddingVertical: SPACING.md },
   rounded: { borderRadius: RADIUS.control, borderWidth: 1, overflow: 'hidden' },
+  small: { paddingVertical: SPACING.sm },
 });

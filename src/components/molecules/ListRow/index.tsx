@@ -12,6 +12,8 @@ type Props = {
   /** Defaults to true for a pressable row without `trailing`. */
   chevron?: boolean;
   leading?: ReactNode;
+  /** Truncates the title. Only for a row that opens a screen with the full title. */
+  maxTitleLines?: number;
   /** Makes the whole row a button, so `trailing` must then contain no control. */
   onPress?: () => void;
   subtitle?: null | string;
@@ -25,6 +27,7 @@ const MIN_TEXT_WIDTH = 120;
 export function ListRow({
   chevron,
   leading,
+  maxTitleLines,
   onPress,
   subtitle,
   title,
@@ -38,7 +41,7 @@ export function ListRow({
       {leading}
       <View style={styles.body}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <AppText color={titleColor} variant="subheading">
+          <AppText color={titleColor} numberOfLines={maxTitleLines} variant="subheading">
             {title}
           </AppText>
           {subtitle ? (

@@ -27,11 +27,11 @@ export function ScreenHeader({ actions, onBack, subtitle, title }: Props): React
         />
       )}
       <View style={styles.titles}>
-        <AppText role="heading" variant={onBack ? 'heading' : 'title'}>
+        <AppText numberOfLines={2} role="heading" variant={onBack ? 'heading' : 'title'}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText color="mutedText" variant="caption">
+          <AppText color="mutedText" numberOfLines={1} variant="caption">
             {subtitle}
           </AppText>
         ) : null}

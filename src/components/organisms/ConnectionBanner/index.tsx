@@ -51,6 +51,7 @@ export function ConnectionBanner({ shape = 'strip' }: Props): ReactElement {
           icon={CloudOff}
           message={time ? t('connection.offline', { time }) : t('connection.offlineWithoutSync')}
           shape={shape}
+          size="small"
           tone="warning"
         />
       )}
@@ -60,6 +61,7 @@ export function ConnectionBanner({ shape = 'strip' }: Props): ReactElement {
           icon={RefreshCw}
           message={t('connection.connecting', { time })}
           shape={shape}
+          size="small"
           tone="neutral"
         />
       )}
@@ -69,6 +71,7 @@ export function ConnectionBanner({ shape = 'strip' }: Props): ReactElement {
           icon={Clock}
           message={t('connection.sendingDelayed')}
           shape={shape}
+          size="small"
           tone="warning"
         />
       )}
@@ -77,6 +80,7 @@ export function ConnectionBanner({ shape = 'strip' }: Props): ReactElement {
           action={{ label: t('connection.review'), onPress: openUnsentItems }}
           message={t('connection.needsDecision', { count: undecidedCount })}
           shape={shape}
+          size="small"
           tone="danger"
         />
       )}

@@ -15,6 +15,7 @@ export function HazardBanner({ shape = 'strip' }: Props): null | ReactElement {
       icon={TriangleAlert}
       message={t('hazards.inside', { label: labels.join(', ') })}
       shape={shape}
+      size="small"
       tone="danger"
     />
   );

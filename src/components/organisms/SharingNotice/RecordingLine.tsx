@@ -8,8 +8,10 @@ import { Banner } from '@/components/molecules/Banner';
 import { useConnection } from '@/hooks/session/useConnection';
 import { useSharingStatus } from '@/hooks/sharing/useSharingStatus';
 
+type Props = { showsTitles: boolean };
+
 /** What the running tracker is achieving. */
-export function RecordingLine(): ReactElement {
+export function RecordingLine({ showsTitles }: Props): ReactElement {
   const { t } = useTranslation();
   const { engagementTitles, gps } = useSharingStatus();
   const isOnline = useConnection().status === 'online';
@@ -23,12 +25,10 @@ export function RecordingLine(): ReactElement {
     );
   }
   const titles = engagementTitles.map((title) => `“${title}”`).join(', ');
+  const text = showsTitles
+    ? t(isOnline ? 'sharing.active' : 'sharing.recordingOffline', { titles })
+    : t(isOnline ? 'background.sharing' : 'background.recordingOffline');
   return (
-    <InfoLine
-      color={isOnline ? 'success' : 'warning'}
-      icon={Radio}
-      size="small"
-      text={t(isOnline ? 'sharing.active' : 'sharing.recordingOffline', { titles })}
-    />
+    <InfoLine color={isOnline ? 'success' : 'warning'} icon={Radio} size="small" text={text} />
   );
 }

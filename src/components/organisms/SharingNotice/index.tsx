@@ -10,8 +10,13 @@ import { useSharingStatus } from '@/hooks/sharing/useSharingStatus';
 import { PermissionBanner } from './PermissionBanner';
 import { RecordingLine } from './RecordingLine';
 
+type Props = {
+  /** Names the tasks and operations that the position is shared for. */
+  showsTitles?: boolean;
+};
+
 /** Whether an engaged member's position is being shared and, if it is not, why and what to do. */
-export function SharingNotice(): null | ReactElement {
+export function SharingNotice({ showsTitles = false }: Props): null | ReactElement {
   const { t } = useTranslation();
   const { sharingState } = useSharingStatus();
   const setSharingEnabled = useCommand('setSharingEnabled');
@@ -37,7 +42,7 @@ export function SharingNotice(): null | ReactElement {
     case 'sharing':
       return (
         <>
-          <RecordingLine />
+          <RecordingLine showsTitles={showsTitles} />
           <PermissionBanner />
         </>
       );

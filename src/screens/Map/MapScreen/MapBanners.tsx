@@ -5,17 +5,21 @@ import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
 import { ConnectionBanner } from '@/components/organisms/ConnectionBanner';
 import { HazardBanner } from '@/components/organisms/HazardBanner';
 import { SosBanner } from '@/components/organisms/SosBanner';
+import { useHazardStays } from '@/hooks/hazards/useHazardStays';
 import { useOpenSos } from '@/hooks/sos/useOpenSos';
 
 import { OperationBanner } from './OperationBanner';
 
+/** An SOS or a hazard warning replaces the operation's banner, to keep the map visible. */
 export function MapBanners(): ReactElement {
   const { ownSos, receivedSos } = useOpenSos();
   const hasOpenSos = ownSos !== undefined || receivedSos.length > 0;
+  const isInHazardZone = useHazardStays().length > 0;
 
   return (
     <View style={styles.banners}>
-      {hasOpenSos ? <SosBanner shape="rounded" /> : <OperationBanner />}
+      {!hasOpenSos && !isInHazardZone && <OperationBanner />}
+      <SosBanner shape="rounded" />
       <HazardBanner shape="rounded" />
       <ConnectionBanner shape="rounded" />
     </View>

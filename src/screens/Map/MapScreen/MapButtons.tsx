@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   column: {
     flex: 1,
     flexWrap: 'wrap-reverse',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     marginRight: SPACING.lg,
     minHeight: MIN_TOUCH_SIZE,
     pointerEvents: 'box-none',

@@ -29,7 +29,7 @@ import { SaveViewportButton } from './SaveViewportButton';
 import { SoundBlockedBanner } from './SoundBlockedBanner';
 import { UnitsSheet } from './UnitsSheet';
 
-const SOS_DIAMETER = 72;
+const SOS_DIAMETER = 64;
 /** The attribution in the map's bottom right corner. */
 const ATTRIBUTION_HEIGHT = 36;
 const BUTTON_COLUMN_WIDTH = SOS_DIAMETER + SPACING.lg;
@@ -111,7 +111,7 @@ export function MapPane(): ReactElement {
       {menuAnchor && <PointMenu anchor={menuAnchor} mapSize={size} onClose={closeMenu} />}
       <View
         onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
-        style={styles.topPanel}
+        style={[styles.topPanel, !isWide && styles.phoneTopPanel]}
       >
         {!isWide && <MapBanners />}
         {hasToolbar && <Toolbar mapWidth={size.width} tools={tools} />}
@@ -132,7 +132,7 @@ export function MapPane(): ReactElement {
         onLayout={({ nativeEvent }) => setBottomHeight(nativeEvent.layout.height)}
         style={[
           styles.bottomPanel,
-          isWide && { marginBottom: safeArea.bottom },
+          isWide ? { marginBottom: safeArea.bottom } : styles.phoneBottomPanel,
           hasToolbar && styles.besideSos,
         ]}
       >
@@ -162,12 +162,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
+  phoneBottomPanel: { paddingBottom: SPACING.sm },
+  phoneTopPanel: { paddingVertical: SPACING.sm },
   screen: { flex: 1 },
   sos: {
     alignSelf: 'flex-end',
     marginBottom: ATTRIBUTION_HEIGHT,
     marginRight: SPACING.lg,
-    marginTop: SPACING.sm,
+    marginTop: SPACING.xs,
   },
   topPanel: { gap: SPACING.sm, padding: SPACING.lg, pointerEvents: 'box-none' },
   wideSos: { position: 'absolute' },

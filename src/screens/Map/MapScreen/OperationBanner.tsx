@@ -41,6 +41,7 @@ export function OperationBanner(): null | ReactElement {
       >
         <ListRow
           leading={<IncidentIcon type={operation.type} />}
+          maxTitleLines={1}
           subtitle={subtitleParts.filter(Boolean).join(' · ')}
           title={operation.title}
           trailing={<PriorityPill priority={operation.priority} />}

@@ -30,10 +30,11 @@ export function OwnTaskCard({ task }: Props): ReactElement {
   const subtitleParts = [travelSummary ?? task.address, isUnsent && t('common.unsent')];
 
   return (
-    <Card aria-label={task.title}>
+    <Card aria-label={task.title} style={styles.card}>
       <View style={styles.header}>
         <View style={styles.summary}>
           <ListRow
+            maxTitleLines={1}
             onPress={() => navigation.navigate('Task', { taskId: task.id })}
             subtitle={subtitleParts.filter(Boolean).join(' · ')}
             title={task.title}
@@ -59,6 +60,7 @@ export function OwnTaskCard({ task }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  card: { gap: SPACING.sm, padding: SPACING.md },
   header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   nextStatus: { flexGrow: 1 },
   summary: { flex: 1 },

@@ -31,7 +31,7 @@ export function SharingSection(): ReactElement {
       {isUnsent && (
         <InfoLine color="warning" icon={Clock} size="small" text={t('settings.unsent')} />
       )}
-      <SharingNotice />
+      <SharingNotice showsTitles />
     </Card>
   );
 }
