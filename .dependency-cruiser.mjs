@@ -67,7 +67,8 @@ const rules = [
     name: 'no-unresolved-import',
     comment: 'An import that does not resolve escapes every other rule.',
     from: {},
-    to: { couldNotResolve: true, dependencyTypesNot: ['type-only'] },
+    // pdfmake/interfaces exists only in @types/pdfmake, where the resolver does not look.
+    to: { couldNotResolve: true, pathNot: '^pdfmake/interfaces$' },
   },
   {
     name: 'no-dev-code-in-shipped-code',
@@ -117,7 +118,7 @@ const rules = [
   },
   {
     name: 'native-packages-only-in-phone-adapters',
-    from: { pathNot: '^src/platform/phone/' },
+    from: { pathNot: ['^src/platform/phone/', '^test/support/native/'] },
     to: { path: createPackagePattern(NATIVE_ONLY_PACKAGES) },
   },
   {
