@@ -30,6 +30,8 @@ export function spawnServer(environment, nodeArguments = ['--import', 'tsx', 'se
   return {
     /** Resolves with `{ exitCode, output }`. */
     exited,
+    pid: child.pid,
+    stderr: child.stderr,
     stopProcess: (signal: NodeJS.Signals) => {
       child.kill(signal);
       return exited;
