@@ -1,6 +1,12 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { createI18n } from '..';
 import { en } from '../en';
 import { tr } from '../tr';
+
+const SOURCE_DIRECTORIES = ['domain', 'server', 'src', 'translations', 'web'];
+const PLURAL_SUFFIX_PATTERN = /_(zero|one|other)$/;
 
 function listEntries(resource: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(resource).flatMap(([key, value]) =>
@@ -19,6 +25,35 @@ function getPlaceholdersByKey(resource: object) {
     listEntries(resource).map(([key, text]) => [key, new Set(text.match(/{{.+?}}/g))]),
   );
 }
+
+function readShippedSource() {
+  return SOURCE_DIRECTORIES.flatMap((name) => {
+    const directory = path.resolve(__dirname, '../..', name);
+    return readdirSync(directory, { encoding: 'utf8', recursive: true })
+      .filter((filePath) => /\.tsx?$/.test(filePath) && !filePath.includes('__tests__'))
+      .map((filePath) => readFileSync(path.join(directory, filePath), 'utf8'));
+  }).join('\n');
+}
+
+/** One pattern per template literal that starts like a key. A substitution matches one key segment. */
+function listKeyPatterns(source: string) {
+  return [...source.matchAll(/`(\w+\.(?:[\w.]|\${[^}]+})+)/g)].map(([, template]) => {
+    const literalParts = template.split(/\${.+?}/).map((part) => part.replaceAll('.', '[.]'));
+    return new RegExp(`^${literalParts.join('[^.]+')}$`);
+  });
+}
+
+test('every key is used by the shipped source', () => {
+  const source = readShippedSource();
+  const quotedKeys = new Set(source.match(/(?<=["'])\w+\.[\w.]+(?=["'])/g));
+  const keyPatterns = listKeyPatterns(source);
+
+  const unusedKeys = listKeys(en)
+    .map((key) => key.replace(PLURAL_SUFFIX_PATTERN, ''))
+    .filter((key) => !quotedKeys.has(key) && !keyPatterns.some((pattern) => pattern.test(key)));
+
+  expect(unusedKeys).toEqual([]);
+});
 
 test('English and Turkish have the same keys', () => {
   expect(listKeys(tr)).toEqual(listKeys(en));

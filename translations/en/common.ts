@@ -1,6 +1,4 @@
 export const common = {
-  add: 'Add',
-  all: 'All',
   appName: 'Kerteriz',
   back: 'Back',
   cancel: 'Cancel',
@@ -8,7 +6,6 @@ export const common = {
   close: 'Close',
   decrease: 'Decrease',
   delete: 'Delete',
-  done: 'Done',
   edit: 'Edit',
   hidePassword: 'Hide password',
   increase: 'Increase',

@@ -7,8 +7,6 @@ export const taskList = {
   },
   filter: 'Filter by status',
   finished: 'Finished',
-  historyFailed: 'Older tasks could not be loaded.',
-  loadOlder: 'Load older tasks',
   newTask: 'New task',
   notSynced: 'Tasks will load when the connection returns.',
   open: 'Open',

@@ -1,8 +1,6 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
-  add: 'Ekle',
-  all: 'Tümü',
   appName: 'Kerteriz',
   back: 'Geri',
   cancel: 'Vazgeç',
@@ -10,7 +8,6 @@ export const common: typeof english = {
   close: 'Kapat',
   decrease: 'Azalt',
   delete: 'Sil',
-  done: 'Bitti',
   edit: 'Düzenle',
   hidePassword: 'Şifreyi gizle',
   increase: 'Artır',

@@ -9,8 +9,6 @@ export const taskList: typeof english = {
   },
   filter: 'Duruma göre filtrele',
   finished: 'Bitenler',
-  historyFailed: 'Eski görevler yüklenemedi.',
-  loadOlder: 'Eski görevleri yükle',
   newTask: 'Yeni görev',
   notSynced: 'Görevler bağlantı gelince yüklenecek.',
   open: 'Açık',

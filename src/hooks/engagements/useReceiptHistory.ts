@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Engagement } from '@domain/engagements';
 import { useFormatters } from '@/hooks/text/useFormatters';
+import { describeReceipt } from './describeReceipt';
 
 /** One line per receipt, such as "14:02 · delivered to phone". */
 export function useReceiptHistory(engagement: Engagement | undefined): string[] {
@@ -15,7 +16,7 @@ export function useReceiptHistory(engagement: Engagement | undefined): string[] 
   }
   return (['delivered', 'seen'] as const).flatMap((state) => {
     const receivedAt = engagement[`${state}_at`];
-    const label = t(`paging.progress.${state}.${engagement[`${state}_device`] ?? 'unknown'}`);
+    const label = describeReceipt(t, engagement, state);
     return receivedAt === null ? [] : [`${formatClockTime(receivedAt)} · ${label}`];
   });
 }

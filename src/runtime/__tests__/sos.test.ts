@@ -13,7 +13,7 @@ async function submitReport(device) {
   await device.runCommand('submitReportDraft');
 }
 
-async function reconnect(device) {
+async function reconnectDevice(device) {
   await device.goOnline();
   await device.waitForEmptyOutbox();
 }
@@ -34,7 +34,7 @@ test('an unsent SOS keeps its fix across a restart', async () => {
   await device.emitReadingAfter(SECOND_MS);
   await device.runCommand('raiseSos');
   await device.restartApp();
-  await reconnect(device);
+  await reconnectDevice(device);
   expect(await fixture.admin.listItems('/sos')).toMatchObject([START]);
 });
 
@@ -91,12 +91,12 @@ describe('Share my position, tapped offline with sharing off', () => {
 
   test('delivers the fixes recorded meanwhile', async () => {
     await device.emitReadingAfter(SECOND_MS);
-    await reconnect(device);
+    await reconnectDevice(device);
     expect(await fixture.listStoredFixes()).toMatchObject([START]);
   });
 
   test('stops when a dispatcher clears the SOS', async () => {
-    await reconnect(device);
+    await reconnectDevice(device);
     await fixture.admin.post(`/sos/${sos.id}/clear`);
     await device.syncAndPersist();
     expect(selectSharingState(device.getState())).toBe('not_engaged');
@@ -105,7 +105,7 @@ describe('Share my position, tapped offline with sharing off', () => {
   test('uploads no fix recorded after the SOS was cleared', async () => {
     await fixture.admin.post(`/sos/${sos.id}/clear`);
     await device.emitReadingAfter(MINUTE_MS);
-    await reconnect(device);
+    await reconnectDevice(device);
     expect(device.network.listRequests(/^POST \/fixes/)).toEqual([]);
   });
 

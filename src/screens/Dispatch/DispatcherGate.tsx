@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { SkeletonList } from '@/components/molecules/SkeletonList';
+import { FirstSyncState } from '@/components/organisms/FirstSyncState';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { useConnection } from '@/hooks/session/useConnection';
 import { useHasRole } from '@/hooks/session/useCurrentMember';
@@ -15,16 +14,12 @@ type Props = { children: ReactElement; title: string };
 export function DispatcherGate({ children, title }: Props): ReactElement {
   const { t } = useTranslation();
   const isDispatcher = useHasRole('dispatcher');
-  const { lastSyncAt, status } = useConnection();
+  const { lastSyncAt } = useConnection();
 
   if (lastSyncAt === null) {
     return (
       <AppScreen title={title}>
-        {status === 'offline' ? (
-          <ErrorState message={t('errors.no_connection')} />
-        ) : (
-          <SkeletonList />
-        )}
+        <FirstSyncState />
       </AppScreen>
     );
   }

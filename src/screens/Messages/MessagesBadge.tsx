@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CountBadge } from '@/components/atoms/CountBadge';
 import { useUnreadAlerts } from '@/hooks/alerts/useAlerts';
-import { useTotalUnreadCount } from '@/hooks/messages/useUnreadCount';
+import { useTotalUnreadCount } from '@/hooks/messages/useChannelUnreadCount';
 
 export function MessagesBadge(): ReactElement {
   const unreadMessages = useTotalUnreadCount();

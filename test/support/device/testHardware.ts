@@ -7,7 +7,7 @@ import { createMemoryPhotos } from './memoryPhotos';
 import { createMemoryStorage } from './memoryStorage';
 import { createTestNotifications } from './testNotifications';
 
-function subscribe(listeners, listener) {
+function addListener(listeners, listener) {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
@@ -39,7 +39,7 @@ export function createTestHardware(
     const { processId } = state;
     return {
       clock,
-      connectivity: { watchNetwork: (_url, listener) => subscribe(networkListeners, listener) },
+      connectivity: { watchNetwork: (_url, listener) => addListener(networkListeners, listener) },
       createPushGateway: createSocketPushGateway,
       device: {
         createUuid: randomUUID,
@@ -58,9 +58,9 @@ export function createTestHardware(
       keyboard: null,
       lifecycle: {
         isForeground: () => state.isForeground,
-        watchForeground: (listener) => subscribe(foregroundListeners, listener),
+        watchForeground: (listener) => addListener(foregroundListeners, listener),
       },
-      location: { watchLocation: (observer) => subscribe(locationObservers, observer) },
+      location: { watchLocation: (observer) => addListener(locationObservers, observer) },
       MapView: () => null,
       notifications: notifications.adapter,
       offlineMaps: null,

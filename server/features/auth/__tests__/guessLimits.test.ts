@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { PASSWORD, startTestServer } from '@test/support/testServer';
 
-const STRANGER_ADDRESS = '203.0.113.7';
+const ATTACKER_ADDRESS = '203.0.113.7';
 const STATION_ADDRESS = '198.51.100.1';
 const MAX_FAILURES = 10;
 
@@ -41,7 +41,7 @@ async function countStatuses(requestCount, sendRequest) {
 }
 
 test('concurrent password guesses do not exceed the limit', async () => {
-  expect(await countStatuses(40, () => signInFrom(STRANGER_ADDRESS, 'wrong'))).toEqual({
+  expect(await countStatuses(40, () => signInFrom(ATTACKER_ADDRESS, 'wrong'))).toEqual({
     401: MAX_FAILURES,
     429: 30,
   });
@@ -58,19 +58,19 @@ test('correct passwords are not counted', async () => {
   expect(await countStatuses(12, () => signInFrom(STATION_ADDRESS, PASSWORD))).toEqual({ 200: 12 });
 });
 
-describe('after a stranger has reached the limit', () => {
-  beforeEach(() => countStatuses(MAX_FAILURES, () => signInFrom(STRANGER_ADDRESS, 'wrong')));
+describe('after an attacker has reached the limit', () => {
+  beforeEach(() => countStatuses(MAX_FAILURES, () => signInFrom(ATTACKER_ADDRESS, 'wrong')));
 
-  test("the correct password is refused at the stranger's address", async () => {
-    expect(await signInFrom(STRANGER_ADDRESS, PASSWORD)).toMatchObject({ status: 429 });
+  test("the correct password is refused at the attacker's address", async () => {
+    expect(await signInFrom(ATTACKER_ADDRESS, PASSWORD)).toMatchObject({ status: 429 });
   });
 
   test('the dispatcher signs in from their own address', async () => {
     expect(await signInFrom(STATION_ADDRESS, PASSWORD)).toMatchObject({ status: 200 });
   });
 
-  test("the dispatcher's session works even at the stranger's address", async () => {
-    const headers = { 'X-Forwarded-For': STRANGER_ADDRESS };
+  test("the dispatcher's session works even at the attacker's address", async () => {
+    const headers = { 'X-Forwarded-For': ATTACKER_ADDRESS };
     expect(await dispatcher.patch('/me', { locale: 'tr' }, headers)).toMatchObject({ status: 200 });
   });
 });
@@ -88,7 +88,7 @@ test('X-Forwarded-For is ignored without TRUST_PROXY', async () => {
 test('sign-in code guesses are limited', async () => {
   const body = { code: '00000000', email: dispatcher.email, new_password: PASSWORD };
   expect(
-    await countStatuses(11, () => postFrom(STRANGER_ADDRESS, '/auth/code/login', body)),
+    await countStatuses(11, () => postFrom(ATTACKER_ADDRESS, '/auth/code/login', body)),
   ).toEqual({ 401: MAX_FAILURES, 429: 1 });
 });
 
@@ -102,10 +102,10 @@ test('guesses of current_password are limited', async () => {
 
 test('join code guesses are limited per address, whatever the e-mail', async () => {
   for (let index = 0; index < server.services.limits.failuresPerAddress.maxCount; index += 1) {
-    await registerFrom(STRANGER_ADDRESS, 'WRONG');
+    await registerFrom(ATTACKER_ADDRESS, 'WRONG');
   }
 
-  expect(await registerFrom(STRANGER_ADDRESS, organization.join_code)).toMatchObject({
+  expect(await registerFrom(ATTACKER_ADDRESS, organization.join_code)).toMatchObject({
     status: 429,
   });
 });

@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/assets/theme/metrics';
 import { CountBadge } from '@/components/atoms/CountBadge';
 import { IconButton } from '@/components/atoms/IconButton';
-import { useUnreadCount } from '@/hooks/messages/useUnreadCount';
+import { useChannelUnreadCount } from '@/hooks/messages/useChannelUnreadCount';
 
 type Props = { channelId: string; onPress: () => void };
 
 export function JumpToLatestButton({ channelId, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const unreadCount = useUnreadCount(channelId);
+  const unreadCount = useChannelUnreadCount(channelId);
   return (
     <View style={styles.container}>
       <IconButton

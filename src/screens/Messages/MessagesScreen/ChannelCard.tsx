@@ -14,8 +14,8 @@ import { CountBadge } from '@/components/atoms/CountBadge';
 import { IconTile } from '@/components/atoms/IconTile';
 import { getMessageTime, type ThreadMessage } from '@/hooks/messages/threadRows';
 import type { ChannelSummary } from '@/hooks/messages/useChannelSummaries';
+import { useChannelUnreadCount } from '@/hooks/messages/useChannelUnreadCount';
 import { useMessageSender } from '@/hooks/messages/useMessageSender';
-import { useUnreadCount } from '@/hooks/messages/useUnreadCount';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useFormatters } from '@/hooks/text/useFormatters';
 import { useNow } from '@/hooks/time/useNow';
@@ -61,7 +61,7 @@ export function ChannelCard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const unreadCount = useUnreadCount(id);
+  const unreadCount = useChannelUnreadCount(id);
   const { icon, tone } = TILE_BY_KIND[kind];
   return (
     <Card onPress={() => navigation.navigate('Channel', { channelId: id })} style={styles.card}>

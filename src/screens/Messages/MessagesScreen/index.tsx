@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/assets/theme/metrics';
 import { SectionTitle } from '@/components/atoms/SectionTitle';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { SkeletonList } from '@/components/molecules/SkeletonList';
 import { VirtualList } from '@/components/molecules/VirtualList';
 import { AlertsLink } from '@/components/organisms/AlertsLink';
+import { FirstSyncState } from '@/components/organisms/FirstSyncState';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { useChannelSummaries, type ChannelSummary } from '@/hooks/messages/useChannelSummaries';
 import { useConnection } from '@/hooks/session/useConnection';
@@ -16,7 +15,7 @@ import { ChannelCard } from './ChannelCard';
 
 export function MessagesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { lastSyncAt, status } = useConnection();
+  const { lastSyncAt } = useConnection();
   const channels = useChannelSummaries();
   const firstClosedId = channels.find(({ closed_at }) => closed_at !== null)?.id;
 
@@ -32,11 +31,7 @@ export function MessagesScreen(): ReactElement {
   if (lastSyncAt === null) {
     return (
       <AppScreen title={t('tabs.messages')}>
-        {status === 'offline' ? (
-          <ErrorState message={t('errors.no_connection')} />
-        ) : (
-          <SkeletonList />
-        )}
+        <FirstSyncState />
       </AppScreen>
     );
   }

@@ -7,7 +7,7 @@ import { Card } from '@/components/atoms/Card';
 import { CountBadge } from '@/components/atoms/CountBadge';
 import { Icon } from '@/components/atoms/Icon';
 import { ListRow } from '@/components/molecules/ListRow';
-import { useUnreadCount } from '@/hooks/messages/useUnreadCount';
+import { useChannelUnreadCount } from '@/hooks/messages/useChannelUnreadCount';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRow } from '@/hooks/rows/useRows';
 import { useHasRole } from '@/hooks/session/useCurrentMember';
@@ -17,7 +17,7 @@ type Props = { operation: Operation };
 export function ChannelLink({ operation: { id, status } }: Props): null | ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const unreadCount = useUnreadCount(id);
+  const unreadCount = useChannelUnreadCount(id);
   const isCached = useRow('channels', id) !== undefined;
   // The cache drops the channels of old operations, but a dispatcher may fetch any of them.
   const isFetchable = useHasRole('dispatcher') && status === 'closed';

@@ -9,9 +9,8 @@ import { SPACING } from '@/assets/theme/metrics';
 import { Button } from '@/components/atoms/Button';
 import { SectionTitle } from '@/components/atoms/SectionTitle';
 import { EmptyState } from '@/components/molecules/EmptyState';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { SkeletonList } from '@/components/molecules/SkeletonList';
 import { VirtualList } from '@/components/molecules/VirtualList';
+import { FirstSyncState } from '@/components/organisms/FirstSyncState';
 import { HistoryFooter } from '@/components/organisms/HistoryFooter';
 import { OperationCard } from '@/components/organisms/OperationCard';
 import { AppScreen } from '@/components/templates/AppScreen';
@@ -25,7 +24,7 @@ export function OperationsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isDispatcher = useHasRole('dispatcher');
-  const { lastSyncAt, status } = useConnection();
+  const { lastSyncAt } = useConnection();
   const openOperations = useOpenOperations();
   const closedOperations = useClosedOperations();
   const history = useRowHistory('operations', { status: 'closed' }, lastSyncAt !== null);
@@ -47,11 +46,7 @@ export function OperationsScreen(): ReactElement {
   if (lastSyncAt === null) {
     return (
       <AppScreen title={t('operations.title')}>
-        {status === 'offline' ? (
-          <ErrorState message={t('errors.no_connection')} />
-        ) : (
-          <SkeletonList />
-        )}
+        <FirstSyncState />
       </AppScreen>
     );
   }

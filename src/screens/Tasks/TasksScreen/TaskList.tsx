@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Task } from '@domain/tasks';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { VirtualList } from '@/components/molecules/VirtualList';
+import { HistoryFooter } from '@/components/organisms/HistoryFooter';
 import { TaskCard } from '@/components/organisms/TaskCard';
 import { useRowHistory } from '@/hooks/rows/useRowHistory';
 import { useHasRole } from '@/hooks/session/useCurrentMember';
@@ -12,7 +13,6 @@ import type { TaskFilter } from '@/hooks/tasks/taskFilters';
 import { useTasksByFilter } from '@/hooks/tasks/useTasksByFilter';
 
 import { FilterChips } from './FilterChips';
-import { HistoryFooter } from './HistoryFooter';
 import { NeedsYouLink } from './NeedsYouLink';
 import { OperationsLink } from './OperationsLink';
 

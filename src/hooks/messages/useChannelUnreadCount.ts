@@ -8,7 +8,7 @@ import {
 
 import { useAppSelector } from '../runtime/useAppSelector';
 
-export function useUnreadCount(channelId: string): UnreadCount {
+export function useChannelUnreadCount(channelId: string): UnreadCount {
   return useAppSelector(
     (state) => selectUnreadCounts(state).get(channelId) ?? { count: 0, isLowerBound: false },
     shallowEqual,
