@@ -31,4 +31,5 @@ CREATE INDEX backup_requests_by_status ON backup_requests (org_id, status, creat
 CREATE INDEX backup_requests_by_task ON backup_requests (org_id, task_id, created_at, id);
 CREATE INDEX backup_requests_by_requester ON backup_requests (org_id, requester_id, created_at, id);
 CREATE INDEX backup_requests_by_requester_seq ON backup_requests (org_id, requester_id, seq);
-CREATE INDEX backup_requests_by_position_source ON backup_requests (org_id, position_source);
+CREATE INDEX backup_requests_by_engagement ON backup_requests (org_id, position_engagement_id)
+  WHERE position_engagement_id IS NOT NULL;

@@ -1,40 +1,23 @@
-import { FIX_RETENTION_MS } from '@domain/fixes';
-import { HOUR_MS, toTimestamp } from '@domain/time';
-import { UPDATE_BATCH_SIZE, writeInBatches } from '@server/core/batches';
+import type { Report } from '@domain/reports';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import type { WriteContext } from '@server/core/context';
-import type { Job } from '@server/core/jobs';
+import { selectRows } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
 
-function clearPositions(context: WriteContext, reportIds: readonly string[]): void {
-  for (const id of reportIds) {
-    updateRow(context, 'reports', id, { lat: null, lng: null, position_engagement_id: null });
-  }
+import { definePositionRetentionJob } from '../fixes/copiedPositions';
+
+function clearPosition(context: WriteContext, { id }: Report): void {
+  updateRow(context, 'reports', id, { lat: null, lng: null, position_engagement_id: null });
 }
 
 export const clearDeletedMemberPositions = defineChangeHandler('members', (context, { row }) => {
-  if (row.deleted_at) {
-    const reportIds = context.db.queryColumn<string>(
-      'SELECT id FROM reports WHERE position_engagement_id IS NOT NULL AND author_id = ?',
-      row.id,
-    );
-    clearPositions(context, reportIds);
+  if (row.deleted_at === null) {
+    return;
+  }
+  const condition = 'WHERE position_engagement_id IS NOT NULL AND author_id = ?';
+  for (const report of selectRows(context, 'reports', condition, row.id)) {
+    clearPosition(context, report);
   }
 });
 
-export const positionRetentionJob: Job = {
-  name: 'clear-expired-report-positions',
-  intervalMs: HOUR_MS,
-  run: (services, orgId) =>
-    writeInBatches(services, orgId, (context) => {
-      const reportIds = context.db.queryColumn<string>(
-        `SELECT id FROM reports
-         WHERE position_engagement_id IS NOT NULL
-           AND (SELECT ended_at FROM engagements WHERE id = position_engagement_id) < ?
-         LIMIT ${UPDATE_BATCH_SIZE}`,
-        toTimestamp(services.clock.now() - FIX_RETENTION_MS),
-      );
-      clearPositions(context, reportIds);
-      return reportIds.length;
-    }),
-};
+export const positionRetentionJob = definePositionRetentionJob('reports', clearPosition);
