@@ -18,6 +18,8 @@ const EN_ROUTE_DISTANCE_METERS = 25;
 export const DEFAULT_INTERVAL_MS = 60 * SECOND_MS;
 /** How long after its engagement ends a fix, and every copy of it, is kept. */
 export const FIX_RETENTION_MS = 30 * DAY_MS;
+/** A backdated withdrawal of consent deletes no fix older than this. */
+export const MAX_WITHDRAWN_FIX_AGE_MS = DAY_MS;
 
 export interface PositionFix extends Coordinates {
   accuracy_m: number;

@@ -73,6 +73,8 @@ CREATE TABLE sessions (
   token_hash TEXT NOT NULL UNIQUE,
   created_at TEXT NOT NULL,
   renewed_at TEXT NOT NULL,
+  -- True for the session that uploaded the member's newest fix.
+  is_recording INTEGER NOT NULL DEFAULT FALSE,
   UNIQUE (org_id, id),
   FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id)
 ) STRICT;

@@ -14,6 +14,7 @@ import type { MemberWriteContext, ReadContext, WriteContext } from '@server/core
 import { getRow, selectRows } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
 
+import { resolveWithdrawalTime } from '../fixes/withdrawnConsent';
 import { getOwnEngagement } from './offers';
 
 export const OPEN_ENGAGEMENT_CONDITION = "state IN ('offered', 'accepted')";
@@ -41,7 +42,8 @@ export function endEngagements(
   for (const engagement of engagements) {
     const task = engagement.task_id === null ? null : getRow(context, 'tasks', engagement.task_id);
     const lastChangeAt = task?.updated_at ?? engagement.accepted_at ?? engagement.offered_at;
-    const endedAt = clampTimestamp(requestedAt, lastChangeAt, context.now);
+    const withdrawnAt = resolveWithdrawalTime(context, requestedAt, engagement.id);
+    const endedAt = clampTimestamp(withdrawnAt, lastChangeAt, context.now);
     if (task !== null) {
       const status = reason === 'task_completed' ? 'completed' : 'cancelled';
       updateRow(context, 'tasks', task.id, createStatusPatch(status, endedAt));

@@ -16,6 +16,7 @@ import { detectCrossings } from '../hazards/crossings';
 import { recordContact } from '../units/contact';
 import { moveUnit } from '../units/moveUnit';
 import { isPastRetention } from './retention';
+import { markRecordingSession } from './withdrawnConsent';
 
 const compiledFixSchema = z.compile(fixInputSchema);
 const CONSENT_REFUSALS: FixDropReason[] = ['not_engaged', 'outside_engagement', 'sharing_off'];
@@ -81,6 +82,7 @@ export function storeFixBatch(
   storedFixes.sort((a, b) => (a.recorded_at < b.recorded_at ? -1 : 1));
   const newestFix = storedFixes.at(-1);
   if (newestFix) {
+    markRecordingSession(context, newestFix.recorded_at);
     moveUnit(context, newestFix);
     detectCrossings(context, storedFixes);
   } else if (candidates.length > 0) {

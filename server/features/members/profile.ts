@@ -7,7 +7,7 @@ import { getRow } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
 import { getVisibleRow } from '@server/core/visibleRows';
 
-import { deleteFixesAfterSwitchOff } from '../fixes/withdrawnConsent';
+import { deleteFixesAfterSwitchOff, resolveWithdrawalTime } from '../fixes/withdrawnConsent';
 
 export function getProfile(context: MemberReadContext): Profile {
   const member = getRow(context, 'members', context.caller.id);
@@ -25,7 +25,8 @@ export function updateProfile(
   const isOutdated = patch.sharing_enabled === true && at < getLastSwitchTime(context, member);
   const sharing_enabled = isOutdated ? undefined : patch.sharing_enabled;
   if (sharing_enabled !== undefined && sharing_enabled !== member.sharing_enabled) {
-    recordSharingSwitch(context, member, at);
+    const switchedAt = sharing_enabled ? at : resolveWithdrawalTime(context, at, null);
+    recordSharingSwitch(context, member, switchedAt);
   }
   updateRow(context, 'members', member.id, { ...patch, sharing_enabled });
   return getProfile(context);
