@@ -5,6 +5,7 @@ import { getReceiptState } from '@domain/paging';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import { useFormatters } from '@/hooks/text/useFormatters';
 import { useNow } from '@/hooks/time/useNow';
+
 import { describeReceipt } from './describeReceipt';
 
 /** "delivered to phone, 0:42", with the time since the offer. Null unless it is unanswered. */
@@ -18,8 +19,6 @@ export function useOfferProgress(engagement: Engagement | undefined): null | str
   }
   const state = getReceiptState(engagement);
   const progress =
-    state === 'sent'
-      ? t('paging.progress.sent')
-      : describeReceipt(t, engagement, state);
+    state === 'sent' ? t('paging.progress.sent') : describeReceipt(t, engagement, state);
   return `${progress}, ${formatElapsedTime(nowMs - Date.parse(engagement.offered_at))}`;
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Engagement } from '@domain/engagements';
 import { useFormatters } from '@/hooks/text/useFormatters';
+
 import { describeReceipt } from './describeReceipt';
 
 /** One line per receipt, such as "14:02 · delivered to phone". */
