@@ -32,12 +32,18 @@ export const MessageRow = memo(function MessageRow({
   isFirstOfDay,
   message,
 }: ThreadRow): ReactElement {
+  const daySeparator = isFirstOfDay && <DaySeparator time={getMessageTime(message)} />;
   return (
     <View>
-      {gapEndOrdinal !== null && (
-        <HistoryLoader beforeOrdinal={gapEndOrdinal} channelId={message.channel_id} />
+      {gapEndOrdinal === null ? (
+        daySeparator
+      ) : (
+        <HistoryLoader
+          beforeOrdinal={gapEndOrdinal}
+          channelId={message.channel_id}
+          errorFooter={daySeparator}
+        />
       )}
-      {isFirstOfDay && <DaySeparator time={getMessageTime(message)} />}
       <MessageBubble message={message} />
     </View>
   );
