@@ -12,8 +12,16 @@ export function getAnswer({ accepted_at, end_reason, state }: Engagement): Answe
   return state;
 }
 
-/** Each member's latest offer of the operation itself. `engagements` must be oldest first. */
+/**
+ * Each member's latest offer of the operation itself, else of an accepted task, else of any task.
+ * `engagements` must be oldest first.
+ */
 export function listLatestOffers(engagements: readonly Engagement[]): Engagement[] {
-  const offers = engagements.filter(({ task_id }) => task_id === null);
+  // A Map keeps the last entry of each key.
+  const offers = [
+    ...engagements,
+    ...engagements.filter(({ state }) => state === 'accepted'),
+    ...engagements.filter(({ task_id }) => task_id === null),
+  ];
   return [...new Map(offers.map((offer) => [offer.member_id, offer])).values()];
 }
