@@ -15,4 +15,5 @@ export const attention = {
   },
   offlineHint: 'Nothing was waiting at the last sync. Anything newer appears when you reconnect.',
   title: 'Needs you',
+  unsyncedHint: 'This list has not loaded yet. It loads when you reconnect.',
 };

@@ -18,4 +18,5 @@ export const attention: typeof english = {
   },
   offlineHint: 'Son eşitlemede bekleyen bir şey yoktu. Yenileri, bağlantı gelince görünür.',
   title: 'Sizi bekleyenler',
+  unsyncedHint: 'Bu liste henüz yüklenmedi. Bağlantı kurulunca yüklenir.',
 };

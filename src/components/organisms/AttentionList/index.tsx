@@ -4,6 +4,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { SkeletonList } from '@/components/molecules/SkeletonList';
 import { VirtualList } from '@/components/molecules/VirtualList';
 import { useConnection } from '@/hooks/session/useConnection';
 
@@ -22,27 +23,30 @@ function renderCard({ item }: { item: AttentionItem }): ReactElement {
 export function AttentionList(): ReactElement {
   const { t } = useTranslation();
   const items = useAttentionItems();
-  const isOffline = useConnection().status === 'offline';
+  const { lastSyncAt, status } = useConnection();
+  const isOffline = status === 'offline';
+  const emptyState = isOffline ? (
+    <EmptyState
+      hint={t(lastSyncAt === null ? 'attention.unsyncedHint' : 'attention.offlineHint')}
+      icon={CloudOff}
+      title={t('errors.no_connection')}
+      tone="warning"
+    />
+  ) : (
+    <EmptyState
+      hint={t('attention.emptyHint')}
+      icon={CircleCheck}
+      title={t('attention.empty')}
+      tone="success"
+    />
+  );
+
   return (
     <VirtualList
       data={items}
       keyExtractor={getItemKey}
       ListEmptyComponent={
-        isOffline ? (
-          <EmptyState
-            hint={t('attention.offlineHint')}
-            icon={CloudOff}
-            title={t('errors.no_connection')}
-            tone="warning"
-          />
-        ) : (
-          <EmptyState
-            hint={t('attention.emptyHint')}
-            icon={CircleCheck}
-            title={t('attention.empty')}
-            tone="success"
-          />
-        )
+        lastSyncAt === null && !isOffline ? <SkeletonList rowCount={2} /> : emptyState
       }
       renderItem={renderCard}
     />
