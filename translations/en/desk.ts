@@ -12,6 +12,16 @@ export const desk = {
   noMatch: 'No matching units',
   noMatchHint: 'Change the search or the filters.',
   notLive: 'No live position',
+  setup: {
+    approval: { action: 'Review requests', hint: 'Somebody is waiting for your approval.' },
+    homeView: { action: 'Choose your area', hint: 'Everyone’s map opens there.' },
+    invitation: {
+      action: 'Invite your people',
+      hint: 'Give them the link, then approve each request.',
+    },
+    team: { action: 'Create a team', hint: 'Its station is used to find the nearest unit.' },
+    title: 'Before the first call',
+  },
   shortcuts: {
     alert: 'Send an alert',
     close: 'Close or go back',

@@ -14,6 +14,16 @@ export const desk: typeof english = {
   noMatch: 'Eşleşen birim yok',
   noMatchHint: 'Aramayı veya filtreleri değiştirin.',
   notLive: 'Canlı konum yok',
+  setup: {
+    approval: { action: 'Başvuruları incele', hint: 'Onayınızı bekleyen başvuru var.' },
+    homeView: { action: 'Bölgeyi seç', hint: 'Herkesin haritası orada açılır.' },
+    invitation: {
+      action: 'Üyeleri davet et',
+      hint: 'Bağlantıyı paylaşın, sonra başvuruları onaylayın.',
+    },
+    team: { action: 'Ekip oluştur', hint: 'En yakın birim, ekibin istasyonuna göre bulunur.' },
+    title: 'İlk ihbardan önce',
+  },
   shortcuts: {
     alert: 'Uyarı gönder',
     close: 'Kapat veya geri dön',

@@ -23,6 +23,7 @@ import { EMPTY_UNIT_FILTER, useFilteredUnits } from '@/hooks/units/useFilteredUn
 
 import { OpenOperations } from './OpenOperations';
 import { SelectableUnitRow } from './SelectableUnitRow';
+import { SetupCard } from './SetupCard';
 import { UnitFilters } from './UnitFilters';
 
 function renderUnit({ item }: { item: { id: string } }): ReactElement {
@@ -34,6 +35,7 @@ export function OverviewPanel(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isDispatcher = useHasRole('dispatcher');
+  const isAdmin = useHasRole('admin');
   const { lastSyncAt } = useConnection();
   const [filter, setFilter] = useState(EMPTY_UNIT_FILTER);
   const units = useFilteredUnits(filter);
@@ -72,6 +74,7 @@ export function OverviewPanel(): ReactElement {
         ListEmptyComponent={lastSyncAt === null ? <SkeletonList /> : emptyState}
         ListHeaderComponent={
           <View style={styles.header}>
+            {isAdmin && lastSyncAt !== null && <SetupCard />}
             <OpenOperations />
             <SectionTitle
               title={t('units.title')}

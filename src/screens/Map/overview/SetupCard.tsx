@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/atoms/AppText';
+import { Card } from '@/components/atoms/Card';
+import { ListRow } from '@/components/molecules/ListRow';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useRows } from '@/hooks/rows/useRows';
+
+/** An admin's remaining setup steps, until there is an operation or a task. */
+export function SetupCard(): null | ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [organization] = useRows('organizations');
+  const members = useRows('members');
+  const teamCount = useRows('teams').length;
+  const operationCount = useRows('operations').length;
+  const taskCount = useRows('tasks').length;
+  const hasApplicant = members.some(({ status }) => status === 'pending');
+  const steps = [
+    { isDue: organization?.home_lat === null, name: 'homeView', screen: 'HomeView' },
+    { isDue: teamCount === 0, name: 'team', screen: 'NewTeam' },
+    { isDue: members.length === 1, name: 'invitation', screen: 'Organization' },
+    { isDue: hasApplicant, name: 'approval', screen: 'Members' },
+  ] as const;
+  const dueSteps = steps.filter(({ isDue }) => isDue);
+  if (dueSteps.length === 0 || operationCount > 0 || taskCount > 0) {
+    return null;
+  }
+
+  return (
+    <Card>
+      <AppText color="mutedText" variant="label">
+        {t('desk.setup.title')}
+      </AppText>
+      {dueSteps.map(({ name, screen }) => (
+        <ListRow
+          key={name}
+          onPress={() => navigation.navigate(screen)}
+          subtitle={t(`desk.setup.${name}.hint`)}
+          title={t(`desk.setup.${name}.action`)}
+        />
+      ))}
+    </Card>
+  );
+}
