@@ -1,13 +1,19 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 
 import type { Coordinates } from '@domain/geo';
 import { getUnitPosition } from '@domain/unitPositions';
 import { useAppSelector } from '@/hooks/runtime/useAppSelector';
 import { useRuntime } from '@/hooks/runtime/useRuntime';
-import type { MapCamera } from '@/platform/map';
+import type { MapCamera, MapViewport } from '@/platform/map';
 import { selectActionCamera, selectActionCameraKey } from '@/store/selectors/mapCamera';
 import { selectCurrentTask } from '@/store/selectors/sharing';
-import { selectLiveUnit } from '@/store/selectors/units';
+import { selectLiveUnit, selectLiveUnits } from '@/store/selectors/units';
+
+import type { MapFocus } from './useMapFocus';
+import { createPinCamera } from './usePickerCamera';
+
+/** Below this zoom, a pin cannot be checked against the streets. */
+const MIN_PIN_ZOOM = 12;
 
 interface ActionCamera {
   camera: MapCamera;
@@ -15,12 +21,19 @@ interface ActionCamera {
   /** Leaves the camera unchanged if the unit has no position. */
   centerOnUnit: (memberId: string) => void;
   recenterCamera: () => void;
+  /** Frames the target, with the unit of the focused task if it has a position. */
+  showFocus: (focus: MapFocus) => void;
+  /** Centers on `point`, and zooms in if the map is below MIN_PIN_ZOOM. */
+  showPoint: (point: Coordinates) => void;
   /** Stops automatic moves until the member re-centers or accepts a task. */
   suspendAutoFit: () => void;
 }
 
 /** `coveredHeight` is the total height of the cards over the map, which the view must clear. */
-export function useActionCamera(coveredHeight: number): ActionCamera {
+export function useActionCamera(
+  coveredHeight: number,
+  viewportRef: RefObject<MapViewport | null>,
+): ActionCamera {
   const { clock, store } = useRuntime();
   const [camera, setCamera] = useState(() => selectActionCamera(store.getState()));
   const cameraKey = useAppSelector(selectActionCameraKey);
@@ -69,5 +82,30 @@ export function useActionCamera(coveredHeight: number): ActionCamera {
     }
   }
 
-  return { camera, centerOnPoint, centerOnUnit, recenterCamera, suspendAutoFit };
+  function showPoint(point: Coordinates): void {
+    const zoom = viewportRef.current?.zoom ?? 0;
+    suspendAutoFit();
+    setCamera(zoom < MIN_PIN_ZOOM ? createPinCamera(point) : { center: point, kind: 'center' });
+  }
+
+  function showFocus({ target, taskId }: MapFocus): void {
+    const unit = selectLiveUnits(store.getState()).find(({ task_id }) => task_id === taskId);
+    const position = getUnitPosition(unit);
+    if (position) {
+      suspendAutoFit();
+      setCamera({ kind: 'fit', points: [target, position] });
+    } else {
+      showPoint(target);
+    }
+  }
+
+  return {
+    camera,
+    centerOnPoint,
+    centerOnUnit,
+    recenterCamera,
+    showFocus,
+    showPoint,
+    suspendAutoFit,
+  };
 }

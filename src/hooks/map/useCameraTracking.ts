@@ -5,23 +5,31 @@ import { getUnitPosition } from '@domain/unitPositions';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 import { useLiveUnit } from '@/hooks/units/useLiveUnits';
 
+import type { MapFocus } from './useMapFocus';
 import { useMapWorkspace } from './useMapWorkspace';
 
-/** In a wide window, calls `centerOnPoint` with each focused point and each move of the followed unit. */
-export function useCameraTracking(centerOnPoint: (point: Coordinates) => void): void {
-  const { focusedPoint, selection } = useMapWorkspace();
+/** In a wide window, calls `centerOnPoint` as the followed unit moves and `showFocus` with each focus. */
+export function useCameraTracking(
+  centerOnPoint: (point: Coordinates) => void,
+  showFocus: (focus: MapFocus) => void,
+): void {
+  const { focus, selection } = useMapWorkspace();
   const isWide = useIsWideWindow();
   const followedUnit = useLiveUnit(
     isWide && selection.isFollowing ? selection.selectedUnit?.id : null,
   );
   const { lat, lng } = getUnitPosition(followedUnit) ?? {};
   const moveCamera = useEffectEvent(centerOnPoint);
+  const handleFocus = useEffectEvent((nextFocus: MapFocus) => {
+    selection.setIsFollowing(false);
+    showFocus(nextFocus);
+  });
 
   useEffect(() => {
-    if (isWide && focusedPoint) {
-      moveCamera(focusedPoint);
+    if (focus) {
+      handleFocus(focus);
     }
-  }, [focusedPoint, isWide]);
+  }, [focus]);
 
   useEffect(() => {
     if (lat !== undefined && lng !== undefined) {

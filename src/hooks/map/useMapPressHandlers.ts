@@ -23,13 +23,16 @@ interface MapPressHandlers {
 const ROUNDING_TOLERANCE_METERS = 2;
 
 /** Gives a press to the tool in use, else to the form beside the map, else to the selection or menu. */
-export function useMapPressHandlers(centerOnPoint: (point: Coordinates) => void): MapPressHandlers {
+export function useMapPressHandlers(showPoint: (point: Coordinates) => void): MapPressHandlers {
   const { pointRequest, selection, tools } = useMapWorkspace();
   const isWide = useIsWideWindow();
   const canOpenMenu = useHasRole('dispatcher') && isWide && !tools.draft && !pointRequest;
   const [menuAnchor, setMenuAnchor] = useState<MenuAnchor | null>(null);
   const clickedPointRef = useRef<Coordinates>(null);
-  const moveCamera = useEffectEvent(centerOnPoint);
+  const moveCamera = useEffectEvent((point: Coordinates) => {
+    selection.setIsFollowing(false);
+    showPoint(point);
+  });
   const pin = pointRequest?.value;
   if (menuAnchor && !canOpenMenu) {
     setMenuAnchor(null);

@@ -1,8 +1,9 @@
-import { createContext, use, useCallback, useState } from 'react';
+import { createContext, use, useCallback, useRef, useState, type RefObject } from 'react';
 
-import type { Coordinates } from '@domain/geo';
 import type { Operation } from '@domain/operations';
+import type { MapViewport } from '@/platform/map';
 
+import type { MapFocus } from './useMapFocus';
 import type { MapPointRequest } from './useMapPointRequest';
 import { useMapSelection, type HitAction, type MapSelection } from './useMapSelection';
 import { useMapTools, type MapTools } from './useMapTools';
@@ -11,39 +12,49 @@ import { useSelectedOperation } from './useSelectedOperation';
 /** The state that the map shares with the panels beside it. It outlives a change of layout. */
 interface MapWorkspace {
   /** The map moves to each new object. */
-  focusedPoint: Coordinates | null;
+  focus: MapFocus | null;
   /** True until the unit search field has taken the focus. */
   isSearchRequested: boolean;
   pointRequest: MapPointRequest | null;
+  registerFocus: (focus: MapFocus) => () => void;
   registerPointRequest: (request: MapPointRequest) => () => void;
   selectedOperation: Operation | undefined;
   selection: MapSelection;
-  setFocusedPoint: (point: Coordinates) => void;
   setIsSearchRequested: (isRequested: boolean) => void;
   tools: MapTools;
+  /** The viewport after the map's last move. Null until the map has loaded. */
+  viewportRef: RefObject<MapViewport | null>;
 }
 
 export const MapWorkspaceContext = createContext<MapWorkspace | null>(null);
 
-export function useMapWorkspaceState(actionsBySourceId: Record<string, HitAction>): MapWorkspace {
-  const [focusedPoint, setFocusedPoint] = useState<Coordinates | null>(null);
-  const [isSearchRequested, setIsSearchRequested] = useState(false);
-  const [pointRequest, setPointRequest] = useState<MapPointRequest | null>(null);
-  const registerPointRequest = useCallback((request: MapPointRequest) => {
-    setPointRequest(request);
-    return (): void => setPointRequest((current) => (current === request ? null : current));
+/** Holds the value registered last. A cleanup clears only its own value. */
+function useRegistration<Value extends object>(): [null | Value, (value: Value) => () => void] {
+  const [registeredValue, setRegisteredValue] = useState<null | Value>(null);
+  const registerValue = useCallback((value: Value) => {
+    setRegisteredValue(value);
+    return (): void => setRegisteredValue((current) => (current === value ? null : current));
   }, []);
+  return [registeredValue, registerValue];
+}
+
+export function useMapWorkspaceState(actionsBySourceId: Record<string, HitAction>): MapWorkspace {
+  const [focus, registerFocus] = useRegistration<MapFocus>();
+  const [isSearchRequested, setIsSearchRequested] = useState(false);
+  const [pointRequest, registerPointRequest] = useRegistration<MapPointRequest>();
+  const viewportRef = useRef<MapViewport>(null);
 
   return {
-    focusedPoint,
+    focus,
     isSearchRequested,
     pointRequest,
+    registerFocus,
     registerPointRequest,
     selectedOperation: useSelectedOperation(),
     selection: useMapSelection(actionsBySourceId),
-    setFocusedPoint,
     setIsSearchRequested,
     tools: useMapTools(),
+    viewportRef,
   };
 }
 

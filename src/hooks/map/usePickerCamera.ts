@@ -7,7 +7,7 @@ import { selectActionCamera } from '@/store/selectors/mapCamera';
 
 const STREET_ZOOM = 15;
 
-function createPinCamera(center: Coordinates): MapCamera {
+export function createPinCamera(center: Coordinates): MapCamera {
   return { center, kind: 'center', zoom: STREET_ZOOM };
 }
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RAIL_WIDTH } from '@/assets/theme/metrics';
 import { PRESSABLE_SOURCES } from '@/components/organisms/CommandMap/pressableSources';
+import { MapFocusContext } from '@/hooks/map/useMapFocus';
 import { MapPointRequestContext } from '@/hooks/map/useMapPointRequest';
 import { MapWorkspaceContext, useMapWorkspaceState } from '@/hooks/map/useMapWorkspace';
 import { useConsoleColumns } from '@/hooks/theme/useConsoleColumns';
@@ -26,7 +27,7 @@ export function ConsoleLayout({ children }: Props): ReactElement {
   const isWide = useIsWideWindow();
   const { hasAttentionPanel, screenPanelWidth } = useConsoleColumns();
   const workspace = useMapWorkspaceState(PRESSABLE_SOURCES);
-  const { registerPointRequest, selectedOperation, tools } = workspace;
+  const { registerFocus, registerPointRequest, selectedOperation, tools } = workspace;
   // Memoized, so that a selection on the map does not render the panel again.
   const attentionPanel = useMemo(
     () => <AttentionPanel operation={selectedOperation} />,
@@ -42,7 +43,7 @@ export function ConsoleLayout({ children }: Props): ReactElement {
       <View style={styles.columns}>
         <View style={isWide ? panelStyle : styles.fill}>
           <MapPointRequestContext value={isWide ? registerPointRequest : null}>
-            {children}
+            <MapFocusContext value={isWide ? registerFocus : null}>{children}</MapFocusContext>
           </MapPointRequestContext>
         </View>
         {isWide && <MapPane />}

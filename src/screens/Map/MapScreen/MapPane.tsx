@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,7 +16,6 @@ import { useOwnAssignment } from '@/hooks/map/useOwnAssignment';
 import { useRow } from '@/hooks/rows/useRows';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 import { useTheme } from '@/hooks/theme/useTheme';
-import type { MapViewport } from '@/platform/map';
 
 import { Toolbar } from '../tools/Toolbar';
 import { BottomPanel } from './BottomPanel';
@@ -45,18 +44,24 @@ export function MapPane(): ReactElement {
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
   const [isUnitListOpen, setIsUnitListOpen] = useState(false);
-  const { camera, centerOnPoint, centerOnUnit, recenterCamera, suspendAutoFit } = useActionCamera(
-    topHeight + bottomHeight,
+  const { focus, pointRequest, selection, tools, viewportRef } = useMapWorkspace();
+  const {
+    camera,
+    centerOnPoint,
+    centerOnUnit,
+    recenterCamera,
+    showFocus,
+    showPoint,
+    suspendAutoFit,
+  } = useActionCamera(topHeight + bottomHeight, viewportRef);
+  const { closeMenu, handleLongPress, handlePress, menuAnchor } = useMapPressHandlers(showPoint);
+  const pinSource = usePinSource(
+    pointRequest?.value ?? menuAnchor?.coordinates ?? focus?.target ?? null,
   );
-  const { pointRequest, selection, tools } = useMapWorkspace();
-  const { closeMenu, handleLongPress, handlePress, menuAnchor } =
-    useMapPressHandlers(centerOnPoint);
-  const pinSource = usePinSource(pointRequest?.value ?? menuAnchor?.coordinates ?? null);
   const draftSource = useDraftSource(tools.draft);
   const { ownTask } = useOwnAssignment();
-  const selectedTask = useRow('tasks', selection.selectedUnit?.task_id);
-  const viewportRef = useRef<MapViewport>(null);
-  useCameraTracking(centerOnPoint);
+  const selectedTask = useRow('tasks', selection.selectedUnit?.task_id ?? focus?.taskId);
+  useCameraTracking(centerOnPoint, showFocus);
   useShortcut('recenter', showAction, isWide);
 
   function showListedUnit(memberId: string): void {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getTarget } from '@domain/geo';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -19,7 +18,7 @@ export function OpenOperations(): ReactElement {
   const navigation = useAppNavigation();
   const operations = useOpenOperations();
   const { lastSyncAt } = useConnection();
-  const { selectedOperation, selection, setFocusedPoint } = useMapWorkspace();
+  const { selectedOperation, selection } = useMapWorkspace();
 
   return (
     <>
@@ -35,7 +34,6 @@ export function OpenOperations(): ReactElement {
           key={operation.id}
           onPress={() => {
             selection.clearSelection();
-            setFocusedPoint(getTarget(operation));
             navigation.navigate('Operation', { operationId: operation.id });
           }}
           operation={operation}

@@ -9,8 +9,8 @@ import type { Operation } from '@domain/operations';
 import { Card } from '@/components/atoms/Card';
 import { InfoLine } from '@/components/atoms/InfoLine';
 import { APPEARANCE_BY_INCIDENT_TYPE } from '@/components/molecules/IncidentIcon';
-import { MiniMap } from '@/components/organisms/MiniMap';
 import { NavigateButton } from '@/components/organisms/NavigateButton';
+import { TargetMap } from '@/components/organisms/TargetMap';
 import { useRow } from '@/hooks/rows/useRows';
 import { useFormatters } from '@/hooks/text/useFormatters';
 
@@ -26,7 +26,7 @@ export function OperationSummary({ operation }: Props): ReactElement {
 
   return (
     <>
-      <MiniMap target={target} />
+      <TargetMap target={target} />
       {operation.status === 'open' && (
         <>
           <NavigateButton target={target} />

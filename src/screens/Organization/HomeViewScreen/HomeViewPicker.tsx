@@ -9,23 +9,31 @@ import { Banner } from '@/components/molecules/Banner';
 import { MapUnavailable } from '@/components/molecules/MapUnavailable';
 import { MapCanvas } from '@/components/organisms/MapCanvas';
 import { AppScreen } from '@/components/templates/AppScreen';
+import { useMapWorkspace } from '@/hooks/map/useMapWorkspace';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useHomeCamera } from '@/hooks/organization/useHomeCamera';
 import { useOrganizationUpdate } from '@/hooks/organization/useOrganizationWrites';
+import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
+import { showToast } from '@/hooks/toasts/showToast';
 import type { MapViewport } from '@/platform/map';
 
 const MAP_HEIGHT_RATIO = 0.55;
 
+/** Saves the viewport of the console's map in a wide window, and of its own map otherwise. */
 export function HomeViewPicker(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { height } = useWindowDimensions();
   const camera = useHomeCamera();
-  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const isWide = useIsWideWindow();
+  const { viewportRef } = useMapWorkspace();
+  const [ownViewport, setOwnViewport] = useState<MapViewport | null>(null);
   const { errorMessage, isPending, submitWrite } = useOrganizationUpdate();
 
   async function saveView(): Promise<void> {
+    const viewport = isWide ? viewportRef.current : ownViewport;
     if (viewport === null) {
+      showToast({ message: t('organization.homeView.noMap'), tone: 'danger' });
       return;
     }
     const { center, zoom } = viewport;
@@ -41,7 +49,7 @@ export function HomeViewPicker(): ReactElement {
         <>
           {errorMessage !== undefined && <Banner message={errorMessage} tone="danger" />}
           <Button
-            disabled={viewport === null}
+            disabled={!isWide && ownViewport === null}
             label={t('organization.homeView.save')}
             loading={isPending}
             onPress={() => void saveView()}
@@ -52,15 +60,17 @@ export function HomeViewPicker(): ReactElement {
       title={t('organization.homeView.title')}
     >
       <AppText color="mutedText">{t('organization.homeView.hint')}</AppText>
-      <MapFrame height={height * MAP_HEIGHT_RATIO}>
-        <MapCanvas
-          accessibilityLabel={t('organization.homeView.title')}
-          camera={camera}
-          fallback={<MapUnavailable hint={t('organization.homeView.noMap')} />}
-          onViewportChange={setViewport}
-          sources={[]}
-        />
-      </MapFrame>
+      {!isWide && (
+        <MapFrame height={height * MAP_HEIGHT_RATIO}>
+          <MapCanvas
+            accessibilityLabel={t('organization.homeView.title')}
+            camera={camera}
+            fallback={<MapUnavailable hint={t('organization.homeView.noMap')} />}
+            onViewportChange={setOwnViewport}
+            sources={[]}
+          />
+        </MapFrame>
+      )}
     </AppScreen>
   );
 }

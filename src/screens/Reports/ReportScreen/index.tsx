@@ -5,8 +5,8 @@ import { toPhotoId } from '@domain/photos';
 import { findReportCoordinates, type Report } from '@domain/reports';
 import { AppText } from '@/components/atoms/AppText';
 import { Card } from '@/components/atoms/Card';
-import { MiniMap } from '@/components/organisms/MiniMap';
 import { OperationCard } from '@/components/organisms/OperationCard';
+import { TargetMap } from '@/components/organisms/TargetMap';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { RowLoader } from '@/components/templates/RowLoader';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -47,7 +47,7 @@ function ReportDetail({ report }: { report: Report }): ReactElement {
         </AppText>
         <PhotoGrid photoIds={report.photo_paths.map(toPhotoId)} />
       </Card>
-      {coordinates && <MiniMap target={coordinates} />}
+      {coordinates && <TargetMap target={coordinates} />}
       <PositionCard
         isAuthor={isAuthor}
         onMovePin={(pin) => moveReportPin(report, pin)}

@@ -5,8 +5,8 @@ import { getTarget } from '@domain/geo';
 import { getNextStatus, isFinalStatus, type Task } from '@domain/tasks';
 import { TaskStatusPill } from '@/components/molecules/TaskStatusPill';
 import { BackupRequestCard } from '@/components/organisms/BackupRequestCard';
-import { MiniMap } from '@/components/organisms/MiniMap';
 import { NavigateButton } from '@/components/organisms/NavigateButton';
+import { TargetMap } from '@/components/organisms/TargetMap';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { useRows } from '@/hooks/rows/useRows';
 import { useCurrentMember, useHasRole } from '@/hooks/session/useCurrentMember';
@@ -48,7 +48,7 @@ export function TaskDetail({ task }: Props): ReactElement {
       {backupRequests.map((request) => (
         <BackupRequestCard key={request.id} placement="task" request={request} />
       ))}
-      <MiniMap target={getTarget(task)} task={task} />
+      <TargetMap target={getTarget(task)} task={task} />
       {!isFinalStatus(task.status) && <NavigateButton target={getTarget(task)} />}
       <SummaryCard task={task} />
       {isDispatcher && !isAssignee && <RadioStatusButton task={task} />}

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import type { Coordinates } from '@domain/geo';
+import type { Task } from '@domain/tasks';
+import { MiniMap } from '@/components/organisms/MiniMap';
+import { useMapFocus } from '@/hooks/map/useMapFocus';
+
+type Props = { target: Coordinates; task?: Task };
+
+/** Shows a screen's target on the console's map, or on a mini map if no map is beside the screen. */
+export function TargetMap({ target, task }: Props): null | ReactElement {
+  const hasConsoleMap = useMapFocus({ target, taskId: task?.id });
+  return hasConsoleMap ? null : <MiniMap target={target} task={task} />;
+}
