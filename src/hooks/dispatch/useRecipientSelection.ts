@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useState } from 'react';
 
 import type { Member } from '@domain/members';
 import type { Recipients } from '@domain/operations';
@@ -19,6 +20,14 @@ export interface RecipientSelection {
   teams: readonly Team[];
 }
 
+// Memoized outside the hook, so that opening a form does not sort every member again.
+const sortActiveMembers = weakMapMemoize(
+  (members: readonly Member[], compareNames: (a: string, b: string) => number): readonly Member[] =>
+    members
+      .filter(({ status }) => status === 'active')
+      .sort((a, b) => compareNames(a.full_name, b.full_name)),
+);
+
 /** The state of a `RecipientPicker`. A member or team that becomes unavailable is deselected. */
 export function useRecipientSelection(
   excludedMemberIds: readonly string[] = [],
@@ -28,13 +37,7 @@ export function useRecipientSelection(
   const allTeams = useRows('teams');
   const [chosen, setRecipients] = useState(NO_RECIPIENTS);
 
-  const activeMembers = useMemo(
-    () =>
-      allMembers
-        .filter(({ status }) => status === 'active')
-        .sort((a, b) => compareNames(a.full_name, b.full_name)),
-    [allMembers, compareNames],
-  );
+  const activeMembers = sortActiveMembers(allMembers, compareNames);
   const excludedIds = new Set(excludedMemberIds);
   const members = activeMembers.filter(({ id }) => !excludedIds.has(id));
   const memberIds = new Set(members.map(({ id }) => id));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { MapFeature } from '@domain/mapFeatures';
 import type { Unit } from '@domain/units';
@@ -48,10 +48,10 @@ export function useMapSelection(actionsBySourceId: Record<string, HitAction>): M
     setSelectedId(null);
   }
 
-  function selectRow(rowId: string): void {
+  const selectRow = useCallback((rowId: string): void => {
     setSelectedId(rowId);
     setIsFollowing(true);
-  }
+  }, []);
 
   function openHit({ featureId, sourceId }: MapHit): void {
     clearSelection();

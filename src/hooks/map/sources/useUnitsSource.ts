@@ -59,13 +59,18 @@ export function useUnitsSource(units: readonly Unit[]): MapSource {
   const { colors } = useTheme();
   const members = useRowTable('members');
   const teams = useRowTable('teams');
-  const nowMs = useNow(SECOND_MS);
+  // Rounded, so that renders within the same second do not scan every unit again.
+  const nowMs = Math.floor(useNow(SECOND_MS) / SECOND_MS) * SECOND_MS;
   const layers = useMemo(() => createUnitLayers(colors), [colors]);
   // A string compares by value, so a clock tick rebuilds the source only if a unit became stale.
-  const joinedStaleIds = units
-    .filter((unit) => getPositionState(unit, nowMs) === 'stale')
-    .map(({ id }) => id)
-    .join(',');
+  const joinedStaleIds = useMemo(
+    () =>
+      units
+        .filter((unit) => getPositionState(unit, nowMs) === 'stale')
+        .map(({ id }) => id)
+        .join(','),
+    [nowMs, units],
+  );
 
   return useMemo(() => {
     const staleIds = new Set(joinedStaleIds.split(','));

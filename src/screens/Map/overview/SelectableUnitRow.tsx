@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/assets/theme/metrics';
@@ -11,16 +11,17 @@ type Props = { memberId: string };
 export function SelectableUnitRow({ memberId }: Props): ReactElement {
   const { colors } = useTheme();
   const { selectedUnit, selectUnit } = useMapWorkspace().selection;
+  // Memoized, because every change of the workspace renders this component.
+  const unitRow = useMemo(
+    () => <UnitRow memberId={memberId} onPress={() => selectUnit(memberId)} />,
+    [memberId, selectUnit],
+  );
   const rowColors =
     selectedUnit?.id === memberId
       ? { backgroundColor: colors.card, borderColor: colors.accentMark }
       : { borderColor: colors.page };
 
-  return (
-    <View style={[styles.row, rowColors]}>
-      <UnitRow memberId={memberId} onPress={() => selectUnit(memberId)} />
-    </View>
-  );
+  return <View style={[styles.row, rowColors]}>{unitRow}</View>;
 }
 
 const styles = StyleSheet.create({
