@@ -19,6 +19,7 @@ export const desk = {
       action: 'Invite your people',
       hint: 'Give them the link, then approve each request.',
     },
+    noBaseMap: 'The map shows no streets until MAPBOX_TOKEN or MAP_STYLE_URL is set on the server.',
     team: { action: 'Create a team', hint: 'Its station is used to find the nearest unit.' },
     title: 'Before the first call',
   },

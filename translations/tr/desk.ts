@@ -21,6 +21,8 @@ export const desk: typeof english = {
       action: 'Üyeleri davet et',
       hint: 'Bağlantıyı paylaşın, sonra başvuruları onaylayın.',
     },
+    noBaseMap:
+      'Sunucuda MAPBOX_TOKEN veya MAP_STYLE_URL ayarlanana kadar haritada sokaklar görünmez.',
     team: { action: 'Ekip oluştur', hint: 'En yakın birim, ekibin istasyonuna göre bulunur.' },
     title: 'İlk ihbardan önce',
   },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/atoms/AppText';
 import { Card } from '@/components/atoms/Card';
 import { ListRow } from '@/components/molecules/ListRow';
+import { useMapRenderer } from '@/hooks/map/useMapRenderer';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRows } from '@/hooks/rows/useRows';
 
@@ -16,6 +17,8 @@ export function SetupCard(): null | ReactElement {
   const teamCount = useRows('teams').length;
   const operationCount = useRows('operations').length;
   const taskCount = useRows('tasks').length;
+  const { config } = useMapRenderer();
+  const hasBaseMap = config.mapbox_token !== null || config.map_style_url !== null;
   const hasApplicant = members.some(({ status }) => status === 'pending');
   const steps = [
     { isDue: organization?.home_lat === null, name: 'homeView', screen: 'HomeView' },
@@ -41,6 +44,11 @@ export function SetupCard(): null | ReactElement {
           title={t(`desk.setup.${name}.action`)}
         />
       ))}
+      {!hasBaseMap && (
+        <AppText color="warning" variant="caption">
+          {t('desk.setup.noBaseMap')}
+        </AppText>
+      )}
     </Card>
   );
 }
