@@ -1,6 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 
 import type { SessionGrant } from '@domain/auth';
+import type { ClientConfig } from '@domain/clientConfig';
 import type { Clock } from '@domain/time';
 import { createApiClient } from '@/data/apiClient';
 import { RequestError } from '@/data/requestError';
@@ -16,9 +17,9 @@ import { deleteCachedLayers } from './layerCache';
 import { startSession, type Session } from './session';
 
 /** Saved areas carry the titles and locations of operations, so they end with the session. */
-async function deleteOfflineAreas({ offlineMaps }: Platform): Promise<void> {
-  if (offlineMaps !== null) {
-    for (const { id } of await offlineMaps.listAreas()) {
+async function deleteOfflineAreas({ offlineMaps }: Platform, config: ClientConfig): Promise<void> {
+  if (offlineMaps !== null && config.mapbox_token !== null) {
+    for (const { id } of await offlineMaps.listAreas(config)) {
       await offlineMaps.deleteArea(id);
     }
   }
@@ -103,12 +104,13 @@ export class SessionManager {
   private async closeSession(phase: 'expired' | 'signed_out'): Promise<void> {
     this.current?.session.stop();
     this.current = null;
+    const { clientConfig } = this.store.getState().session;
     this.store.dispatch(sessionActions.ended(phase));
     await Promise.all([
       this.platform.secrets.deleteToken(),
       this.store.flushState(),
       deleteCachedLayers(this.platform.storage),
-      deleteOfflineAreas(this.platform),
+      deleteOfflineAreas(this.platform, clientConfig),
     ]);
   }
 
