@@ -41,6 +41,18 @@ describe.each([
   });
 });
 
+test.each([
+  [30 * DAY_MS - 1, 1],
+  [30 * DAY_MS, 0],
+])('with the clock fixed %d ms after the end, %d fixes remain', async (elapsedMs, fixCount) => {
+  await uploadFix(server, member, engagement);
+  const { body: cancelledTask } = await cancelTask();
+  const endedAtMs = Date.parse(cancelledTask.finished_at);
+  jest.spyOn(server.clock, 'now').mockReturnValue(endedAtMs + elapsedMs);
+  await server.runJobs();
+  expect(await member.listItems('/fixes')).toHaveLength(fixCount);
+});
+
 test('the fixes of an overlapping engagement that has not ended remain', async () => {
   const other = await createAcceptedTask(admin, member);
   await uploadFix(server, member, other.engagement);
