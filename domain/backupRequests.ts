@@ -33,7 +33,7 @@ export interface BackupRequest extends BackupPosition, SyncedRow {
   cancelled_by: null | string;
   count: number;
   created_at: Timestamp;
-  note: string;
+  note: null | string;
   operation_id: null | string;
   requester_id: string;
   status: 'assigned' | 'cancelled' | 'open';
@@ -88,7 +88,7 @@ export function buildBackupRequest(
     count: input.count,
     created_at: createdAt,
     id: input.id,
-    note: input.note ?? '',
+    note: input.note || null,
     operation_id: task.operation_id,
     org_id: task.org_id,
     requester_id: task.assignee_id,

@@ -16,7 +16,7 @@ export function buildOfferedTask(input: TaskInput, author: Author, now: Timestam
     completed_recorded_by: null,
     created_at: now,
     created_by: author.id,
-    description: input.description ?? '',
+    description: input.description || null,
     dismissed_at: null,
     en_route_at: null,
     en_route_recorded_by: null,

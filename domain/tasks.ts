@@ -37,7 +37,7 @@ export interface Task extends EtaFields, IncidentDetails, SyncedRow {
   completed_recorded_by: null | string;
   created_at: Timestamp;
   created_by: string;
-  description: string;
+  description: null | string;
   /** When a dispatcher chose not to reassign this declined task. */
   dismissed_at: null | Timestamp;
   en_route_at: null | Timestamp;
@@ -56,12 +56,14 @@ export interface Task extends EtaFields, IncidentDetails, SyncedRow {
   updated_at: Timestamp;
 }
 
-const descriptionSchema = createTextSchema(0, MAX_DESCRIPTION_LENGTH);
+const descriptionSchema = createTextSchema(0, MAX_DESCRIPTION_LENGTH)
+  .nullish()
+  .overwrite((description) => (description === '' ? null : description));
 
 export const taskInputSchema = incidentDetailsSchema.extend({
   assignee_id: idSchema,
   backup_request_id: idSchema.nullish(),
-  description: descriptionSchema.nullish(),
+  description: descriptionSchema,
   id: idSchema,
   operation_id: idSchema.nullish(),
 });

@@ -122,7 +122,7 @@ CREATE TABLE tasks (
   operation_id TEXT,
   assignee_id TEXT NOT NULL,
   title TEXT NOT NULL,
-  description TEXT NOT NULL,
+  description TEXT,
   type TEXT NOT NULL,
   priority INTEGER NOT NULL CHECK (priority BETWEEN 1 AND 3),
   target_lat REAL NOT NULL,

@@ -8,7 +8,7 @@ CREATE TABLE backup_requests (
   count INTEGER NOT NULL CHECK (count BETWEEN 1 AND 10),
   -- Stored, because a requester may not read the tasks that it counts.
   assigned_count INTEGER NOT NULL,
-  note TEXT NOT NULL,
+  note TEXT,
   lat REAL NOT NULL,
   lng REAL NOT NULL,
   position_source TEXT NOT NULL CHECK (position_source IN ('fix', 'target')),

@@ -28,5 +28,5 @@ export function cancelBackupRequest(
   { sessions }: Runtime,
   { id, note }: BackupRequest,
 ): Promise<void> {
-  return sessions.getSession().outbox.enqueueWrite('cancelBackupRequest', { id }, note);
+  return sessions.getSession().outbox.enqueueWrite('cancelBackupRequest', { id }, note ?? '');
 }

@@ -36,7 +36,7 @@ export function EditForm({ blockingError, onSave, row, title }: Props): ReactEle
   const isTask = 'description' in row;
   const form = useZodForm(editFormSchema, {
     ...getIncidentFormValues(row),
-    ...(isTask && { description: row.description }),
+    ...(isTask && { description: row.description ?? '' }),
   });
   const guard = useDiscardGuard(form.formState.isDirty);
   const { isSubmitting, submitOnce } = useSubmitOnce(() => {

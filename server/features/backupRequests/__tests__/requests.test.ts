@@ -172,3 +172,7 @@ describe('an assigned request', () => {
     expect(await getRequest()).toMatchObject({ assigned_count: 1, status: 'assigned' });
   });
 });
+
+test.each([undefined, null, ''])('a note of %j is stored as null', async (note) => {
+  expect(await requestBackup({ note })).toMatchObject({ body: { note: null }, status: 201 });
+});

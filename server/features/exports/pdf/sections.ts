@@ -128,7 +128,7 @@ export function buildTasksSection(context: PdfContext): Content {
       [
         buildText(task.title, { bold: true }),
         buildText(`${describeIncident(context, task)} · ${location}`, { style: 'caption' }),
-        task.description === '' ? [] : buildText(task.description),
+        task.description === null ? [] : buildText(task.description),
       ],
       buildText(getMemberName(task.assignee_id)),
       t(`labels.taskStatus.${task.status}`),

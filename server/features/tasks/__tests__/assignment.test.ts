@@ -91,3 +91,16 @@ test('an edit keeps the time of the last status change', async () => {
     body: { priority: 2, updated_at: task.updated_at },
   });
 });
+
+test.each([undefined, null, ''])('a description of %j is stored as null', async (description) => {
+  const offer = await offerTask(admin, member, { description });
+  expect(offer.task.description).toBeNull();
+});
+
+test.each([
+  [{ description: '' }, null],
+  [{ description: null }, null],
+  [{ priority: 2 }, 'North gate'],
+])('after the patch %j the description is %j', async (patch, description) => {
+  expect(await admin.patch(`/tasks/${task.id}`, patch)).toMatchObject({ body: { description } });
+});
