@@ -32,6 +32,8 @@ export function VirtualList<Item extends { id: string }>(props: Props<Item>): Re
         maintainVisibleContentPosition={{ disabled: true }}
         {...props}
         data={data}
+        // `data` can still be empty for a moment after the first row has been added.
+        ListEmptyComponent={props.data.length === 0 ? props.ListEmptyComponent : null}
       />
     </Activity>
   );

@@ -12,13 +12,16 @@ import { useConnection } from '@/hooks/session/useConnection';
 import { useFormatters } from '@/hooks/text/useFormatters';
 import { useNow } from '@/hooks/time/useNow';
 
-type Props = Pick<ComponentProps<typeof Banner>, 'shape'>;
+type Props = Pick<ComponentProps<typeof Banner>, 'shape'> & {
+  /** False on the screen that the actions open. */
+  hasActions?: boolean;
+};
 
 /** Beyond this age, a clock time alone could be mistaken for today's. */
 const MAX_CLOCK_TIME_AGE_MS = 12 * HOUR_MS;
 
 /** Says when the screen may be out of date, and when something has not been sent. */
-export function ConnectionBanner({ shape = 'strip' }: Props): ReactElement {
+export function ConnectionBanner({ hasActions = true, shape = 'strip' }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatClockTime, formatDateTime } = useFormatters();
   const navigation = useAppNavigation();
@@ -32,7 +35,7 @@ export function ConnectionBanner({ shape = 'strip' }: Props): ReactElement {
     navigation.navigate('UnsentItems');
   };
   const waitingAction =
-    waitingItems.length > 0
+    hasActions && waitingItems.length > 0
       ? {
           label: t('connection.waiting', { itemCount: waitingItems.length }),
           onPress: openUnsentItems,
@@ -77,7 +80,9 @@ export function ConnectionBanner({ shape = 'strip' }: Props): ReactElement {
       )}
       {undecidedCount > 0 && (
         <Banner
-          action={{ label: t('connection.review'), onPress: openUnsentItems }}
+          action={
+            hasActions ? { label: t('connection.review'), onPress: openUnsentItems } : undefined
+          }
           message={t('connection.needsDecision', { count: undecidedCount })}
           shape={shape}
           size="small"

@@ -17,7 +17,7 @@ type Props = Omit<ComponentProps<typeof ScreenLayout>, 'banner' | 'headerAccesso
 export function AppScreen({ hasSosBanner = true, ...props }: Props): ReactElement {
   const navigation = useAppNavigation();
   const isBesideMap = useIsWideWindow();
-  const { key } = useRoute();
+  const { key, name } = useRoute();
   const isTabRoot = useNavigationState(({ routes }) => routes[0]?.key === key);
   const goBack = (): void => {
     navigation.goBack();
@@ -29,7 +29,7 @@ export function AppScreen({ hasSosBanner = true, ...props }: Props): ReactElemen
         <>
           {hasSosBanner && <SosBanner />}
           <HazardBanner />
-          <ConnectionBanner />
+          <ConnectionBanner hasActions={name !== 'UnsentItems'} />
         </>
       }
       hasTabBar
