@@ -51,10 +51,12 @@ export class PhotoFiles {
       // Counts as a refusal, because retrying cannot restore the file and the author must be told.
       throw new RequestError('invalid_photo', HTTP_STATUS_BY_ERROR_CODE.invalid_photo);
     });
+    const reportProgress = (fraction: number): void => {
+      store.dispatch(outboxActions.photoUploadChanged({ fraction, photoId }));
+    };
     try {
-      await putPhoto(api, photoId, bytes, (fraction) => {
-        store.dispatch(outboxActions.photoUploadChanged({ fraction, photoId }));
-      });
+      reportProgress(0);
+      await putPhoto(api, photoId, bytes, reportProgress);
     } finally {
       store.dispatch(outboxActions.photoUploadChanged(null));
     }
