@@ -78,3 +78,15 @@ test('a form opened from the map keeps its text across Escape and a change of la
   await expect(page.getByRole('complementary')).toBeHidden();
   await expect(titleField).toHaveValue('Pump 2 on map?');
 });
+
+test('a pasted coordinate zooms the map in when there is no home view', async ({
+  openApp,
+  organization: { admin },
+}) => {
+  const page = await openApp(admin, { path: '/map/new-task', viewport: DESK_VIEWPORT });
+  await getMapViewport(page, MAP_LABEL);
+
+  await page.getByRole('textbox', { name: 'Coordinates' }).fill('57.7005, 11.9705');
+
+  await expect.poll(() => getMapViewport(page, MAP_LABEL)).toMatchObject({ zoom: 15 });
+});

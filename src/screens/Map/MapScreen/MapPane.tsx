@@ -10,6 +10,7 @@ import { useDraftSource } from '@/hooks/map/sources/useDraftSource';
 import { usePinSource } from '@/hooks/map/sources/usePinSource';
 import { useActionCamera } from '@/hooks/map/useActionCamera';
 import { useCameraTracking } from '@/hooks/map/useCameraTracking';
+import { useFocusPin } from '@/hooks/map/useFocusPin';
 import { useMapPressHandlers } from '@/hooks/map/useMapPressHandlers';
 import { useMapWorkspace } from '@/hooks/map/useMapWorkspace';
 import { useOwnAssignment } from '@/hooks/map/useOwnAssignment';
@@ -55,9 +56,8 @@ export function MapPane(): ReactElement {
     suspendAutoFit,
   } = useActionCamera(topHeight + bottomHeight, viewportRef);
   const { closeMenu, handleLongPress, handlePress, menuAnchor } = useMapPressHandlers(showPoint);
-  const pinSource = usePinSource(
-    pointRequest?.value ?? menuAnchor?.coordinates ?? focus?.target ?? null,
-  );
+  const focusPin = useFocusPin(focus);
+  const pinSource = usePinSource(pointRequest?.value ?? menuAnchor?.coordinates ?? focusPin);
   const draftSource = useDraftSource(tools.draft);
   const { ownTask } = useOwnAssignment();
   const selectedTask = useRow('tasks', selection.selectedUnit?.task_id ?? focus?.taskId);
@@ -100,7 +100,7 @@ export function MapPane(): ReactElement {
           insets={{
             bottom: bottomHeight,
             bottomRight: hasToolbar ? safeArea.bottom : bottomHeight,
-            right: safeArea.right + (hasToolbar ? 0 : BUTTON_COLUMN_WIDTH),
+            right: safeArea.right + BUTTON_COLUMN_WIDTH,
             top: safeArea.top + topHeight,
           }}
           onLongPress={handleLongPress}
