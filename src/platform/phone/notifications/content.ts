@@ -90,6 +90,7 @@ function buildIosPushContent(push: Push): Notification {
     body: push.body,
     ios: {
       ...(isOfferTopic(push.topic) && { categoryId: IOS_OFFER_CATEGORY_ID }),
+      // eslint-disable-next-line @typescript-eslint/no-deprecated -- `alert` defaults to true, and applies when `banner` and `list` are false.
       foregroundPresentationOptions: { alert: false, banner: false, list: false, sound: true },
       interruptionLevel: push.is_urgent ? 'timeSensitive' : 'active',
       sound: sound === undefined ? 'default' : `${sound}.wav`,
