@@ -70,7 +70,8 @@ describe('delivery', () => {
     const [photoId] = device.getState().reportDraft.photoIds;
     device.network.holdRequest(PHOTO_UPLOAD);
     await device.runCommand('submitReportDraft');
-    expect(await waitUntil(() => device.getState().outbox.photoUpload)).toEqual({
+    await waitUntil(() => device.getState().outbox.photoUpload?.fraction);
+    expect(device.getState().outbox.photoUpload).toEqual({
       fraction: 1,
       photoId,
     });
