@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ToastHost } from '@/components/molecules/ToastHost';
-import { ThemeProvider } from '@/components/templates/ThemeProvider';
+import { ColorSchemeProvider } from '@/components/templates/ColorSchemeProvider';
 import { useSessionQueryClient } from '@/hooks/requests/useSessionQueryClient';
 import { RuntimeContext } from '@/hooks/runtime/useRuntime';
 import { usePreferences } from '@/hooks/session/usePreferences';
@@ -20,10 +20,10 @@ function AppContent(): ReactElement {
   const { preferences } = usePreferences();
   return (
     <QueryClientProvider client={queryClient}>
-      <ThemeProvider colorScheme={preferences.colorScheme}>
+      <ColorSchemeProvider colorScheme={preferences.colorScheme}>
         <RootNavigator />
         <ToastHost />
-      </ThemeProvider>
+      </ColorSchemeProvider>
     </QueryClientProvider>
   );
 }

@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { BrandMark } from '@/components/atoms/BrandMark';
 import { usePushNavigation, usePushToasts } from '@/hooks/pushes/usePushNavigation';
 import { useAppArea } from '@/hooks/session/useAppArea';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 import { ActiveMemberArea } from './ActiveMemberArea';
 import { LINKING } from './linking';
@@ -21,7 +21,7 @@ import { ScreenStack } from './ScreenStack';
 
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme } = useAppearance();
   const area = useAppArea();
   const isDark = colorScheme === 'dark';
   const theme = useMemo<Theme>(

@@ -8,15 +8,15 @@ import { RADIUS, SPACING } from '@/assets/theme/metrics';
 import { AppText } from '@/components/atoms/AppText';
 import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
-import { useTheme } from '@/hooks/theme/useTheme';
 
 import { TABS } from './screens';
 import { TabBarFrame } from './TabBarFrame';
 
 export function TabBar({ navigation, state }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const isRail = useIsWideWindow();
 
   const openTab = (index: number): void => {

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RAIL_WIDTH } from '@/assets/theme/metrics';
 import { BrandMark } from '@/components/atoms/BrandMark';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
-import { useTheme } from '@/hooks/theme/useTheme';
 
 import { KeyboardShortcuts } from './KeyboardShortcuts';
 
@@ -13,7 +13,7 @@ type Props = { children: ReactNode };
 
 /** Lays the tabs out as a bottom bar, or as a rail in a wide window. */
 export function TabBarFrame({ children }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
   const frameStyle = {

@@ -5,16 +5,16 @@ import {
   type UnreadAlert,
 } from '@/store/selectors/alerts';
 
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 export { isUnreadAlert, type InboxAlert, type UnreadAlert } from '@/store/selectors/alerts';
 
 /** Newest first. */
 export function useInboxAlerts(): readonly InboxAlert[] {
-  return useAppSelector(selectInboxAlerts);
+  return useStoreSelector(selectInboxAlerts);
 }
 
 /** The alerts that the member has yet to acknowledge, newest first. */
 export function useUnreadAlerts(): readonly UnreadAlert[] {
-  return useAppSelector(selectUnreadAlerts);
+  return useStoreSelector(selectUnreadAlerts);
 }

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/hooks/runtime/useRuntime';
-import { showToast } from '@/hooks/toasts/showToast';
+import { displayToast } from '@/hooks/toasts/displayToast';
 import { selectCurrentMember } from '@/store/selectors/rows';
 
 /** Reads the member's status again. A changed status shows itself, so only the other outcomes get a toast. */
@@ -14,9 +14,9 @@ export function useAccountRefresh(): { isRefreshing: boolean; refreshAccount: ()
       const previousStatus = selectCurrentMember(store.getState())?.status;
       const isSynced = await sessions.getSession().synchronizer.requestSync();
       if (!isSynced && sessions.findSession()) {
-        showToast({ message: t('errors.no_connection'), tone: 'danger' });
+        displayToast({ message: t('errors.no_connection'), tone: 'danger' });
       } else if (isSynced && selectCurrentMember(store.getState())?.status === previousStatus) {
-        showToast({ message: t('auth.waiting.unchanged'), tone: 'accent' });
+        displayToast({ message: t('auth.waiting.unchanged'), tone: 'accent' });
       }
     },
   });

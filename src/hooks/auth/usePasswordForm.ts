@@ -6,7 +6,7 @@ import { postPassword } from '@/data/services/profile';
 import { useFormSubmission, type FormSubmission } from '@/hooks/forms/useFormSubmission';
 import { useZodForm } from '@/hooks/forms/useZodForm';
 import { useRuntime } from '@/hooks/runtime/useRuntime';
-import { showToast } from '@/hooks/toasts/showToast';
+import { displayToast } from '@/hooks/toasts/displayToast';
 
 export function usePasswordForm(
   onChanged: () => void,
@@ -16,7 +16,7 @@ export function usePasswordForm(
   const form = useZodForm(passwordChangeSchema, { current_password: '', new_password: '' });
   const changePassword = async (values: PasswordChange): Promise<void> => {
     await postPassword(sessions.getSession().api, values);
-    showToast({ message: t('account.password.changed'), tone: 'success' });
+    displayToast({ message: t('account.password.changed'), tone: 'success' });
     onChanged();
   };
   return {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { parseServerAddress } from '@domain/serverAddress';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
 import { useRuntime } from '@/hooks/runtime/useRuntime';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 
 interface ServerField {
   defaultValue: string;
@@ -15,7 +15,7 @@ interface ServerField {
 export function useServerField(): ServerField {
   const { t } = useTranslation();
   const { defaultUrl, isEditable } = useRuntime().platform.server;
-  const previousUrl = useAppSelector((state) => state.session.serverUrl);
+  const previousUrl = useStoreSelector((state) => state.session.serverUrl);
 
   const schema = z.string().transform((text, context) => {
     if (!isEditable && defaultUrl !== null) {

@@ -4,7 +4,7 @@ import { credentialsSchema, type Credentials } from '@domain/auth';
 import { postLogin } from '@/data/services/auth';
 import type { FormSubmission } from '@/hooks/forms/useFormSubmission';
 import { useZodForm } from '@/hooks/forms/useZodForm';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 
 import { useAuthSubmission } from './useAuthSubmission';
 import { useServerField } from './useServerField';
@@ -27,6 +27,6 @@ export function useSignInForm(): SignInForm {
     ...useAuthSubmission(form, postLogin, { wrong_credentials: 'password' }),
     control: form.control,
     getTypedServer: () => (serverField.isEditable ? form.getValues('server') : undefined),
-    isSessionExpired: useAppSelector((state) => state.session.phase === 'expired'),
+    isSessionExpired: useStoreSelector((state) => state.session.phase === 'expired'),
   };
 }

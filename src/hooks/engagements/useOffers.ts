@@ -1,8 +1,8 @@
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import { selectOffers, type Offer } from '@/store/selectors/offers';
 
 export type { Offer };
 
 export function useOffers(): readonly Offer[] {
-  return useAppSelector(selectOffers);
+  return useStoreSelector(selectOffers);
 }

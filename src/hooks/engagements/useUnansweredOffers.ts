@@ -1,5 +1,5 @@
 import type { Engagement } from '@domain/engagements';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import {
   selectOverdueGroups,
   selectUnansweredOfferByTaskId,
@@ -9,9 +9,9 @@ import {
 export type { OverdueGroup };
 
 export function useUnansweredTaskOffer(taskId: string): Engagement | undefined {
-  return useAppSelector((state) => selectUnansweredOfferByTaskId(state).get(taskId));
+  return useStoreSelector((state) => selectUnansweredOfferByTaskId(state).get(taskId));
 }
 
 export function useOverdueGroups(): readonly OverdueGroup[] {
-  return useAppSelector(selectOverdueGroups);
+  return useStoreSelector(selectOverdueGroups);
 }

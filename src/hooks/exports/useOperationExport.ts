@@ -14,7 +14,7 @@ import { fetchExport } from '@/data/services/exports';
 
 import { useRuntime } from '../runtime/useRuntime';
 import { useOrganization } from '../session/useCurrentMember';
-import { showToast } from '../toasts/showToast';
+import { displayToast } from '../toasts/displayToast';
 
 interface OperationExport {
   errorMessage: null | string;
@@ -54,7 +54,7 @@ export function useOperationExport(operation: Operation): OperationExport {
         mimeType: MIME_TYPE_BY_EXPORT_FORMAT[query.format],
       });
       if (isSaved) {
-        showToast({ message: t('exportFiles.saved', { fileName }), tone: 'success' });
+        displayToast({ message: t('exportFiles.saved', { fileName }), tone: 'success' });
       }
     } catch (error) {
       setErrorMessage(describeFailure(t, error));

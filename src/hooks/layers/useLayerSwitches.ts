@@ -1,5 +1,5 @@
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
 import { useRuntime } from '@/hooks/runtime/useRuntime';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import { layersActions } from '@/store/slices/layers';
 
 interface LayerSwitches {
@@ -10,7 +10,7 @@ interface LayerSwitches {
 export function useLayerSwitches(): LayerSwitches {
   const { store } = useRuntime();
   return {
-    enabledIds: useAppSelector((state) => state.layers.enabledIds),
+    enabledIds: useStoreSelector((state) => state.layers.enabledIds),
     setLayerEnabled: (layerId, isEnabled) => {
       store.dispatch(layersActions.toggled({ isEnabled, layerId }));
     },

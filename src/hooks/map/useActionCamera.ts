@@ -2,8 +2,8 @@ import { useEffect, useRef, useState, type RefObject } from 'react';
 
 import type { Coordinates } from '@domain/geo';
 import { getUnitPosition } from '@domain/unitPositions';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
 import { useRuntime } from '@/hooks/runtime/useRuntime';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import type { MapCamera, MapViewport } from '@/platform/map';
 import { selectActionCamera, selectActionCameraKey } from '@/store/selectors/mapCamera';
 import { selectCurrentTask } from '@/store/selectors/sharing';
@@ -36,8 +36,8 @@ export function useActionCamera(
 ): ActionCamera {
   const { clock, store } = useRuntime();
   const [camera, setCamera] = useState(() => selectActionCamera(store.getState()));
-  const cameraKey = useAppSelector(selectActionCameraKey);
-  const acceptedAt = useAppSelector((state) => selectCurrentTask(state)?.accepted_at);
+  const cameraKey = useStoreSelector(selectActionCameraKey);
+  const acceptedAt = useStoreSelector((state) => selectCurrentTask(state)?.accepted_at);
   const suspendedAtMsRef = useRef<number>(null);
   const unitPositionRef = useRef<Coordinates>(null);
 

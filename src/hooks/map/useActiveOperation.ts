@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
 
 import type { Operation } from '@domain/operations';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import { selectOpenOperations } from '@/store/selectors/mapTargets';
 import { selectRows } from '@/store/selectors/rows';
 import { selectAcceptedEngagements, selectCurrentTask } from '@/store/selectors/sharing';
@@ -13,7 +13,7 @@ interface ActiveOperation {
 }
 
 export function useActiveOperation(): ActiveOperation {
-  return useAppSelector((state) => {
+  return useStoreSelector((state) => {
     const operations = selectOpenOperations(state);
     const acceptedIds = new Set(
       selectAcceptedEngagements(state).map(({ operation_id }) => operation_id),
@@ -30,5 +30,5 @@ export function useActiveOperation(): ActiveOperation {
 }
 
 export function useOpenOperationCount(): number {
-  return useAppSelector((state) => selectOpenOperations(state).length);
+  return useStoreSelector((state) => selectOpenOperations(state).length);
 }

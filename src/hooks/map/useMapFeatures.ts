@@ -3,14 +3,14 @@ import { shallowEqual } from 'react-redux';
 
 import type { FeatureKind, MapFeature } from '@domain/mapFeatures';
 import { useRows } from '@/hooks/rows/useRows';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import { selectUnsentRowIds } from '@/store/selectors/outbox';
 import { selectRow } from '@/store/selectors/rows';
 
 /** The array keeps its identity until a feature changes or is sent. */
 export function useMapFeatures(kind: FeatureKind): readonly (MapFeature & { isUnsent: boolean })[] {
   const features = useRows('features');
-  const unsentIds = useAppSelector(
+  const unsentIds = useStoreSelector(
     (state) => [...selectUnsentRowIds(state)].filter((id) => selectRow(state, 'features', id)),
     shallowEqual,
   );

@@ -1,9 +1,9 @@
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import { selectMapTargets, type MapTarget } from '@/store/selectors/mapTargets';
 
 export type { MapTarget };
 
 /** Open operations, most urgent first, then unfinished tasks. */
 export function useMapTargets(): readonly MapTarget[] {
-  return useAppSelector(selectMapTargets);
+  return useStoreSelector(selectMapTargets);
 }

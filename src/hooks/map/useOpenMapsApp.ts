@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Coordinates } from '@domain/geo';
 
 import { useRuntime } from '../runtime/useRuntime';
-import { showToast } from '../toasts/showToast';
+import { displayToast } from '../toasts/displayToast';
 
 /** Null in a browser. */
 export function useOpenMapsApp(): ((target: Coordinates) => void) | null {
@@ -14,7 +14,7 @@ export function useOpenMapsApp(): ((target: Coordinates) => void) | null {
   }
   return (target) => {
     openMapsApp(target).catch(() => {
-      showToast({ message: t('map.noMapsApp'), tone: 'danger' });
+      displayToast({ message: t('map.noMapsApp'), tone: 'danger' });
     });
   };
 }

@@ -1,10 +1,10 @@
 import type { Task } from '@domain/tasks';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import { selectAcceptedEngagements, selectCurrentTask } from '@/store/selectors/sharing';
 
 export function useOwnAssignment(): { isEngaged: boolean; ownTask: Task | undefined } {
   return {
-    isEngaged: useAppSelector((state) => selectAcceptedEngagements(state).length > 0),
-    ownTask: useAppSelector(selectCurrentTask),
+    isEngaged: useStoreSelector((state) => selectAcceptedEngagements(state).length > 0),
+    ownTask: useStoreSelector(selectCurrentTask),
   };
 }

@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
 
 import type { Operation } from '@domain/operations';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import { selectOpenOperations } from '@/store/selectors/mapTargets';
 
 /** The open operation whose screen was shown last, else the most urgent. */
@@ -21,7 +21,7 @@ export function useSelectedOperation(): Operation | undefined {
     return navigation?.addListener('state', selectFromRoute);
   }, [navigation]);
 
-  return useAppSelector((state) => {
+  return useStoreSelector((state) => {
     const operations = selectOpenOperations(state);
     return operations.find(({ id }) => id === operationId) ?? operations[0];
   });

@@ -5,7 +5,7 @@ import type { RootState } from '@/store/createStore';
 import { selectMessagesByChannel, selectUnsentMessages } from '@/store/selectors/messages';
 import { selectRows } from '@/store/selectors/rows';
 
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 import { getMessageTime, type ThreadMessage } from './threadRows';
 
 export interface ChannelSummary extends Channel {
@@ -43,5 +43,5 @@ const selectChannelSummaries = createSelector(
 
 /** The most recently active first, and those of closed operations last. */
 export function useChannelSummaries(): ChannelSummary[] {
-  return useAppSelector(selectChannelSummaries);
+  return useStoreSelector(selectChannelSummaries);
 }

@@ -6,15 +6,15 @@ import {
   type UnreadCount,
 } from '@/store/selectors/unreadCounts';
 
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 export function useChannelUnreadCount(channelId: string): UnreadCount {
-  return useAppSelector(
+  return useStoreSelector(
     (state) => selectUnreadCounts(state).get(channelId) ?? { count: 0, isLowerBound: false },
     shallowEqual,
   );
 }
 
 export function useTotalUnreadCount(): UnreadCount {
-  return useAppSelector(selectTotalUnreadCount, shallowEqual);
+  return useStoreSelector(selectTotalUnreadCount, shallowEqual);
 }

@@ -3,15 +3,15 @@ import { shallowEqual } from 'react-redux';
 
 import { selectChannelMessages, selectUnsentMessages } from '@/store/selectors/messages';
 
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 import { buildThreadRows, type ThreadRow } from './threadRows';
 
 export function useThreadRows(channelId: string): ThreadRow[] {
-  const storedMessages = useAppSelector(
+  const storedMessages = useStoreSelector(
     (state) => selectChannelMessages(state, channelId),
     shallowEqual,
   );
-  const unsentMessages = useAppSelector(selectUnsentMessages, shallowEqual);
+  const unsentMessages = useStoreSelector(selectUnsentMessages, shallowEqual);
   return useMemo(
     () =>
       buildThreadRows(

@@ -4,7 +4,7 @@ import type { AreaBounds } from '@domain/offlineAreas';
 
 import { useSubmitOnce } from '../dispatch/useSubmitOnce';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { showToast } from '../toasts/showToast';
+import { displayToast } from '../toasts/displayToast';
 import type { ConfiguredOfflineMaps } from './useOfflineMaps';
 
 interface AreaDownload {
@@ -29,7 +29,7 @@ export function useAreaDownload(
       await offlineMaps.saveArea(title, bounds);
       return true;
     } catch {
-      showToast({ message: t('offlineMaps.startFailed'), tone: 'danger' });
+      displayToast({ message: t('offlineMaps.startFailed'), tone: 'danger' });
       return false;
     }
   }

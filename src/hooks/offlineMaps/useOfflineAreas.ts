@@ -5,7 +5,7 @@ import { SECOND_MS } from '@domain/time';
 import type { OfflineArea } from '@/platform/offlineMaps';
 
 import { useIsScreenVisible } from '../navigation/useIsScreenVisible';
-import { showToast } from '../toasts/showToast';
+import { displayToast } from '../toasts/displayToast';
 import type { ConfiguredOfflineMaps } from './useOfflineMaps';
 
 interface OfflineAreas {
@@ -29,7 +29,7 @@ export function useOfflineAreas(offlineMaps: ConfiguredOfflineMaps): OfflineArea
   });
   const reloadAreas = (): void => void refetch();
   const callbacks = {
-    onError: (): void => showToast({ message: t('offlineMaps.changeFailed'), tone: 'danger' }),
+    onError: (): void => displayToast({ message: t('offlineMaps.changeFailed'), tone: 'danger' }),
     onSettled: reloadAreas,
   };
 

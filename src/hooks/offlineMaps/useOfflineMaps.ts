@@ -2,8 +2,8 @@ import type { AreaBounds } from '@domain/offlineAreas';
 import { toTimestamp } from '@domain/time';
 import type { OfflineArea, OfflineMaps } from '@/platform/offlineMaps';
 
-import { useAppSelector } from '../runtime/useAppSelector';
 import { useRuntime } from '../runtime/useRuntime';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 export interface ConfiguredOfflineMaps extends Pick<OfflineMaps, 'deleteArea' | 'resumeArea'> {
   listAreas: () => Promise<OfflineArea[]>;
@@ -14,7 +14,7 @@ export interface ConfiguredOfflineMaps extends Pick<OfflineMaps, 'deleteArea' | 
 export function useOfflineMaps(): ConfiguredOfflineMaps | null {
   const { clock, platform } = useRuntime();
   const { device, offlineMaps } = platform;
-  const config = useAppSelector((state) => state.session.clientConfig);
+  const config = useStoreSelector((state) => state.session.clientConfig);
   if (offlineMaps === null || config.mapbox_token === null) {
     return null;
   }

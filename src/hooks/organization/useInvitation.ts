@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { createInviteLinks, type Organization } from '@domain/organizations';
 import { fetchPublicAddress } from '@/data/services/organization';
 import { useApiQuery } from '@/hooks/requests/useApiQuery';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
 import { useRuntime } from '@/hooks/runtime/useRuntime';
-import { showToast } from '@/hooks/toasts/showToast';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
+import { displayToast } from '@/hooks/toasts/displayToast';
 
 interface Invitation {
   copyLink: () => void;
@@ -18,7 +18,7 @@ interface Invitation {
 export function useInvitation({ join_code, name }: Organization): Invitation | null {
   const { t } = useTranslation();
   const { copyText, shareText } = useRuntime().platform.textSharing;
-  const ownServerUrl = useAppSelector((state) => state.session.serverUrl);
+  const ownServerUrl = useStoreSelector((state) => state.session.serverUrl);
   const { data, isLoading } = useApiQuery(['publicAddress'], fetchPublicAddress);
   const serverUrl = data?.public_url ?? ownServerUrl;
   if (isLoading || serverUrl === null || join_code === null) {
@@ -27,9 +27,9 @@ export function useInvitation({ join_code, name }: Organization): Invitation | n
   const links = createInviteLinks(serverUrl, join_code);
   const message = t('organization.invite.message', { ...links, code: join_code, name });
   const showFailure = (): void =>
-    showToast({ message: t('organization.invite.failed'), tone: 'danger' });
+    displayToast({ message: t('organization.invite.failed'), tone: 'danger' });
   const showCopied = (): void =>
-    showToast({ message: t('organization.invite.copied'), tone: 'success' });
+    displayToast({ message: t('organization.invite.copied'), tone: 'success' });
 
   return {
     copyLink: () => void copyText(links.webLink).then(showCopied, showFailure),

@@ -4,7 +4,7 @@ import { toRequestError } from '@/data/requestError';
 import { runCommand, type CommandInput, type CommandName } from '@/runtime/commands';
 
 import { useRuntime } from '../runtime/useRuntime';
-import { showToast } from '../toasts/showToast';
+import { displayToast } from '../toasts/displayToast';
 
 /**
  * Binds a function of runtime/commands for a screen. The result resolves true once the write is
@@ -20,7 +20,7 @@ export function useCommand<Name extends CommandName>(
         await runCommand(runtime, name, ...input);
         return true;
       } catch (error) {
-        showToast({
+        displayToast({
           message: runtime.i18n.t(`errors.${toRequestError(error).code}`),
           tone: 'danger',
         });

@@ -1,8 +1,8 @@
 import { selectUnsentRowIds } from '@/store/selectors/outbox';
 
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 /** True while the row shows a change that the server does not have yet. */
 export function useIsUnsent(rowId: string | undefined): boolean {
-  return useAppSelector((state) => rowId !== undefined && selectUnsentRowIds(state).has(rowId));
+  return useStoreSelector((state) => rowId !== undefined && selectUnsentRowIds(state).has(rowId));
 }

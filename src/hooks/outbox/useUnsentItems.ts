@@ -1,13 +1,13 @@
 import { selectUnsentItems } from '@/store/selectors/outbox';
 import type { OutboxItem } from '@/store/slices/outbox';
 
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 /** Oldest first. Fixes are counted apart. */
 export function useUnsentItems(): readonly OutboxItem[] {
-  return useAppSelector(selectUnsentItems);
+  return useStoreSelector(selectUnsentItems);
 }
 
 export function useUnsentFixCount(): number {
-  return useAppSelector((state) => state.outbox.fixCount);
+  return useStoreSelector((state) => state.outbox.fixCount);
 }

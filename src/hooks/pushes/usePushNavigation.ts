@@ -9,9 +9,9 @@ import { shallowEqual } from 'react-redux';
 import type { PushTarget } from '@domain/pushes';
 import { pushesActions } from '@/store/slices/pushes';
 
-import { useAppSelector } from '../runtime/useAppSelector';
 import { useRuntime } from '../runtime/useRuntime';
-import { showToast } from '../toasts/showToast';
+import { useStoreSelector } from '../runtime/useStoreSelector';
+import { displayToast } from '../toasts/displayToast';
 import { useOpenPushTarget } from './useOpenPushTarget';
 
 type Navigation = NavigationContainerRef<ParamListBase>;
@@ -24,7 +24,7 @@ function isTargetOpen(navigation: Navigation, target: PushTarget): boolean {
 /** Opens the screen of a pressed notification. After a cold start it waits for `canNavigate`. */
 export function usePushNavigation(navigation: Navigation, canNavigate: boolean): void {
   const { store } = useRuntime();
-  const target = useAppSelector((state) => state.pushes.pendingTarget);
+  const target = useStoreSelector((state) => state.pushes.pendingTarget);
   useEffect(() => {
     if (target === null || !canNavigate) {
       return;
@@ -41,7 +41,7 @@ export function usePushNavigation(navigation: Navigation, canNavigate: boolean):
 export function usePushToasts(navigation: Navigation): void {
   const { store } = useRuntime();
   const openTarget = useOpenPushTarget();
-  const push = useAppSelector((state) => state.pushes.pendingToast);
+  const push = useStoreSelector((state) => state.pushes.pendingToast);
   useEffect(() => {
     if (push === null) {
       return;
@@ -51,7 +51,7 @@ export function usePushToasts(navigation: Navigation): void {
     if (category === 'message' && target !== null && isTargetOpen(navigation, target)) {
       return;
     }
-    showToast({
+    displayToast({
       message: body,
       onPress:
         target === null

@@ -1,8 +1,8 @@
 import type { Push } from '@domain/pushes';
 
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 /** The stand-downs that the member has not confirmed, oldest first. */
 export function useStandDowns(): readonly Push[] {
-  return useAppSelector((state) => state.pushes.standDowns);
+  return useStoreSelector((state) => state.pushes.standDowns);
 }

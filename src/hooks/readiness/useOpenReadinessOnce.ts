@@ -4,16 +4,16 @@ import { preferencesActions } from '@/store/slices/preferences';
 
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useIsScreenVisible } from '../navigation/useIsScreenVisible';
-import { useAppSelector } from '../runtime/useAppSelector';
 import { useIsPhone } from '../runtime/useIsPhone';
 import { useRuntime } from '../runtime/useRuntime';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 /** Opens the readiness screen once per phone, after the first sync. An offer's prompt shows over it. */
 export function useOpenReadinessOnce(): void {
   const { store } = useRuntime();
   const navigation = useAppNavigation();
   const isVisible = useIsScreenVisible();
-  const isDue = useAppSelector(
+  const isDue = useStoreSelector(
     ({ cache, preferences }) => !preferences.hasSeenReadiness && cache.replica.lastSyncAt !== null,
   );
   const shouldOpen = useIsPhone() && isDue && isVisible;

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNotificationAccess } from '../pushes/useNotificationAccess';
-import { useAppSelector } from '../runtime/useAppSelector';
 import { useRuntime } from '../runtime/useRuntime';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 import { useSystemSetting } from '../settings/useSystemSetting';
 import { listReadinessChecks, type ReadinessCheck } from './readinessChecks';
 
@@ -17,7 +17,7 @@ interface Readiness {
 export function useReadiness(): Readiness {
   const { t } = useTranslation();
   const { permissions, systemSettings } = useRuntime().platform;
-  const locationPermission = useAppSelector((state) => state.deviceStatus.locationPermission);
+  const locationPermission = useStoreSelector((state) => state.deviceStatus.locationPermission);
   const { refreshValue: refreshGrants, value: locationGrants } = useSystemSetting(
     'locationGrants',
     permissions.getLocationGrants,
@@ -27,8 +27,8 @@ export function useReadiness(): Readiness {
   }, [locationPermission, refreshGrants]);
 
   const checks = listReadinessChecks({
-    clockOffsetMs: useAppSelector((state) => state.session.clockOffsetMs),
-    connection: useAppSelector((state) => state.deviceStatus.connection),
+    clockOffsetMs: useStoreSelector((state) => state.session.clockOffsetMs),
+    connection: useStoreSelector((state) => state.deviceStatus.connection),
     isBatteryOptimized: useSystemSetting('battery', systemSettings.isBatteryOptimized).value,
     locationGrants,
     locationPermission: locationPermission ?? undefined,

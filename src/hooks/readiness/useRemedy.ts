@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useCommand } from '../outbox/useCommand';
 import { useNotificationAccess } from '../pushes/useNotificationAccess';
-import { useAppSelector } from '../runtime/useAppSelector';
 import { useRuntime } from '../runtime/useRuntime';
-import { showToast } from '../toasts/showToast';
+import { useStoreSelector } from '../runtime/useStoreSelector';
+import { displayToast } from '../toasts/displayToast';
 import type { CheckName } from './readinessChecks';
 
 interface Remedy {
@@ -16,7 +16,7 @@ interface Remedy {
 export function useRemedy(name: CheckName): Remedy {
   const { t } = useTranslation();
   const { device, permissions, systemSettings } = useRuntime().platform;
-  const locationPermission = useAppSelector((state) => state.deviceStatus.locationPermission);
+  const locationPermission = useStoreSelector((state) => state.deviceStatus.locationPermission);
   const startLocationRequest = useCommand('startLocationRequest');
   const notifications = useNotificationAccess();
   const isLocationCheck =
@@ -44,7 +44,7 @@ export function useRemedy(name: CheckName): Remedy {
   }
   const handlePress = (): void => {
     openSettings().catch(() => {
-      showToast({ message: t('readiness.settingsUnavailable'), tone: 'danger' });
+      displayToast({ message: t('readiness.settingsUnavailable'), tone: 'danger' });
     });
   };
   return { action: { label: t('sharing.openSettings'), onPress: handlePress }, instruction };

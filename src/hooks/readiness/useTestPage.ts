@@ -5,7 +5,7 @@ import type { RequestError } from '@/data/requestError';
 import { postTestPage } from '@/data/services/testPage';
 
 import { useRuntime } from '../runtime/useRuntime';
-import { showToast } from '../toasts/showToast';
+import { displayToast } from '../toasts/displayToast';
 
 interface TestPage {
   errorMessage: string | undefined;
@@ -21,7 +21,7 @@ export function useTestPage(): TestPage {
     onSuccess: (_reply, seconds) => {
       // Without a delay, the push itself is the confirmation.
       if (seconds > 0) {
-        showToast({ message: t('readiness.testPage.scheduled', { seconds }), tone: 'accent' });
+        displayToast({ message: t('readiness.testPage.scheduled', { seconds }), tone: 'accent' });
       }
     },
   });

@@ -1,14 +1,14 @@
 import { toPhotoPath, type PhotoSize } from '@domain/photos';
 import { useApiQuery, type ApiQuery } from '@/hooks/requests/useApiQuery';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
 import { useRuntime } from '@/hooks/runtime/useRuntime';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import type { PhotoSource } from '@/platform/photos';
 import { selectLocalPhotoIds } from '@/store/selectors/reports';
 
 /** This device's file while the photo is unsent, and the server's copy afterwards. */
 export function usePhotoSource(photoId: string, size: PhotoSize): ApiQuery<PhotoSource> {
   const { sessions } = useRuntime();
-  const isLocal = useAppSelector((state) => selectLocalPhotoIds(state).has(photoId));
+  const isLocal = useStoreSelector((state) => selectLocalPhotoIds(state).has(photoId));
   const loadSource = (): Promise<PhotoSource> => {
     const { loadRemotePhoto, outbox } = sessions.getSession();
     return isLocal

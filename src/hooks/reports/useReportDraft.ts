@@ -7,8 +7,8 @@ import { SECOND_MS } from '@domain/time';
 import { useActiveOperation } from '@/hooks/map/useActiveOperation';
 import { useCommand } from '@/hooks/outbox/useCommand';
 import { useRow } from '@/hooks/rows/useRows';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
 import { useRuntime } from '@/hooks/runtime/useRuntime';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import { useNow } from '@/hooks/time/useNow';
 import { selectHasReportDraft } from '@/store/selectors/reports';
 import { selectCurrentTask } from '@/store/selectors/sharing';
@@ -23,12 +23,12 @@ interface ReportDraftEditor {
 }
 
 export function useHasReportDraft(): boolean {
-  return useAppSelector(selectHasReportDraft);
+  return useStoreSelector(selectHasReportDraft);
 }
 
 /** A new draft starts on the active operation. */
 export function useReportDraft(): ReportDraftEditor {
-  const draft = useAppSelector((state) => state.reportDraft);
+  const draft = useStoreSelector((state) => state.reportDraft);
   const activeOperation = useActiveOperation().operation;
   const operation = useRow('operations', draft ? draft.operationId : activeOperation?.id);
   const updateReportDraft = useCommand('updateReportDraft');
@@ -56,8 +56,8 @@ export function useDiscardEmptyDraftOnUnmount(): void {
 /** The position that the draft would have if it were submitted now. */
 export function useDraftPosition(operation: Operation | undefined): ReportPosition {
   const { sessions } = useRuntime();
-  const pin = useAppSelector((state) => state.reportDraft?.pin);
-  const ownTask = useAppSelector(selectCurrentTask);
+  const pin = useStoreSelector((state) => state.reportDraft?.pin);
+  const ownTask = useStoreSelector(selectCurrentTask);
   // The tracker's latest fix is not in the store, so it is polled.
   useNow(SECOND_MS);
   const incident = operation ?? ownTask;

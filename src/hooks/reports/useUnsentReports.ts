@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import type { ReportInput } from '@domain/reports';
 import type { FailureCode } from '@/data/requestError';
 import { useUnsentItems } from '@/hooks/outbox/useUnsentItems';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import { findPendingPhotoId } from '@/store/selectors/reports';
 
 export interface RefusedReport {
@@ -29,7 +29,7 @@ export function useRefusedReports(): RefusedReport[] {
 export function usePhotoUpload(
   photoIds: readonly string[],
 ): { fraction: number; photoIndex: number } | null {
-  return useAppSelector(({ deviceStatus, outbox: { photoUpload } }) => {
+  return useStoreSelector(({ deviceStatus, outbox: { photoUpload } }) => {
     return photoUpload &&
       photoIds.includes(photoUpload.photoId) &&
       deviceStatus.connection !== 'offline'

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RowBatch } from '@domain/sync';
 import type { ApiClient } from '@/data/apiClient';
-import { showToast } from '@/hooks/toasts/showToast';
+import { displayToast } from '@/hooks/toasts/displayToast';
 
 import { useApiMutation } from './useApiMutation';
 
@@ -34,7 +34,7 @@ export function useOnlineWrite<Input = undefined>(
     );
     isLocked.current = false;
     if (isStored) {
-      showToast({ message: successMessage, tone: 'success' });
+      displayToast({ message: successMessage, tone: 'success' });
     }
     return isStored;
   }

@@ -1,7 +1,7 @@
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 function createQueryClient(): QueryClient {
   // "always": offline, a call must fail with "No connection" rather than wait in silence.
@@ -21,8 +21,8 @@ function createQueryClient(): QueryClient {
 /** The app's query client. It follows our connection status, and is emptied when a session ends. */
 export function useSessionQueryClient(): QueryClient {
   const [queryClient] = useState(createQueryClient);
-  const isOnline = useAppSelector((state) => state.deviceStatus.connection === 'online');
-  const isSignedIn = useAppSelector((state) => state.session.phase === 'signed_in');
+  const isOnline = useStoreSelector((state) => state.deviceStatus.connection === 'online');
+  const isSignedIn = useStoreSelector((state) => state.session.phase === 'signed_in');
   useEffect(() => {
     onlineManager.setOnline(isOnline);
   }, [isOnline]);

@@ -5,13 +5,13 @@ import {
   type RollCallSummary,
 } from '@/store/selectors/rollCalls';
 
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 export { isAwaitingAnswers, type RollCallSummary } from '@/store/selectors/rollCalls';
 
 /** Open roll calls first, then the newest. */
 export function useRollCalls(): readonly RollCallSummary[] {
-  return useAppSelector(selectRollCallSummaries);
+  return useStoreSelector(selectRollCallSummaries);
 }
 
 export function useLatestRollCall(operationId: string): RollCallSummary | undefined {
@@ -19,5 +19,5 @@ export function useLatestRollCall(operationId: string): RollCallSummary | undefi
 }
 
 export function useDueAnswer(): RollCallAnswer | undefined {
-  return useAppSelector(selectDueAnswer);
+  return useStoreSelector(selectDueAnswer);
 }

@@ -5,8 +5,8 @@ import type { RequestError } from '@/data/requestError';
 import { fetchRowPage } from '@/data/services/collections';
 import { cacheActions } from '@/store/slices/cache';
 
-import { useAppSelector } from '../runtime/useAppSelector';
 import { useRuntime } from '../runtime/useRuntime';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 interface RowHistory {
   error: null | RequestError;
@@ -23,7 +23,7 @@ export function useRowHistory(
 ): RowHistory {
   const { sessions, store } = useRuntime();
   // A snapshot evicts paged-in rows, so paging starts over after each one.
-  const snapshotAt = useAppSelector((state) => state.cache.replica.snapshotAt);
+  const snapshotAt = useStoreSelector((state) => state.cache.replica.snapshotAt);
   const query = useInfiniteQuery<{ next: null | string }, RequestError>({
     enabled: isEnabled,
     getNextPageParam: ({ next }) => next,

@@ -1,12 +1,12 @@
 import { selectCurrentMember } from '@/store/selectors/rows';
 
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 type AppArea = 'active' | 'inactive' | 'signed_out' | 'starting';
 
 /** Which set of screens the member may see. */
 export function useAppArea(): AppArea {
-  return useAppSelector((state) => {
+  return useStoreSelector((state) => {
     const { phase } = state.session;
     if (phase === 'signed_in') {
       return selectCurrentMember(state)?.status === 'active' ? 'active' : 'inactive';

@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import type { Timestamp } from '@domain/fields';
 import type { DeviceStatus } from '@/store/slices/deviceStatus';
 
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 interface Connection {
   /** Null until the first sync. Until then an empty list means "not loaded", not "none". */
@@ -12,7 +12,7 @@ interface Connection {
 }
 
 export function useConnection(): Connection {
-  return useAppSelector(
+  return useStoreSelector(
     (state) => ({
       lastSyncAt: state.cache.replica.lastSyncAt,
       status: state.deviceStatus.connection,

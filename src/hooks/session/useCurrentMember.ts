@@ -2,15 +2,15 @@ import { hasRole, type Member, type Role } from '@domain/members';
 import type { Organization } from '@domain/organizations';
 import { selectCurrentMember, selectRow } from '@/store/selectors/rows';
 
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 /** Undefined while nobody is signed in. */
 export function useCurrentMember(): Member | undefined {
-  return useAppSelector(selectCurrentMember);
+  return useStoreSelector(selectCurrentMember);
 }
 
 export function useHasRole(minimumRole: Role): boolean {
-  return useAppSelector((state) => {
+  return useStoreSelector((state) => {
     const member = selectCurrentMember(state);
     return member !== undefined && hasRole(member, minimumRole);
   });
@@ -18,7 +18,7 @@ export function useHasRole(minimumRole: Role): boolean {
 
 /** Undefined until the first sync, and for a member who is not active. */
 export function useOrganization(): Organization | undefined {
-  return useAppSelector((state) =>
+  return useStoreSelector((state) =>
     selectRow(state, 'organizations', selectCurrentMember(state)?.org_id),
   );
 }

@@ -1,7 +1,7 @@
 import { preferencesActions, type Preferences } from '@/store/slices/preferences';
 
-import { useAppSelector } from '../runtime/useAppSelector';
 import { useRuntime } from '../runtime/useRuntime';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 export function usePreferences(): {
   changePreferences: (patch: Partial<Preferences>) => void;
@@ -10,6 +10,6 @@ export function usePreferences(): {
   const { store } = useRuntime();
   return {
     changePreferences: (patch) => store.dispatch(preferencesActions.changed(patch)),
-    preferences: useAppSelector((state) => state.preferences),
+    preferences: useStoreSelector((state) => state.preferences),
   };
 }

@@ -1,5 +1,5 @@
 import { useCommand } from '../outbox/useCommand';
-import { useAppSelector } from '../runtime/useAppSelector';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 interface LocationDisclosure {
   answerDisclosure: (isAccepted: boolean) => Promise<boolean>;
@@ -9,6 +9,6 @@ interface LocationDisclosure {
 export function useLocationDisclosure(): LocationDisclosure {
   return {
     answerDisclosure: useCommand('answerLocationDisclosure'),
-    isPending: useAppSelector((state) => state.deviceStatus.isLocationDisclosurePending),
+    isPending: useStoreSelector((state) => state.deviceStatus.isLocationDisclosurePending),
   };
 }

@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import {
   selectAcceptedEngagements,
   selectEngagementSubject,
@@ -17,15 +17,15 @@ interface SharingStatus extends Pick<DeviceStatus, 'gps' | 'locationPermission'>
 
 export function useSharingStatus(): SharingStatus {
   return {
-    engagementTitles: useAppSelector(
+    engagementTitles: useStoreSelector(
       (state) =>
         selectAcceptedEngagements(state).flatMap(
           (engagement) => selectEngagementSubject(state, engagement)?.title ?? [],
         ),
       shallowEqual,
     ),
-    gps: useAppSelector((state) => state.deviceStatus.gps),
-    locationPermission: useAppSelector((state) => state.deviceStatus.locationPermission),
-    sharingState: useAppSelector(selectSharingState),
+    gps: useStoreSelector((state) => state.deviceStatus.gps),
+    locationPermission: useStoreSelector((state) => state.deviceStatus.locationPermission),
+    sharingState: useStoreSelector(selectSharingState),
   };
 }

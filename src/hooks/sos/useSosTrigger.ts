@@ -1,6 +1,6 @@
 import { useCommand } from '@/hooks/outbox/useCommand';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
 import { useRuntime } from '@/hooks/runtime/useRuntime';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import { sosActions } from '@/store/slices/sos';
 
 interface SosTrigger {
@@ -16,7 +16,7 @@ export function useSosTrigger(): SosTrigger {
   const closeConfirmation = (): void => void store.dispatch(sosActions.confirmationToggled(false));
   return {
     closeConfirmation,
-    isConfirmationOpen: useAppSelector((state) => state.sos.isConfirmationOpen),
+    isConfirmationOpen: useStoreSelector((state) => state.sos.isConfirmationOpen),
     openConfirmation: () => void store.dispatch(sosActions.confirmationToggled(true)),
     sendSos: () => {
       closeConfirmation();

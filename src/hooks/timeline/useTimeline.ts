@@ -6,8 +6,8 @@ import type { RequestError } from '@/data/requestError';
 import { fetchTimelineEntries } from '@/data/services/timeline';
 
 import type { ApiQuery } from '../requests/useApiQuery';
-import { useAppSelector } from '../runtime/useAppSelector';
 import { useRuntime } from '../runtime/useRuntime';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 function listNewestFirst(entries: TimelineEntry[]): TimelineEntry[] {
   return groupOffers(entries).sort(
@@ -20,7 +20,7 @@ export function useTimeline(operationId: string): ApiQuery<TimelineEntry[]> {
   const { sessions } = useRuntime();
   const queryClient = useQueryClient();
   // A snapshot may follow a restore, after which entry ids repeat.
-  const snapshotAt = useAppSelector((state) => state.cache.replica.snapshotAt);
+  const snapshotAt = useStoreSelector((state) => state.cache.replica.snapshotAt);
   const { data, error, isLoading, refetch } = useQuery<TimelineEntry[], RequestError>({
     queryFn: async ({ queryKey }) => {
       const loadedEntries = queryClient.getQueryData<TimelineEntry[]>(queryKey) ?? [];

@@ -6,7 +6,7 @@ import { HOUR_MS, SECOND_MS } from '@domain/time';
 import { getPositionState } from '@domain/unitPositions';
 import type { Unit } from '@domain/units';
 import { useRowTable } from '@/hooks/rows/useRows';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import { useNow } from '@/hooks/time/useNow';
 import { selectLiveUnit } from '@/store/selectors/units';
 
@@ -41,7 +41,7 @@ export function useFilteredUnits({ query, status, teamId }: UnitFilter): readonl
     [members, query, teamId, teams, units],
   );
 
-  return useAppSelector((state) => {
+  return useStoreSelector((state) => {
     const hasStatus = (unit: Unit): boolean =>
       status === 'not_live'
         ? getPositionState(selectLiveUnit(state, unit.id) ?? unit, nowMs) !== 'live'

@@ -5,8 +5,8 @@ import { selectRows } from '@/store/selectors/rows';
 import { selectLiveUnit, selectLiveUnits } from '@/store/selectors/units';
 
 import { useIsScreenVisible } from '../navigation/useIsScreenVisible';
-import { useAppSelector } from '../runtime/useAppSelector';
 import { useRuntime } from '../runtime/useRuntime';
+import { useStoreSelector } from '../runtime/useStoreSelector';
 
 export function usePositionFeed(isNeeded: boolean): void {
   const { sessions } = useRuntime();
@@ -20,7 +20,7 @@ export function usePositionFeed(isNeeded: boolean): void {
 export function useLiveUnits(): readonly Unit[] {
   const isVisible = useIsScreenVisible();
   usePositionFeed(isVisible);
-  return useAppSelector((state) =>
+  return useStoreSelector((state) =>
     isVisible ? selectLiveUnits(state) : selectRows(state, 'units'),
   );
 }
@@ -28,5 +28,5 @@ export function useLiveUnits(): readonly Unit[] {
 /** Renders its component again only when this one unit changes. */
 export function useLiveUnit(memberId: null | string | undefined): undefined | Unit {
   usePositionFeed(useIsScreenVisible());
-  return useAppSelector((state) => selectLiveUnit(state, memberId));
+  return useStoreSelector((state) => selectLiveUnit(state, memberId));
 }

@@ -3,7 +3,7 @@ import { getPositionState, type PositionState } from '@domain/unitPositions';
 import type { Unit } from '@domain/units';
 import { useRow } from '@/hooks/rows/useRows';
 import { useFormatters } from '@/hooks/text/useFormatters';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useNow } from '@/hooks/time/useNow';
 
 import { getUnitColor } from './unitColor';
@@ -24,7 +24,7 @@ interface UnitDetails {
 
 /** Undefined if the member is not engaged. Renders its component again every second. */
 export function useUnitDetails(memberId: string): undefined | UnitDetails {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { formatAge, formatClockTime } = useFormatters();
   const unit = useLiveUnit(memberId);
   const contactAt = useLastContactAt(memberId);

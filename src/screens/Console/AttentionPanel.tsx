@@ -9,14 +9,14 @@ import { AppText } from '@/components/atoms/AppText';
 import { ScreenHeader } from '@/components/molecules/ScreenHeader';
 import { AttentionList } from '@/components/organisms/AttentionList';
 import { OperationTimeline } from '@/components/organisms/OperationTimeline';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useConsoleColumns } from '@/hooks/theme/useConsoleColumns';
-import { useTheme } from '@/hooks/theme/useTheme';
 
 type Props = { operation: Operation | undefined };
 
 export function AttentionPanel({ operation }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const { attentionPanelWidth } = useConsoleColumns();
 

@@ -7,9 +7,9 @@ import { PRESSABLE_SOURCES } from '@/components/organisms/CommandMap/pressableSo
 import { MapFocusContext } from '@/hooks/map/useMapFocus';
 import { MapPointRequestContext } from '@/hooks/map/useMapPointRequest';
 import { MapWorkspaceContext, useMapWorkspaceState } from '@/hooks/map/useMapWorkspace';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useConsoleColumns } from '@/hooks/theme/useConsoleColumns';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
-import { useTheme } from '@/hooks/theme/useTheme';
 import { MapPane } from '@/screens/Map/MapScreen/MapPane';
 import { FeatureSheet } from '@/screens/Map/tools/FeatureSheet';
 
@@ -22,7 +22,7 @@ type Props = { children: ReactNode };
  * position in the tree, so resizing the window loses neither the open screen nor typed text.
  */
 export function ConsoleLayout({ children }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
   const { hasAttentionPanel, screenPanelWidth } = useConsoleColumns();

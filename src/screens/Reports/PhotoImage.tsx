@@ -16,14 +16,14 @@ import { Icon } from '@/components/atoms/Icon';
 import { ErrorState } from '@/components/molecules/ErrorState';
 import { usePhotoSource } from '@/hooks/reports/usePhotoSource';
 import { useConnection } from '@/hooks/session/useConnection';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = { label: string; photoId: string; size: PhotoSize; style: StyleProp<ViewStyle> };
 
 /** It holds the load state of one photo, so give it a `key` where `photoId` can change. */
 export function PhotoImage({ label, photoId, size, style }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { status } = useConnection();
   const { data: source, error, refetch } = usePhotoSource(photoId, size);
   const [isLoaded, setIsLoaded] = useState(false);

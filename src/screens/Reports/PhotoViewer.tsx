@@ -11,7 +11,7 @@ import { ResumableZoom, type SwipeDirection } from 'react-native-zoom-toolkit';
 import { MAIN_ACTION_HEIGHT, SPACING } from '@/assets/theme/metrics';
 import { AppText } from '@/components/atoms/AppText';
 import { IconButton } from '@/components/atoms/IconButton';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 import { PhotoImage } from './PhotoImage';
 
@@ -21,7 +21,7 @@ const STEP_BY_SWIPE: Record<SwipeDirection, number> = { down: 0, left: 1, right:
 
 export function PhotoViewer({ initialIndex, onClose, photoIds }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
   const [{ height, width }, setViewportSize] = useState({ height: 0, width: 0 });

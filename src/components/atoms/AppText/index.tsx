@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ForegroundColor } from '@/assets/theme/colors';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/assets/theme/typography';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = TextProps & {
   align?: 'center' | 'right';
@@ -18,7 +18,7 @@ export function AppText({
   variant = 'body',
   ...textProps
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getInitials } from '@translations/names';
 import { RADIUS } from '@/assets/theme/metrics';
 import { AppText } from '@/components/atoms/AppText';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   name: string;
@@ -13,7 +13,7 @@ type Props = {
 };
 
 export function Avatar({ name, ringColor = 'transparent' }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View
       aria-hidden

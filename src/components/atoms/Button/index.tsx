@@ -6,7 +6,7 @@ import { MAIN_ACTION_HEIGHT, RADIUS, SPACING } from '@/assets/theme/metrics';
 import { AppText } from '@/components/atoms/AppText';
 import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 import { FOREGROUND_BY_VARIANT, getVariantStyle, type ButtonVariant } from './variants';
 
@@ -34,7 +34,7 @@ export function Button({
   style,
   variant = 'primary',
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const foreground = FOREGROUND_BY_VARIANT[variant];
   return (
     <Touchable

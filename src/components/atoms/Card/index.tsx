@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '@/assets/theme/colors';
 import { RADIUS, SPACING } from '@/assets/theme/metrics';
 import { Touchable } from '@/components/atoms/Touchable';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   'aria-label'?: string;
@@ -25,7 +25,7 @@ export function Card({
   style,
   tone,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const cardStyle = [
     styles.card,
     { backgroundColor: colors.card, borderColor: colors[tone ?? 'line'] },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/assets/theme/metrics';
 import { FONT_FAMILY } from '@/assets/theme/typography';
 import { AppText } from '@/components/atoms/AppText';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   count: number;
@@ -20,7 +20,7 @@ export function CountBadge({
   isLowerBound = false,
   tone = 'danger',
 }: Props): null | ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   if (count === 0) {
     return null;
   }

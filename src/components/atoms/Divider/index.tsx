@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 export function Divider(): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return <View style={[styles.divider, { backgroundColor: colors.line }]} />;
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { ForegroundColor } from '@/assets/theme/colors';
 import { ICON_SIZE, ICON_STROKE_WIDTH } from '@/assets/theme/metrics';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   color?: ForegroundColor;
@@ -14,7 +14,7 @@ type Props = {
 
 /** Decorative: the adjacent text or the enclosing control carries the accessible name. */
 export function Icon({ color = 'text', icon: Glyph, size = 'regular' }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={ICON_SIZE[size]} strokeWidth={ICON_STROKE_WIDTH} />

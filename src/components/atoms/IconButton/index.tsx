@@ -10,7 +10,7 @@ import {
 } from '@/components/atoms/Button/variants';
 import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   disabled?: boolean;
@@ -30,7 +30,7 @@ export function IconButton({
   style,
   variant = 'ghost',
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <Touchable
       aria-label={label}

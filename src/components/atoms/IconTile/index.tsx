@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/assets/theme/colors';
 import { RADIUS } from '@/assets/theme/metrics';
 import { Icon } from '@/components/atoms/Icon';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   icon: LucideIcon;
@@ -14,7 +14,7 @@ type Props = {
 };
 
 export function IconTile({ icon, size = 'regular', tone = 'accent' }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View style={[styles.tile, styles[size], { backgroundColor: colors.tint[tone] }]}>
       <Icon color={tone} icon={icon} size={size === 'large' ? 'extraLarge' : 'regular'} />

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/assets/theme/metrics';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   children: ReactNode;
@@ -10,7 +10,7 @@ type Props = {
 };
 
 export function MapFrame({ children, height }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
 
   return (
     <View

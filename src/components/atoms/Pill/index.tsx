@@ -7,7 +7,7 @@ import { RADIUS, SPACING } from '@/assets/theme/metrics';
 import { FONT_FAMILY } from '@/assets/theme/typography';
 import { AppText } from '@/components/atoms/AppText';
 import { Icon } from '@/components/atoms/Icon';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   icon?: LucideIcon;
@@ -16,7 +16,7 @@ type Props = {
 };
 
 export function Pill({ icon, label, tone = 'neutral' }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View style={styles.container}>
       <View

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/assets/theme/colors';
 import { RADIUS } from '@/assets/theme/metrics';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   /** The accessible name. It is not displayed. */
@@ -14,7 +14,7 @@ type Props = {
 };
 
 export function ProgressMeter({ label, max, tone = 'accent', value }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const boundedValue = Math.min(value, max);
   const percent = max === 0 ? 0 : (boundedValue / max) * 100;
   return (

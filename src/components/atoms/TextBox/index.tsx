@@ -3,7 +3,7 @@ import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/assets/theme/metrics';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/assets/theme/typography';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = Omit<TextInputProps, 'style'> & {
   /** A multiline input starts at one line and grows with its text. */
@@ -24,7 +24,7 @@ export function TextBox({
   trailing,
   ...inputProps
 }: Props): ReactElement {
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme } = useAppearance();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.controlBorder;
   const borderColor = invalid ? colors.danger : validBorderColor;

@@ -7,7 +7,7 @@ import { RADIUS, SPACING } from '@/assets/theme/metrics';
 import { AppText } from '@/components/atoms/AppText';
 import { InfoLine } from '@/components/atoms/InfoLine';
 import { Touchable } from '@/components/atoms/Touchable';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 import { ICON_BY_TONE } from './toneIcons';
 
@@ -30,7 +30,7 @@ export function Banner({
   size = 'regular',
   tone = 'accent',
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     // The tint is translucent, so an opaque layer keeps the text readable over the map.
     <View

@@ -10,8 +10,8 @@ import { AppText } from '@/components/atoms/AppText';
 import { IconButton } from '@/components/atoms/IconButton';
 import { ScrollArea } from '@/components/atoms/ScrollArea';
 import { ToastHost } from '@/components/molecules/ToastHost';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
-import { useTheme } from '@/hooks/theme/useTheme';
 
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { SheetTopBarContext } from './SheetTopBarContext';
@@ -44,7 +44,7 @@ export function BottomSheet({
   visible,
 }: Props): null | ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
   const hasTopBar = useContext(SheetTopBarContext) !== null;

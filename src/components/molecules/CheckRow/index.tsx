@@ -7,7 +7,7 @@ import { ColorDot } from '@/components/atoms/ColorDot';
 import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
 import { ListRow } from '@/components/molecules/ListRow';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   checked: boolean;
@@ -30,7 +30,7 @@ export function CheckRow({
   title,
   trailing,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const indicatorColors = checked
     ? { backgroundColor: colors.accentFill, borderColor: colors.accentFill }
     : { borderColor: colors.controlBorder };

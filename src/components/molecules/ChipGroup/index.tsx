@@ -7,7 +7,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { ColorDot } from '@/components/atoms/ColorDot';
 import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 export type ChipValue = null | number | string;
 
@@ -36,7 +36,7 @@ export function ChipGroup<Value extends ChipValue>({
   options,
   value,
 }: Props<Value>): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const group = (
     <View aria-label={label} role="radiogroup" style={[styles.group, styles[layout]]}>
       {options.map((option) => {

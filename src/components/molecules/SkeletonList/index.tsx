@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/assets/theme/metrics';
 import { Card } from '@/components/atoms/Card';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   rowCount?: number;
@@ -13,7 +13,7 @@ type Props = {
 
 export function SkeletonList({ rowCount = 4 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const fill = { backgroundColor: colors.line };
   return (
     <View accessible aria-label={t('common.loading')} role="progressbar">

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/assets/theme/metrics';
 import { Touchable } from '@/components/atoms/Touchable';
 import { ListRow } from '@/components/molecules/ListRow';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   disabled?: boolean;
@@ -28,7 +28,7 @@ export function SwitchRow({
   title,
   value,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <Touchable
       accessibilityHint={subtitle}

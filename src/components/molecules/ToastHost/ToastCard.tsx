@@ -7,7 +7,7 @@ import { SPACING } from '@/assets/theme/metrics';
 import { AppText } from '@/components/atoms/AppText';
 import { Card } from '@/components/atoms/Card';
 import { Icon } from '@/components/atoms/Icon';
-import type { Toast } from '@/hooks/toasts/showToast';
+import type { Toast } from '@/hooks/toasts/displayToast';
 
 type Props = { toast: Toast };
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_DIALOG_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/assets/theme/metrics';
 import { Banner } from '@/components/molecules/Banner';
-import { registerToastHost, type Toast } from '@/hooks/toasts/showToast';
+import { registerToastHost, type Toast } from '@/hooks/toasts/displayToast';
 
 import { ToastCard } from './ToastCard';
 

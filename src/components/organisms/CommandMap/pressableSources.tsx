@@ -16,7 +16,7 @@ import { SOS_SOURCE_ID } from '@/hooks/map/sources/useSosSource';
 import { TASKS_SOURCE_ID } from '@/hooks/map/sources/useTasksSource';
 import { UNITS_SOURCE_ID } from '@/hooks/map/sources/useUnitsSource';
 import type { HitAction, MapHit } from '@/hooks/map/useMapSelection';
-import { showToast } from '@/hooks/toasts/showToast';
+import { displayToast } from '@/hooks/toasts/displayToast';
 
 import { FeatureRow } from './FeatureRow';
 
@@ -36,7 +36,8 @@ export const PRESSABLE_SOURCES: Record<string, PressableSource> = {
   [LAYERS_SOURCE_ID]: {
     // Also its points, so that a hydrant never competes with a unit for a press.
     isArea: true,
-    openScreen: (_navigation, featureName) => showToast({ message: featureName, tone: 'neutral' }),
+    openScreen: (_navigation, featureName) =>
+      displayToast({ message: featureName, tone: 'neutral' }),
     renderRow: (featureName, { onPress }) => (
       <ListRow
         leading={<IconTile icon={Layers} tone="neutral" />}

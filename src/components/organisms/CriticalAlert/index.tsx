@@ -17,14 +17,14 @@ import { SheetWindow } from '@/components/molecules/BottomSheet/SheetWindow';
 import { useAlertByline } from '@/hooks/alerts/useAlertByline';
 import { useAlertText } from '@/hooks/alerts/useAlertText';
 import { useFormatters } from '@/hooks/text/useFormatters';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useNow } from '@/hooks/time/useNow';
 
 type Props = { alert: Alert; onDismiss: () => void; remainingCount: number };
 
 export function CriticalAlert({ alert, onDismiss, remainingCount }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const { formatAge } = useFormatters();
   const nowMs = useNow(SECOND_MS);

@@ -6,13 +6,13 @@ import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
 import { SosStatusBanner } from '@/components/organisms/SosBanner/SosStatusBanner';
 import { SosButton } from '@/components/organisms/SosButton';
 import { useOpenSos } from '@/hooks/sos/useOpenSos';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = { hasStatus: boolean };
 
 /** Keeps the SOS button, and the state of the member's own SOS, available above an interruption. */
 export function SosBar({ hasStatus }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const { ownSos } = useOpenSos();
   const padding = {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = { innerDiameter: number; progress: number };
 
@@ -10,7 +10,7 @@ const STROKE_WIDTH = 8;
 
 /** Drawn around the button, where the thumb does not hide it. */
 export function ProgressRing({ innerDiameter, progress }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const center = innerDiameter / 2 + STROKE_WIDTH;
   const radius = center - STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * radius;

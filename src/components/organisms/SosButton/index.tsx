@@ -7,7 +7,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { Touchable } from '@/components/atoms/Touchable';
 import { useHoldGesture } from '@/hooks/gestures/useHoldGesture';
 import { useSosTrigger } from '@/hooks/sos/useSosTrigger';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 import { ProgressRing } from './ProgressRing';
 
@@ -18,7 +18,7 @@ const HOLD_DURATION_MS = 1500;
 /** A hold sends. A tap, key press or screen reader's activation opens a confirmation instead. */
 export function SosButton({ diameter = MIN_TOUCH_SIZE }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { openConfirmation, sendSos } = useSosTrigger();
   const { pressHandlers, progress } = useHoldGesture({
     durationMs: HOLD_DURATION_MS,

@@ -8,7 +8,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { BrandMark } from '@/components/atoms/BrandMark';
 import { Card } from '@/components/atoms/Card';
 import { ScrollArea } from '@/components/atoms/ScrollArea';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   children: ReactNode;
@@ -20,7 +20,7 @@ type Props = {
 
 export function CenteredCardLayout({ children, footer, subtitle, title }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <KeyboardAvoidingView
       behavior="padding"

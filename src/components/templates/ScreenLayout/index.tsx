@@ -6,8 +6,8 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/assets/theme/metrics';
 import { Divider } from '@/components/atoms/Divider';
 import { ScrollArea } from '@/components/atoms/ScrollArea';
 import { ScreenHeader } from '@/components/molecules/ScreenHeader';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
-import { useTheme } from '@/hooks/theme/useTheme';
 
 type Props = {
   /** Spans the window under the header. */
@@ -40,7 +40,7 @@ export function ScreenLayout({
   subtitle,
   title,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
   const isTabRoot = onBack === undefined;

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { isValidPointCount } from '@domain/mapFeatures';
 import type { ThemeColors } from '@/assets/theme/colors';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapLayer, MapSource } from '@/platform/map';
 
 import type { FeatureDraft } from '../featureDraft';
@@ -45,7 +45,7 @@ function createLayers(colors: ThemeColors): MapLayer[] {
 
 /** The marker or perimeter that is being drawn. A perimeter's corners are numbered. */
 export function useDraftSource(draft: FeatureDraft | null): MapSource {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
 
   return useMemo(() => {
     const points = draft?.points ?? [];

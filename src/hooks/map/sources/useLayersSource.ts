@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { ThemeColors } from '@/assets/theme/colors';
 import { useLayerContents } from '@/hooks/layers/useLayerContents';
 import { useRows } from '@/hooks/rows/useRows';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapLayer, MapSource } from '@/platform/map';
 
 import { createLabelPaint, DETAIL_LABEL_MIN_ZOOM } from './pointFeatures';
@@ -64,7 +64,7 @@ export function createImportedFeatureLayers(colors: ThemeColors): MapLayer[] {
 
 /** An imported feature has no row to open, so its `id` is the text that names it on a press. */
 export function useLayersSource(): MapSource {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const contents = useLayerContents();
   const layers = useRows('layers');
   return useMemo(() => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { fromLatLngPair } from '@domain/geo';
 import { getMarkerIcon } from '@domain/mapFeatures';
 import type { ThemeColors } from '@/assets/theme/colors';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapLayer, MapSource } from '@/platform/map';
 
 import { useMapFeatures } from '../useMapFeatures';
@@ -53,7 +53,7 @@ function createLayers(colors: ThemeColors): MapLayer[] {
 
 export function useMarkersSource(): MapSource {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const markers = useMapFeatures('marker');
 
   return useMemo(() => {

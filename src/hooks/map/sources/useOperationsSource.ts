@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { getTarget } from '@domain/geo';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapSource } from '@/platform/map';
 import { selectOpenOperations } from '@/store/selectors/mapTargets';
 
@@ -11,8 +11,8 @@ import { createLabelPaint, createPointFeature, createTargetLayers } from './poin
 export const OPERATIONS_SOURCE_ID = 'operations';
 
 export function useOperationsSource(): MapSource {
-  const { colors } = useTheme();
-  const operations = useAppSelector(selectOpenOperations);
+  const { colors } = useAppearance();
+  const operations = useStoreSelector(selectOpenOperations);
 
   return useMemo(() => {
     const features = operations.map((operation) =>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { fromLatLngPair, type Coordinates } from '@domain/geo';
 import type { ThemeColors } from '@/assets/theme/colors';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapLayer, MapSource } from '@/platform/map';
 
 import { useMapFeatures } from '../useMapFeatures';
@@ -72,7 +72,7 @@ function getNorthernmostCorner(corners: Coordinates[]): Coordinates {
 
 export function usePerimetersSource(): MapSource {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const perimeters = useMapFeatures('perimeter');
 
   return useMemo(() => {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Coordinates } from '@domain/geo';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapSource } from '@/platform/map';
 
 import { createPointFeature, createTargetLayers } from './pointFeatures';
@@ -10,7 +10,7 @@ const PIN_SOURCE_ID = 'pin';
 
 /** One unlabelled target. `coordinates` is compared by value. */
 export function usePinSource(coordinates: Coordinates | null): MapSource {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { lat, lng } = coordinates ?? {};
 
   return useMemo(() => {

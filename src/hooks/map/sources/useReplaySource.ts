@@ -6,7 +6,7 @@ import type { ThemeColors } from '@/assets/theme/colors';
 import { listSegmentsUntil, type ReplayTrack } from '@/hooks/replay/replayTracks';
 import { useRowTable } from '@/hooks/rows/useRows';
 import { useFormatters } from '@/hooks/text/useFormatters';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { getUnitColor } from '@/hooks/units/unitColor';
 import type { MapLayer, MapSource } from '@/platform/map';
 
@@ -28,7 +28,7 @@ function createLayers(colors: ThemeColors): MapLayer[] {
 
 /** The tracks up to `timeMs`, each ending in its unit's marker. */
 export function useReplaySource(tracks: readonly ReplayTrack[], timeMs: number): MapSource {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { formatClockTime, formatShortName } = useFormatters();
   const members = useRowTable('members');
   const teams = useRowTable('teams');

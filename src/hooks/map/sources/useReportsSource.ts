@@ -5,8 +5,8 @@ import { shallowEqual } from 'react-redux';
 import { findReportCoordinates, type Report } from '@domain/reports';
 import { DAY_MS, HOUR_MS } from '@domain/time';
 import type { ThemeColors } from '@/assets/theme/colors';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useNow } from '@/hooks/time/useNow';
 import type { MapLayer, MapSource } from '@/platform/map';
 import { selectRow, selectRows } from '@/store/selectors/rows';
@@ -60,7 +60,7 @@ function createLayers(colors: ThemeColors, label: string): MapLayer[] {
 /** Reports of open operations, and any other for a day, so that old ones do not cover the map. */
 function useCurrentReports(): Report[] {
   const nowMs = useNow(HOUR_MS);
-  return useAppSelector(
+  return useStoreSelector(
     (state) =>
       selectRows(state, 'reports').filter(
         ({ created_at, operation_id }) =>
@@ -73,7 +73,7 @@ function useCurrentReports(): Report[] {
 
 export function useReportsSource(): MapSource {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const reports = useCurrentReports();
 
   return useMemo(() => {

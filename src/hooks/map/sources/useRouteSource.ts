@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
 import type { Coordinates } from '@domain/geo';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapSource } from '@/platform/map';
 
 import { createLineFeatures } from './shapeFeatures';
 
 export function useRouteSource(path: readonly Coordinates[]): MapSource {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
 
   return useMemo(() => {
     return {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { findSosPosition } from '@domain/sos';
 import type { Unit } from '@domain/units';
 import type { ThemeColors } from '@/assets/theme/colors';
-import { useAppSelector } from '@/hooks/runtime/useAppSelector';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapLayer, MapSource } from '@/platform/map';
 import { selectOpenSos } from '@/store/selectors/sos';
 
@@ -43,8 +43,8 @@ function createLayers(colors: ThemeColors, label: string): MapLayer[] {
 
 export function useSosSource(liveUnits: readonly Unit[]): MapSource {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const openSos = useAppSelector(selectOpenSos);
+  const { colors } = useAppearance();
+  const openSos = useStoreSelector(selectOpenSos);
   // Without an open SOS, a `fix` frame must not rebuild the source.
   const units = openSos.length > 0 ? liveUnits : undefined;
   const layers = useMemo(() => createLayers(colors, t('sos.title')), [colors, t]);

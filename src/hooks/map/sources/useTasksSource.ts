@@ -4,7 +4,7 @@ import { getTarget } from '@domain/geo';
 import { isFinalStatus } from '@domain/tasks';
 import type { ThemeColors } from '@/assets/theme/colors';
 import { useRows } from '@/hooks/rows/useRows';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapLayer, MapSource } from '@/platform/map';
 
 import { createLabelPaint, createPointFeature, DETAIL_LABEL_MIN_ZOOM } from './pointFeatures';
@@ -40,7 +40,7 @@ function createLayers(colors: ThemeColors): MapLayer[] {
 
 /** The targets that a unit has yet to reach. On scene, the unit itself marks the spot. */
 export function useTasksSource(): MapSource {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const tasks = useRows('tasks');
 
   return useMemo(() => {

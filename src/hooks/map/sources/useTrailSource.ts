@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { getUnitPosition } from '@domain/unitPositions';
 import type { Unit } from '@domain/units';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useLiveUnit } from '@/hooks/units/useLiveUnits';
 import { useUnitTrail } from '@/hooks/units/useUnitTrail';
 import type { MapSource } from '@/platform/map';
@@ -12,7 +12,7 @@ import { createLineFeatures } from './shapeFeatures';
 
 /** A ring around the selected unit, and its trail: dotted, to differ from the route ahead. */
 export function useTrailSource(unit: undefined | Unit): MapSource {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const trail = useUnitTrail(unit);
   const { lat, lng } = getUnitPosition(useLiveUnit(unit?.id)) ?? {};
 

@@ -6,7 +6,7 @@ import type { Unit } from '@domain/units';
 import { formatShortName } from '@translations/names';
 import type { ThemeColors } from '@/assets/theme/colors';
 import { useRowTable } from '@/hooks/rows/useRows';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useNow } from '@/hooks/time/useNow';
 import { getUnitColor } from '@/hooks/units/unitColor';
 import type { MapLayer, MapSource } from '@/platform/map';
@@ -56,7 +56,7 @@ export function createUnitLayers(colors: ThemeColors): MapLayer[] {
 }
 
 export function useUnitsSource(units: readonly Unit[]): MapSource {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const members = useRowTable('members');
   const teams = useRowTable('teams');
   // Rounded, so that renders within the same second do not scan every unit again.

@@ -8,13 +8,13 @@ import { MapUnavailable } from '@/components/molecules/MapUnavailable';
 import { MapCanvas } from '@/components/organisms/MapCanvas';
 import { createImportedFeatureLayers, LAYERS_SOURCE_ID } from '@/hooks/map/sources/useLayersSource';
 import { useFormatters } from '@/hooks/text/useFormatters';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = { geojson: LayerGeoJson };
 
 export function PreviewMap({ geojson }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { formatCoordinates } = useFormatters();
   const { bbox } = geojson;
   const camera = useMemo(() => {

@@ -15,8 +15,8 @@ import { useMapPressHandlers } from '@/hooks/map/useMapPressHandlers';
 import { useMapWorkspace } from '@/hooks/map/useMapWorkspace';
 import { useOwnAssignment } from '@/hooks/map/useOwnAssignment';
 import { useRow } from '@/hooks/rows/useRows';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
-import { useTheme } from '@/hooks/theme/useTheme';
 
 import { Toolbar } from '../tools/Toolbar';
 import { BottomPanel } from './BottomPanel';
@@ -37,7 +37,7 @@ const TOOLBAR_MIN_WIDTH = 440;
 
 /** The map with its controls: a tab on a phone, and the middle column of a wide window. */
 export function MapPane(): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const safeArea = useSafeAreaInsets();
   const [size, setSize] = useState({ height: 0, width: 0 });
   const isWide = useIsWideWindow();

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/atoms/IconButton';
 import { SaveAreaSheet } from '@/components/organisms/SaveAreaSheet';
 import { useOfflineMaps } from '@/hooks/offlineMaps/useOfflineMaps';
 import { useFormatters } from '@/hooks/text/useFormatters';
-import { showToast } from '@/hooks/toasts/showToast';
+import { displayToast } from '@/hooks/toasts/displayToast';
 import type { MapViewport } from '@/platform/map';
 
 type Props = { viewportRef: RefObject<MapViewport | null> };
@@ -22,7 +22,7 @@ export function SaveViewportButton({ viewportRef }: Props): null | ReactElement 
 
   function openSheet(): void {
     if (viewportRef.current === null) {
-      showToast({ message: t('offlineMaps.mapNotLoaded'), tone: 'warning' });
+      displayToast({ message: t('offlineMaps.mapNotLoaded'), tone: 'warning' });
     }
     setViewport(viewportRef.current);
   }

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/assets/theme/metrics';
 import { UnitRow } from '@/components/organisms/UnitRow';
 import { useMapWorkspace } from '@/hooks/map/useMapWorkspace';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = { memberId: string };
 
 export function SelectableUnitRow({ memberId }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { selectedUnit, selectUnit } = useMapWorkspace().selection;
   // Memoized, because every change of the workspace renders this component.
   const unitRow = useMemo(

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/assets/theme/metrics';
 import { Banner } from '@/components/molecules/Banner';
 import { useMessagePage } from '@/hooks/messages/useMessagePage';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   beforeOrdinal?: number;
@@ -24,7 +24,7 @@ export function HistoryLoader({
   errorFooter,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { data: messageCount, error, refetch } = useMessagePage(channelId, beforeOrdinal);
   if (emptyState && messageCount === 0) {
     return emptyState;

@@ -11,7 +11,7 @@ import { getMessageTime, isUnsentMessage, type ThreadMessage } from '@/hooks/mes
 import { useMessageSender } from '@/hooks/messages/useMessageSender';
 import { useRow } from '@/hooks/rows/useRows';
 import { useFormatters } from '@/hooks/text/useFormatters';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 import { DeliveryIcon } from '../DeliveryIcon';
 import { RefusalActions } from './RefusalActions';
@@ -38,7 +38,7 @@ function SenderLine({ sender }: { sender: Member | undefined }): ReactElement {
 
 export function MessageBubble({ message }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { formatClockTime, formatDuration } = useFormatters();
   const { isOwn, sender } = useMessageSender(message);
   const isRefused = isUnsentMessage(message) && message.outboxItem.state === 'refused';

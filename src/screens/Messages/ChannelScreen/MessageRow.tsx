@@ -8,14 +8,14 @@ import { FONT_FAMILY } from '@/assets/theme/typography';
 import { AppText } from '@/components/atoms/AppText';
 import { getMessageTime, type ThreadRow } from '@/hooks/messages/threadRows';
 import { useFormatters } from '@/hooks/text/useFormatters';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useNow } from '@/hooks/time/useNow';
 
 import { HistoryLoader } from './HistoryLoader';
 import { MessageBubble } from './MessageBubble';
 
 function DaySeparator({ time }: { time: Timestamp }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { formatDay } = useFormatters();
   const nowMs = useNow(MINUTE_MS);
   return (

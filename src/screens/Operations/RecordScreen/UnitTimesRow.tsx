@@ -8,7 +8,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { ColorDot } from '@/components/atoms/ColorDot';
 import { useRow } from '@/hooks/rows/useRows';
 import { useFormatters } from '@/hooks/text/useFormatters';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   /** The duration that fills the bar. */
@@ -24,7 +24,7 @@ const PHASES = [
 
 export function UnitTimesRow({ scaleMs, times }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { formatElapsedTime } = useFormatters();
   const member = useRow('members', times.memberId);
   const phases = PHASES.map(({ name, tone }) => ({

@@ -11,15 +11,15 @@ import { SheetWindow } from '@/components/molecules/BottomSheet/SheetWindow';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useIsScreenVisible } from '@/hooks/navigation/useIsScreenVisible';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
-import { useTheme } from '@/hooks/theme/useTheme';
 
 type Props = { children: ReactNode; operationTitle: string };
 
 /** An ordinary screen on a phone. In a wide window, where screens are narrow panels, it covers the window. */
 export function ReplayFrame({ children, operationTitle }: Props): null | ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const navigation = useAppNavigation();
   const isWideWindow = useIsWideWindow();
   const isVisible = useIsScreenVisible();

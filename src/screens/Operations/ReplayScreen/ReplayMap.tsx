@@ -10,14 +10,14 @@ import { MapCanvas } from '@/components/organisms/MapCanvas';
 import { usePinSource } from '@/hooks/map/sources/usePinSource';
 import { useReplaySource } from '@/hooks/map/sources/useReplaySource';
 import type { ReplayTrack } from '@/hooks/replay/replayTracks';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapCamera } from '@/platform/map';
 
 type Props = { operation: Operation; timeMs: number; tracks: readonly ReplayTrack[] };
 
 export function ReplayMap({ operation, timeMs, tracks }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const camera = useMemo(
     (): MapCamera => ({
       kind: 'fit',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '@/assets/theme/metrics';
-import { useTheme } from '@/hooks/theme/useTheme';
+import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
   /** From 0 to 1. */
@@ -30,7 +30,7 @@ const STEP_BY_KEY: Partial<Record<string, number>> = {
 
 export function TimeSlider({ fraction, onChange, valueText }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const [trackWidth, setTrackWidth] = useState(1);
   const trackLeftRef = useRef(0);
 

@@ -14,7 +14,7 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useHomeCamera } from '@/hooks/organization/useHomeCamera';
 import { useOrganizationUpdate } from '@/hooks/organization/useOrganizationWrites';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
-import { showToast } from '@/hooks/toasts/showToast';
+import { displayToast } from '@/hooks/toasts/displayToast';
 import type { MapViewport } from '@/platform/map';
 
 const MAP_HEIGHT_RATIO = 0.55;
@@ -33,7 +33,7 @@ export function HomeViewPicker(): ReactElement {
   async function saveView(): Promise<void> {
     const viewport = isWide ? viewportRef.current : ownViewport;
     if (viewport === null) {
-      showToast({ message: t('organization.homeView.noMap'), tone: 'danger' });
+      displayToast({ message: t('organization.homeView.noMap'), tone: 'danger' });
       return;
     }
     const { center, zoom } = viewport;

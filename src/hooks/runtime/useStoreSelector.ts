@@ -2,4 +2,4 @@ import { useSelector } from 'react-redux';
 
 import type { RootState } from '@/store/createStore';
 
-export const useAppSelector = useSelector.withTypes<RootState>();
+export const useStoreSelector = useSelector.withTypes<RootState>();

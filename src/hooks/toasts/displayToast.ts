@@ -27,7 +27,7 @@ function displayOnTopHost(toast: Toast, duration: number): void {
   }
 }
 
-export function showToast(toast: Toast): void {
+export function displayToast(toast: Toast): void {
   const needsAttention = toast.tone === 'danger' || toast.onPress !== undefined;
   displayOnTopHost(toast, needsAttention ? LONG_DURATION_MS : DEFAULT_DURATION_MS);
   AccessibilityInfo.announceForAccessibility(

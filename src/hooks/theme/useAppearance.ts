@@ -9,7 +9,7 @@ interface Theme {
 
 export const ColorSchemeContext = createContext<ColorScheme>('dark');
 
-export function useTheme(): Theme {
+export function useAppearance(): Theme {
   const colorScheme = useContext(ColorSchemeContext);
   return { colors: COLORS_BY_SCHEME[colorScheme], colorScheme };
 }
