@@ -87,6 +87,11 @@ export function BearingList({ insets, onPress, units }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, marginRight: SPACING.sm, maxWidth: MAX_CONTENT_WIDTH, paddingLeft: SPACING.lg },
+  container: {
+    flex: 1,
+    marginRight: SPACING.sm,
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingLeft: SPACING.lg,
+  },
   note: { paddingTop: SPACING.lg },
 });
