@@ -14,7 +14,7 @@ import {
   offerTask,
   uploadFix,
 } from '../scenarios';
-import { waitUntil, waitUntil } from '../waitUntil';
+import { waitUntil } from '../waitUntil';
 
 async function postRow(member, path, fields = {}) {
   return getSuccessBody(await member.post(path, { id: randomUUID(), ...fields }));
