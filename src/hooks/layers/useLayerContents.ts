@@ -18,11 +18,16 @@ interface LayerDownload {
 }
 
 function createContentQuery(
-  { platform, sessions }: Runtime,
+  { platform, sessions, store }: Runtime,
   layerId: string,
 ): UseQueryOptions<LayerContent> {
   return {
-    queryFn: () => loadLayerContent(sessions.getSession().api, platform.storage, layerId),
+    queryFn: async () => {
+      const content = await loadLayerContent(sessions.getSession().api, platform.storage, layerId);
+      // The layer is usable offline only once its row and its switch are on disk as well.
+      await store.flushState();
+      return content;
+    },
     queryKey: ['layerContent', layerId],
     staleTime: Infinity,
   };
