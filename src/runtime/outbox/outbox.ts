@@ -97,7 +97,10 @@ export class Outbox {
     };
     // A request on a dead connection would otherwise hold up the queue until it times out.
     socket.on('disconnect', () => void this.scheduler.abortUploads());
-    socket.on('connect', () => void this.scheduler.abortUploads().then(retryNow));
+    socket.on('connect', () => {
+      this.scheduler.preemptUploads();
+      retryNow();
+    });
     // A request that is still waiting for the network may contain a fix.
     addCleanup(
       watchSelector(store, selectIsSharingEnabled, (isEnabled) => {
