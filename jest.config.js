@@ -25,6 +25,7 @@ module.exports = {
     // Everything that runs without React Native, including the app's runtime and store.
     {
       displayName: 'node',
+      setupFilesAfterEnv: ['<rootDir>/test/support/retryInCi.ts'],
       moduleNameMapper,
       testEnvironment: 'node',
       testMatch: [
@@ -47,6 +48,7 @@ module.exports = {
     },
     {
       displayName: 'react-native',
+      setupFilesAfterEnv: ['<rootDir>/test/support/retryInCi.ts'],
       preset: '@react-native/jest-preset',
       resolver: '<rootDir>/jest.resolver.js',
       setupFiles: [
