@@ -3,10 +3,13 @@ import { z } from 'zod';
 import {
   createTextSchema,
   idSchema,
+  nullableIdSchema,
+  nullableTimestampSchema,
+  syncedRowSchema,
   timestampSchema,
   UNSYNCED_SEQ,
+  utcTimestampSchema,
   type Author,
-  type SyncedRow,
   type Timestamp,
 } from './fields';
 import type { Operation } from './operations';
@@ -19,32 +22,37 @@ export const UNCONFIRMED_ALERT_TTL_MS = HOUR_MS;
 
 export type AlertLevel = (typeof ALERT_LEVELS)[number];
 
-export interface Alert extends SyncedRow {
-  body: string;
-  /** The members of this channel may read the alert. */
-  channel_id: string;
-  level: AlertLevel;
-  /** Set for an evacuation order only, as is `operation_title`. */
-  operation_id: null | string;
-  operation_title: null | string;
-  sent_at: Timestamp;
-  sent_by: string;
-  team_id: null | string;
-}
+export const alertSchema = syncedRowSchema
+  .extend({
+    body: z.string(),
+    channel_id: idSchema.describe('The members of this channel may read the alert.'),
+    level: z.enum(ALERT_LEVELS),
+    operation_id: nullableIdSchema.describe(
+      'Set for an evacuation order only, as is `operation_title`.',
+    ),
+    operation_title: z.string().nullable(),
+    sent_at: utcTimestampSchema,
+    sent_by: idSchema,
+    team_id: nullableIdSchema,
+  })
+  .meta({ id: 'Alert' });
+export type Alert = z.output<typeof alertSchema>;
 
-/** One row for each member whom the alert addressed when it was sent. */
-export interface AlertReceipt extends SyncedRow {
-  acknowledged_at: null | Timestamp;
-  alert_id: string;
-  member_id: string;
-}
+export const alertReceiptSchema = syncedRowSchema
+  .extend({ acknowledged_at: nullableTimestampSchema, alert_id: idSchema, member_id: idSchema })
+  .meta({
+    id: 'AlertReceipt',
+    description: 'One row for each member whom the alert addressed when it was sent.',
+  });
+export type AlertReceipt = z.output<typeof alertReceiptSchema>;
 
-/** Has the `id` of its alert. Dispatchers replicate this one row instead of every receipt. */
-export interface AlertTally extends SyncedRow {
-  acknowledged_count: number;
-  recipient_count: number;
-  sent_by: string;
-}
+export const alertTallySchema = syncedRowSchema
+  .extend({ acknowledged_count: z.int(), recipient_count: z.int(), sent_by: idSchema })
+  .meta({
+    id: 'AlertTally',
+    description: 'Has the `id` of its alert. Dispatchers sync this row instead of every receipt.',
+  });
+export type AlertTally = z.output<typeof alertTallySchema>;
 
 export interface EvacuationOrder {
   /** In the sender's language. The app shows each reader their own. */

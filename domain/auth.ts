@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { fullNameSchema, LOCALES, type Member } from './members';
-import type { Organization } from './organizations';
+import { fullNameSchema, LOCALES, memberSchema } from './members';
+import { organizationSchema } from './organizations';
 import { foldCase } from './text';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -57,13 +57,18 @@ export const codeSignInSchema = z.object({
 });
 export type CodeSignIn = z.output<typeof codeSignInSchema>;
 
-export interface SessionGrant {
-  member: Member;
-  token: string;
-}
+export const sessionGrantSchema = z
+  .object({ member: memberSchema, token: z.string() })
+  .meta({ id: 'SessionGrant' });
+export type SessionGrant = z.output<typeof sessionGrantSchema>;
 
-/** The reply of `GET /me`. A member who is not active gets only the organization's id and name. */
-export interface Profile {
-  member: Member;
-  organization: Partial<Organization> & Pick<Organization, 'id' | 'name'>;
-}
+export const profileSchema = z
+  .object({
+    member: memberSchema,
+    organization: organizationSchema
+      .partial()
+      .required({ id: true, name: true })
+      .describe('A member who is not active gets only `id` and `name`.'),
+  })
+  .meta({ id: 'Profile' });
+export type Profile = z.output<typeof profileSchema>;

@@ -4,13 +4,16 @@ import type { ErrorCode } from './errors';
 import {
   createTextSchema,
   idSchema,
+  nullableIdSchema,
+  nullableTimestampSchema,
+  syncedRowSchema,
   timestampSchema,
   UNSYNCED_SEQ,
-  type SyncedRow,
+  utcTimestampSchema,
   type Timestamp,
 } from './fields';
-import { fixInputSchema, type FixInput } from './fixes';
-import { getTarget, type Coordinates } from './geo';
+import { copiedFixEngagementSchema, fixInputSchema, type FixInput } from './fixes';
+import { coordinatesSchema, getTarget } from './geo';
 import { MAX_TITLE_LENGTH } from './incidents';
 import { isFinalStatus, type Task, type TaskInput } from './tasks';
 
@@ -18,27 +21,31 @@ export const MIN_BACKUP_COUNT = 1;
 export const MAX_BACKUP_COUNT = 10;
 export const MAX_BACKUP_NOTE_LENGTH = 500;
 
-export interface BackupPosition extends Coordinates {
-  /** The engagement of the fix that was copied. Its end starts the retention period. */
-  position_engagement_id: null | string;
-  position_recorded_at: null | Timestamp;
-  /** `target` means that the coordinates are the task's, not the requester's. */
-  position_source: 'fix' | 'target';
-}
+const backupPositionSchema = coordinatesSchema.extend({
+  position_engagement_id: copiedFixEngagementSchema,
+  position_recorded_at: nullableTimestampSchema,
+  position_source: z
+    .enum(['fix', 'target'])
+    .describe("`target` means that the coordinates are the task's, not the requester's."),
+});
+export type BackupPosition = z.output<typeof backupPositionSchema>;
 
-export interface BackupRequest extends BackupPosition, SyncedRow {
-  /** The number of linked tasks that are neither declined nor cancelled. */
-  assigned_count: number;
-  cancelled_at: null | Timestamp;
-  cancelled_by: null | string;
-  count: number;
-  created_at: Timestamp;
-  note: null | string;
-  operation_id: null | string;
-  requester_id: string;
-  status: 'assigned' | 'cancelled' | 'open';
-  task_id: string;
-}
+export const backupRequestSchema = syncedRowSchema
+  .extend({
+    ...backupPositionSchema.shape,
+    assigned_count: z.int().describe('Linked tasks that are neither declined nor cancelled.'),
+    cancelled_at: nullableTimestampSchema,
+    cancelled_by: nullableIdSchema,
+    count: z.int(),
+    created_at: utcTimestampSchema,
+    note: z.string().nullable(),
+    operation_id: nullableIdSchema,
+    requester_id: idSchema,
+    status: z.enum(['open', 'assigned', 'cancelled']),
+    task_id: idSchema,
+  })
+  .meta({ id: 'BackupRequest' });
+export type BackupRequest = z.output<typeof backupRequestSchema>;
 
 export const backupDetailsSchema = z.object({
   count: z.number().int().min(MIN_BACKUP_COUNT).max(MAX_BACKUP_COUNT),

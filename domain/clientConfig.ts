@@ -1,5 +1,6 @@
-/** The reply of `GET /config`: the server's settings that the app needs. */
-export interface ClientConfig {
-  map_style_url: null | string;
-  mapbox_token: null | string;
-}
+import { z } from 'zod';
+
+export const clientConfigSchema = z
+  .object({ map_style_url: z.string().nullable(), mapbox_token: z.string().nullable() })
+  .meta({ id: 'ClientConfig', description: "The server's settings that the app needs." });
+export type ClientConfig = z.output<typeof clientConfigSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Timestamp } from './fields';
+import { nullableTimestampSchema } from './fields';
 import { MINUTE_MS } from './time';
 
 export const DEVICE_REPORT_INTERVAL_MS = MINUTE_MS;
@@ -11,23 +11,35 @@ const batterySchema = z.object({ is_charging: z.boolean(), percent: z.int().min(
 export type Battery = z.output<typeof batterySchema>;
 
 export const deviceReportSchema = z.object({
-  /** Null on a device that does not expose its battery. */
-  battery: batterySchema.nullable().default(null),
-  /** `off` means that the permission does not allow a location watch at the moment. */
-  gps: z.enum(['ok', 'searching', 'inaccurate', 'unavailable', 'storage_full', 'off']),
+  battery: batterySchema
+    .nullable()
+    .default(null)
+    .describe('Null on a device that does not expose its battery.'),
+  gps: z
+    .enum(['ok', 'searching', 'inaccurate', 'unavailable', 'storage_full', 'off'])
+    .describe('`off` means that the permission does not allow a location watch at the moment.'),
   permission: z.enum(['background', 'foreground', 'denied', 'undetermined']),
 });
 export type DeviceReport = z.output<typeof deviceReportSchema>;
 
+export const deviceReportResultSchema = z
+  .object({ is_stored: z.boolean() })
+  .meta({ id: 'DeviceReportResult' });
+export type DeviceReportResult = z.output<typeof deviceReportResultSchema>;
+
 /** The contacts of one interval that no `fix` frame implies. */
 export type ContactFrame = [unitNumber: number, contactAtMs: number, report: DeviceReport | null][];
 
-/** Every field is null while the member is not sharing. */
-export interface UnitContact {
-  /** When the last fix or device report arrived. */
-  contact_at: null | Timestamp;
-  device_report: DeviceReport | null;
-}
+export const unitContactSchema = z.object({
+  contact_at: nullableTimestampSchema.describe(
+    'When the last fix or device report arrived. Null while the member is not sharing.',
+  ),
+  device_report: deviceReportSchema
+    .required()
+    .nullable()
+    .describe('Null while the member is not sharing.'),
+});
+export type UnitContact = z.output<typeof unitContactSchema>;
 
 /** `level` is a fraction from 0 to 1. Systems report an unknown level as a negative number. */
 export function toBattery(level: number, isCharging: boolean): Battery | null {

@@ -1,53 +1,65 @@
 import { z } from 'zod';
 
-import { idSchema, timestampSchema, type SyncedRow, type Timestamp } from './fields';
+import {
+  idSchema,
+  nullableIdSchema,
+  nullableTimestampSchema,
+  syncedRowSchema,
+  timestampSchema,
+  utcTimestampSchema,
+  type Timestamp,
+} from './fields';
 import { reasonSchema } from './members';
 
-export const DEVICE_KINDS = ['phone', 'browser'] as const;
+export const deviceKindSchema = z.enum(['phone', 'browser']).meta({ id: 'DeviceKind' });
 
-type DeviceKind = (typeof DEVICE_KINDS)[number];
+const endReasonSchema = z.enum([
+  'left',
+  'offer_withdrawn',
+  'operation_closed',
+  'suspended',
+  'task_cancelled',
+  'task_completed',
+]);
+export type EndReason = z.output<typeof endReasonSchema>;
 
-export type EngagementState = 'accepted' | 'declined' | 'ended' | 'offered';
-
-export type EndReason =
-  | 'left'
-  | 'offer_withdrawn'
-  | 'operation_closed'
-  | 'suspended'
-  | 'task_cancelled'
-  | 'task_completed';
-
-/**
- * One member's answer to an operation or a task, and so their consent to share a position.
- * An engagement for a task also carries that task's `operation_id`.
- */
-export interface Engagement extends SyncedRow {
-  /** Set once the member accepts, and kept after the engagement ends. */
-  accepted_at: null | Timestamp;
-  decline_reason: null | string;
-  delivered_at: null | Timestamp;
-  delivered_device: DeviceKind | null;
-  end_reason: EndReason | null;
-  ended_at: null | Timestamp;
-  /** When dispatchers were first told that the offer is unanswered. */
-  escalated_at: null | Timestamp;
-  member_id: string;
-  offered_at: Timestamp;
-  operation_id: null | string;
-  paged_again_at: null | Timestamp;
-  responded_at: null | Timestamp;
-  seen_at: null | Timestamp;
-  seen_device: DeviceKind | null;
-  state: EngagementState;
-  task_id: null | string;
-}
+export const engagementSchema = syncedRowSchema
+  .extend({
+    accepted_at: nullableTimestampSchema.describe('Kept after the engagement ends.'),
+    decline_reason: z.string().nullable(),
+    delivered_at: nullableTimestampSchema,
+    delivered_device: deviceKindSchema.nullable(),
+    end_reason: endReasonSchema.nullable(),
+    ended_at: nullableTimestampSchema,
+    escalated_at: nullableTimestampSchema.describe(
+      'When dispatchers were first told that the offer is unanswered.',
+    ),
+    member_id: idSchema,
+    offered_at: utcTimestampSchema,
+    operation_id: nullableIdSchema.describe("An engagement for a task has that task's operation."),
+    paged_again_at: nullableTimestampSchema,
+    responded_at: nullableTimestampSchema,
+    seen_at: nullableTimestampSchema,
+    seen_device: deviceKindSchema.nullable(),
+    state: z.enum(['offered', 'accepted', 'declined', 'ended']),
+    task_id: nullableIdSchema,
+  })
+  .meta({
+    id: 'Engagement',
+    description:
+      "One member's answer to an operation or a task, and so their consent to share a position.",
+  });
+export type Engagement = z.output<typeof engagementSchema>;
+export type EngagementState = Engagement['state'];
 
 export const engagementResponseSchema = z.object({
   accept: z.boolean(),
-  /** When the member tapped. The server keeps it between the offer and its own now. */
-  at: timestampSchema.optional(),
-  /** The accepting device, which becomes the one that records fixes. */
-  device_id: idSchema.optional(),
+  at: timestampSchema
+    .optional()
+    .describe('When the member tapped. The server keeps it between the offer and its own now.'),
+  device_id: idSchema
+    .optional()
+    .describe('The accepting device, which becomes the one that records fixes.'),
   reason: reasonSchema.nullish(),
 });
 export type EngagementResponse = z.output<typeof engagementResponseSchema>;

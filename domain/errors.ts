@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 /** Every error code of the API, with its HTTP status. The app translates the code. */
 export const HTTP_STATUS_BY_ERROR_CODE = {
   backup_request_cancelled: 409,
@@ -18,9 +20,6 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   layer_unsupported_crs: 400,
   layer_unsupported_format: 400,
   mail_unavailable: 503,
-  tls_required: 403,
-  wrong_password: 400,
-  wrong_sign_in_code: 401,
   member_inactive: 403,
   member_status_conflict: 409,
   member_unavailable: 409,
@@ -35,13 +34,25 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   task_not_accepted: 409,
   task_not_declined: 409,
   task_reassigned: 409,
+  tls_required: 403,
   unauthenticated: 401,
   unknown_organization_code: 400,
   wrong_credentials: 401,
+  wrong_password: 400,
+  wrong_sign_in_code: 401,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 
-export interface ErrorBody {
-  error: { code: ErrorCode; field?: string; message: string };
-}
+export const errorBodySchema = z
+  .object({
+    error: z.object({
+      code: z
+        .enum(Object.keys(HTTP_STATUS_BY_ERROR_CODE) as ErrorCode[])
+        .meta({ 'x-http-status': HTTP_STATUS_BY_ERROR_CODE }),
+      field: z.string().optional().describe('The input that was refused.'),
+      message: z.string(),
+    }),
+  })
+  .meta({ id: 'ErrorBody' });
+export type ErrorBody = z.output<typeof errorBodySchema>;

@@ -1,18 +1,23 @@
-import type { Timestamp } from './fields';
-import { getDistanceMeters, type Coordinates } from './geo';
+import { z } from 'zod';
+
+import { nullableTimestampSchema } from './fields';
+import { coordinatesSchema, getDistanceMeters, type Coordinates } from './geo';
 import { MINUTE_MS } from './time';
 
 const ETA_REFRESH_DISTANCE_METERS = 200;
 const ETA_REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
 const FALLBACK_SPEED_METERS_PER_SECOND = 40_000 / 3600;
 
-export interface EtaFields {
-  /** True if the figures come from the straight line rather than from roads. */
-  eta_approx: boolean | null;
-  eta_distance_m: null | number;
-  eta_seconds: null | number;
-  eta_updated_at: null | Timestamp;
-}
+export const etaFieldsSchema = z.object({
+  eta_approx: z
+    .boolean()
+    .nullable()
+    .describe('True if the figures come from the straight line rather than from roads.'),
+  eta_distance_m: z.int().nullable(),
+  eta_seconds: z.int().nullable(),
+  eta_updated_at: nullableTimestampSchema,
+});
+export type EtaFields = z.output<typeof etaFieldsSchema>;
 
 export const NO_ETA: EtaFields = {
   eta_approx: null,
@@ -29,10 +34,10 @@ export interface TravelEstimate {
   path: Coordinates[];
 }
 
-/** The reply of `GET /tasks/:id/route`. */
-export interface TaskRoute {
-  path: Coordinates[];
-}
+export const taskRouteSchema = z
+  .object({ path: z.array(coordinatesSchema) })
+  .meta({ id: 'TaskRoute' });
+export type TaskRoute = z.output<typeof taskRouteSchema>;
 
 export function estimateStraightLine(from: Coordinates, to: Coordinates): TravelEstimate {
   const distanceMeters = getDistanceMeters(from, to);

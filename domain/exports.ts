@@ -19,8 +19,7 @@ export const MIME_TYPE_BY_EXPORT_FORMAT: Record<ExportFormat, string> = {
 
 export const exportQuerySchema = z.object({
   format: z.enum(EXPORT_FORMATS),
-  /** Defaults to the caller's locale. */
-  locale: z.enum(LOCALES).optional(),
+  locale: z.enum(LOCALES).optional().describe("Defaults to the caller's locale."),
 });
 export type ExportQuery = z.output<typeof exportQuerySchema>;
 

@@ -4,10 +4,11 @@ import {
   idSchema,
   latitudeSchema,
   longitudeSchema,
+  nullableIdSchema,
   timestampSchema,
-  type Timestamp,
+  utcTimestampSchema,
 } from './fields';
-import { getDistanceMeters, type Coordinates } from './geo';
+import { coordinatesSchema, getDistanceMeters, type Coordinates } from './geo';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from './time';
 
 const MAX_ACCURACY_METERS = 100;
@@ -21,50 +22,67 @@ export const FIX_RETENTION_MS = 30 * DAY_MS;
 /** A backdated withdrawal of consent deletes no fix older than this. */
 export const MAX_WITHDRAWN_FIX_AGE_MS = DAY_MS;
 
-export interface PositionFix extends Coordinates {
-  accuracy_m: number;
-  engagement_id: string;
-  heading: null | number;
-  id: number;
-  member_id: string;
-  org_id: string;
-  recorded_at: Timestamp;
-  speed_mps: null | number;
-}
+export const positionFixSchema = coordinatesSchema
+  .extend({
+    accuracy_m: z.number(),
+    engagement_id: idSchema,
+    heading: z.number().nullable().describe('Degrees clockwise from north.'),
+    id: z.int(),
+    member_id: idSchema,
+    org_id: idSchema,
+    recorded_at: utcTimestampSchema,
+    speed_mps: z.number().nullable(),
+  })
+  .meta({ id: 'PositionFix' });
+export type PositionFix = z.output<typeof positionFixSchema>;
+
+export const copiedFixEngagementSchema = nullableIdSchema.describe(
+  'Set while `lat` and `lng` are a copy of a fix, which expires with the fixes of this engagement.',
+);
 
 /** Location services report an unknown heading or speed as a negative number. */
 function replaceNegativeWithNull(value: null | number | undefined): null | number | undefined {
   return typeof value === 'number' && value < 0 ? null : value;
 }
 
-export const fixInputSchema = z.object({
-  accuracy_m: z.number().min(0),
-  engagement_id: idSchema,
-  heading: z.number().max(360).nullish().overwrite(replaceNegativeWithNull),
-  lat: latitudeSchema,
-  lng: longitudeSchema,
-  recorded_at: timestampSchema,
-  speed_mps: z.number().nullish().overwrite(replaceNegativeWithNull),
-});
+export const fixInputSchema = z
+  .object({
+    accuracy_m: z.number().min(0),
+    engagement_id: idSchema,
+    heading: z.number().max(360).nullish().overwrite(replaceNegativeWithNull),
+    lat: latitudeSchema,
+    lng: longitudeSchema,
+    recorded_at: timestampSchema,
+    speed_mps: z.number().nullish().overwrite(replaceNegativeWithNull),
+  })
+  .meta({ id: 'FixInput' });
 export type FixInput = z.output<typeof fixInputSchema>;
 
-/** Elements are validated one by one, so that a bad fix never fails its batch. */
-export const fixBatchSchema = z.object({ fixes: z.array(z.unknown()) });
+export const fixBatchSchema = z.object({
+  fixes: z
+    .array(z.unknown())
+    .describe('Each is validated as a FixInput on its own, so a bad fix never fails its batch.'),
+});
 
-export type FixDropReason =
-  | 'duplicate'
-  | 'expired'
-  | 'future'
-  | 'inaccurate'
-  | 'invalid'
-  | 'not_engaged'
-  | 'outside_engagement'
-  | 'sharing_off';
+const fixDropReasonSchema = z.enum([
+  'duplicate',
+  'expired',
+  'future',
+  'inaccurate',
+  'invalid',
+  'not_engaged',
+  'outside_engagement',
+  'sharing_off',
+]);
+export type FixDropReason = z.output<typeof fixDropReasonSchema>;
 
-export interface FixBatchResult {
-  dropped: { index: number; reason: FixDropReason }[];
-  stored: number;
-}
+export const fixBatchResultSchema = z
+  .object({
+    dropped: z.array(z.object({ index: z.int(), reason: fixDropReasonSchema })),
+    stored: z.int(),
+  })
+  .meta({ id: 'FixBatchResult' });
+export type FixBatchResult = z.output<typeof fixBatchResultSchema>;
 
 export function isAccurateEnough(accuracyMeters: number): boolean {
   return accuracyMeters <= MAX_ACCURACY_METERS;

@@ -1,11 +1,14 @@
 import { bearing } from '@turf/bearing';
 import { distance } from '@turf/distance';
 import type { Polygon } from 'geojson';
+import { z } from 'zod';
 
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import { latitudeSchema, longitudeSchema } from './fields';
+
+export const coordinatesSchema = z
+  .object({ lat: latitudeSchema, lng: longitudeSchema })
+  .meta({ id: 'Coordinates' });
+export type Coordinates = z.output<typeof coordinatesSchema>;
 
 /** GeoJSON's order. The API uses latitude first; convert only with the functions below. */
 export type GeoJsonPosition = [lng: number, lat: number];
@@ -28,8 +31,10 @@ export function fromGeoJsonPosition(position: readonly number[]): Coordinates {
   return { lat, lng };
 }
 
-/** The API's order, in a map feature's `coords`. */
-export type LatLngPair = [lat: number, lng: number];
+export const latLngPairSchema = z
+  .tuple([latitudeSchema, longitudeSchema])
+  .meta({ id: 'LatLngPair', description: 'Latitude first, unlike a GeoJSON position.' });
+export type LatLngPair = z.output<typeof latLngPairSchema>;
 
 export function toLatLngPair({ lat, lng }: Coordinates): LatLngPair {
   return [lat, lng];

@@ -1,23 +1,28 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
+import type { z } from 'zod';
 
-import type { SyncedRow, Timestamp } from './fields';
+import { idSchema, nullableTimestampSchema, syncedRowSchema, utcTimestampSchema } from './fields';
 import type { FixInput } from './fixes';
 import { fromLatLngPair, toGeoJsonPolygon, toGeoJsonPosition, type Coordinates } from './geo';
 import type { MapFeature } from './mapFeatures';
 
 const EXIT_MARGIN_METERS = 20;
 
-/** One stay of a sharing member in a hazard zone. */
-export interface HazardEntry extends SyncedRow {
-  acknowledged_at: null | Timestamp;
-  /** When the member left, stopped sharing, or the zone ceased to be a hazard. */
-  ended_at: null | Timestamp;
-  /** The time of the first fix inside, or of the zone's marking if the member was already there. */
-  entered_at: Timestamp;
-  feature_id: string;
-  member_id: string;
-}
+export const hazardEntrySchema = syncedRowSchema
+  .extend({
+    acknowledged_at: nullableTimestampSchema,
+    ended_at: nullableTimestampSchema.describe(
+      'When the member left, stopped sharing, or the zone ceased to be a hazard.',
+    ),
+    entered_at: utcTimestampSchema.describe(
+      "The time of the first fix inside, or of the zone's marking if the member was already there.",
+    ),
+    feature_id: idSchema,
+    member_id: idSchema,
+  })
+  .meta({ id: 'HazardEntry', description: 'One stay of a sharing member in a hazard zone.' });
+export type HazardEntry = z.output<typeof hazardEntrySchema>;
 
 type Zone = Pick<MapFeature, 'coords'>;
 

@@ -3,12 +3,12 @@ import { z } from 'zod';
 import {
   createTextSchema,
   idSchema,
-  latitudeSchema,
-  longitudeSchema,
-  type SyncedRow,
-  type Timestamp,
+  nullableIdSchema,
+  nullableTimestampSchema,
+  syncedRowSchema,
+  utcTimestampSchema,
 } from './fields';
-import type { LatLngPair } from './geo';
+import { latLngPairSchema } from './geo';
 import { incidentDetailsSchema } from './incidents';
 import { hasRole, type Member } from './members';
 
@@ -35,21 +35,26 @@ export const POINT_LIMITS_BY_KIND: Record<FeatureKind, { maximum: number; minimu
   perimeter: { maximum: 50, minimum: 3 },
 };
 
-export interface MapFeature extends SyncedRow {
-  address: null | string;
-  /** A marker's position, or a perimeter's corners in order. */
-  coords: LatLngPair[];
-  created_at: Timestamp;
-  created_by: string;
-  deleted_at: null | Timestamp;
-  /** Any name is stored, so that other programs can use their own. See `getMarkerIcon`. */
-  icon: null | string;
-  /** Only a perimeter can be a hazard zone. */
-  is_hazard: boolean;
-  kind: FeatureKind;
-  label: string;
-  operation_id: null | string;
-}
+export const mapFeatureSchema = syncedRowSchema
+  .extend({
+    address: z.string().nullable(),
+    coords: z
+      .array(latLngPairSchema)
+      .describe("A marker's position, or a perimeter's corners in order."),
+    created_at: utcTimestampSchema,
+    created_by: idSchema,
+    deleted_at: nullableTimestampSchema,
+    icon: z
+      .string()
+      .nullable()
+      .describe(`Any name is stored. The app draws ${MARKER_ICONS.join(', ')}; others as a pin.`),
+    is_hazard: z.boolean().describe('Only a perimeter can be a hazard zone.'),
+    kind: z.enum(FEATURE_KINDS),
+    label: z.string(),
+    operation_id: nullableIdSchema,
+  })
+  .meta({ id: 'MapFeature' });
+export type MapFeature = z.output<typeof mapFeatureSchema>;
 
 export const featureDetailsSchema = z.object({
   address: incidentDetailsSchema.shape.address,
@@ -61,7 +66,7 @@ export const featureDetailsSchema = z.object({
 export type FeatureDetails = z.output<typeof featureDetailsSchema>;
 
 export const featureInputSchema = featureDetailsSchema.extend({
-  coords: z.array(z.tuple([latitudeSchema, longitudeSchema])),
+  coords: z.array(latLngPairSchema),
   id: idSchema,
   kind: z.enum(FEATURE_KINDS),
 });

@@ -3,9 +3,11 @@ import { z } from 'zod';
 import {
   createTextSchema,
   idSchema,
+  nullableIdSchema,
+  nullableTimestampSchema,
+  syncedRowSchema,
   timestampSchema,
-  type SyncedRow,
-  type Timestamp,
+  utcTimestampSchema,
 } from './fields';
 
 export const ROLES = ['field', 'dispatcher', 'admin'] as const;
@@ -17,25 +19,29 @@ export type Role = (typeof ROLES)[number];
 export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 export type Locale = (typeof LOCALES)[number];
 
-export interface Member extends SyncedRow {
-  created_at: Timestamp;
-  /** Null unless the reader is an admin or this member. */
-  email: null | string;
-  full_name: string;
-  locale: Locale;
-  /** An offer to a team skips its members who are off duty. */
-  on_duty: boolean;
-  /** Null unless the reader is this member. */
-  push_token: null | string;
-  role: Role;
-  /** The one device that records fixes. Null unless the reader is this member. */
-  sharing_device_id: null | string;
-  sharing_enabled: boolean;
-  status: MemberStatus;
-  /** Why the member was rejected or suspended. Null unless the reader is an admin or this member. */
-  status_reason: null | string;
-  team_id: null | string;
-}
+export const memberSchema = syncedRowSchema
+  .extend({
+    created_at: utcTimestampSchema,
+    deleted_at: nullableTimestampSchema,
+    email: z.string().nullable().describe('Null unless the reader is an admin or this member.'),
+    full_name: z.string(),
+    locale: z.enum(LOCALES),
+    on_duty: z.boolean().describe('An offer to a team skips its members who are off duty.'),
+    push_token: z.string().nullable().describe('Null unless the reader is this member.'),
+    role: z.enum(ROLES),
+    sharing_device_id: nullableIdSchema.describe(
+      'The one device that records fixes. Null unless the reader is this member.',
+    ),
+    sharing_enabled: z.boolean(),
+    status: z.enum(MEMBER_STATUSES),
+    status_reason: z
+      .string()
+      .nullable()
+      .describe('Why the member was rejected or suspended. Hidden wherever `email` is.'),
+    team_id: nullableIdSchema,
+  })
+  .meta({ id: 'Member' });
+export type Member = z.output<typeof memberSchema>;
 
 /** Each role includes the abilities of those before it in `ROLES`. */
 export function hasRole(member: { role: Role }, minimumRole: Role): boolean {
@@ -71,8 +77,11 @@ export const memberPatchSchema = z.object({
 export type MemberPatch = z.output<typeof memberPatchSchema>;
 
 export const profilePatchSchema = z.object({
-  /** When `sharing_enabled` was switched on the device. Defaults to the time of arrival. */
-  at: timestampSchema.optional(),
+  at: timestampSchema
+    .optional()
+    .describe(
+      'When `sharing_enabled` was switched on the device. Defaults to the time of arrival.',
+    ),
   locale: z.enum(LOCALES).optional(),
   on_duty: z.boolean().optional(),
   push_token: createTextSchema(0, 200).nullish(),

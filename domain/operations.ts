@@ -1,17 +1,21 @@
 import { z } from 'zod';
 
-import { idSchema, type SyncedRow, type Timestamp } from './fields';
-import { incidentDetailsSchema, type IncidentDetails } from './incidents';
+import { idSchema, nullableTimestampSchema, syncedRowSchema, utcTimestampSchema } from './fields';
+import { incidentDetailsSchema, storedIncidentDetailsSchema } from './incidents';
 
 const MAX_RECIPIENT_MEMBERS = 2000;
 const MAX_RECIPIENT_TEAMS = 200;
 
-export interface Operation extends IncidentDetails, SyncedRow {
-  closed_at: null | Timestamp;
-  opened_at: Timestamp;
-  opened_by: string;
-  status: 'closed' | 'open';
-}
+export const operationSchema = syncedRowSchema
+  .extend({
+    ...storedIncidentDetailsSchema.shape,
+    closed_at: nullableTimestampSchema,
+    opened_at: utcTimestampSchema,
+    opened_by: idSchema,
+    status: z.enum(['open', 'closed']),
+  })
+  .meta({ id: 'Operation' });
+export type Operation = z.output<typeof operationSchema>;
 
 export const recipientsSchema = z.object({
   member_ids: z.array(idSchema).max(MAX_RECIPIENT_MEMBERS).default([]),

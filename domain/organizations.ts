@@ -5,21 +5,22 @@ import {
   createTextSchema,
   latitudeSchema,
   longitudeSchema,
-  type SyncedRow,
-  type Timestamp,
+  syncedRowSchema,
+  utcTimestampSchema,
 } from './fields';
 
-export interface Organization extends SyncedRow {
-  created_at: Timestamp;
-  home_lat: null | number;
-  home_lng: null | number;
-  home_zoom: null | number;
-  /** Null unless the reader is an active admin. */
-  join_code: null | string;
-  name: string;
-  /** An IANA zone name. */
-  time_zone: string;
-}
+export const organizationSchema = syncedRowSchema
+  .extend({
+    created_at: utcTimestampSchema,
+    home_lat: latitudeSchema.nullable(),
+    home_lng: longitudeSchema.nullable(),
+    home_zoom: z.number().nullable(),
+    join_code: z.string().nullable().describe('Null unless the reader is an active admin.'),
+    name: z.string(),
+    time_zone: z.string().describe('An IANA zone name.'),
+  })
+  .meta({ id: 'Organization' });
+export type Organization = z.output<typeof organizationSchema>;
 
 export const organizationNameSchema = createTextSchema(1, 80);
 
@@ -38,11 +39,10 @@ export const organizationPatchSchema = z.object({
 });
 export type OrganizationPatch = z.output<typeof organizationPatchSchema>;
 
-/** The reply of `GET /organization/address`. */
-export interface PublicAddress {
-  /** Null if the server has no PUBLIC_URL. */
-  public_url: null | string;
-}
+export const publicAddressSchema = z
+  .object({ public_url: z.string().nullable().describe('Null if the server has no PUBLIC_URL.') })
+  .meta({ id: 'PublicAddress' });
+export type PublicAddress = z.output<typeof publicAddressSchema>;
 
 /** The addresses that open Register with the code filled in, in the phone app and in a browser. */
 export function createInviteLinks(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DEVICE_KINDS, type Engagement } from './engagements';
+import { deviceKindSchema, type Engagement } from './engagements';
 import { idSchema, type Timestamp } from './fields';
 import { SECOND_MS } from './time';
 
@@ -10,7 +10,7 @@ export const ESCALATION_DELAY_MS = 60 * SECOND_MS;
 export const MAX_OFFERS_PER_REQUEST = 2000;
 
 export const receiptSchema = z.object({
-  device: z.enum(DEVICE_KINDS).optional(),
+  device: deviceKindSchema.optional(),
   state: z.enum(['delivered', 'seen']),
 });
 export type Receipt = z.output<typeof receiptSchema>;
@@ -20,9 +20,10 @@ export const offerIdsSchema = z.object({
 });
 export type OfferIds = z.output<typeof offerIdsSchema>;
 
-export interface Presence {
-  connected_member_ids: string[];
-}
+export const presenceSchema = z
+  .object({ connected_member_ids: z.array(idSchema) })
+  .meta({ id: 'Presence' });
+export type Presence = z.output<typeof presenceSchema>;
 
 /** A phone's receipt supersedes a browser's, because a browser may be open at an empty desk. */
 export function isNewReceipt(offer: Engagement, { device, state }: Receipt): boolean {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Timestamp } from './fields';
+import { idSchema, utcTimestampSchema } from './fields';
 
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 export const MAX_PHOTO_SIDE_PIXELS = 1600;
@@ -8,12 +8,15 @@ export const PHOTO_QUALITY_PERCENT = 70;
 
 const PHOTO_PATH_PREFIX = '/photos/';
 
-export interface Photo {
-  id: string;
-  path: string;
-  uploaded_at: Timestamp;
-  uploaded_by: string;
-}
+export const photoSchema = z
+  .object({
+    id: idSchema,
+    path: z.string().describe("`/photos/ID`, as in a report's `photo_paths`."),
+    uploaded_at: utcTimestampSchema,
+    uploaded_by: idSchema,
+  })
+  .meta({ id: 'Photo' });
+export type Photo = z.output<typeof photoSchema>;
 
 export const photoQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
 export type PhotoSize = z.output<typeof photoQuerySchema>['size'];

@@ -5,47 +5,55 @@ import {
   idSchema,
   latitudeSchema,
   longitudeSchema,
+  nullableIdSchema,
+  syncedRowSchema,
   timestampSchema,
-  type SyncedRow,
-  type Timestamp,
+  utcTimestampSchema,
 } from './fields';
-import { fixInputSchema, type FixInput } from './fixes';
+import { copiedFixEngagementSchema, fixInputSchema, type FixInput } from './fixes';
 import type { Coordinates } from './geo';
 
 export const MAX_REPORT_LENGTH = 4000;
 export const MAX_PHOTOS_PER_REPORT = 5;
 
-export interface ReportPosition {
-  lat: null | number;
-  lng: null | number;
-  /** Set while `lat` and `lng` are a copy of a fix, which expires with this engagement's fixes. */
-  position_engagement_id: null | string;
-  /** Null if the report never had a position. `member` without coordinates means that they were deleted. */
-  position_source: 'member' | 'pin' | 'target' | null;
-}
+const reportPositionSchema = z.object({
+  lat: latitudeSchema.nullable(),
+  lng: longitudeSchema.nullable(),
+  position_engagement_id: copiedFixEngagementSchema,
+  position_source: z
+    .enum(['member', 'pin', 'target'])
+    .nullable()
+    .describe(
+      'Null if the report never had a position. `member` without coordinates means that they were deleted.',
+    ),
+});
+export type ReportPosition = z.output<typeof reportPositionSchema>;
 
-export interface Report extends ReportPosition, SyncedRow {
-  author_id: string;
-  body: string;
-  /** When the author submitted it, which may be long before the server received it. */
-  created_at: Timestamp;
-  operation_id: null | string;
-  photo_paths: string[];
-}
+export const reportSchema = syncedRowSchema
+  .extend({
+    ...reportPositionSchema.shape,
+    author_id: idSchema,
+    body: z.string(),
+    created_at: utcTimestampSchema.describe(
+      'When the author submitted it, which may be long before the server received it.',
+    ),
+    operation_id: nullableIdSchema,
+    photo_paths: z.array(z.string()),
+  })
+  .meta({ id: 'Report' });
+export type Report = z.output<typeof reportSchema>;
 
 export const reportBodySchema = createTextSchema(1, MAX_REPORT_LENGTH);
-
-export const reportPinSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 
 export const reportInputSchema = z
   .object({
     at: timestampSchema.nullish(),
     body: reportBodySchema,
-    /** The device's latest fix. It is used only if it passes the consent rule. */
-    fix: fixInputSchema.nullish(),
+    fix: fixInputSchema
+      .nullish()
+      .describe("The device's latest fix. It is used only if it passes the consent rule."),
     id: idSchema,
-    /** With `lng`, a pin that the author placed. */
-    lat: latitudeSchema.nullish(),
+    lat: latitudeSchema.nullish().describe('With `lng`, a pin that the author placed.'),
     lng: longitudeSchema.nullish(),
     operation_id: idSchema.nullish(),
     photo_ids: z
@@ -53,8 +61,7 @@ export const reportInputSchema = z
       .max(MAX_PHOTOS_PER_REPORT)
       .refine((ids) => new Set(ids).size === ids.length, 'Expected distinct ids')
       .default([]),
-    /** Supplies the target of a report that has no operation. */
-    task_id: idSchema.nullish(),
+    task_id: idSchema.nullish().describe('Supplies the target of a report that has no operation.'),
   })
   .refine(({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'), {
     error: 'Expected both lat and lng, or neither',

@@ -3,50 +3,65 @@ import { z } from 'zod';
 import type { Engagement } from './engagements';
 import {
   idSchema,
+  nullableIdSchema,
+  nullableTimestampSchema,
+  syncedRowSchema,
   timestampSchema,
   UNSYNCED_SEQ,
+  utcTimestampSchema,
   type Author,
-  type SyncedRow,
   type Timestamp,
 } from './fields';
 
-export interface RollCall extends SyncedRow {
-  /** The evacuation order that started it. */
-  alert_id: null | string;
-  /** Set when a newer roll call starts or the operation closes. */
-  ended_at: null | Timestamp;
-  operation_id: string;
-  started_at: Timestamp;
-  started_by: string;
-}
+export const rollCallSchema = syncedRowSchema
+  .extend({
+    alert_id: nullableIdSchema.describe('The evacuation order that started it.'),
+    ended_at: nullableTimestampSchema.describe(
+      'Set when a newer roll call starts or the operation closes.',
+    ),
+    operation_id: idSchema,
+    started_at: utcTimestampSchema,
+    started_by: idSchema,
+  })
+  .meta({ id: 'RollCall' });
+export type RollCall = z.output<typeof rollCallSchema>;
 
-/** One row for each member who was asked. */
-export interface RollCallAnswer extends SyncedRow {
-  answered_at: null | Timestamp;
-  member_id: string;
-  /** Null until answered. */
-  ok: boolean | null;
-  /** The dispatcher who entered an answer heard by radio. */
-  recorded_by: null | string;
-  roll_call_id: string;
-}
+export const rollCallAnswerSchema = syncedRowSchema
+  .extend({
+    answered_at: nullableTimestampSchema,
+    member_id: idSchema,
+    ok: z.boolean().nullable().describe('Null until answered.'),
+    recorded_by: nullableIdSchema.describe('The dispatcher who entered an answer heard by radio.'),
+    roll_call_id: idSchema,
+  })
+  .meta({ id: 'RollCallAnswer', description: 'One row for each member who was asked.' });
+export type RollCallAnswer = z.output<typeof rollCallAnswerSchema>;
 
-/** The routes' reply. A field member receives only their own answer. */
-export interface RollCallWithAnswers extends RollCall {
-  answers: RollCallAnswer[];
-}
+export const rollCallWithAnswersSchema = rollCallSchema
+  .extend({
+    answers: z.array(rollCallAnswerSchema).describe('A field member receives only their own.'),
+  })
+  .meta({ id: 'RollCallWithAnswers' });
+export type RollCallWithAnswers = z.output<typeof rollCallWithAnswersSchema>;
 
 export const rollCallInputSchema = z.object({ id: idSchema, operation_id: idSchema });
 export type RollCallInput = z.output<typeof rollCallInputSchema>;
 
 export const rollCallAnswerInputSchema = z.object({
-  /** When the answer was given. The server keeps it between `started_at` and its own now. */
-  at: timestampSchema.optional(),
-  /** Whose answer a dispatcher heard by radio. Defaults to the caller. */
-  member_id: idSchema.optional(),
+  at: timestampSchema
+    .optional()
+    .describe(
+      'When the answer was given. The server keeps it between `started_at` and its own now.',
+    ),
+  member_id: idSchema
+    .optional()
+    .describe('Whose answer a dispatcher heard by radio. Defaults to the caller.'),
   ok: z.boolean(),
-  /** The SOS that the device raised for this answer, so that the server raises no second one. */
-  sos_id: idSchema.optional(),
+  sos_id: idSchema
+    .optional()
+    .describe(
+      'The SOS that the device raised for this answer, so that the server raises no second one.',
+    ),
 });
 export type RollCallAnswerInput = z.output<typeof rollCallAnswerInputSchema>;
 

@@ -2,43 +2,57 @@ import { z } from 'zod';
 
 import {
   idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  nullableIdSchema,
+  nullableTimestampSchema,
+  syncedRowSchema,
   timestampSchema,
   UNSYNCED_SEQ,
+  utcTimestampSchema,
   type Author,
-  type SyncedRow,
   type Timestamp,
 } from './fields';
-import { fixInputSchema, type FixInput, type TimedCoordinates } from './fixes';
+import {
+  copiedFixEngagementSchema,
+  fixInputSchema,
+  type FixInput,
+  type TimedCoordinates,
+} from './fixes';
 import type { Unit } from './units';
 
-interface SosPosition {
-  lat: null | number;
-  lng: null | number;
-  /** The engagement of the fix that was copied. Its end starts the retention period. */
-  position_engagement_id: null | string;
-  position_recorded_at: null | Timestamp;
-}
+const sosPositionSchema = z.object({
+  lat: latitudeSchema.nullable(),
+  lng: longitudeSchema.nullable(),
+  position_engagement_id: copiedFixEngagementSchema,
+  position_recorded_at: nullableTimestampSchema,
+});
+type SosPosition = z.output<typeof sosPositionSchema>;
 
-export interface Sos extends SosPosition, SyncedRow {
-  acknowledged_at: null | Timestamp;
-  acknowledged_by: null | string;
-  /** Null while the SOS is open. */
-  cleared_at: null | Timestamp;
-  /** Equals `member_id` if the sender withdrew it. */
-  cleared_by: null | string;
-  member_id: string;
-  /** The open operations that the sender was part of. */
-  operation_ids: string[];
-  raised_at: Timestamp;
-  /** Who may read the row besides dispatchers: the sender and the members of `operation_ids`. */
-  recipient_ids: string[];
-}
+export const sosSchema = syncedRowSchema
+  .extend({
+    ...sosPositionSchema.shape,
+    acknowledged_at: nullableTimestampSchema,
+    acknowledged_by: nullableIdSchema,
+    cleared_at: nullableTimestampSchema.describe('Null while the SOS is open.'),
+    cleared_by: nullableIdSchema.describe('Equals `member_id` if the sender withdrew it.'),
+    member_id: idSchema,
+    operation_ids: z.array(idSchema).describe('The open operations that the sender was part of.'),
+    raised_at: utcTimestampSchema,
+    recipient_ids: z
+      .array(idSchema)
+      .describe('Readers besides dispatchers: the sender and the members of `operation_ids`.'),
+  })
+  .meta({ id: 'Sos' });
+export type Sos = z.output<typeof sosSchema>;
 
 // An invalid `at` or `fix` never fails an SOS.
 export const sosInputSchema = z.object({
   at: timestampSchema.nullish().catch(null),
-  /** Omitted, the unit's last position is used. Null sends the SOS without a position. */
-  fix: fixInputSchema.nullish().catch(undefined),
+  fix: fixInputSchema
+    .nullish()
+    .catch(undefined)
+    .describe("Omitted, the unit's last position is used. Null sends the SOS without a position."),
   id: idSchema,
 });
 export type SosInput = z.output<typeof sosInputSchema>;

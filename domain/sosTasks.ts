@@ -17,10 +17,10 @@ const SOS_TASK_DETAILS = {
 
 export const sosSharingSchema = z.object({
   at: timestampSchema.optional(),
-  /** The device that records fixes from now on. */
-  device_id: idSchema.optional(),
-  /** Chosen by the client, so that fixes recorded offline can reference it. */
-  engagement_id: idSchema,
+  device_id: idSchema.optional().describe('The device that records fixes from now on.'),
+  engagement_id: idSchema.describe(
+    'Chosen by the client, so that fixes recorded offline can reference it.',
+  ),
   task_id: idSchema,
 });
 export type SosSharing = z.output<typeof sosSharingSchema>;

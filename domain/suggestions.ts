@@ -1,18 +1,25 @@
 import { z } from 'zod';
 
-import { latitudeSchema, longitudeSchema, type Timestamp } from './fields';
+import { etaFieldsSchema } from './eta';
+import { idSchema, latitudeSchema, longitudeSchema, nullableTimestampSchema } from './fields';
 
-/** An on-duty member's travel time to a target. The nullable fields are null without an origin. */
-export interface Suggestion {
-  /** True while the member has an accepted engagement or an unanswered task offer. */
-  busy: boolean;
-  eta_approx: boolean | null;
-  eta_seconds: null | number;
-  from: 'position' | 'station' | null;
-  member_id: string;
-  /** When the position was recorded. Null unless `from` is `position`. */
-  recorded_at: null | Timestamp;
-}
+export const suggestionSchema = etaFieldsSchema
+  .pick({ eta_approx: true, eta_seconds: true })
+  .extend({
+    busy: z
+      .boolean()
+      .describe('True while the member has an accepted engagement or an unanswered task offer.'),
+    from: z.enum(['position', 'station']).nullable(),
+    member_id: idSchema,
+    recorded_at: nullableTimestampSchema.describe(
+      'When the position was recorded. Null unless `from` is `position`.',
+    ),
+  })
+  .meta({
+    id: 'Suggestion',
+    description: "An on-duty member's travel time to a target. The ETA is null if `from` is.",
+  });
+export type Suggestion = z.output<typeof suggestionSchema>;
 
 const degreesSchema = z.string().trim().min(1).transform(Number);
 

@@ -1,47 +1,8 @@
 import { z } from 'zod';
 
-import type { Alert, AlertReceipt, AlertTally } from './alerts';
-import type { BackupRequest } from './backupRequests';
-import type { Engagement } from './engagements';
-import type { Timestamp } from './fields';
-import type { HazardEntry } from './hazards';
-import type { Layer } from './layers';
-import type { MapFeature } from './mapFeatures';
-import type { Member } from './members';
-import type { Channel, Message, ReadMarker } from './messages';
-import type { Operation } from './operations';
-import type { Organization } from './organizations';
-import type { Report } from './reports';
-import type { RollCall, RollCallAnswer } from './rollCalls';
-import type { Sos } from './sos';
-import type { Task } from './tasks';
-import type { Team } from './teams';
-import type { Unit } from './units';
+import type { RowSchemaByCollection, syncPageSchema } from './syncSchemas';
 
-/** Every collection that is replicated to devices, by its table name. */
-export interface RowByCollection {
-  alert_receipts: AlertReceipt;
-  alert_tallies: AlertTally;
-  alerts: Alert;
-  backup_requests: BackupRequest;
-  channels: Channel;
-  engagements: Engagement;
-  features: MapFeature;
-  hazard_entries: HazardEntry;
-  layers: Layer;
-  members: Member;
-  messages: Message;
-  operations: Operation;
-  organizations: Organization;
-  read_markers: ReadMarker;
-  reports: Report;
-  roll_call_answers: RollCallAnswer;
-  roll_calls: RollCall;
-  sos: Sos;
-  tasks: Task;
-  teams: Team;
-  units: Unit;
-}
+export type RowByCollection = z.output<z.ZodObject<RowSchemaByCollection>>;
 
 export type CollectionName = keyof RowByCollection;
 
@@ -76,15 +37,4 @@ export type RowBatch = { [Name in CollectionName]?: RowByCollection[Name][] };
 
 export const syncQuerySchema = z.object({ cursor: z.string().max(200).optional() });
 
-export interface SyncPage extends RowBatch {
-  /** Opaque. Pass it to the next `GET /sync`. */
-  cursor: string;
-  /** Identifies the database's history. A restore changes it, and sequence numbers may then repeat. */
-  epoch: string;
-  more: boolean;
-  /** The sequence number up to which the caller has caught up after applying this page. */
-  seq: number;
-  server_time: Timestamp;
-  /** True if this page replaces the caller's cache rather than adding to it. */
-  snapshot: boolean;
-}
+export type SyncPage = z.output<typeof syncPageSchema>;

@@ -1,15 +1,18 @@
 import { z } from 'zod';
 
 import type { ErrorCode } from './errors';
-import type { EtaFields } from './eta';
+import { etaFieldsSchema } from './eta';
 import {
   createTextSchema,
   idSchema,
+  nullableIdSchema,
+  nullableTimestampSchema,
+  syncedRowSchema,
   timestampSchema,
-  type SyncedRow,
+  utcTimestampSchema,
   type Timestamp,
 } from './fields';
-import { incidentDetailsSchema, type IncidentDetails } from './incidents';
+import { incidentDetailsSchema, storedIncidentDetailsSchema } from './incidents';
 
 /** The forward order of a task. `declined` and `cancelled` leave it. */
 export const TASK_PROGRESSION = [
@@ -27,34 +30,39 @@ export const MAX_DESCRIPTION_LENGTH = 2000;
 export type RadioStatus = (typeof RADIO_STATUSES)[number];
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 
-export interface Task extends EtaFields, IncidentDetails, SyncedRow {
-  accepted_at: null | Timestamp;
-  assignee_id: string;
-  /** The task that requested this one as backup. */
-  backup_of: null | string;
-  backup_request_id: null | string;
-  /** The dispatcher who entered that status by radio, as in the other `_recorded_by` columns. */
-  completed_recorded_by: null | string;
-  created_at: Timestamp;
-  created_by: string;
-  description: null | string;
-  /** When a dispatcher chose not to reassign this declined task. */
-  dismissed_at: null | Timestamp;
-  en_route_at: null | Timestamp;
-  en_route_recorded_by: null | string;
-  /** When the task was completed, declined or cancelled. */
-  finished_at: null | Timestamp;
-  on_scene_at: null | Timestamp;
-  on_scene_recorded_by: null | string;
-  operation_id: null | string;
-  /** The task that this one replaces. */
-  reassigned_from: null | string;
-  /** Set on the task by which the sender of an SOS shares their position. It has no target. */
-  sos_id: null | string;
-  status: TaskStatus;
-  /** The time of the last status change. */
-  updated_at: Timestamp;
-}
+export const taskStatusSchema = z.enum(TASK_STATUSES).meta({ id: 'TaskStatus' });
+const radioRecorderSchema = nullableIdSchema.describe('The dispatcher who entered it by radio.');
+
+export const taskSchema = syncedRowSchema
+  .extend({
+    ...storedIncidentDetailsSchema.shape,
+    ...etaFieldsSchema.shape,
+    accepted_at: nullableTimestampSchema,
+    assignee_id: idSchema,
+    backup_of: nullableIdSchema.describe('The task that requested this one as backup.'),
+    backup_request_id: nullableIdSchema,
+    completed_recorded_by: radioRecorderSchema,
+    created_at: utcTimestampSchema,
+    created_by: idSchema,
+    description: z.string().nullable(),
+    dismissed_at: nullableTimestampSchema.describe(
+      'When a dispatcher chose not to reassign this declined task.',
+    ),
+    en_route_at: nullableTimestampSchema,
+    en_route_recorded_by: radioRecorderSchema,
+    finished_at: nullableTimestampSchema.describe('When it was completed, declined or cancelled.'),
+    on_scene_at: nullableTimestampSchema,
+    on_scene_recorded_by: radioRecorderSchema,
+    operation_id: nullableIdSchema,
+    reassigned_from: nullableIdSchema.describe('The task that this one replaces.'),
+    sos_id: nullableIdSchema.describe(
+      'Set on the task by which the sender of an SOS shares their position. Ignore its target.',
+    ),
+    status: taskStatusSchema,
+    updated_at: utcTimestampSchema.describe('The time of the last status change.'),
+  })
+  .meta({ id: 'Task' });
+export type Task = z.output<typeof taskSchema>;
 
 const descriptionSchema = createTextSchema(0, MAX_DESCRIPTION_LENGTH)
   .nullish()

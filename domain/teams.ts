@@ -5,20 +5,23 @@ import {
   idSchema,
   latitudeSchema,
   longitudeSchema,
-  type SyncedRow,
-  type Timestamp,
+  nullableTimestampSchema,
+  syncedRowSchema,
+  utcTimestampSchema,
 } from './fields';
 
-export interface Team extends SyncedRow {
-  /** `#RRGGBB`. */
-  color: string;
-  created_at: Timestamp;
-  created_by: string;
-  deleted_at: null | Timestamp;
-  name: string;
-  station_lat: null | number;
-  station_lng: null | number;
-}
+export const teamSchema = syncedRowSchema
+  .extend({
+    color: z.string().describe('`#RRGGBB`.'),
+    created_at: utcTimestampSchema,
+    created_by: idSchema,
+    deleted_at: nullableTimestampSchema,
+    name: z.string(),
+    station_lat: latitudeSchema.nullable(),
+    station_lng: longitudeSchema.nullable(),
+  })
+  .meta({ id: 'Team' });
+export type Team = z.output<typeof teamSchema>;
 
 export const teamInputSchema = z.object({
   color: z.string().regex(/^#[\da-f]{6}$/i),

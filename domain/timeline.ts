@@ -1,54 +1,79 @@
 import { z } from 'zod';
 
-import { pageQuerySchema, type Timestamp } from './fields';
-import type { TaskStatus } from './tasks';
+import { idSchema, nullableIdSchema, pageQuerySchema, utcTimestampSchema } from './fields';
+import { TASK_STATUSES } from './tasks';
 
-export type TimelineKind =
-  | `${'marker' | 'perimeter'}_${'added' | 'changed' | 'removed'}`
-  | `backup_${'assigned' | 'cancelled' | 'reopened' | 'requested'}`
-  | `contact_${'lost' | 'restored'}`
-  | `hazard_${'ended' | 'entered'}`
-  | `member_${'accepted' | 'declined' | 'left' | 'offered' | 'removed'}`
-  | `operation_${'closed' | 'edited' | 'opened'}`
-  | `roll_call_${'not_ok' | 'ok' | 'started'}`
-  | `sos_${'acknowledged' | 'cleared' | 'raised'}`
-  | `task_${'edited' | 'left' | 'reassigned' | TaskStatus}`
-  | 'alert_sent'
-  | 'evacuation_ordered'
-  | 'report_sent';
+const timelineKindSchema = z.enum([
+  'alert_sent',
+  'backup_assigned',
+  'backup_cancelled',
+  'backup_reopened',
+  'backup_requested',
+  'contact_lost',
+  'contact_restored',
+  'evacuation_ordered',
+  'hazard_ended',
+  'hazard_entered',
+  'marker_added',
+  'marker_changed',
+  'marker_removed',
+  'member_accepted',
+  'member_declined',
+  'member_left',
+  'member_offered',
+  'member_removed',
+  'operation_closed',
+  'operation_edited',
+  'operation_opened',
+  'perimeter_added',
+  'perimeter_changed',
+  'perimeter_removed',
+  'report_sent',
+  'roll_call_not_ok',
+  'roll_call_ok',
+  'roll_call_started',
+  'sos_acknowledged',
+  'sos_cleared',
+  'sos_raised',
+  'task_edited',
+  'task_left',
+  'task_reassigned',
+  ...TASK_STATUSES.map((status) => `task_${status}` as const),
+]);
+export type TimelineKind = z.output<typeof timelineKindSchema>;
 
 /** Entries are permanent, so they hold nothing that must be deleted later: no names and no positions. */
-export interface TimelineEntry {
-  /** Who made the change. Null if the server detected it. */
-  actor_id: null | string;
-  /** The units of a backup request, the photos of a report, or the recipients of grouped offers. */
-  count: null | number;
-  /** Increases in the order of arrival. */
-  id: number;
-  kind: TimelineKind;
-  /** Whom the entry is about. */
-  member_id: null | string;
-  occurred_at: Timestamp;
-  operation_id: string;
-  org_id: string;
-  /** The assignee before a reassignment. */
-  previous_member_id: null | string;
-  /** Later than `occurred_at` if the write waited in an Outbox. */
-  received_at: Timestamp;
-  task_id: null | string;
-  task_title: null | string;
-  /** A map feature's label or an alert's body. */
-  text: null | string;
-}
+export const timelineEntrySchema = z
+  .object({
+    actor_id: nullableIdSchema.describe('Who made the change. Null if the server detected it.'),
+    count: z.int().nullable().describe('The units of a backup request, or the photos of a report.'),
+    id: z.int().describe('Increases in the order of arrival.'),
+    kind: timelineKindSchema,
+    member_id: nullableIdSchema.describe('Whom the entry is about.'),
+    occurred_at: utcTimestampSchema,
+    operation_id: idSchema,
+    org_id: idSchema,
+    previous_member_id: nullableIdSchema.describe('The assignee before a reassignment.'),
+    received_at: utcTimestampSchema.describe(
+      'After `occurred_at` if the write was queued offline.',
+    ),
+    task_id: nullableIdSchema,
+    task_title: z.string().nullable(),
+    text: z.string().nullable().describe("A map feature's label or an alert's body."),
+  })
+  .meta({ id: 'TimelineEntry' });
+export type TimelineEntry = z.output<typeof timelineEntrySchema>;
 
 export const timelineQuerySchema = pageQuerySchema.extend({
-  /** A previous `next`, which is an entry's id. */
   after: z
     .string()
     .regex(/^\d{1,15}$/)
-    .optional(),
-  /** `received` lets a reader resume after its last entry without missing a late one. */
-  order: z.enum(['occurred', 'received']).optional(),
+    .optional()
+    .describe("A previous `next`, which is an entry's id."),
+  order: z
+    .enum(['occurred', 'received'])
+    .optional()
+    .describe('`received` lets a reader resume after its last entry without missing a late one.'),
 });
 export type TimelineQuery = z.output<typeof timelineQuerySchema>;
 

@@ -1,36 +1,52 @@
-import type { UnitContact } from './contact';
-import type { EtaFields } from './eta';
-import type { SyncedRow, Timestamp } from './fields';
-import type { Task, TaskStatus } from './tasks';
+import { z } from 'zod';
+
+import { unitContactSchema } from './contact';
+import { etaFieldsSchema } from './eta';
+import {
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  nullableIdSchema,
+  nullableTimestampSchema,
+  syncedRowSchema,
+} from './fields';
+import { taskStatusSchema, type Task } from './tasks';
 import { MINUTE_MS } from './time';
 
 export const STALE_AFTER_MS = 2 * MINUTE_MS;
 
-/**
- * A member with an accepted engagement. `id` equals `member_id`. A new fix changes the position
- * without changing `seq`: positions travel in `fix` frames and in `GET /units`. So does a
- * contact, in `contact` frames.
- */
-export interface Unit extends EtaFields, SyncedRow, UnitContact {
-  /** Set from when the contact timeout expires until the next contact. */
-  contact_lost_at: null | Timestamp;
-  /** Set when the member's last accepted engagement ends. */
-  deleted_at: null | Timestamp;
-  lat: null | number;
-  lng: null | number;
-  member_id: string;
-  /** Every open operation that the member has accepted, directly or through a task. */
-  operation_ids: string[];
-  recorded_at: null | Timestamp;
-  sharing_enabled: boolean;
-  /** When the server learned that consent holds. Null while it does not. */
-  sharing_started_at: null | Timestamp;
-  task_id: null | string;
-  task_status: null | TaskStatus;
-  task_title: null | string;
-  /** A small, permanent, per-organization number that identifies the unit in `fix` frames. */
-  unit_number: number;
-}
+export const unitSchema = syncedRowSchema
+  .extend({
+    ...etaFieldsSchema.shape,
+    ...unitContactSchema.shape,
+    contact_lost_at: nullableTimestampSchema.describe(
+      'Set from when the contact timeout expires until the next contact.',
+    ),
+    deleted_at: nullableTimestampSchema.describe('Set when the last accepted engagement ends.'),
+    lat: latitudeSchema.nullable(),
+    lng: longitudeSchema.nullable(),
+    member_id: idSchema.describe('Equals `id`.'),
+    operation_ids: z
+      .array(idSchema)
+      .describe('Every open operation that the member has accepted, directly or through a task.'),
+    recorded_at: nullableTimestampSchema,
+    sharing_enabled: z.boolean(),
+    sharing_started_at: nullableTimestampSchema.describe(
+      'When the server learned that consent holds. Null while it does not.',
+    ),
+    task_id: nullableIdSchema,
+    task_status: taskStatusSchema.nullable(),
+    task_title: z.string().nullable(),
+    unit_number: z
+      .int()
+      .describe('Identifies the unit in `fix` frames. Permanent, and unique in the organization.'),
+  })
+  .meta({
+    id: 'Unit',
+    description:
+      'A member with an accepted engagement. Its position and contact change without a new `seq`: they travel in `fix` and `contact` frames, and in `GET /units`.',
+  });
+export type Unit = z.output<typeof unitSchema>;
 
 export function isPositionStale(recordedAtMs: number, nowMs: number): boolean {
   return nowMs - recordedAtMs > STALE_AFTER_MS;

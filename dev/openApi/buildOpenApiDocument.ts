@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
-import { HTTP_STATUS_BY_ERROR_CODE, type ErrorBody, type ErrorCode } from '@domain/errors';
+import { errorBodySchema } from '@domain/errors';
 import { idSchema } from '@domain/fields';
+import type { Replies } from '@server/http/replies';
 import type { Route } from '@server/http/route';
+
+import { convertComponentSchemas, convertSchema } from './jsonSchemas';
 
 type JsonObject = Record<string, unknown>;
 
@@ -14,26 +17,8 @@ const ACCESS_DESCRIPTIONS: Record<Route['access'], string> = {
   signed_in: 'Requires a session; the member need not be active.',
 };
 
-/** These routes read the request stream themselves, so they declare no `body` schema. */
-const BINARY_BODY_MEDIA_TYPES: Record<string, string> = {
-  'put /layers/:id': 'application/octet-stream',
-  'put /photos/:id': 'image/jpeg',
-};
-
-const errorBodySchema: z.ZodType<ErrorBody> = z.object({
-  error: z.object({
-    code: z
-      .enum(Object.keys(HTTP_STATUS_BY_ERROR_CODE) as ErrorCode[])
-      .meta({ 'x-http-status': HTTP_STATUS_BY_ERROR_CODE }),
-    field: z.string().optional(),
-    message: z.string(),
-  }),
-});
-
-function convertSchema(schema: z.ZodType): z.core.JSONSchema.BaseSchema {
-  const jsonSchema = z.toJSONSchema(schema, { io: 'input' });
-  delete jsonSchema.$schema;
-  return jsonSchema;
+function buildJsonContent(schema: z.ZodType): JsonObject {
+  return { 'application/json': { schema: convertSchema(schema) } };
 }
 
 function listParameters({ path, query }: Route): JsonObject[] {
@@ -48,12 +33,34 @@ function listParameters({ path, query }: Route): JsonObject[] {
   return path.includes(':id') ? [idParameter, ...queryParameters] : queryParameters;
 }
 
-function buildRequestBody({ body, method, path }: Route): JsonObject | undefined {
+function buildRequestBody({ body, bodyMediaType }: Route): JsonObject | undefined {
   if (body) {
-    return { content: { 'application/json': { schema: convertSchema(body) } }, required: true };
+    return { content: buildJsonContent(body), required: true };
   }
-  const mediaType = BINARY_BODY_MEDIA_TYPES[`${method} ${path}`];
-  return mediaType ? { content: { [mediaType]: {} }, required: true } : undefined;
+  return bodyMediaType ? { content: { [bodyMediaType]: {} }, required: true } : undefined;
+}
+
+export function findJsonReplySchema(replies: Replies, status: 200 | 201): undefined | z.ZodType {
+  const returnedSchema = replies[status];
+  const rawSchema = status === 200 ? replies.raw?.jsonSchema : undefined;
+  return returnedSchema && rawSchema ? returnedSchema.or(rawSchema) : (returnedSchema ?? rawSchema);
+}
+
+function buildResponses({ replies }: Route): JsonObject {
+  const okSchema = findJsonReplySchema(replies, 200);
+  const createdSchema = findJsonReplySchema(replies, 201);
+  const fileContent =
+    replies.raw?.mediaTypes &&
+    Object.fromEntries(replies.raw.mediaTypes.map((mediaType) => [mediaType, {}]));
+  const okContent = okSchema ? buildJsonContent(okSchema) : fileContent;
+  return {
+    200: okContent && {
+      content: okContent,
+      description: createdSchema ? 'Nothing was created' : 'OK',
+    },
+    201: createdSchema && { content: buildJsonContent(createdSchema), description: 'Created' },
+    default: { $ref: '#/components/responses/Error' },
+  };
 }
 
 function buildOperation(route: Route): JsonObject {
@@ -61,10 +68,7 @@ function buildOperation(route: Route): JsonObject {
     description: ACCESS_DESCRIPTIONS[route.access],
     parameters: listParameters(route),
     requestBody: buildRequestBody(route),
-    responses: {
-      '2XX': { description: 'Success' },
-      default: { $ref: '#/components/responses/Error' },
-    },
+    responses: buildResponses(route),
     security: route.access === 'public' ? [] : [{ bearerToken: [] }],
     summary: route.summary,
     'x-access': route.access,
@@ -84,10 +88,11 @@ export function buildOpenApiDocument(routes: readonly Route[], version: string):
     components: {
       responses: {
         Error: {
-          content: { 'application/json': { schema: convertSchema(errorBodySchema) } },
+          content: buildJsonContent(errorBodySchema),
           description: 'The request failed. `x-http-status` maps each code to its status.',
         },
       },
+      schemas: convertComponentSchemas(),
       securitySchemes: { bearerToken: { scheme: 'bearer', type: 'http' } },
     },
   };

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema, pageQuerySchema } from '@domain/fields';
+import { createPageSchema, idSchema, pageQuerySchema } from '@domain/fields';
 import type { CollectionName, RowByCollection } from '@domain/sync';
+import { ROW_SCHEMA_BY_COLLECTION } from '@domain/syncSchemas';
 import { createEqualityFilters, getVisibleRow, listVisibleRows } from '@server/core/visibleRows';
 
 import { defineRoute, type Route } from './route';
@@ -30,6 +31,9 @@ export function defineListRoute<Name extends CollectionName>(
     summary: `List the ${name.replaceAll('_', ' ')} that you may see`,
     access: 'field',
     query: z.object({ ...filterShape, ...pageQuerySchema.shape }),
+    replies: {
+      200: createPageSchema<RowByCollection[CollectionName]>(ROW_SCHEMA_BY_COLLECTION[name]),
+    },
     handle: ({ query: { after, limit, ...filterValues }, runRead }) =>
       runRead((context) =>
         listVisibleRows(context, name, { after, limit }, [
@@ -46,6 +50,7 @@ export function defineGetRoute(name: CollectionName, path: string): Route {
     path,
     summary: `Read one of the ${name.replaceAll('_', ' ')} that you may see`,
     access: 'field',
+    replies: { 200: ROW_SCHEMA_BY_COLLECTION[name] },
     handle: ({ id, runRead }) => runRead((context) => getVisibleRow(context, name, id)),
   });
 }

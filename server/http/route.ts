@@ -21,6 +21,7 @@ import type { Caller } from '@server/db/unscoped';
 
 import { getClientAddress } from './clientAddress';
 import { getIdempotencyKey, runIdempotently } from './idempotency';
+import type { HandlerResult, Replies } from './replies';
 import { readJsonBody } from './requestBody';
 
 const pathParametersSchema = z.object({ id: idSchema.default('') });
@@ -28,9 +29,12 @@ const pathParametersSchema = z.object({ id: idSchema.default('') });
 interface RouteDescription<Body = unknown, Query = unknown> {
   /** The JSON body. A route without one leaves the request stream unread. */
   body?: z.ZodType<Body>;
+  /** The media type of a binary body, which the handler reads itself. */
+  bodyMediaType?: string;
   method: 'delete' | 'get' | 'patch' | 'post' | 'put';
   path: string;
   query?: z.ZodType<Query>;
+  replies: Replies;
   summary: string;
 }
 
@@ -53,11 +57,23 @@ interface MemberCall<Body, Query> extends PublicCall<Body, Query> {
   ) => Promise<Result>;
 }
 
-interface MemberRouteDefinition<Body, Query> extends RouteDescription<Body, Query> {
+interface PublicRouteDefinition<Declared extends Replies, Body, Query> extends RouteDescription<
+  Body,
+  Query
+> {
+  handle: (call: PublicCall<Body, Query>) => HandlerResult<Declared>;
+  replies: Declared;
+}
+
+interface MemberRouteDefinition<Declared extends Replies, Body, Query> extends RouteDescription<
+  Body,
+  Query
+> {
   access: Access;
-  handle: (call: MemberCall<Body, Query>) => unknown;
+  handle: (call: MemberCall<Body, Query>) => HandlerResult<Declared>;
   /** The member's budget that a request counts against. Other traffic cannot exhaust `sosRequests`. */
   rateLimit?: 'memberRequests' | 'sosRequests';
+  replies: Declared;
 }
 
 export interface Route extends RouteDescription {
@@ -79,10 +95,10 @@ async function parseCall<Body, Query>(
   return { body: body as Body, id, query: query as Query, request, response, services };
 }
 
-export function definePublicRoute<Body = undefined, Query = undefined>({
+export function definePublicRoute<Declared extends Replies, Body = undefined, Query = undefined>({
   handle,
   ...description
-}: { handle: (call: PublicCall<Body, Query>) => unknown } & RouteDescription<Body, Query>): Route {
+}: PublicRouteDefinition<Declared, Body, Query>): Route {
   return {
     ...description,
     access: 'public',
@@ -97,11 +113,11 @@ export function definePublicRoute<Body = undefined, Query = undefined>({
 }
 
 /** Declares a route that needs a session. `access` is checked before the body is read. */
-export function defineRoute<Body = undefined, Query = undefined>({
+export function defineRoute<Declared extends Replies, Body = undefined, Query = undefined>({
   handle,
   rateLimit = 'memberRequests',
   ...description
-}: MemberRouteDefinition<Body, Query>): Route {
+}: MemberRouteDefinition<Declared, Body, Query>): Route {
   // The guards show an inactive member nothing, so routes about one's own account run as the system.
   const runInScope = <Result>(context: MemberReadContext, work: () => Result): Result =>
     description.access === 'signed_in' ? runAsSystem(context, work) : work();

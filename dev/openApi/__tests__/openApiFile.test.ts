@@ -33,3 +33,31 @@ test('a body field with a default value is optional', () => {
   expect(Object.keys(schema.properties)).toContain('battery');
   expect(schema.required).toEqual(['gps', 'permission']);
 });
+
+test('a creating route refers to the row component for 201 and for a repeat', () => {
+  const content = { 'application/json': { schema: { $ref: '#/components/schemas/Task' } } };
+
+  expect(document.paths['/tasks'].post.responses).toMatchObject({
+    200: { content },
+    201: { content },
+  });
+});
+
+test('a file route lists its media types', () => {
+  expect(document.paths['/photos/{id}'].get.responses[200].content).toEqual({ 'image/jpeg': {} });
+});
+
+test('a text field states its length limits', () => {
+  const { schema } = document.paths['/tasks'].post.requestBody.content['application/json'];
+
+  expect(schema.properties.title).toEqual({ maxLength: 80, minLength: 3, type: 'string' });
+});
+
+test('every reference resolves', () => {
+  const references = new Set(JSON.stringify(document).match(/(?<="\$ref":"#\/)[^"]+/g));
+
+  expect(references).toContain('components/schemas/Task');
+  for (const reference of references) {
+    expect(document).toHaveProperty(reference.split('/'));
+  }
+});

@@ -1,9 +1,11 @@
 import {
   alertAcknowledgementSchema,
   alertInputSchema,
+  alertReceiptSchema,
+  alertSchema,
   evacuationInputSchema,
 } from '@domain/alerts';
-import { pageQuerySchema } from '@domain/fields';
+import { createPageSchema, pageQuerySchema } from '@domain/fields';
 import type { Collection } from '@server/core/collection';
 import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
@@ -50,6 +52,7 @@ export const alertsFeature: Feature = {
       summary: "List an alert's recipients, those who have not confirmed it first",
       access: 'dispatcher',
       query: pageQuerySchema,
+      replies: { 200: createPageSchema(alertReceiptSchema) },
       handle: ({ id, query, runRead }) => runRead((context) => listReceipts(context, id, query)),
     }),
     defineRoute({
@@ -58,6 +61,7 @@ export const alertsFeature: Feature = {
       summary: "Send an evacuation order to an operation's participants and start a roll call",
       access: 'dispatcher',
       body: evacuationInputSchema,
+      replies: { 200: alertSchema, 201: alertSchema },
       handle: ({ body, id, runWrite }) =>
         runWrite((context) => orderEvacuation(context, id, body.id)),
     }),
@@ -67,6 +71,7 @@ export const alertsFeature: Feature = {
       summary: 'Send an alert to the organization or a team',
       access: 'dispatcher',
       body: alertInputSchema,
+      replies: { 200: alertSchema, 201: alertSchema },
       handle: ({ body, runWrite }) => runWrite((context) => sendAlert(context, body)),
     }),
     defineRoute({
@@ -75,6 +80,7 @@ export const alertsFeature: Feature = {
       summary: 'Confirm that you have read an alert addressed to you',
       access: 'field',
       body: alertAcknowledgementSchema,
+      replies: { 200: alertReceiptSchema },
       handle: ({ body, id, runWrite }) =>
         runWrite((context) => acknowledgeAlert(context, id, body)),
     }),

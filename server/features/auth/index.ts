@@ -1,9 +1,11 @@
+import { emptyReplySchema } from '@domain/apiReplies';
 import {
   codeRequestSchema,
   codeSignInSchema,
   credentialsSchema,
   passwordChangeSchema,
   registrationSchema,
+  sessionGrantSchema,
 } from '@domain/auth';
 import { Created } from '@server/core/rowWrites';
 import { endSession } from '@server/core/sessions';
@@ -24,6 +26,7 @@ export const authFeature: Feature = {
       path: '/auth/register',
       summary: 'Register as a pending member of an organization',
       body: registrationSchema,
+      replies: { 201: sessionGrantSchema },
       handle: async ({ body, request, services }) =>
         new Created(
           await limitGuesses(
@@ -38,6 +41,7 @@ export const authFeature: Feature = {
       path: '/auth/login',
       summary: 'Start a session',
       body: credentialsSchema,
+      replies: { 200: sessionGrantSchema },
       handle: ({ body, request, services }) =>
         limitGuesses(
           services,
@@ -50,24 +54,31 @@ export const authFeature: Feature = {
       path: '/auth/logout',
       summary: 'End this session and its sockets',
       access: 'signed_in',
-      handle: ({ runWrite }) =>
-        runWrite((context) => {
+      replies: { 200: emptyReplySchema },
+      handle: async ({ runWrite }) => {
+        await runWrite((context) => {
           endSession(context, context.caller.session_id);
-        }),
+        });
+        return {};
+      },
     }),
     definePublicRoute({
       method: 'post',
       path: '/auth/code',
       summary: 'Send a sign-in code by e-mail, if the address has an account',
       body: codeRequestSchema,
-      handle: ({ body, request, services }) =>
-        requestSignInCode(services, body.email, getClientAddress(request)),
+      replies: { 200: emptyReplySchema },
+      handle: async ({ body, request, services }) => {
+        await requestSignInCode(services, body.email, getClientAddress(request));
+        return {};
+      },
     }),
     definePublicRoute({
       method: 'post',
       path: '/auth/code/login',
       summary: 'Use a sign-in code to set a new password, start a session and end all others',
       body: codeSignInSchema,
+      replies: { 200: sessionGrantSchema },
       handle: ({ body, request, services }) =>
         limitGuesses(
           services,
@@ -81,6 +92,7 @@ export const authFeature: Feature = {
       summary: 'Change your password and end your other sessions',
       access: 'signed_in',
       body: passwordChangeSchema,
+      replies: { 200: emptyReplySchema },
       handle: async ({ body, request, runRead, runWrite, services }) => {
         const memberId = runRead(({ caller }) => caller.id);
         const passwordHash = await limitGuesses(
@@ -91,6 +103,7 @@ export const authFeature: Feature = {
         await runWrite((context) => {
           replacePassword(context, context.caller.id, passwordHash, context.caller.session_id);
         });
+        return {};
       },
     }),
   ],

@@ -1,4 +1,4 @@
-import { backupRequestInputSchema } from '@domain/backupRequests';
+import { backupRequestInputSchema, backupRequestSchema } from '@domain/backupRequests';
 import type { Collection } from '@server/core/collection';
 import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
@@ -34,6 +34,7 @@ export const backupRequestsFeature: Feature = {
       summary: 'Request backup for a task that you have accepted',
       access: 'field',
       body: backupRequestInputSchema,
+      replies: { 200: backupRequestSchema, 201: backupRequestSchema },
       handle: ({ body, runWrite }) => runWrite((context) => requestBackup(context, body)),
     }),
     defineRoute({
@@ -41,6 +42,7 @@ export const backupRequestsFeature: Feature = {
       path: '/backup-requests/:id/cancel',
       summary: 'Cancel a backup request, as its requester or a dispatcher',
       access: 'field',
+      replies: { 200: backupRequestSchema },
       handle: ({ id, runWrite }) => runWrite((context) => cancelBackupRequest(context, id)),
     }),
   ],

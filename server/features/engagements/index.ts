@@ -1,4 +1,8 @@
-import { engagementEndSchema, engagementResponseSchema } from '@domain/engagements';
+import {
+  engagementEndSchema,
+  engagementResponseSchema,
+  engagementSchema,
+} from '@domain/engagements';
 import type { Collection } from '@server/core/collection';
 import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
@@ -28,6 +32,7 @@ export const engagementsFeature: Feature = {
       summary: 'Accept or decline an offer made to you',
       access: 'field',
       body: engagementResponseSchema,
+      replies: { 200: engagementSchema },
       handle: ({ body, id, runWrite }) => runWrite((context) => respondToOffer(context, id, body)),
     }),
     defineRoute({
@@ -36,6 +41,7 @@ export const engagementsFeature: Feature = {
       summary: 'Leave an operation or task that you accepted',
       access: 'field',
       body: engagementEndSchema,
+      replies: { 200: engagementSchema },
       handle: ({ body, id, runWrite }) => runWrite((context) => leaveEngagement(context, id, body)),
     }),
   ],

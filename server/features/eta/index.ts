@@ -1,3 +1,4 @@
+import { taskRouteSchema } from '@domain/eta';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import { selectRows } from '@server/core/rowReads';
 import { getVisibleRow } from '@server/core/visibleRows';
@@ -36,6 +37,7 @@ export const etaFeature: Feature = {
       path: '/tasks/:id/route',
       summary: "Get the road geometry of a task's ETA; the path is empty if there is none",
       access: 'field',
+      replies: { 200: taskRouteSchema },
       handle: ({ id, runRead }) =>
         runRead((context) => getTaskRoute(context, getVisibleRow(context, 'tasks', id).id)),
     }),

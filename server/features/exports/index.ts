@@ -20,7 +20,8 @@ export const exportsFeature: Feature = {
       summary: "Download an operation's report (pdf), timeline (csv) or tracks (geojson, gpx)",
       access: 'dispatcher',
       query: exportQuerySchema,
-      handle: async ({ id, query, request, response, runRead, services }) => {
+      replies: { raw: { mediaTypes: Object.values(MIME_TYPE_BY_EXPORT_FORMAT) } },
+      handle: async ({ id, query, request, response, runRead, services }): Promise<undefined> => {
         const job = await readExportJob(runRead, id, query);
         const file = await services.workers.runJob<Blob>('renderExport', job);
         const { format, operation, timeZone } = job.header;

@@ -6,10 +6,10 @@ import type { MemberReadContext } from '@server/core/context';
 import { requireRole } from '@server/core/sessions';
 
 export const historyQuerySchema = pageQuerySchema.extend({
-  /** A previous `next`, or any time: only later fixes are listed. */
-  after: timestampSchema.optional(),
-  /** Defaults to the caller. */
-  member_id: idSchema.optional(),
+  after: timestampSchema
+    .optional()
+    .describe('A previous `next`, or any time: only later fixes are listed.'),
+  member_id: idSchema.optional().describe('Defaults to the caller.'),
 });
 
 export function listFixHistory(

@@ -1,4 +1,10 @@
-import { fixBatchSchema, MAX_FIXES_PER_BATCH } from '@domain/fixes';
+import { createPageSchema } from '@domain/fields';
+import {
+  fixBatchResultSchema,
+  fixBatchSchema,
+  MAX_FIXES_PER_BATCH,
+  positionFixSchema,
+} from '@domain/fixes';
 import { ApiError } from '@server/core/apiError';
 import { defineRoute } from '@server/http/route';
 
@@ -21,6 +27,7 @@ export const fixesFeature: Feature = {
       summary: `Upload up to ${MAX_FIXES_PER_BATCH} of your own position fixes`,
       access: 'field',
       body: fixBatchSchema,
+      replies: { 200: fixBatchResultSchema },
       handle: ({ body: { fixes }, runWrite }) => {
         if (fixes.length > MAX_FIXES_PER_BATCH) {
           throw new ApiError(
@@ -40,6 +47,7 @@ export const fixesFeature: Feature = {
       summary: "List a member's position history, oldest first",
       access: 'field',
       query: historyQuerySchema,
+      replies: { 200: createPageSchema(positionFixSchema) },
       handle: ({ query, runRead }) => runRead((context) => listFixHistory(context, query)),
     }),
   ],

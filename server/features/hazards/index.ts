@@ -1,3 +1,4 @@
+import { hazardEntrySchema } from '@domain/hazards';
 import type { Collection } from '@server/core/collection';
 import { defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
@@ -34,6 +35,7 @@ export const hazardsFeature: Feature = {
       path: '/hazard-entries/:id/acknowledge',
       summary: "Acknowledge a member's entry into a hazard zone",
       access: 'dispatcher',
+      replies: { 200: hazardEntrySchema },
       handle: ({ id, runWrite }) => runWrite((context) => acknowledgeEntry(context, id)),
     }),
   ],

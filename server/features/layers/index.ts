@@ -1,4 +1,12 @@
-import { layerImportQuerySchema, layerPatchSchema, MAX_LAYER_FILE_BYTES } from '@domain/layers';
+import {
+  importedLayerSchema,
+  layerGeoJsonSchema,
+  layerImportQuerySchema,
+  layerPatchSchema,
+  layerPreviewSchema,
+  layerSchema,
+  MAX_LAYER_FILE_BYTES,
+} from '@domain/layers';
 import type { Collection } from '@server/core/collection';
 import { getRow } from '@server/core/rowReads';
 import { Created, updateRow } from '@server/core/rowWrites';
@@ -29,6 +37,12 @@ export const layersFeature: Feature = {
       summary: 'Import a GPX, KML, KMZ, GeoJSON or CSV file as a layer, or preview it',
       access: 'dispatcher',
       query: layerImportQuerySchema,
+      bodyMediaType: 'application/octet-stream',
+      replies: {
+        200: importedLayerSchema,
+        201: importedLayerSchema,
+        raw: { jsonSchema: layerPreviewSchema },
+      },
       handle: async ({ id, query, request, response, runRead, runWrite, services }) => {
         const name = query.layer_name ?? query.name;
         const isPreview = query.preview === '1';
@@ -67,6 +81,7 @@ export const layersFeature: Feature = {
       path: '/layers/:id',
       summary: 'Read a layer as GeoJSON',
       access: 'field',
+      replies: { raw: { jsonSchema: layerGeoJsonSchema } },
       handle: ({ id, request, response, runRead, services }) => {
         const layer = runRead((context) => getRow(context, 'layers', id));
         const chunks = readContent(services, layer.org_id, layer.content_id);
@@ -79,6 +94,7 @@ export const layersFeature: Feature = {
       summary: 'Rename a layer',
       access: 'dispatcher',
       body: layerPatchSchema,
+      replies: { 200: layerSchema },
       handle: ({ body, id, runWrite }) =>
         runWrite((context) => updateRow(context, 'layers', getRow(context, 'layers', id).id, body)),
     }),
@@ -87,6 +103,7 @@ export const layersFeature: Feature = {
       path: '/layers/:id',
       summary: 'Delete a layer',
       access: 'dispatcher',
+      replies: { 200: layerSchema },
       handle: async ({ id, runWrite, services }) => {
         const layer = await runWrite((context) =>
           updateRow(context, 'layers', getRow(context, 'layers', id).id, {

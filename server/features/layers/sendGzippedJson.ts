@@ -12,7 +12,7 @@ export async function sendGzippedJson(
   response: Response,
   logger: Logger,
   chunks: AsyncIterable<Uint8Array> | Uint8Array[],
-): Promise<void> {
+): Promise<undefined> {
   const acceptsGzip = request.acceptsEncodings('gzip') === 'gzip';
   response.writeHead(200, {
     [API_REPLY_HEADER]: '1',

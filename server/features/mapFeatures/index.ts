@@ -1,4 +1,4 @@
-import { featureInputSchema, featurePatchSchema } from '@domain/mapFeatures';
+import { featureInputSchema, featurePatchSchema, mapFeatureSchema } from '@domain/mapFeatures';
 import type { Collection } from '@server/core/collection';
 import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
@@ -29,6 +29,7 @@ export const mapFeaturesFeature: Feature = {
       summary: 'Add a marker or a perimeter to the map',
       access: 'dispatcher',
       body: featureInputSchema,
+      replies: { 200: mapFeatureSchema, 201: mapFeatureSchema },
       handle: ({ body, runWrite }) => runWrite((context) => createFeature(context, body)),
     }),
     defineRoute({
@@ -37,6 +38,7 @@ export const mapFeaturesFeature: Feature = {
       summary: 'Change, move or redraw a marker or a perimeter',
       access: 'dispatcher',
       body: featurePatchSchema,
+      replies: { 200: mapFeatureSchema },
       handle: ({ body, id, runWrite }) => runWrite((context) => updateFeature(context, id, body)),
     }),
     defineRoute({
@@ -44,6 +46,7 @@ export const mapFeaturesFeature: Feature = {
       path: '/features/:id',
       summary: 'Soft-delete a marker or a perimeter, as its creator or a dispatcher',
       access: 'field',
+      replies: { 200: mapFeatureSchema },
       handle: ({ id, runWrite }) => runWrite((context) => deleteFeature(context, id)),
     }),
   ],

@@ -1,4 +1,5 @@
-import { memberPatchSchema, profilePatchSchema } from '@domain/members';
+import { profileSchema } from '@domain/auth';
+import { memberPatchSchema, memberSchema, profilePatchSchema } from '@domain/members';
 import type { Collection } from '@server/core/collection';
 import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
@@ -25,6 +26,7 @@ export const membersFeature: Feature = {
       path: '/me',
       summary: 'Read your own profile',
       access: 'signed_in',
+      replies: { 200: profileSchema },
       handle: ({ runRead }) => runRead(getProfile),
     }),
     defineRoute({
@@ -33,6 +35,7 @@ export const membersFeature: Feature = {
       summary: 'Change your own settings',
       access: 'signed_in',
       body: profilePatchSchema,
+      replies: { 200: profileSchema },
       handle: ({ body, runWrite }) => runWrite((context) => updateProfile(context, body)),
     }),
     defineRoute({
@@ -40,6 +43,7 @@ export const membersFeature: Feature = {
       path: '/me',
       summary: 'Delete your account, personal details and position history',
       access: 'signed_in',
+      replies: { 200: profileSchema },
       handle: ({ runWrite }) => runWrite(deleteAccount),
     }),
     defineListRoute('members', {
@@ -54,6 +58,7 @@ export const membersFeature: Feature = {
       summary: "Change a member's status, role or team",
       access: 'admin',
       body: memberPatchSchema,
+      replies: { 200: memberSchema },
       handle: ({ body, id, runWrite }) => runWrite((context) => updateMember(context, id, body)),
     }),
   ],

@@ -1,4 +1,11 @@
-import { messageInputSchema, messageQuerySchema, readMarkerInputSchema } from '@domain/messages';
+import { createPageSchema } from '@domain/fields';
+import {
+  messageInputSchema,
+  messageQuerySchema,
+  messageSchema,
+  readMarkerInputSchema,
+  readMarkerSchema,
+} from '@domain/messages';
 import type { Collection } from '@server/core/collection';
 import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
@@ -43,6 +50,7 @@ export const messagesFeature: Feature = {
       summary: "List a channel's messages, newest first",
       access: 'field',
       query: messageQuerySchema,
+      replies: { 200: createPageSchema(messageSchema) },
       handle: ({ id, query, runRead }) => runRead((context) => listMessages(context, id, query)),
     }),
     defineRoute({
@@ -51,6 +59,7 @@ export const messagesFeature: Feature = {
       summary: 'Send a message to a channel',
       access: 'field',
       body: messageInputSchema.omit({ channel_id: true }),
+      replies: { 200: messageSchema, 201: messageSchema },
       handle: ({ body, id, runWrite }) =>
         runWrite((context) => sendMessage(context, { ...body, channel_id: id })),
     }),
@@ -60,6 +69,7 @@ export const messagesFeature: Feature = {
       summary: 'Mark a message, and the earlier ones of its channel, as read by you',
       access: 'field',
       body: readMarkerInputSchema,
+      replies: { 200: readMarkerSchema },
       handle: ({ body, runWrite }) =>
         runWrite((context) => advanceReadMarker(context, body.message_id)),
     }),

@@ -1,4 +1,9 @@
-import { operationInputSchema, operationPatchSchema, recipientsSchema } from '@domain/operations';
+import {
+  operationInputSchema,
+  operationPatchSchema,
+  operationSchema,
+  recipientsSchema,
+} from '@domain/operations';
 import type { Collection } from '@server/core/collection';
 import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
@@ -23,6 +28,7 @@ export const operationsFeature: Feature = {
       summary: 'Open an operation and offer it to teams and members',
       access: 'dispatcher',
       body: operationInputSchema,
+      replies: { 200: operationSchema, 201: operationSchema },
       handle: ({ body, runWrite }) =>
         runWrite((context) => openOperation(context, body), { isBulk: true }),
     }),
@@ -32,6 +38,7 @@ export const operationsFeature: Feature = {
       summary: "Change an open operation's details",
       access: 'dispatcher',
       body: operationPatchSchema,
+      replies: { 200: operationSchema },
       handle: ({ body, id, runWrite }) => runWrite((context) => updateOperation(context, id, body)),
     }),
     defineRoute({
@@ -40,6 +47,7 @@ export const operationsFeature: Feature = {
       summary: 'Offer an open operation to more teams and members',
       access: 'dispatcher',
       body: recipientsSchema,
+      replies: { 200: operationSchema },
       handle: ({ body, id, runWrite }) =>
         runWrite((context) => addRecipients(context, id, body), { isBulk: true }),
     }),
@@ -48,6 +56,7 @@ export const operationsFeature: Feature = {
       path: '/operations/:id/close',
       summary: 'Close an operation, cancelling its unfinished tasks and ending its engagements',
       access: 'dispatcher',
+      replies: { 200: operationSchema },
       handle: ({ id, runWrite }) =>
         runWrite((context) => closeOperation(context, id), { isBulk: true }),
     }),

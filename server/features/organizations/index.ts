@@ -1,4 +1,8 @@
-import { organizationPatchSchema, type PublicAddress } from '@domain/organizations';
+import {
+  organizationPatchSchema,
+  organizationSchema,
+  publicAddressSchema,
+} from '@domain/organizations';
 import type { Collection } from '@server/core/collection';
 import { defineRoute } from '@server/http/route';
 
@@ -22,6 +26,7 @@ export const organizationsFeature: Feature = {
       summary: "Change the organization's name, home view or time zone",
       access: 'admin',
       body: organizationPatchSchema,
+      replies: { 200: organizationSchema },
       handle: ({ body, runWrite }) => runWrite((context) => updateOrganization(context, body)),
     }),
     defineRoute({
@@ -29,6 +34,7 @@ export const organizationsFeature: Feature = {
       path: '/organization/join-code',
       summary: 'Replace the join code',
       access: 'admin',
+      replies: { 200: organizationSchema },
       handle: ({ runWrite }) => runWrite(rotateJoinCode),
     }),
     defineRoute({
@@ -36,7 +42,8 @@ export const organizationsFeature: Feature = {
       path: '/organization/address',
       summary: 'Read the public address that invite links use',
       access: 'admin',
-      handle: ({ services }): PublicAddress => ({ public_url: services.config.PUBLIC_URL ?? null }),
+      replies: { 200: publicAddressSchema },
+      handle: ({ services }) => ({ public_url: services.config.PUBLIC_URL ?? null }),
     }),
   ],
 };

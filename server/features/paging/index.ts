@@ -1,4 +1,6 @@
-import { offerIdsSchema, receiptSchema } from '@domain/paging';
+import { engagementSchema } from '@domain/engagements';
+import { createPageSchema } from '@domain/fields';
+import { offerIdsSchema, presenceSchema, receiptSchema } from '@domain/paging';
 import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
@@ -17,6 +19,7 @@ export const pagingFeature: Feature = {
       summary: 'Report that an offer has reached your device, or is on its screen',
       access: 'field',
       body: receiptSchema,
+      replies: { 200: engagementSchema },
       handle: ({ body, id, runWrite }) => runWrite((context) => recordReceipt(context, id, body)),
     }),
     defineRoute({
@@ -25,6 +28,7 @@ export const pagingFeature: Feature = {
       summary: 'Ring unanswered offers again, and restart their deadlines',
       access: 'dispatcher',
       body: offerIdsSchema,
+      replies: { 200: createPageSchema(engagementSchema) },
       handle: ({ body, runWrite }) =>
         runWrite((context) => repeatOffers(context, body), { isBulk: true }),
     }),
@@ -34,6 +38,7 @@ export const pagingFeature: Feature = {
       summary: 'End offers that are still unanswered',
       access: 'dispatcher',
       body: offerIdsSchema,
+      replies: { 200: createPageSchema(engagementSchema) },
       handle: ({ body, runWrite }) =>
         runWrite((context) => withdrawOffers(context, body), { isBulk: true }),
     }),
@@ -42,6 +47,7 @@ export const pagingFeature: Feature = {
       path: '/presence',
       summary: 'List the members who have a connected device',
       access: 'dispatcher',
+      replies: { 200: presenceSchema },
       handle: ({ runRead }) => runRead(getPresence),
     }),
   ],

@@ -1,7 +1,7 @@
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { MAX_PHOTO_BYTES, photoQuerySchema } from '@domain/photos';
+import { MAX_PHOTO_BYTES, photoQuerySchema, photoSchema } from '@domain/photos';
 import { Created } from '@server/core/rowWrites';
 import { getPhotoDirectory } from '@server/dataDirectory';
 import { readBinaryBody } from '@server/http/requestBody';
@@ -21,6 +21,8 @@ export const photosFeature: Feature = {
       path: '/photos/:id',
       summary: 'Upload a JPEG of up to 5 MB for a report; its metadata is removed',
       access: 'field',
+      bodyMediaType: 'image/jpeg',
+      replies: { 200: photoSchema, 201: photoSchema },
       handle: async ({ id, request, response, runRead, runWrite, services }) => {
         const bytes = await sanitizeJpeg(await readBinaryBody(request, response, MAX_PHOTO_BYTES));
         const orgId = runRead((context) => context.orgId);
@@ -40,7 +42,8 @@ export const photosFeature: Feature = {
       summary: 'Read a photo, or its square thumbnail, as a JPEG',
       access: 'field',
       query: photoQuerySchema,
-      handle: async ({ id, query, response, runRead, services }) => {
+      replies: { raw: { mediaTypes: ['image/jpeg'] } },
+      handle: async ({ id, query, response, runRead, services }): Promise<undefined> => {
         const filePath = runRead((context) =>
           path.join(
             getPhotoDirectory(services.config, context.orgId),

@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { emptyReplySchema } from '@domain/apiReplies';
 import { TEST_PAGE_TOPIC, testPageRequestSchema } from '@domain/testPage';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import { rooms } from '@server/core/audience';
@@ -49,6 +50,7 @@ export const testPageRoute = defineRoute({
   summary: 'Ring this session as an offer does, now or after a delay',
   access: 'field',
   body: testPageRequestSchema,
+  replies: { 200: emptyReplySchema },
   handle: async ({ body, runRead, services }) => {
     const caller = runRead((context) => context.caller);
     if (body.delay_seconds === 0) {

@@ -1,4 +1,5 @@
-import { reportInputSchema, reportPinSchema } from '@domain/reports';
+import { coordinatesSchema } from '@domain/geo';
+import { reportInputSchema, reportSchema } from '@domain/reports';
 import type { Collection } from '@server/core/collection';
 import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
@@ -30,6 +31,7 @@ export const reportsFeature: Feature = {
       summary: 'File a report, with photos that you have uploaded',
       access: 'field',
       body: reportInputSchema,
+      replies: { 200: reportSchema, 201: reportSchema },
       handle: ({ body, runWrite }) => runWrite((context) => createReport(context, body)),
     }),
     defineRoute({
@@ -37,7 +39,8 @@ export const reportsFeature: Feature = {
       path: '/reports/:id',
       summary: 'Move the pin of your own report',
       access: 'field',
-      body: reportPinSchema,
+      body: coordinatesSchema,
+      replies: { 200: reportSchema },
       handle: ({ body, id, runWrite }) => runWrite((context) => moveReportPin(context, id, body)),
     }),
   ],

@@ -1,5 +1,9 @@
-import { idSchema, pageQuerySchema } from '@domain/fields';
-import { rollCallAnswerInputSchema, rollCallInputSchema } from '@domain/rollCalls';
+import { createPageSchema, idSchema, pageQuerySchema } from '@domain/fields';
+import {
+  rollCallAnswerInputSchema,
+  rollCallInputSchema,
+  rollCallWithAnswersSchema,
+} from '@domain/rollCalls';
 import type { Collection } from '@server/core/collection';
 import { createEqualityFilters, getVisibleRow, listVisibleRows } from '@server/core/visibleRows';
 import { defineRoute } from '@server/http/route';
@@ -35,6 +39,7 @@ export const rollCallsFeature: Feature = {
       summary: 'List the roll calls that you may see, with their answers',
       access: 'field',
       query: pageQuerySchema.extend({ operation_id: idSchema.optional() }),
+      replies: { 200: createPageSchema(rollCallWithAnswersSchema) },
       handle: ({ query: { operation_id, ...pageQuery }, runRead }) =>
         runRead((context) => {
           const filters = createEqualityFilters({ operation_id });
@@ -47,6 +52,7 @@ export const rollCallsFeature: Feature = {
       path: '/roll-calls/:id',
       summary: 'Read a roll call with its answers',
       access: 'field',
+      replies: { 200: rollCallWithAnswersSchema },
       handle: ({ id, runRead }) =>
         runRead((context) => attachAnswers(context, getVisibleRow(context, 'roll_calls', id))),
     }),
@@ -56,6 +62,7 @@ export const rollCallsFeature: Feature = {
       summary: "Ask an operation's participants whether they are OK",
       access: 'dispatcher',
       body: rollCallInputSchema,
+      replies: { 200: rollCallWithAnswersSchema, 201: rollCallWithAnswersSchema },
       handle: ({ body, runWrite }) => runWrite((context) => startRollCall(context, body)),
     }),
     defineRoute({
@@ -65,6 +72,7 @@ export const rollCallsFeature: Feature = {
       access: 'field',
       rateLimit: 'sosRequests',
       body: rollCallAnswerInputSchema,
+      replies: { 200: rollCallWithAnswersSchema },
       handle: ({ body, id, runWrite }) => runWrite((context) => answerRollCall(context, id, body)),
     }),
   ],

@@ -1,5 +1,6 @@
-import { sosInputSchema } from '@domain/sos';
+import { sosInputSchema, sosSchema } from '@domain/sos';
 import { sosSharingSchema } from '@domain/sosTasks';
+import { taskSchema } from '@domain/tasks';
 import type { Collection } from '@server/core/collection';
 import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
@@ -32,6 +33,7 @@ export const sosFeature: Feature = {
       access: 'field',
       rateLimit: 'sosRequests',
       body: sosInputSchema,
+      replies: { 200: sosSchema, 201: sosSchema },
       handle: ({ body, runWrite }) =>
         runWrite((context) => raiseSos(context, { ...body, memberId: context.caller.id })),
     }),
@@ -41,6 +43,7 @@ export const sosFeature: Feature = {
       summary: 'Tell the sender that a dispatcher has seen their SOS',
       access: 'dispatcher',
       rateLimit: 'sosRequests',
+      replies: { 200: sosSchema },
       handle: ({ id, runWrite }) => runWrite((context) => acknowledgeSos(context, id)),
     }),
     defineRoute({
@@ -49,6 +52,7 @@ export const sosFeature: Feature = {
       summary: 'Clear an SOS as a dispatcher, or withdraw your own',
       access: 'field',
       rateLimit: 'sosRequests',
+      replies: { 200: sosSchema },
       handle: ({ id, runWrite }) => runWrite((context) => clearSos(context, id)),
     }),
     defineRoute({
@@ -58,6 +62,7 @@ export const sosFeature: Feature = {
       access: 'field',
       rateLimit: 'sosRequests',
       body: sosSharingSchema,
+      replies: { 200: taskSchema, 201: taskSchema },
       handle: ({ body, id, runWrite }) =>
         runWrite((context) => shareSosPosition(context, id, body)),
     }),

@@ -1,5 +1,5 @@
-import type { Page } from '@domain/fields';
-import { suggestionQuerySchema, type Suggestion } from '@domain/suggestions';
+import { createPageSchema } from '@domain/fields';
+import { suggestionQuerySchema, suggestionSchema } from '@domain/suggestions';
 import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
@@ -14,7 +14,8 @@ export const suggestionsFeature: Feature = {
       summary: 'Rank on-duty members by their travel time to a point, free members first',
       access: 'dispatcher',
       query: suggestionQuerySchema,
-      handle: async ({ query, runRead, services }): Promise<Page<Suggestion>> => ({
+      replies: { 200: createPageSchema(suggestionSchema) },
+      handle: async ({ query, runRead, services }) => ({
         items: await rankCandidates(services, runRead(listCandidates), query),
         next: null,
       }),

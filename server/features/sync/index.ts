@@ -1,4 +1,5 @@
 import { syncQuerySchema } from '@domain/sync';
+import { syncPageSchema } from '@domain/syncSchemas';
 import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
@@ -12,6 +13,7 @@ export const syncFeature: Feature = {
       summary: 'Read the rows that changed after a cursor, or a snapshot without one',
       access: 'field',
       query: syncQuerySchema,
+      replies: { 200: syncPageSchema },
       handle: ({ query, runRead }) => runRead((context) => readSyncPage(context, query.cursor)),
     }),
   ],

@@ -1,4 +1,6 @@
-import type { ClientConfig } from '@domain/clientConfig';
+import { z } from 'zod';
+
+import { clientConfigSchema } from '@domain/clientConfig';
 import { definePublicRoute, defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
@@ -11,9 +13,10 @@ export const systemFeature: Feature = {
       method: 'get',
       path: '/health',
       summary: 'Answer 200 when the database answers',
+      replies: { 200: z.object({ status: z.literal('ok') }) },
       handle: ({ services }) => {
         services.db.queryValue('SELECT count(*) FROM sqlite_schema');
-        return { status: 'ok' };
+        return { status: 'ok' as const };
       },
     }),
     defineRoute({
@@ -21,7 +24,8 @@ export const systemFeature: Feature = {
       path: '/config',
       summary: 'Read the map settings',
       access: 'field',
-      handle: ({ services: { config } }): ClientConfig => ({
+      replies: { 200: clientConfigSchema },
+      handle: ({ services: { config } }) => ({
         map_style_url: config.MAP_STYLE_URL ?? null,
         mapbox_token: config.MAPBOX_TOKEN ?? null,
       }),

@@ -3,6 +3,7 @@ import {
   statusChangeSchema,
   taskInputSchema,
   taskPatchSchema,
+  taskSchema,
 } from '@domain/tasks';
 import type { Collection } from '@server/core/collection';
 import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
@@ -47,6 +48,7 @@ export const tasksFeature: Feature = {
       summary: 'Create a task and offer it to its assignee',
       access: 'dispatcher',
       body: taskInputSchema,
+      replies: { 200: taskSchema, 201: taskSchema },
       handle: ({ body, runWrite }) => runWrite((context) => createTask(context, body)),
     }),
     defineRoute({
@@ -55,6 +57,7 @@ export const tasksFeature: Feature = {
       summary: "Change an unfinished task's details",
       access: 'dispatcher',
       body: taskPatchSchema,
+      replies: { 200: taskSchema },
       handle: ({ body, id, runWrite }) => runWrite((context) => updateTask(context, id, body)),
     }),
     defineRoute({
@@ -63,6 +66,7 @@ export const tasksFeature: Feature = {
       summary: 'Move a task forward, or cancel it',
       access: 'field',
       body: statusChangeSchema,
+      replies: { 200: taskSchema },
       handle: ({ body, id, runWrite }) =>
         runWrite((context) => changeTaskStatus(context, id, body)),
     }),
@@ -72,6 +76,7 @@ export const tasksFeature: Feature = {
       summary: 'Replace a task with a linked one for another member',
       access: 'dispatcher',
       body: reassignmentSchema,
+      replies: { 200: taskSchema, 201: taskSchema },
       handle: ({ body, id, runWrite }) => runWrite((context) => reassignTask(context, id, body)),
     }),
     defineRoute({
@@ -79,6 +84,7 @@ export const tasksFeature: Feature = {
       path: '/tasks/:id/dismiss',
       summary: 'Mark a declined task as needing no replacement',
       access: 'dispatcher',
+      replies: { 200: taskSchema },
       handle: ({ id, runWrite }) => runWrite((context) => dismissTask(context, id)),
     }),
   ],

@@ -1,4 +1,4 @@
-import { teamInputSchema, teamPatchSchema } from '@domain/teams';
+import { teamInputSchema, teamPatchSchema, teamSchema } from '@domain/teams';
 import type { Collection } from '@server/core/collection';
 import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
@@ -23,6 +23,7 @@ export const teamsFeature: Feature = {
       summary: 'Create a team',
       access: 'admin',
       body: teamInputSchema,
+      replies: { 200: teamSchema, 201: teamSchema },
       handle: ({ body, runWrite }) => runWrite((context) => createTeam(context, body)),
     }),
     defineRoute({
@@ -31,6 +32,7 @@ export const teamsFeature: Feature = {
       summary: 'Change a team',
       access: 'admin',
       body: teamPatchSchema,
+      replies: { 200: teamSchema },
       handle: ({ body, id, runWrite }) => runWrite((context) => updateTeam(context, id, body)),
     }),
     defineRoute({
@@ -38,6 +40,7 @@ export const teamsFeature: Feature = {
       path: '/teams/:id',
       summary: 'Delete a team',
       access: 'admin',
+      replies: { 200: teamSchema },
       handle: ({ id, runWrite }) => runWrite((context) => deleteTeam(context, id)),
     }),
   ],

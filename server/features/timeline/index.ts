@@ -1,5 +1,6 @@
-import { pageQuerySchema } from '@domain/fields';
-import { timelineQuerySchema } from '@domain/timeline';
+import { createPageSchema, pageQuerySchema } from '@domain/fields';
+import { positionFixSchema } from '@domain/fixes';
+import { timelineEntrySchema, timelineQuerySchema } from '@domain/timeline';
 import { getRow } from '@server/core/rowReads';
 import { defineRoute } from '@server/http/route';
 
@@ -20,6 +21,7 @@ export const timelineFeature: Feature = {
       summary: "List an operation's timeline, oldest first",
       access: 'dispatcher',
       query: timelineQuerySchema,
+      replies: { 200: createPageSchema(timelineEntrySchema) },
       handle: ({ id, query, runRead }) =>
         runRead((context) =>
           listTimelineEntries(context, getRow(context, 'operations', id).id, query),
@@ -31,6 +33,7 @@ export const timelineFeature: Feature = {
       summary: 'List the positions recorded during an operation, by member and then by time',
       access: 'dispatcher',
       query: pageQuerySchema,
+      replies: { 200: createPageSchema(positionFixSchema) },
       handle: ({ id, query, runRead }) =>
         runRead((context) =>
           listOperationFixes(context, getRow(context, 'operations', id).id, query),

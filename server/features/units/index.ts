@@ -1,6 +1,6 @@
-import { deviceReportSchema } from '@domain/contact';
-import type { Page } from '@domain/fields';
-import type { Unit } from '@domain/units';
+import { deviceReportResultSchema, deviceReportSchema } from '@domain/contact';
+import { createPageSchema } from '@domain/fields';
+import { unitSchema } from '@domain/units';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import type { Collection } from '@server/core/collection';
 import { selectRows } from '@server/core/rowReads';
@@ -42,6 +42,7 @@ export const unitsFeature: Feature = {
         "Report your device's GPS, permission and battery state. Stored only while you are sharing",
       access: 'field',
       body: deviceReportSchema,
+      replies: { 200: deviceReportResultSchema },
       handle: ({ body, runWrite }) =>
         runWrite((context) => ({ is_stored: recordContact(context, body) })),
     }),
@@ -50,8 +51,9 @@ export const unitsFeature: Feature = {
       path: '/units',
       summary: 'List every member with an accepted engagement, with their latest position',
       access: 'field',
+      replies: { 200: createPageSchema(unitSchema) },
       handle: ({ runRead }) =>
-        runRead((context): Page<Unit> => ({
+        runRead((context) => ({
           items: selectRows(context, 'units', 'WHERE deleted_at IS NULL'),
           next: null,
         })),

@@ -1,26 +1,29 @@
 import { Socket } from 'socket.io';
 
 import { HTTP_STATUS_BY_ERROR_CODE } from '@domain/errors';
-import { FEATURES } from '@server/features';
+import { COLLECTION_NAMES } from '@domain/sync';
 import {
   createAccessFixture,
+  createPopulatedFixture,
   getRouteKey,
   sendRawRequest,
   startAccessServer,
 } from '@test/support/access/accessFixture';
 import { ACCESS_TABLE } from '@test/support/access/accessTable';
+import { expectDeclaredReply, ROUTE_BY_KEY } from '@test/support/access/declaredReplies';
 
 const LIFECYCLE_EVENTS = ['disconnect', 'disconnecting', 'error'];
 const EVENTS_WITHOUT_ACK = ['fix:pause'];
 const INACTIVE_ACTORS = ['pending', 'rejected', 'suspended'];
 
-let server, organizationTables;
+let server, organizationTables, populatedFixture;
 beforeAll(async () => {
   server = await startAccessServer();
   organizationTables = server.db.queryColumn(
     `SELECT tables.name FROM main.sqlite_schema AS tables, pragma_table_info(tables.name, 'main') AS columns
      WHERE tables.type = 'table' AND columns.name = 'org_id'`,
   );
+  populatedFixture = await createPopulatedFixture(server);
 });
 afterAll(() => server.stop());
 
@@ -63,9 +66,7 @@ async function listHandledEvents() {
 }
 
 test('every route and socket event has a row in test/support/access/accessTable.ts', async () => {
-  const routeKeys = FEATURES.flatMap(({ routes }) => routes).map(
-    ({ method, path }) => `${method.toUpperCase()} ${path}`,
-  );
+  const routeKeys = Object.keys(ROUTE_BY_KEY);
   const eventKeys = (await listHandledEvents()).map((name) => `EVENT ${name}`);
 
   const tableKeys = new Set(ACCESS_TABLE.map(([request]) => getRouteKey(request)));
@@ -73,22 +74,40 @@ test('every route and socket event has a row in test/support/access/accessTable.
   expect([...tableKeys].sort()).toEqual([...routeKeys, ...eventKeys].sort());
 });
 
+test('the snapshot that the table reads has a row of every collection', async () => {
+  const { admin, owner } = populatedFixture.actors;
+
+  const snapshots = await Promise.all([admin.get('/sync'), owner.get('/sync')]);
+
+  expect(
+    COLLECTION_NAMES.filter((name) => !snapshots.some(({ body }) => body[name]?.length)),
+  ).toEqual([]);
+});
+
 test.each(ACCESS_TABLE.map(([request, policy, body]) => ({ body, policy, request })))(
-  '$request follows its policy',
+  '$request follows its policy and its declared replies',
   async ({ body, policy, request }) => {
     const statuses = {};
-    let fixture;
+    let fixture = request.startsWith('GET') ? populatedFixture : undefined;
     for (const actorName of Object.keys(policy)) {
       fixture ??= await createAccessFixture(server);
       const { actors, foreignOrganization, organization } = fixture;
       const call = await fixture.buildRequest(request, body);
       const rowsBefore = dumpRows([organization, foreignOrganization]);
 
-      const { status, text } = await (call.method === 'EVENT'
+      const reply = await (call.method === 'EVENT'
         ? sendEvent(actors[actorName], call)
         : sendRawRequest(server, actors[actorName], call));
 
+      const { status, text } = reply;
       statuses[actorName] = status;
+      if (call.method !== 'EVENT') {
+        expectDeclaredReply(ROUTE_BY_KEY[getRouteKey(request)], reply);
+      }
+      if (actorName === 'admin') {
+        // An empty list would match any item schema.
+        expect(text).not.toContain('"items":[]');
+      }
       if (actorName === 'foreignAdmin' && policy.anonymous === 401) {
         expect(text).not.toContain(organization.id);
       }

@@ -1,5 +1,5 @@
 import type {
-  ImportReport,
+  ImportedLayer,
   Layer,
   LayerGeoJson,
   LayerImportQuery,
@@ -39,9 +39,7 @@ export function previewLayer(api: ApiClient, file: LayerFile): Promise<LayerPrev
 /** Resolves with the row alone, because the rest of the reply must not enter the device's cache. */
 export async function putLayer(api: ApiClient, file: LayerFile, layerName: string): Promise<Layer> {
   const { content_id, count, created_at, created_by, deleted_at, id, name, org_id, seq } =
-    await api.sendRequest<ImportReport & Layer>(
-      createUploadRequest(file, { layer_name: layerName }),
-    );
+    await api.sendRequest<ImportedLayer>(createUploadRequest(file, { layer_name: layerName }));
   return { content_id, count, created_at, created_by, deleted_at, id, name, org_id, seq };
 }
 

@@ -1,4 +1,4 @@
-import type { DeviceReport } from '@domain/contact';
+import type { DeviceReport, DeviceReportResult } from '@domain/contact';
 import type { Page } from '@domain/fields';
 import type { Unit } from '@domain/units';
 
@@ -8,9 +8,6 @@ export function fetchUnits(api: ApiClient): Promise<Page<Unit>> {
   return api.sendRequest({ url: '/units' });
 }
 
-export function putDeviceReport(
-  api: ApiClient,
-  report: DeviceReport,
-): Promise<{ is_stored: boolean }> {
+export function putDeviceReport(api: ApiClient, report: DeviceReport): Promise<DeviceReportResult> {
   return api.sendRequest({ data: report, method: 'put', url: '/device-report' });
 }

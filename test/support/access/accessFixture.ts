@@ -71,8 +71,18 @@ export async function createAccessFixture(server) {
       return { body, method, path };
     },
     foreignOrganization,
+    getValue,
     organization,
   };
+}
+
+/** A fixture that already has the rows of every placeholder. */
+export async function createPopulatedFixture(server) {
+  const fixture = await createAccessFixture(server);
+  for (const name of Object.keys(PLACEHOLDER_FACTORIES)) {
+    await fixture.getValue(name);
+  }
+  return fixture;
 }
 
 export async function sendRawRequest(server, { token }, { body, headers = {}, method, path }) {
@@ -85,5 +95,6 @@ export async function sendRawRequest(server, { token }, { body, headers = {}, me
     },
     method,
   });
-  return { status: response.status, text: await response.text() };
+  const mediaType = response.headers.get('Content-Type')?.split(';')[0];
+  return { mediaType, status: response.status, text: await response.text() };
 }

@@ -59,6 +59,10 @@ export const PLACEHOLDER_FACTORIES = {
     await createReport(owner, { photo_ids: [photo.id] });
     return photo;
   },
+  readMarker: async ({ getValue, owner }) =>
+    getSuccessBody(
+      await owner.post('/read-markers', { message_id: (await getValue('message')).id }),
+    ),
   report: ({ owner }) => createReport(owner),
   rollCall: async ({ founder, getValue }) => startRollCall(founder, await getValue('operation')),
   signInCode: async ({ owner, server }) => {

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { layerPreviewSchema } from '@domain/layers';
 import { DAY_MS } from '@domain/time';
 import { readAsSystem } from '@server/core/transactions';
+import { expectExactMatch } from '@test/support/access/declaredReplies';
 import { buildHydrantCsv, createLayer, HYDRANT_CSV, uploadLayer } from '@test/support/layers';
 import { startTestServer } from '@test/support/testServer';
 
@@ -36,6 +38,7 @@ test('a layer of several chunks reads back whole, with or without gzip', async (
 test('a preview reports the skipped rows and stores nothing', async () => {
   const { body } = await uploadLayer(server, admin, `${HYDRANT_CSV}Well,,\n`, { preview: '1' });
 
+  expectExactMatch(layerPreviewSchema, body);
   expect(body).toMatchObject({ count: 2, skipped: [{ cause: 'missing_coordinates', row: 4 }] });
   expect(await admin.listItems('/layers')).toEqual([]);
   expect(countChunks()).toBe(0);

@@ -1,5 +1,4 @@
 import { gzipSync } from 'node:zlib';
-import type { BBox } from 'geojson';
 
 import { fromGeoJsonPosition, type Coordinates } from '@domain/geo';
 import type { ImportReport, LayerFeature, LayerGeoJson, LayerPreview } from '@domain/layers';
@@ -20,7 +19,7 @@ export interface ConversionOutput {
   report: ImportReport;
 }
 
-function getBoundingBox(features: LayerFeature[]): BBox | undefined {
+function getBoundingBox(features: LayerFeature[]): LayerGeoJson['bbox'] {
   let [west, south, east, north] = [180, 90, -180, -90];
   for (const position of features.flatMap(({ geometry }) => listPositions(geometry))) {
     const { lat, lng } = fromGeoJsonPosition(position);
