@@ -4,6 +4,7 @@ import type { Locale } from '@domain/members';
 import { createI18n } from '@translations/index';
 import type { Platform } from '@/platform/types';
 import { createStore, type AppStore, type RootState } from '@/store/createStore';
+import { flushCriticalChanges } from '@/store/flushCriticalChanges';
 import { selectLocale } from '@/store/selectors/locale';
 import { deviceStatusActions } from '@/store/slices/deviceStatus';
 import { sessionActions } from '@/store/slices/session';
@@ -22,9 +23,6 @@ async function handleForegroundChange(
   isForeground: boolean,
 ): Promise<void> {
   store.dispatch(deviceStatusActions.changed({ isForeground }));
-  if (!isForeground) {
-    await store.flushState();
-  }
   store.dispatch(
     deviceStatusActions.changed({ locationPermission: await permissions.getLocationPermission() }),
   );
@@ -42,6 +40,7 @@ async function startRuntime(
     store.rehydrated,
     handleForegroundChange(platform, store, platform.lifecycle.isForeground()),
   ]);
+  flushCriticalChanges(store);
   if (store.getState().session.deviceId === '') {
     store.dispatch(sessionActions.deviceIdCreated(platform.device.createUuid()));
   }

@@ -30,10 +30,9 @@ export class HazardMonitor {
     private readonly pushInbox: PushInbox,
   ) {}
 
-  async confirmWarning(zoneId: string): Promise<void> {
-    const { store } = this.context;
-    store.dispatch(hazardsActions.warningConfirmed(zoneId));
-    await Promise.all([store.flushState(), this.pushInbox.dismissTopic(getWarningTopic(zoneId))]);
+  confirmWarning(zoneId: string): Promise<void> {
+    this.context.store.dispatch(hazardsActions.warningConfirmed(zoneId));
+    return this.pushInbox.dismissTopic(getWarningTopic(zoneId));
   }
 
   /** Returns true if a stay started or ended. Without a `fix`, a stay ends only with its zone or with consent. */
@@ -57,11 +56,7 @@ export class HazardMonitor {
       store.dispatch(hazardsActions.stayStarted(zone.id));
       this.raiseAlarm(zone);
     }
-    const hasChanged = enteredZones.length + exitedZoneIds.length > 0;
-    if (hasChanged) {
-      void store.flushState();
-    }
-    return hasChanged;
+    return enteredZones.length + exitedZoneIds.length > 0;
   }
 
   private raiseAlarm({ id, label }: MapFeature): void {

@@ -45,9 +45,6 @@ export class Tracker {
         this.stopTracking();
         if (permission !== null) {
           this.startTracking(permission);
-        } else {
-          // If the app were killed before the cache's next write, it would start tracking again.
-          void context.store.flushState();
         }
       }),
     );

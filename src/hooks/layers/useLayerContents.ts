@@ -18,16 +18,11 @@ interface LayerDownload {
 }
 
 function createContentQuery(
-  { platform, sessions, store }: Runtime,
+  { platform, sessions }: Runtime,
   layerId: string,
 ): UseQueryOptions<LayerContent> {
   return {
-    queryFn: async () => {
-      const content = await loadLayerContent(sessions.getSession().api, platform.storage, layerId);
-      // The layer is usable offline only once its row and its switch are on disk as well.
-      await store.flushState();
-      return content;
-    },
+    queryFn: () => loadLayerContent(sessions.getSession().api, platform.storage, layerId),
     queryKey: ['layerContent', layerId],
     staleTime: Infinity,
   };

@@ -36,17 +36,15 @@ export class UploadScheduler {
     context.addCleanup(() => {
       this.isStopped = true;
       clearTimeout(this.timer);
-      void this.abortUploads();
+      this.abortUploads();
     });
   }
 
-  /** An aborted upload fails like a lost connection, and its queue retries it. Resolves once all have ended. */
-  async abortUploads(): Promise<void> {
-    const entries = [...this.running.values()];
-    for (const { abortController } of entries) {
+  /** An aborted upload fails like a lost connection, and its queue retries it. */
+  abortUploads(): void {
+    for (const { abortController } of this.running.values()) {
       abortController.abort();
     }
-    await Promise.all(entries.map(({ finished }) => finished));
   }
 
   /** Aborts running uploads, except those of `exemptPriority`. They start again without backoff. */

@@ -38,7 +38,6 @@ function applyAccessChange({ memberId, store }: SessionContext): void {
   store.dispatch(sessionActions.fallbackMemberChanged(member));
   if (member.status !== 'active') {
     store.dispatch(cacheActions.resetToMember(member));
-    void store.flushState();
   }
 }
 
@@ -62,8 +61,6 @@ export function startConnection(context: SessionContext, synchronizer: Synchroni
   const requestSync = (): void => void synchronizer.requestSync();
   const markOffline = (): void => {
     synchronizer.markOffline();
-    // Until the connection returns, a restart can only show what is on disk.
-    void store.flushState();
     // An inactive socket was refused or dropped by the server. A request finds out why.
     if (!socket.active) {
       requestSync();
