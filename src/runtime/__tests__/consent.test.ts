@@ -9,6 +9,8 @@ const cancelTask = (task) =>
 const listUploadedFixes = (device) =>
   device.network.listRequests(/^POST \/fixes/).flatMap(({ body }) => body.fixes);
 
+afterEach(() => jest.restoreAllMocks());
+
 test('an unanswered offer does not start the tracker', async () => {
   const { device } = await fixture.startOfferedDevice();
   expect(device.isWatchingLocation()).toBe(false);
@@ -36,7 +38,6 @@ describe.each([
     // redux-persist logs every failed write.
     jest.spyOn(console, 'error').mockImplementation(() => undefined);
   });
-  afterAll(() => jest.restoreAllMocks());
 
   test('stops the tracker offline, at once and after a restart', async () => {
     await device.goOffline();
@@ -63,6 +64,22 @@ describe.each([
     expect(device.isWatchingLocation()).toBe(false);
   });
 
+  test.each([
+    ['is still full', () => undefined],
+    ['has free space again', () => device.storage.freeSpace()],
+  ])('that was lost with the app switches sharing off on a device that %s', async (_, prepare) => {
+    await device.goOffline();
+    device.storage.failWrites();
+    await withdrawConsent(engaged).catch(() => undefined);
+    device.killApp();
+    prepare();
+    await device.launchApp();
+    await device.goOnline();
+    await device.waitForEmptyOutbox();
+    expect(device.isWatchingLocation()).toBe(false);
+    expect((await fixture.member.get('/me')).body.member.sharing_enabled).toBe(false);
+  });
+
   test('is not undone by an outdated cache that could not be overwritten', async () => {
     device.storage.failWrites();
     await withdrawConsent(engaged).catch(() => undefined);
@@ -71,6 +88,35 @@ describe.each([
     await device.restartApp();
     expect(device.isWatchingLocation()).toBe(false);
   });
+});
+
+test('a switch-on after a lost withdrawal survives a restart', async () => {
+  const { device } = await fixture.startEngagedDevice();
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await device.goOffline();
+  device.storage.failWrites();
+  await device.runCommand('setSharingEnabled', false).catch(() => undefined);
+  device.killApp();
+  device.storage.freeSpace();
+  await device.launchApp();
+  await device.runCommand('setSharingEnabled', true);
+  await device.restartApp();
+  await device.goOnline();
+  expect(device.isWatchingLocation()).toBe(true);
+});
+
+test('an unstored Completed that reached the server leaves sharing on after a restart', async () => {
+  const { device, task } = await fixture.startEngagedDevice();
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await device.goOffline();
+  device.storage.failWrites();
+  await device.runCommand('changeTaskStatus', task, 'completed').catch(() => undefined);
+  device.storage.freeSpace();
+  await device.goOnline();
+  await device.waitForEmptyOutbox();
+  await device.syncAndPersist();
+  await device.restartApp();
+  expect(device.getRow('members', fixture.member.id).sharing_enabled).toBe(true);
 });
 
 test('a restart right after a cancellation does not resume tracking', async () => {

@@ -2,8 +2,9 @@ import { getBackoffMs } from '@domain/backoff';
 import { MINUTE_MS, SECOND_MS, toTimestamp } from '@domain/time';
 import { withRequestOptions } from '@/data/apiClient';
 import { toRequestError, type RequestError } from '@/data/requestError';
-import { getWriteDefinition } from '@/data/writes';
+import { getWriteDefinition, type WritePayload } from '@/data/writes';
 import { findPendingPhotoId, listItemPhotoIds } from '@/store/selectors/reports';
+import { selectIsRecordingDevice } from '@/store/selectors/sharing';
 import { cacheActions } from '@/store/slices/cache';
 import { outboxActions, type OutboxItem } from '@/store/slices/outbox';
 
@@ -14,6 +15,7 @@ import { isConsentWithdrawal, isSosItem } from './itemKinds';
 import { listUnblockedItems } from './itemOrder';
 import type { PhotoFiles } from './photoFiles';
 import { RecordStorage } from './recordStorage';
+import { UnstoredWithdrawalFlag } from './unstoredWithdrawalFlag';
 import type { Upload, UploadAttempt } from './upload';
 
 const MAX_UNCONFIRMED_WAIT_MS = 10 * MINUTE_MS;
@@ -25,6 +27,8 @@ export class ItemQueue {
   private items: OutboxItem[] = [];
   private lastOrdinal = 0;
   private readonly storage: RecordStorage<OutboxItem>;
+  private readonly unstoredWithdrawalIds: string[] = [];
+  private readonly withdrawalFlag: UnstoredWithdrawalFlag;
 
   constructor(
     private readonly context: SessionContext,
@@ -32,6 +36,7 @@ export class ItemQueue {
     private readonly photoFiles: PhotoFiles,
   ) {
     this.storage = new RecordStorage(context, 'items');
+    this.withdrawalFlag = new UnstoredWithdrawalFlag(context);
     context.addCleanup(() => {
       this.isStopped = true;
     });
@@ -53,7 +58,7 @@ export class ItemQueue {
       await this.storage.saveRecords(items);
     } catch (error) {
       if (!items.every(isSosItem)) {
-        this.setItems([...this.items, ...items.filter(isConsentWithdrawal)]);
+        await this.addUnstoredWithdrawals(items.filter(isConsentWithdrawal));
         throw error;
       }
     }
@@ -66,11 +71,12 @@ export class ItemQueue {
     // The cache goes to disk first. Otherwise a restart could bring back a state that an item ended.
     await this.context.store.flushState();
     await this.storage.deleteRecords([{ id }]);
+    await this.clearWithdrawalFlag();
     await this.photoFiles.releasePhotos(photoIds);
   }
 
-  deleteStoredItems(): Promise<void> {
-    return this.storage.deleteAllRecords();
+  async deleteStoredItems(): Promise<void> {
+    await Promise.all([this.storage.deleteAllRecords(), this.withdrawalFlag.deleteStoredFlag()]);
   }
 
   listUploads(): Upload[] {
@@ -84,6 +90,10 @@ export class ItemQueue {
   async loadItems(): Promise<void> {
     this.setItems(await this.storage.loadRecords());
     this.lastOrdinal = this.items.at(-1)?.ordinal ?? 0;
+    if (await this.withdrawalFlag.loadFlag()) {
+      await this.replaceLostWithdrawal();
+    }
+    await this.clearWithdrawalFlag();
   }
 
   /** Sends a refused or unconfirmed item after all. */
@@ -93,6 +103,22 @@ export class ItemQueue {
 
   resetBackoff(): void {
     this.setItems(this.items.map((item) => ({ ...item, attempts: 0, next_try_at: null })));
+  }
+
+  private async addUnstoredWithdrawals(withdrawals: OutboxItem[]): Promise<void> {
+    this.unstoredWithdrawalIds.push(...withdrawals.map(({ id }) => id));
+    const wasRecordingDevice = selectIsRecordingDevice(this.context.store.getState());
+    this.setItems([...this.items, ...withdrawals]);
+    if (withdrawals.length > 0 && wasRecordingDevice) {
+      await this.withdrawalFlag.setFlag();
+    }
+  }
+
+  /** Does nothing while an unstored withdrawal is queued. */
+  private async clearWithdrawalFlag(): Promise<void> {
+    if (!this.isStopped && !this.items.some(({ id }) => this.unstoredWithdrawalIds.includes(id))) {
+      await this.withdrawalFlag.clearFlag();
+    }
   }
 
   private createWaitingFields(): Pick<
@@ -133,6 +159,16 @@ export class ItemQueue {
       // A refusal usually means that the cache is behind the server.
       void this.synchronizer.requestSync();
     }
+  }
+
+  /** Which withdrawal the last run lost is unknown, and a switch-off covers them all. */
+  private async replaceLostWithdrawal(): Promise<void> {
+    const { clock, memberId } = this.context;
+    const payload: WritePayload<'updateProfile'> = {
+      memberId,
+      patch: { at: toTimestamp(clock.now()), sharing_enabled: false },
+    };
+    await Promise.allSettled([this.addItems([{ kind: 'updateProfile', payload, summary: '' }])]);
   }
 
   private async saveChange(id: string, patch: Partial<OutboxItem>): Promise<void> {
