@@ -6,17 +6,18 @@ export function createServerClock(deviceClock: Clock, store: AppStore): Clock {
 }
 
 /**
- * The server read its clock at some moment between sending and receiving, which bounds the offset.
- * Moving only as far as those bounds demand keeps a slow reply from disturbing a good estimate.
- * If the device's clock was set back in between, the bounds cross and the one at receipt wins.
+ * Returns what to add to the clock offset. The server read its clock between `sentAtMs` and
+ * `receivedAtMs`, which are estimates of its time. Moving only as far as those bounds demand keeps a
+ * slow reply from disturbing a good estimate. If the bounds cross, the one at receipt wins.
  */
-export function refineClockOffset(
-  offsetMs: number,
-  {
-    receivedAtMs,
-    sentAtMs,
-    serverTimeMs,
-  }: { receivedAtMs: number; sentAtMs: number; serverTimeMs: number },
-): number {
-  return Math.max(Math.min(offsetMs, serverTimeMs - sentAtMs), serverTimeMs - receivedAtMs);
+export function getClockCorrectionMs({
+  receivedAtMs,
+  sentAtMs,
+  serverTimeMs,
+}: {
+  receivedAtMs: number;
+  sentAtMs: number;
+  serverTimeMs: number;
+}): number {
+  return Math.max(Math.min(0, serverTimeMs - sentAtMs), serverTimeMs - receivedAtMs);
 }

@@ -1,10 +1,11 @@
 import { getNextStatus } from '@domain/tasks';
-import { MINUTE_MS } from '@domain/time';
+import { MINUTE_MS, SECOND_MS } from '@domain/time';
 
 import { START } from '../support/apiClient';
 import { createRowCounter, recordWrite } from './recordWrite';
 
 const LATITUDE_STEP = 0.001;
+const MIN_CLOCK_LEAD_MS = 20 * SECOND_MS;
 
 const listEngagements = ({ device, member }, state) =>
   device
@@ -27,6 +28,9 @@ async function recordReading(user, { clock }) {
   const fix = device.getSession().tracker.findLatestFix();
   readings.push({
     emittedAtMs: clock.now(),
+    // True from a forward step of the device's clock until its next sync.
+    isClockAhead:
+      user.hasClockSteppedForward && device.runtime.clock.now() > clock.now() + MIN_CLOCK_LEAD_MS,
     isConsented: isSharingEnabled && acceptedOffers.length > 0,
     lat,
     queuedFix: fix?.lat === lat ? fix : null,

@@ -23,7 +23,8 @@ export const EVENTS = {
     users.filter(({ isOffline }) => !isOffline).forEach(({ device }) => device.restoreNetwork());
   },
   setClock: (_world, user, { clockSkewMs }) => {
-    user.hasClockChanged = true;
+    user.hasClockSteppedForward ||= clockSkewMs > user.clockSkewMs;
+    user.clockSkewMs = clockSkewMs;
     user.device.setForeground(false);
     user.device.setClockSkew(clockSkewMs);
     user.device.setForeground(true);

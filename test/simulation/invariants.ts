@@ -54,7 +54,7 @@ function isWithinRecordedConsent({ engagement_id, recorded_at }, memberId, rows)
   return member_id === memberId && isEngaged && !isPaused;
 }
 
-function assertFixesConsented({ hasClockChanged, member, name, readings }, rows) {
+function assertFixesConsented({ member, name, readings }, rows) {
   for (const fix of rows.fixes.filter(({ member_id }) => member_id === member.id)) {
     const reading = readings.find(({ lat }) => lat === fix.lat);
     const subject = `${name}: the fix of reading ${readings.indexOf(reading)}`;
@@ -63,28 +63,26 @@ function assertFixesConsented({ hasClockChanged, member, name, readings }, rows)
       isWithinRecordedConsent(fix, member.id, rows),
       `${subject} is outside the recorded consent`,
     );
-    const errorMs = Math.abs(Date.parse(fix.recorded_at) - reading.emittedAtMs);
-    // Until its next sync, a device cannot tell a forward change of its clock from elapsed time.
+    const errorMs = Date.parse(fix.recorded_at) - reading.emittedAtMs;
+    // A device redates only the fixes that certainly followed a forward step, so others stay late.
     assert.ok(
-      hasClockChanged || errorMs < MAX_CLOCK_ERROR_MS,
+      errorMs > -MAX_CLOCK_ERROR_MS && (reading.isClockAhead || errorMs < MAX_CLOCK_ERROR_MS),
       `${subject} is misdated by ${errorMs} ms`,
     );
   }
 }
 
-function assertFixesStoredOnce(
-  { hasClockChanged, isSharingEnabled, member, name, readings },
-  rows,
-) {
-  for (const [index, { lat, queuedFix }] of readings.entries()) {
-    const storedCount = rows.fixes.filter(
-      (fix) => fix.member_id === member.id && fix.lat === lat,
-    ).length;
+function assertFixesStoredOnce({ isSharingEnabled, member, name, readings }, rows) {
+  for (const [index, { isClockAhead, lat, queuedFix }] of readings.entries()) {
+    const storedCount = rows.fixes
+      .filter((fix) => fix.member_id === member.id && fix.lat === lat)
+      // An SOS does not wait for the sync, so its copy of a redated fix keeps the original stamp.
+      .filter(({ recorded_at }) => !isClockAhead || recorded_at !== queuedFix?.recorded_at).length;
     // Queued fixes wait while sharing is off, and the server drops those dated in the future.
     const isRequired =
       queuedFix &&
       isSharingEnabled &&
-      !hasClockChanged &&
+      !isClockAhead &&
       isWithinRecordedConsent(queuedFix, member.id, rows);
     assert.ok(
       isRequired ? storedCount === 1 : storedCount <= 1,

@@ -13,8 +13,9 @@ async function startUser(server, organization, index, clockSkewMs) {
   await device.signIn(member);
   return {
     acceptedOffers: [],
+    clockSkewMs,
     device,
-    hasClockChanged: false,
+    hasClockSteppedForward: false,
     isOffline: false,
     isSharingEnabled: true,
     member,

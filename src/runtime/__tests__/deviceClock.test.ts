@@ -44,6 +44,63 @@ test('a clock set back while offline loses no fix', async () => {
   expect(fixes.map(({ lat }) => lat)).toEqual(expect.arrayContaining([57.1, 57.2]));
 });
 
+describe('a clock set forward while offline', () => {
+  let device, emissionTimesMs;
+  beforeEach(async () => {
+    ({ device } = await fixture.startEngagedDevice());
+    emissionTimesMs = [];
+    await device.goOffline();
+    await recordFix();
+  });
+
+  async function recordFix(elapsedMs = 2 * MINUTE_MS) {
+    await device.emitReadingAfter(elapsedMs);
+    emissionTimesMs.push(fixture.server.clock.now());
+  }
+
+  /** Uploads the queued fixes, and returns by how many whole minutes each is misdated. */
+  async function listErrorMinutes() {
+    await device.goOnline();
+    await device.waitForEmptyOutbox();
+    return (await fixture.listStoredFixes()).map(({ recorded_at }, index) =>
+      Math.floor(Math.abs(Date.parse(recorded_at) - emissionTimesMs[index]) / MINUTE_MS),
+    );
+  }
+
+  test('misdates no fix before or after the step', async () => {
+    device.setClockSkew(3 * HOUR_MS);
+    await recordFix();
+    await recordFix();
+    expect(await listErrorMinutes()).toEqual([0, 0, 0]);
+  });
+
+  test('misdates no fix if the app was not running', async () => {
+    device.killApp();
+    device.setClockSkew(3 * HOUR_MS);
+    await device.launchApp();
+    await recordFix();
+    await device.restartApp();
+    expect(await listErrorMinutes()).toEqual([0, 0]);
+  });
+
+  test('is not confused with an earlier period without readings', async () => {
+    await recordFix(2 * HOUR_MS);
+    device.setClockSkew(HOUR_MS);
+    await recordFix();
+    expect(await listErrorMinutes()).toEqual([0, 0, 0]);
+  });
+
+  test('misdates no fix that is still queued at a restart after the sync', async () => {
+    device.setClockSkew(3 * HOUR_MS);
+    await recordFix();
+    await device.runCommand('setSharingEnabled', false);
+    await device.goOnline();
+    await device.restartApp();
+    await device.runCommand('setSharingEnabled', true);
+    expect(await listErrorMinutes()).toEqual([0, 0]);
+  });
+});
+
 test('the clock offset survives an offline restart', async () => {
   const device = await fixture.startDevice(fixture.member, { clockSkewMs: 3 * HOUR_MS });
   await device.goOffline();

@@ -1,5 +1,6 @@
 import { getBackoffMs } from '@domain/backoff';
 import type { FixInput } from '@domain/fixes';
+import { toTimestamp } from '@domain/time';
 import { postFixes } from '@/data/services/fixes';
 import type { RootState } from '@/store/createStore';
 import { selectIsOnlineAndActive } from '@/store/selectors/connection';
@@ -9,6 +10,7 @@ import { outboxActions } from '@/store/slices/outbox';
 
 import type { SessionContext } from '../sessionContext';
 import { selectIsFixConsented } from './fixConsent';
+import { findStepEndMs, type ForwardStep } from './forwardStep';
 import { RecordStorage } from './recordStorage';
 import type { Upload, UploadAttempt } from './upload';
 
@@ -18,6 +20,10 @@ const BACKLOG_BATCH_SIZE = 200;
 interface FixRecord {
   fix: FixInput;
   id: string;
+}
+
+function getRecordedAtMs({ fix }: FixRecord): number {
+  return Date.parse(fix.recorded_at);
 }
 
 /** True if sharing is on here and the server has heard of every switch. */
@@ -87,6 +93,21 @@ export class FixQueue {
     this.backlog = records.sort((a, b) => (a.fix.recorded_at < b.fix.recorded_at ? -1 : 1));
     this.newest = this.backlog.pop();
     this.publishCount();
+  }
+
+  /** Moves the fixes that were recorded after `step` back by its size. */
+  redateFixes(step: ForwardStep): void {
+    const records = this.newest ? [...this.backlog, this.newest] : this.backlog;
+    const stepEndMs = findStepEndMs(step, records.map(getRecordedAtMs));
+    const misdatedRecords = records.filter((record) => getRecordedAtMs(record) >= stepEndMs);
+    for (const record of misdatedRecords) {
+      record.fix = {
+        ...record.fix,
+        recorded_at: toTimestamp(getRecordedAtMs(record) - step.sizeMs),
+      };
+    }
+    // If this fails, the correction lasts until the next restart.
+    this.storage.saveRecords(misdatedRecords).catch(() => undefined);
   }
 
   resetBackoff(): void {

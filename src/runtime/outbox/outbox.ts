@@ -7,6 +7,7 @@ import type { SessionContext } from '../sessionContext';
 import type { Synchronizer } from '../sync/synchronizer';
 import { selectIsSharingEnabled } from './fixConsent';
 import { FixQueue, selectCanUploadFixes } from './fixQueue';
+import { watchForwardSteps } from './forwardStep';
 import { ItemQueue } from './itemQueue';
 import { selectOutdatedRefusalId } from './outdatedRefusals';
 import { PhotoFiles } from './photoFiles';
@@ -90,13 +91,18 @@ export class Outbox {
     await this.reportDraft.loadDraft();
     // A failed cleanup must not keep the session from starting.
     await Promise.allSettled([this.photoFiles.deleteOrphanPhotos()]);
+    watchForwardSteps(this.context, (step) => {
+      this.fixes.redateFixes(step);
+    });
     const retryNow = (): void => {
       this.items.resetBackoff();
       this.fixes.resetBackoff();
       this.scheduler.startDueUploads();
     };
     // A request on a dead connection would otherwise hold up the queue until it times out.
-    socket.on('disconnect', () => void this.scheduler.abortUploads());
+    socket.on('disconnect', () => {
+      this.scheduler.abortUploads();
+    });
     socket.on('connect', () => {
       this.scheduler.preemptUploads();
       retryNow();

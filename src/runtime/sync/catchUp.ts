@@ -7,7 +7,7 @@ import { selectCurrentMember } from '@/store/selectors/rows';
 import { cacheActions } from '@/store/slices/cache';
 import { sessionActions } from '@/store/slices/session';
 
-import { refineClockOffset } from '../serverClock';
+import { getClockCorrectionMs } from '../serverClock';
 import type { SessionContext } from '../sessionContext';
 
 /** Past this growth the cache is replaced by a snapshot, which keeps it bounded. */
@@ -20,21 +20,19 @@ async function loadProfile({ api, store }: SessionContext): Promise<void> {
 }
 
 async function loadPage(
-  { api, platform, store }: SessionContext,
+  { api, clock, store }: SessionContext,
   cursor: null | string,
 ): Promise<SyncPage> {
-  const sentAtMs = platform.clock.now();
+  const sentAtMs = clock.now();
   const page = await fetchSyncPage(api, cursor);
-  const measurement = {
-    receivedAtMs: platform.clock.now(),
+  const correctionMs = getClockCorrectionMs({
+    receivedAtMs: clock.now(),
     sentAtMs,
     serverTimeMs: Date.parse(page.server_time),
-  };
-  store.dispatch(
-    sessionActions.clockOffsetMeasured(
-      refineClockOffset(store.getState().session.clockOffsetMs, measurement),
-    ),
-  );
+  });
+  const offsetMs = store.getState().session.clockOffsetMs + correctionMs;
+  // Before the page, because `watchForwardSteps` reads the time of the previous sync.
+  store.dispatch(sessionActions.clockOffsetMeasured(offsetMs));
   store.dispatch(cacheActions.syncPageReceived(page));
   return page;
 }

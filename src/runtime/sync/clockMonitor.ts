@@ -36,8 +36,9 @@ export class ClockMonitor {
   }
 
   /**
-   * A backward step is cancelled at once, also offline. A forward step looks the same as a
-   * suspended app, so only the server can correct it.
+   * A backward step is cancelled at once, also offline. A forward step looks the same as sleep,
+   * because `performance.now()` stops then too (CLOCK_MONOTONIC on Android, mach_absolute_time on
+   * iOS). So only a sync can measure it.
    */
   checkClock(): void {
     const { platform, store } = this.context;
