@@ -38,7 +38,12 @@ export function createRoutingConfig(graphFile: string): object {
       grid: { cache_size: 1, size: 500 },
     },
     // The archive is memory-mapped. The cache and the reserved labels are per thread.
-    mjolnir: { max_cache_size: 64 * MEGABYTE, tile_extract: graphFile },
+    mjolnir: {
+      max_cache_size: 64 * MEGABYTE,
+      tile_extract: graphFile,
+      // The default cache allocates an 8 MB index of every tile on the planet.
+      use_simple_mem_cache: true,
+    },
     service_limits: {
       auto: {
         max_distance: MAX_ROUTE_DISTANCE_METERS,
