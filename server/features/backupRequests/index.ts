@@ -4,8 +4,8 @@ import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
+import { defineAccountErasure, definePositionRetentionJob } from '../fixes/copiedPositions';
 import { recountLinkedTasks } from './linkedTasks';
-import { clearPositionsOnAccountDeletion, positionRetentionJob } from './position';
 import { cancelBackupRequest, cancelRequestsOnOperationClose, requestBackup } from './requests';
 
 export const backupRequestsCollection: Collection<'backup_requests'> = {
@@ -18,10 +18,10 @@ export const backupRequestsCollection: Collection<'backup_requests'> = {
 export const backupRequestsFeature: Feature = {
   changeHandlers: [
     cancelRequestsOnOperationClose,
-    clearPositionsOnAccountDeletion,
+    defineAccountErasure('backup_requests'),
     recountLinkedTasks,
   ],
-  jobs: [positionRetentionJob],
+  jobs: [definePositionRetentionJob('backup_requests')],
   routes: [
     defineListRoute('backup_requests', {
       path: '/backup-requests',

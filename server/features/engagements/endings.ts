@@ -14,6 +14,7 @@ import type { MemberWriteContext, ReadContext, WriteContext } from '@server/core
 import { getRow, selectRows } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
 
+import { resolveWithdrawalInterval } from '../fixes/consents';
 import { resolveWithdrawalTime } from '../fixes/withdrawnConsent';
 import { getOwnEngagement } from './offers';
 
@@ -55,7 +56,7 @@ export function endEngagements(
 export function leaveEngagement(
   context: MemberWriteContext,
   id: string,
-  { at }: EngagementEnd,
+  { at = context.now }: EngagementEnd,
 ): Engagement {
   const engagement = getOwnEngagement(context, id);
   if (engagement.state === 'ended') {
@@ -68,7 +69,14 @@ export function leaveEngagement(
     );
   }
   const openEngagements = listOpenEngagements(context, 'member_id', engagement.member_id);
-  endEngagements(context, listEngagementsEndedByLeaving(engagement, openEngagements), 'left', at);
+  const { endedAt: nextConsentAt } = resolveWithdrawalInterval(context, at);
+  // A task that the member has accepted on another device since the tap is their later choice.
+  const isAcceptedSince = ({ accepted_at }: Engagement): boolean =>
+    accepted_at !== null && nextConsentAt !== null && accepted_at >= nextConsentAt;
+  const endedEngagements = listEngagementsEndedByLeaving(engagement, openEngagements).filter(
+    (candidate) => candidate.id === id || !isAcceptedSince(candidate),
+  );
+  endEngagements(context, endedEngagements, 'left', at);
   return getRow(context, 'engagements', id);
 }
 

@@ -8,6 +8,8 @@ import type { MemberReadContext, MemberWriteContext, WriteContext } from '@serve
 import { insertRow, updateRow } from '@server/core/rowWrites';
 import { getVisibleRow } from '@server/core/visibleRows';
 
+import { recordConsent } from '../fixes/consents';
+
 export function offerEngagement(
   context: WriteContext,
   subject: Pick<Engagement, 'member_id' | 'operation_id' | 'task_id'>,
@@ -45,9 +47,12 @@ export function respondToOffer(
 
   const respondedAt = clampTimestamp(response.at ?? context.now, offer.offered_at, context.now);
   if (response.accept) {
-    updateRow(context, 'members', offer.member_id, {
+    const member = updateRow(context, 'members', offer.member_id, {
       sharing_device_id: response.device_id ?? null,
     });
+    if (member.sharing_enabled) {
+      recordConsent(context, respondedAt);
+    }
   }
   const engagement = updateRow(
     context,

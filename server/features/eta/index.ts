@@ -6,20 +6,20 @@ import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
 import { startEtaListeners } from './listeners';
-import { clearEstimate, getTaskRoute, isSameTrip } from './storedEstimates';
+import { clearEstimate, getTaskRoute, hasLostPosition, isSameTrip } from './storedEstimates';
 
 export const etaFeature: Feature = {
-  // A route begins at the member's position, so it is deleted in the transaction that ends consent.
+  // A route begins at the member's position, so it is deleted in the same transaction.
   changeHandlers: [
-    defineChangeHandler('members', (context, { row }) => {
-      if (row.sharing_enabled) {
+    defineChangeHandler('units', (context, change) => {
+      if (!hasLostPosition(change)) {
         return;
       }
       const tasks = selectRows(
         context,
         'tasks',
         'WHERE assignee_id = ? AND finished_at IS NULL',
-        row.id,
+        change.row.member_id,
       );
       for (const task of tasks) {
         clearEstimate(context, task.id);

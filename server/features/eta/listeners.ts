@@ -8,7 +8,7 @@ import { readAsSystem } from '@server/core/transactions';
 import { listOrgIds } from '@server/db/unscoped';
 
 import { EtaScheduler } from './etaScheduler';
-import { isSameTrip } from './storedEstimates';
+import { hasLostPosition, isSameTrip } from './storedEstimates';
 
 const POLL_INTERVAL_MS = SECOND_MS;
 /** After a restart every trip is due. Started together, most would time out in the router's queue. */
@@ -37,8 +37,8 @@ export function startEtaListeners(services: Services): () => Promise<void> {
     ) {
       scheduler.resetTrip(change.row);
     }
-    if (isChangeOf(change, 'members') && !change.row.sharing_enabled) {
-      scheduler.resetMemberTrips(change.row.id);
+    if (isChangeOf(change, 'units') && hasLostPosition(change)) {
+      scheduler.resetMemberTrips(change.row.member_id);
     }
   };
   const handleUnitMove = (_orgId: string, memberId: string, position: Coordinates): void => {

@@ -2,6 +2,7 @@ import { NO_ETA, type TaskRoute, type TravelEstimate } from '@domain/eta';
 import type { Coordinates } from '@domain/geo';
 import { isTravelStatus, type Task } from '@domain/tasks';
 import type { ReadContext, WriteContext } from '@server/core/context';
+import type { RowChange } from '@server/core/events';
 import { findRow, getRow } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
 
@@ -13,6 +14,10 @@ export function isSameTrip(previous: Task, current: Task): boolean {
     previous.target_lat === current.target_lat &&
     previous.target_lng === current.target_lng
   );
+}
+
+export function hasLostPosition({ previous, row }: RowChange<'units'>): boolean {
+  return previous !== null && previous.lat !== null && row.lat === null;
 }
 
 /** Null before the member's first fix, and whenever they are not sharing. */

@@ -1,8 +1,13 @@
+import type { Engagement } from '@domain/engagements';
 import type { Timestamp } from '@domain/fields';
-import { MAX_WITHDRAWN_FIX_AGE_MS } from '@domain/fixes';
+import { MAX_WITHDRAWN_FIX_AGE_MS, type PositionFix } from '@domain/fixes';
 import { toTimestamp } from '@domain/time';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import type { MemberWriteContext, WriteContext } from '@server/core/context';
+import { selectRows } from '@server/core/rowReads';
+
+import type { WithdrawalInterval } from './consents';
+import { eraseFixCopies } from './eraseFixCopies';
 
 // A withdrawal counts from its tap. While it waited in one device's Outbox, another device may
 // have uploaded fixes that the consent trigger could not yet refuse.
@@ -54,28 +59,67 @@ export function resolveWithdrawalTime(
   return lastProtectedAt ?? requestedAt;
 }
 
+/** Deletes the member's fixes in `interval`, of one engagement or of all, and what was derived from them. */
+export function deleteWithdrawnFixes(
+  context: WriteContext,
+  memberId: string,
+  interval: WithdrawalInterval,
+  engagementId: null | string,
+): void {
+  const deletedFixes = context.db.queryRows<PositionFix>(
+    `DELETE FROM main.fixes
+     WHERE member_id = @memberId AND recorded_at > @startedAt
+       AND (@endedAt IS NULL OR recorded_at < @endedAt)
+       AND (@engagementId IS NULL OR engagement_id = @engagementId)
+     RETURNING *`,
+    { ...interval, engagementId, memberId },
+  );
+  if (deletedFixes.length > 0) {
+    eraseFixCopies(context, memberId, interval.startedAt, deletedFixes);
+  }
+}
+
+/** A fix names one engagement, but any that the member had accepted at its time is consent. */
+function moveFixesToOtherEngagements(context: WriteContext, ended: Engagement): void {
+  const otherEngagements = selectRows(
+    context,
+    'engagements',
+    "WHERE member_id = ? AND (state = 'accepted' OR (accepted_at IS NOT NULL AND ended_at > ?))",
+    ended.member_id,
+    ended.ended_at,
+  );
+  for (const other of otherEngagements) {
+    context.db.execute(
+      `UPDATE main.fixes SET engagement_id = @otherId
+       WHERE member_id = @memberId AND recorded_at > @endedAt AND engagement_id = @endedId
+         AND recorded_at BETWEEN @otherAcceptedAt AND coalesce(@otherEndedAt, recorded_at)`,
+      {
+        endedAt: ended.ended_at,
+        endedId: ended.id,
+        memberId: ended.member_id,
+        otherAcceptedAt: other.accepted_at,
+        otherEndedAt: other.ended_at,
+        otherId: other.id,
+      },
+    );
+  }
+}
+
 export const deleteFixesAfterEnding = defineChangeHandler(
   'engagements',
-  ({ db }, { previous, row }) => {
-    if (row.accepted_at !== null && row.ended_at !== null && previous?.ended_at !== row.ended_at) {
-      db.execute(
-        'DELETE FROM main.fixes WHERE member_id = ? AND recorded_at > ? AND engagement_id = ?',
-        row.member_id,
-        row.ended_at,
-        row.id,
-      );
+  (context, { previous, row }) => {
+    const { accepted_at, ended_at, id, member_id } = row;
+    if (accepted_at === null || ended_at === null || previous?.ended_at === ended_at) {
+      return;
+    }
+    const hasLaterFix = context.db.queryValue(
+      'SELECT 1 FROM fixes WHERE member_id = ? AND recorded_at > ?',
+      member_id,
+      ended_at,
+    );
+    if (hasLaterFix) {
+      moveFixesToOtherEngagements(context, row);
+      deleteWithdrawnFixes(context, member_id, { endedAt: null, startedAt: ended_at }, id);
     }
   },
 );
-
-export function deleteFixesAfterSwitchOff(
-  { db }: WriteContext,
-  memberId: string,
-  switchedAt: Timestamp,
-): void {
-  db.execute(
-    'DELETE FROM main.fixes WHERE member_id = ? AND recorded_at > ?',
-    memberId,
-    switchedAt,
-  );
-}

@@ -2,7 +2,6 @@ import { DateTime } from 'luxon';
 
 import { listDispatcherRooms } from '@server/core/audience';
 import { defineChangeHandler } from '@server/core/changeHandlers';
-import type { WriteContext } from '@server/core/context';
 import { getRow } from '@server/core/rowReads';
 
 import { sendPush, withdrawPush } from '../pushes/sendPush';
@@ -11,16 +10,12 @@ function getEntryTopic(entryId: string): string {
   return `hazard:${entryId}`;
 }
 
-export function withdrawEntryPush(context: WriteContext, entryId: string): void {
-  withdrawPush(context, getEntryTopic(entryId));
-}
-
 /** When late fixes move `entered_at` back, a push that is not urgent replaces the first. */
 export const pushHazardEntry = defineChangeHandler(
   'hazard_entries',
   (context, { previous, row }) => {
     if (row.acknowledged_at !== null) {
-      withdrawEntryPush(context, row.id);
+      withdrawPush(context, getEntryTopic(row.id));
       return;
     }
     if (previous?.entered_at === row.entered_at) {

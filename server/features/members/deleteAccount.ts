@@ -57,6 +57,7 @@ export function deleteAccount(context: MemberWriteContext): Profile {
   }
   deleteMemberFixes(context, member.id);
   db.execute('DELETE FROM main.sharing_pauses WHERE member_id = ?', member.id);
+  db.execute('DELETE FROM main.consents WHERE org_id = ? AND member_id = ?', orgId, member.id);
   eraseIdempotencyResults(context, member);
   deleteCredentials(context, member.id);
   return {

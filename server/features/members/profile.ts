@@ -1,13 +1,14 @@
 import type { Profile } from '@domain/auth';
 import type { Timestamp } from '@domain/fields';
-import type { Member, ProfilePatch } from '@domain/members';
+import type { ProfilePatch } from '@domain/members';
 import { clampTimestamp } from '@domain/time';
 import type { MemberReadContext, MemberWriteContext } from '@server/core/context';
 import { getRow } from '@server/core/rowReads';
 import { updateRow } from '@server/core/rowWrites';
 import { getVisibleRow } from '@server/core/visibleRows';
 
-import { deleteFixesAfterSwitchOff, resolveWithdrawalTime } from '../fixes/withdrawnConsent';
+import { recordConsent, resolveWithdrawalInterval } from '../fixes/consents';
+import { deleteWithdrawnFixes, resolveWithdrawalTime } from '../fixes/withdrawnConsent';
 
 export function getProfile(context: MemberReadContext): Profile {
   const member = getRow(context, 'members', context.caller.id);
@@ -21,46 +22,54 @@ export function updateProfile(
   { at = context.now, ...patch }: ProfilePatch,
 ): Profile {
   const member = getRow(context, 'members', context.caller.id);
-  // A switch-on that waited in another device's Outbox must not undo a later switch-off.
-  const isOutdated = patch.sharing_enabled === true && at < getLastSwitchTime(context, member);
-  const sharing_enabled = isOutdated ? undefined : patch.sharing_enabled;
-  if (sharing_enabled !== undefined && sharing_enabled !== member.sharing_enabled) {
-    const switchedAt = sharing_enabled ? at : resolveWithdrawalTime(context, at, null);
-    recordSharingSwitch(context, member, switchedAt);
-  }
-  updateRow(context, 'members', member.id, { ...patch, sharing_enabled });
+  const tappedAt = clampTimestamp(at, member.created_at, context.now);
+  const recordSwitch = patch.sharing_enabled ? recordSwitchOn : recordSwitchOff;
+  const isNewestSwitch = patch.sharing_enabled !== undefined && recordSwitch(context, tappedAt);
+  updateRow(context, 'members', member.id, {
+    ...patch,
+    sharing_enabled: isNewestSwitch ? patch.sharing_enabled : undefined,
+  });
   return getProfile(context);
 }
 
-function getLastSwitchTime({ db }: MemberReadContext, member: Member): Timestamp {
-  const lastSwitchAt = db.queryValue<null | Timestamp>(
-    'SELECT max(coalesce(ended_at, started_at)) FROM sharing_pauses WHERE member_id = ?',
-    member.id,
+// A switch that waited in one device's Outbox must not undo a later choice on another. The consent
+// trigger checks late fixes against the pauses.
+
+/** Ends the open pauses. Returns false, and changes nothing, if the member has switched since. */
+function recordSwitchOn(context: MemberWriteContext, tappedAt: Timestamp): boolean {
+  const { caller, db } = context;
+  const hasLaterSwitch = db.queryValue(
+    'SELECT 1 FROM sharing_pauses WHERE member_id = ? AND coalesce(ended_at, started_at) > ?',
+    caller.id,
+    tappedAt,
   );
-  return lastSwitchAt ?? member.created_at;
+  if (hasLaterSwitch) {
+    return false;
+  }
+  db.execute(
+    'UPDATE main.sharing_pauses SET ended_at = ? WHERE member_id = ? AND ended_at IS NULL',
+    tappedAt,
+    caller.id,
+  );
+  recordConsent(context, tappedAt);
+  return true;
 }
 
-/** Opens or closes the pause that the consent trigger checks late fixes against. */
-function recordSharingSwitch(
-  context: MemberWriteContext,
-  member: Member,
-  switchedAt: Timestamp,
-): void {
-  const { db, now, orgId } = context;
-  const at = clampTimestamp(switchedAt, getLastSwitchTime(context, member), now);
-  if (member.sharing_enabled) {
+/** Starts a pause. Returns false if the member has consented since, which ends the pause. */
+function recordSwitchOff(context: MemberWriteContext, tappedAt: Timestamp): boolean {
+  const { caller, db, orgId } = context;
+  const interval = resolveWithdrawalInterval(context, tappedAt);
+  const pause = {
+    ...interval,
+    startedAt: resolveWithdrawalTime(context, interval.startedAt, null),
+  };
+  if (pause.endedAt === null || pause.startedAt < pause.endedAt) {
     db.execute(
-      'INSERT INTO main.sharing_pauses (org_id, member_id, started_at) VALUES (?, ?, ?)',
-      orgId,
-      member.id,
-      at,
+      `INSERT INTO main.sharing_pauses (org_id, member_id, started_at, ended_at)
+       VALUES (@orgId, @memberId, @startedAt, @endedAt)`,
+      { ...pause, memberId: caller.id, orgId },
     );
-    deleteFixesAfterSwitchOff(context, member.id, at);
-  } else {
-    db.execute(
-      'UPDATE main.sharing_pauses SET ended_at = ? WHERE member_id = ? AND ended_at IS NULL',
-      at,
-      member.id,
-    );
+    deleteWithdrawnFixes(context, caller.id, pause, null);
   }
+  return pause.endedAt === null;
 }

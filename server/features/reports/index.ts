@@ -5,8 +5,8 @@ import { defineGetRoute, defineListRoute } from '@server/http/collectionRoutes';
 import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
+import { defineAccountErasure, definePositionRetentionJob } from '../fixes/copiedPositions';
 import { createReport, moveReportPin } from './reports';
-import { clearDeletedMemberPositions, positionRetentionJob } from './retention';
 
 export const reportsCollection: Collection<'reports'> = {
   name: 'reports',
@@ -20,8 +20,8 @@ export const reportsCollection: Collection<'reports'> = {
 };
 
 export const reportsFeature: Feature = {
-  changeHandlers: [clearDeletedMemberPositions],
-  jobs: [positionRetentionJob],
+  changeHandlers: [defineAccountErasure('reports')],
+  jobs: [definePositionRetentionJob('reports')],
   routes: [
     defineListRoute('reports', { path: '/reports', filterColumns: ['operation_id'] }),
     defineGetRoute('reports', '/reports/:id'),

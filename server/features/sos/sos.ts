@@ -10,6 +10,7 @@ import { getVisibleRow } from '@server/core/visibleRows';
 
 import { resolveMemberFix } from '../fixes/attachedFix';
 import { resolveRecipients } from './recipients';
+import { eraseWithdrawnPosition } from './retention';
 
 /** Oldest first. */
 export function listOpenSos(context: ReadContext, memberId: string): Sos[] {
@@ -63,7 +64,7 @@ export function clearSos(context: MemberWriteContext, id: string): Sos {
   }
   const patch = { cleared_at: context.now, cleared_by: context.caller.id };
   for (const coveredSos of listCoveredSos(sos, listOpenSos(context, sos.member_id))) {
-    updateRow(context, 'sos', coveredSos.id, patch);
+    eraseWithdrawnPosition(context, updateRow(context, 'sos', coveredSos.id, patch));
   }
   return getRow(context, 'sos', id);
 }
