@@ -1,6 +1,9 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './test/browser/support/chromium';
+
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   expect: { timeout: 15_000, toPass: { timeout: 30_000 } },
@@ -8,8 +11,6 @@ export default defineConfig({
   fullyParallel: true,
   globalSetup: './test/browser/support/globalSetup.ts',
   reporter: 'list',
-  // On a shared CI machine a software-rendered map can miss a timeout. A retried test is reported as flaky.
-  retries: process.env.CI ? 2 : 0,
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
   timeout: 120_000,
@@ -19,4 +20,6 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     timezoneId: 'UTC',
   },
+  // The default, half of the cores, would leave one of two idle.
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
 });
