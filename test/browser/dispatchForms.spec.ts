@@ -1,7 +1,7 @@
 import { TARGET } from '@test/support/apiClient';
 import { createTeam, offerTask, openOperation } from '@test/support/scenarios';
 
-import { expect, expectNoAxeViolations, setOffline, test } from './support/fixtures';
+import { expect, expectNoAxeViolations, openScreen, setOffline, test } from './support/fixtures';
 
 const NEW_OPERATION_PATH = '/tasks/new-operation?lat=57.7005&lng=11.9705';
 
@@ -193,7 +193,7 @@ test('a field member is told that the forms are not for their role', async ({
     `task/${task.id}/edit`,
     `task/${task.id}/reassign`,
   ]) {
-    await page.goto(`/app/tasks/${path}`);
+    await openScreen(page, `/tasks/${path}`);
     await expect(page.getByText('Not for your role')).toBeVisible();
   }
 });

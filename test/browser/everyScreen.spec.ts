@@ -3,8 +3,8 @@ import { LANGUAGE_NAMES } from '@translations/languageNames';
 import { tr } from '@translations/tr';
 import { offerTask } from '@test/support/scenarios';
 
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
-import { seedTurkishIncident, visitScreens } from './support/screenTour';
+import { expect, expectNoAxeViolations, openScreen, test } from './support/fixtures';
+import { listScreens, seedTurkishIncident } from './support/screenTour';
 
 // Placeholders, e-mail addresses, links and time zone names are in no language.
 const UNTRANSLATED_PATTERN = /\{\{.*?\}\}|\S*[@/]\S*/g;
@@ -48,7 +48,7 @@ const TOURS = [
 ] as const;
 
 for (const { area, viewer } of TOURS) {
-  test(`acceptance check 10: every screen of a Turkish ${viewer} is in Turkish`, async ({
+  test(`acceptance check 10: every screen of a Turkish ${viewer} is in Turkish and passes axe`, async ({
     openApp,
     server,
   }) => {
@@ -59,9 +59,13 @@ for (const { area, viewer } of TOURS) {
       viewport: { height: 740, width: 360 },
     });
 
-    await visitScreens(page, area, incident.params, async (pattern) => {
-      expect.soft(listEnglishWords(await readPageText(page)), pattern).toEqual([]);
-    });
+    for (const { path, pattern } of await listScreens(page, area, incident.params)) {
+      await test.step(pattern, async () => {
+        await openScreen(page, path);
+        expect.soft(listEnglishWords(await readPageText(page))).toEqual([]);
+        await expectNoAxeViolations(page);
+      });
+    }
   });
 }
 
@@ -76,14 +80,4 @@ test('acceptance check 10: the prompt and its push are in Turkish', async ({ ope
   await expect.poll(() => JSON.stringify(socket.listEvents('push'))).toContain('Çatı kontrolü');
   const pushTexts = socket.listEvents('push').map(({ body, title }) => [title, body]);
   expect(listEnglishWords([pushTexts, await readPageText(page)])).toEqual([]);
-});
-
-test("axe finds nothing serious on any of an admin's screens", async ({ openApp, server }) => {
-  test.slow();
-  const { admin, params } = await seedTurkishIncident(server);
-  const page = await openApp(admin);
-
-  await visitScreens(page, 'active', params, (pattern) =>
-    test.step(pattern, () => expectNoAxeViolations(page)),
-  );
 });

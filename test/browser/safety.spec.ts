@@ -8,6 +8,7 @@ import {
   clickMapAt,
   expect,
   listMapFeatures,
+  openScreen,
   setGeolocation,
   setOffline,
   test,
@@ -52,7 +53,7 @@ test('an offline member is warned in a hazard zone, and the dispatcher is told o
   await expect(banner).toBeVisible();
 
   await setOffline(memberPage, false);
-  await page.goto('/app/tasks/needs-you');
+  await openScreen(page, '/tasks/needs-you');
   const card = page.getByLabel('Elif Kaya entered a hazard zone', { exact: true });
   await expect(card).toContainText('Collapse risk · entered at');
   await card.getByRole('button', { name: 'Acknowledge' }).click();
@@ -83,7 +84,7 @@ test('a unit that is offline for 5 minutes is raised to the dispatcher until it 
   await expect(page.getByText(/Last contact .* 5 min ago/)).toBeVisible();
   await expect(page.getByText(/Battery \d+%/)).toBeVisible();
 
-  await page.goto('/app/tasks/needs-you');
+  await openScreen(page, '/tasks/needs-you');
   const cards = page.getByLabel(/^No contact with \S+ \S+$/);
   await expect(cards).toHaveText([/Elif Kaya/]);
   await setOffline(memberPage, false);

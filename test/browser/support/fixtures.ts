@@ -5,7 +5,7 @@ import { START } from '@test/support/apiClient';
 import { startTestServer } from '@test/support/testServer';
 
 import { setGeolocation, setLocationGranted } from './geolocation';
-import { routeNetwork } from './network';
+import { routeWebSockets } from './network';
 import { watchPageErrors } from './pageErrors';
 import { TEST_BUILD_DIRECTORY } from './testBuild';
 
@@ -13,6 +13,7 @@ export { expect };
 export { expectNoAxeViolations } from './accessibility';
 export { setGeolocation } from './geolocation';
 export { clickMapAt, getMapViewport, listMapFeatures, longPressMapAt } from './map';
+export { openScreen } from './navigation';
 export { setOffline } from './network';
 
 const PHONE_VIEWPORT = { height: 844, width: 390 };
@@ -44,13 +45,15 @@ export const test = baseTest.extend<Fixtures>({
       const { geolocation = START, isLocationGranted = true, path = '/', ...overrides } = options;
       const context = await browser.newContext({
         baseURL: server.url,
+        // Spares the server from compressing the bundle again for each context.
+        extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
         locale: member?.locale ?? 'en',
         viewport: PHONE_VIEWPORT,
         ...overrides,
       });
       contexts.push(context);
       watchPageErrors(context, (text) => pageErrors.push(text));
-      await routeNetwork(context);
+      await routeWebSockets(context);
       // Only the first page load gets the token, so a reload does not undo a sign-out.
       const initialTokens = member ? [member.token] : [];
       await context.exposeFunction('popInitialToken', () => initialTokens.pop());

@@ -52,23 +52,15 @@ export async function seedTurkishIncident(server, organization?) {
   return { admin, applicant, member, params };
 }
 
-/** Opens each registered screen of `area` in turn, and calls `inspectScreen` with its path pattern. */
-export async function visitScreens(
-  page: Page,
-  area: keyof Window['screenPaths'],
-  params,
-  inspectScreen,
-) {
+/** Returns the path pattern and the address of each registered screen of `area`. */
+export async function listScreens(page: Page, area: keyof Window['screenPaths'], params) {
   await expect(page.getByRole('button').first()).toBeVisible();
   const patterns = await page.evaluate((name) => window.screenPaths[name], area);
-  for (const pattern of patterns) {
-    const path = pattern.replaceAll(/:(\w+)/g, (_match, name) => {
+  return patterns.map((pattern) => ({
+    path: `/${pattern}`.replaceAll(/:(\w+)/g, (_match, name) => {
       expect(params, `a seeded value for ${pattern}`).toHaveProperty(name);
       return params[name];
-    });
-    await page.goto(new URL(`/app/${path}`, page.url()).href);
-    await expect(page.getByRole('button').first()).toBeVisible();
-    await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
-    await inspectScreen(pattern);
-  }
+    }),
+    pattern,
+  }));
 }
