@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import type { Database as Connection } from 'better-sqlite3';
 
 import { runWithConnection } from './connection';
 import { copyFiles, DATABASE_FILE_NAME, flushPath, PHOTOS_DIRECTORY_NAME } from './dataFiles';
@@ -10,6 +11,9 @@ export interface BackupResult {
   missingPhotoPaths: string[];
   photoCount: number;
 }
+
+/** Changes the database's copy before its checksum is taken. */
+type CopyEditor = (copy: Connection) => void;
 
 interface PhotoRow {
   file_name: string;
@@ -22,7 +26,11 @@ function getPhotoPath({ file_name, org_id }: PhotoRow): string {
   return path.posix.join(PHOTOS_DIRECTORY_NAME, org_id, file_name);
 }
 
-function writeBackupFiles(dataDirectory: string, outputDirectory: string): BackupResult {
+function writeBackupFiles(
+  dataDirectory: string,
+  outputDirectory: string,
+  editCopy?: CopyEditor,
+): BackupResult {
   const databaseCopyPath = path.join(outputDirectory, DATABASE_FILE_NAME);
   // One read transaction: the copy is consistent, and the server keeps writing meanwhile.
   runWithConnection(dataDirectory, (source) =>
@@ -33,6 +41,7 @@ function writeBackupFiles(dataDirectory: string, outputDirectory: string): Backu
   const photoPaths: string[] = [];
   const missingPhotoPaths: string[] = [];
   runWithConnection(outputDirectory, (copy) => {
+    editCopy?.(copy);
     for (const photo of copy.prepare<[], PhotoRow>('SELECT * FROM photos').all()) {
       const photoPath = getPhotoPath(photo);
       if (existsSync(path.join(dataDirectory, photoPath))) {
@@ -52,7 +61,11 @@ function writeBackupFiles(dataDirectory: string, outputDirectory: string): Backu
 }
 
 /** Copies the database and its photos into a new or empty directory. A server may be running. */
-export function createBackup(dataDirectory: string, outputDirectory: string): BackupResult {
+export function createBackup(
+  dataDirectory: string,
+  outputDirectory: string,
+  editCopy?: CopyEditor,
+): BackupResult {
   if (!existsSync(path.join(dataDirectory, DATABASE_FILE_NAME))) {
     throw new Error(`DATA_DIR ${dataDirectory} holds no database that this user can read`);
   }
@@ -63,7 +76,7 @@ export function createBackup(dataDirectory: string, outputDirectory: string): Ba
   // Exclusive creation, so that only one of two simultaneous backups gets the directory.
   writeFileSync(path.join(outputDirectory, DATABASE_FILE_NAME), '', { flag: 'wx', mode: 0o600 });
   try {
-    return writeBackupFiles(dataDirectory, outputDirectory);
+    return writeBackupFiles(dataDirectory, outputDirectory, editCopy);
   } catch (error) {
     for (const name of [DATABASE_FILE_NAME, PHOTOS_DIRECTORY_NAME]) {
       rmSync(path.join(outputDirectory, name), { force: true, recursive: true });

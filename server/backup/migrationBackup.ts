@@ -7,6 +7,7 @@ import { getSchemaVersion, listPendingMigrations } from '@server/db/migrate';
 import { runWithConnection } from './connection';
 import { createBackup } from './createBackup';
 import { DATABASE_FILE_NAME, flushPath } from './dataFiles';
+import { deleteExpiringPositions, MIGRATION_BACKUPS_DIRECTORY_NAME } from './expiry';
 
 /**
  * If the database needs migrations, backs it up to `backups/schema-<version>`. There is one backup
@@ -23,10 +24,16 @@ export function backUpBeforeMigration(dataDirectory: string): void {
     if (version === 0 || listPendingMigrations(connection, MIGRATIONS_DIRECTORY).length === 0) {
       return;
     }
-    const outputDirectory = path.join(dataDirectory, 'backups', `schema-${version}`);
+    const outputDirectory = path.join(
+      dataDirectory,
+      MIGRATION_BACKUPS_DIRECTORY_NAME,
+      `schema-${version}`,
+    );
     const stagingDirectory = `${outputDirectory}.partial`;
     rmSync(stagingDirectory, { force: true, recursive: true });
-    createBackup(dataDirectory, stagingDirectory);
+    createBackup(dataDirectory, stagingDirectory, (copy) => {
+      deleteExpiringPositions(copy, Date.now());
+    });
     rmSync(outputDirectory, { force: true, recursive: true });
     renameSync(stagingDirectory, outputDirectory);
     flushPath(path.dirname(outputDirectory));
