@@ -25,6 +25,9 @@ export function requestBackup(
     if (task.assignee_id !== context.caller.id) {
       throw new ApiError('forbidden', `Only the assignee of task ${task.id} can request backup`);
     }
+    if (task.sos_id !== null) {
+      throw new ApiError('forbidden', `SOS task ${task.id} has no target for backup`, 'task_id');
+    }
     const errorCode = findBackupRequestError(task);
     if (errorCode !== null) {
       const message = `Task ${task.id} is ${task.status}, expected accepted, en_route or on_scene`;

@@ -23,7 +23,8 @@ function findTarget(
   if (operation_id) {
     return getTarget(getRow(context, 'operations', operation_id, 'operation_id'));
   }
-  return task_id ? getTarget(getVisibleRow(context, 'tasks', task_id, 'task_id')) : null;
+  const task = task_id ? getVisibleRow(context, 'tasks', task_id, 'task_id') : null;
+  return task && !task.sos_id ? getTarget(task) : null;
 }
 
 export function createReport(

@@ -96,6 +96,9 @@ export function updateTask(context: MemberWriteContext, id: string, patch: TaskP
   if (isFinalStatus(task.status)) {
     throw createFinishedError(task);
   }
+  if (task.sos_id !== null) {
+    throw new ApiError('forbidden', `SOS task ${id} has no details to change`);
+  }
   return updateRow(context, 'tasks', id, patch);
 }
 
