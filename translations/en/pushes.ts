@@ -26,6 +26,10 @@ export const pushes = {
       title: 'Target moved',
     },
     task_cancelled: { body: '“{{title}}” was cancelled. Stand down.', title: 'Task cancelled' },
+    task_completed: {
+      body: 'A dispatcher recorded “{{title}}” as completed. Your position is no longer shared for it.',
+      title: 'Task completed by radio',
+    },
   },
   testPage: { body: 'This is only a test. It reached this device.', title: 'Test page' },
 };

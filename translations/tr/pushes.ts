@@ -37,6 +37,10 @@ export const pushes: typeof english = {
       body: '“{{title}}” iptal edildi. Göreve devam etmeyin.',
       title: 'Görev iptal edildi',
     },
+    task_completed: {
+      body: 'Sevk görevlisi “{{title}}” görevini tamamlandı olarak kaydetti. Konumunuz bu görev için artık paylaşılmıyor.',
+      title: 'Görev telsiz bildirimiyle tamamlandı',
+    },
   },
   testPage: { body: 'Bu yalnızca bir denemedir. Çağrı bu cihaza ulaştı.', title: 'Deneme çağrısı' },
 };

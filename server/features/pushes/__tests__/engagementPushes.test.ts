@@ -60,6 +60,15 @@ describe('stand-downs', () => {
     ]);
   });
 
+  test.each([
+    ['admin', [{ category: 'stand_down', title: 'Task completed by radio' }]],
+    ['member', []],
+  ])('after a completion by the %s are %j', async (author, expectedPushes) => {
+    const { task } = await createAcceptedTask(fixture.admin, fixture.member);
+    await fixture[author].post(`/tasks/${task.id}/status`, { status: 'completed' });
+    expect(await receivePushes()).toMatchObject(expectedPushes);
+  });
+
   test("skip the member's own action", async () => {
     const { task } = await createAcceptedTask(fixture.admin, fixture.admin);
     await cancelTask(task);

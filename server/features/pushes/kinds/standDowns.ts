@@ -5,6 +5,7 @@ import { DAY_MS } from '@domain/time';
 import { rooms } from '@server/core/audience';
 import { defineChangeHandler } from '@server/core/changeHandlers';
 import type { WriteContext } from '@server/core/context';
+import { getRow } from '@server/core/rowReads';
 
 import { listOpenEngagements } from '../../engagements/endings';
 import { sendPush, withdrawPush } from '../sendPush';
@@ -12,7 +13,7 @@ import { getSubject } from './engagementSubject';
 
 const STAND_DOWN_LIFETIME_MS = 7 * DAY_MS;
 
-type StandDownReason = 'operation_closed' | 'target_moved' | 'task_cancelled';
+type StandDownReason = 'operation_closed' | 'target_moved' | 'task_cancelled' | 'task_completed';
 
 function getStandDownTopic(engagement: Engagement, reason: StandDownReason): string {
   return `${reason}:${engagement.member_id}:${getSubjectId(engagement)}`;
@@ -47,6 +48,10 @@ function hasTargetMoved(previous: IncidentDetails | null, row: IncidentDetails):
   );
 }
 
+function isCompletedByRadio(context: WriteContext, { task_id }: Engagement): boolean {
+  return task_id !== null && getRow(context, 'tasks', task_id).completed_recorded_by !== null;
+}
+
 export const pushEngagementEnd = defineChangeHandler(
   'engagements',
   (context, { previous, row }) => {
@@ -59,6 +64,8 @@ export const pushEngagementEnd = defineChangeHandler(
       return;
     }
     if (row.end_reason === 'task_cancelled') {
+      sendStandDown(context, row, row.end_reason);
+    } else if (row.end_reason === 'task_completed' && isCompletedByRadio(context, row)) {
       sendStandDown(context, row, row.end_reason);
     } else if (row.end_reason === 'operation_closed') {
       // One notice for the operation, however many tasks the member had in it.
