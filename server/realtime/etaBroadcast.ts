@@ -20,11 +20,12 @@ function isEtaOnlyChange({ name, previous, row }: RowChange): boolean {
 
 /**
  * A new ETA changes a task and a unit. With hundreds of units under way, sending both rows to every
- * viewer would saturate the server, so beyond a few per second they share one `eta` frame.
+ * viewer would saturate the server, so beyond a few per second an organization's ETAs share one
+ * `eta` frame.
  */
 export class EtaBroadcast {
   private readonly frames: FrameBuffer<EtaUpdate>;
-  private rowCount = 0;
+  private readonly rowCountByOrgId = new Map<string, number>();
   private second = 0;
 
   constructor(
@@ -38,7 +39,7 @@ export class EtaBroadcast {
 
   /** Returns false if `change` must be broadcast as a row. */
   tryDeferChange(change: RowChange): boolean {
-    if (!isEtaOnlyChange(change) || this.countRow() <= MAX_ETA_ROWS_PER_SECOND) {
+    if (!isEtaOnlyChange(change) || this.countRow(change.row.org_id) <= MAX_ETA_ROWS_PER_SECOND) {
       return false;
     }
     if (isChangeOf(change, 'tasks')) {
@@ -49,10 +50,14 @@ export class EtaBroadcast {
     return true;
   }
 
-  private countRow(): number {
+  private countRow(orgId: string): number {
     const second = Math.floor(this.clock.now() / SECOND_MS);
-    this.rowCount = second === this.second ? this.rowCount + 1 : 1;
-    this.second = second;
-    return this.rowCount;
+    if (second !== this.second) {
+      this.second = second;
+      this.rowCountByOrgId.clear();
+    }
+    const rowCount = (this.rowCountByOrgId.get(orgId) ?? 0) + 1;
+    this.rowCountByOrgId.set(orgId, rowCount);
+    return rowCount;
   }
 }
