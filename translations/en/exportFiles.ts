@@ -29,6 +29,8 @@ export const exportFiles = {
     noAnswer: 'No answer',
     operationOffer: 'Paged for the operation',
     fieldReports: 'Field reports',
+    missingGlyphs:
+      'A box stands for an emoji or letter that cannot be printed here. Kerteriz shows the full text.',
     missingPhoto: 'Photo {{number}} is missing on the server or cannot be read.',
     none: 'None recorded.',
     opened: 'Opened',

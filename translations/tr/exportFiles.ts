@@ -31,6 +31,8 @@ export const exportFiles: typeof english = {
     noAnswer: 'Yanıt yok',
     operationOffer: 'Operasyon çağrısı',
     fieldReports: 'Saha raporları',
+    missingGlyphs:
+      'Kutucuklar, burada basılamayan emoji veya harflerin yerini tutar. Metnin tamamı Kerteriz’de görülebilir.',
     missingPhoto: '{{number}}. fotoğraf sunucuda yok veya okunamıyor.',
     none: 'Kayıt yok.',
     opened: 'Açılış',

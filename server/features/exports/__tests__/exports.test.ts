@@ -199,6 +199,15 @@ describe('PDF', () => {
     expect(await downloadPdfText('en')).toContain('last line');
   });
 
+  test('explains the box that stands for an emoji', async () => {
+    expect(await downloadPdfText('en')).toContain('A box stands for');
+  });
+
+  test('has no such note if the font has every character', async () => {
+    getSuccessBody(await admin.patch(`/operations/${operation.id}`, { title: 'Depo yangını' }));
+    expect(await downloadPdfText('en')).not.toContain('A box stands for');
+  });
+
   test("embeds a report's photo", async () => {
     await createPhotoReport();
     const bytes = await downloadBytes({ format: 'pdf' });

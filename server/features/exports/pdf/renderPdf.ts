@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import type { Font } from 'fontkit';
 import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 
 import { createLocalization } from '../localization';
@@ -18,6 +20,7 @@ const FONT_FILES = {
   bold: require.resolve('pdfmake/fonts/Roboto/Roboto-Medium.ttf'),
   normal: require.resolve('pdfmake/fonts/Roboto/Roboto-Regular.ttf'),
 };
+const MISSING_GLYPH_ID = 0;
 const FOOTER_HEIGHT = 56;
 const SIGNATURE_LINE = '_'.repeat(36);
 
@@ -28,6 +31,15 @@ async function printDocument(definition: TDocumentDefinitions): Promise<Buffer> 
   pdfmake.setUrlAccessPolicy(() => false);
   pdfmake.setLocalAccessPolicy((filePath) => Object.values(FONT_FILES).includes(filePath));
   return pdfmake.createPdf(definition).getBuffer();
+}
+
+async function hasMissingGlyph(content: Content): Promise<boolean> {
+  const { create: createFont } = await import('fontkit');
+  const font = createFont(await readFile(FONT_FILES.normal)) as Font;
+  const text = JSON.stringify(content, (key, value: unknown) => (key === 'image' ? null : value));
+  return font
+    .glyphsForString([...new Set(text)].join(''))
+    .some(({ id }) => id === MISSING_GLYPH_ID);
 }
 
 function buildTitle({ operation, organizationName, t, timeZone }: PdfContext): Content {
@@ -76,16 +88,20 @@ function buildFooter({ operation, t }: PdfContext, number: number, total: number
 
 export async function renderPdf(data: ExportData): Promise<Buffer> {
   const context = { ...data, ...createLocalization(data) };
+  const title = buildTitle(context);
+  const sections = [
+    buildSummarySection(context),
+    buildPeopleSection(context),
+    buildTasksSection(context),
+    buildTimelineSection(context),
+    await buildFieldReportsSection(context),
+    buildSignature(context),
+  ];
+  const glyphNote = (await hasMissingGlyph([title, sections]))
+    ? buildText(context.t('exportFiles.pdf.missingGlyphs'), { style: 'caption' })
+    : [];
   return printDocument({
-    content: [
-      buildTitle(context),
-      buildSummarySection(context),
-      buildPeopleSection(context),
-      buildTasksSection(context),
-      buildTimelineSection(context),
-      await buildFieldReportsSection(context),
-      buildSignature(context),
-    ],
+    content: [title, glyphNote, ...sections],
     defaultStyle: { color: PRINT_COLORS.text, fontSize: 9, lineHeight: 1.15 },
     footer: (pageNumber, pageCount) => buildFooter(context, pageNumber, pageCount),
     info: { author: data.organizationName, creator: 'Kerteriz', title: data.operation.title },
