@@ -60,7 +60,13 @@ export function createSocketServer(httpServer: HttpServer, services: Services): 
     await services.limits.memberRequests.consumePoint(caller.id);
     checkSocketCount(io, caller.session_id);
     renewSession(services, caller);
-    socket.data = { isReceivingFixes: true, memberId: caller.id, tokenHash };
+    socket.data = {
+      isReceivingFixes: true,
+      memberId: caller.id,
+      orgId: caller.org_id,
+      sessionId: caller.session_id,
+      tokenHash,
+    };
   };
 
   io.use((socket, next) => {

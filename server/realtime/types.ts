@@ -5,6 +5,8 @@ import type { ClientToServerEvents, ServerToClientEvents } from '@domain/events'
 interface SocketData {
   isReceivingFixes: boolean;
   memberId: string;
+  orgId: string;
+  sessionId: string;
   tokenHash: string;
 }
 

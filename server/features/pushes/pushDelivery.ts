@@ -1,7 +1,6 @@
 import type { Push } from '@domain/pushes';
 import type { Services } from '@server/core/context';
 import { readAsSystem, writeAsSystem } from '@server/core/transactions';
-import { findCallerByTokenHash, type Caller } from '@server/db/unscoped';
 import type { MemberSocket } from '@server/realtime/types';
 
 import { listSessionPushes, recordAck, type SessionPush } from './sessionPushes';
@@ -45,28 +44,28 @@ export class PushDelivery {
   }
 
   private deliverDuePushes(socket: MemberSocket): void {
-    const caller =
-      socket.connected && findCallerByTokenHash(this.services.db, socket.data.tokenHash);
-    if (!caller) {
+    if (!socket.connected) {
       return;
     }
+    const { orgId, sessionId } = socket.data;
     const lastSeq = this.lastSeqBySocket.get(socket) ?? 0;
     // As the system, because a member who is not active also receives their own pushes.
-    const sessionPushes = readAsSystem(this.services, caller.org_id, (context) =>
-      listSessionPushes(context, caller.session_id, socket.rooms, lastSeq),
+    const sessionPushes = readAsSystem(this.services, orgId, (context) =>
+      listSessionPushes(context, sessionId, socket.rooms, lastSeq),
     );
     for (const sessionPush of sessionPushes) {
       this.lastSeqBySocket.set(socket, sessionPush.seq);
       if (sessionPush.is_due === 1) {
-        this.emitPush(socket, caller, sessionPush);
+        this.emitPush(socket, sessionPush);
       }
     }
   }
 
-  private emitPush(socket: MemberSocket, caller: Caller, sessionPush: SessionPush): void {
+  private emitPush(socket: MemberSocket, sessionPush: SessionPush): void {
+    const { orgId, sessionId } = socket.data;
     const handleAck = (): void => {
-      writeAsSystem(this.services, caller.org_id, (context) => {
-        recordAck(context, caller.session_id, sessionPush);
+      writeAsSystem(this.services, orgId, (context) => {
+        recordAck(context, sessionId, sessionPush);
       }).catch((error: unknown) => {
         this.services.logger.error({ err: error }, 'Storing a push ack failed');
       });

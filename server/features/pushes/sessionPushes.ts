@@ -11,7 +11,10 @@ export interface SessionPush {
   topic: string;
 }
 
-/** Oldest first. Of what was sent before the session began, only unanswered offers are due. */
+/**
+ * Oldest first, and empty if the session has ended. Of what was sent before the session began,
+ * only unanswered offers are due.
+ */
 export function listSessionPushes(
   { db, now }: ReadContext,
   sessionId: string,
