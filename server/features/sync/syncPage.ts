@@ -59,8 +59,9 @@ function listChannelRows(
     selectAudienceRows(
       context,
       name,
-      { condition: 'channel_id = ?', parameters: [channel.id, getRowCountPerChannel(channel)] },
-      `ORDER BY ${sortColumn} DESC LIMIT ?`,
+      { condition: 'channel_id = ?', parameters: [channel.id] },
+      // A literal, because SQLite recompiles a statement each time that its LIMIT is bound.
+      `ORDER BY ${sortColumn} DESC LIMIT ${getRowCountPerChannel(channel)}`,
     ),
   );
 }
@@ -84,8 +85,8 @@ function listSnapshotRows(context: MemberReadContext, name: CollectionName): Syn
     ...selectAudienceRows(
       context,
       name,
-      { condition: 'TRUE', parameters: [recentCount] },
-      'ORDER BY seq DESC LIMIT ?',
+      { condition: 'TRUE' },
+      `ORDER BY seq DESC LIMIT ${recentCount}`,
     ),
   ];
   return presentRows(context, name, deduplicateRows(rows));
