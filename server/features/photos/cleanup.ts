@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
-import { readdir, rm, stat } from 'node:fs/promises';
+import { opendir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { DAY_MS, toTimestamp } from '@domain/time';
 import { deleteInBatches } from '@server/core/batches';
-import type { Services } from '@server/core/context';
+import type { ReadContext, Services } from '@server/core/context';
 import type { Job } from '@server/core/jobs';
 import { readAsSystem } from '@server/core/transactions';
 import { getPhotoDirectory } from '@server/dataDirectory';
@@ -14,16 +14,21 @@ const UNATTACHED_PHOTO_LIFETIME_MS = 90 * DAY_MS;
 /** A file is written before its row, so a recent file without one may be an upload in progress. */
 const ORPHAN_FILE_LIFETIME_MS = DAY_MS;
 
+function isFileReferenced({ db }: ReadContext, fileName: string): boolean {
+  return db.queryValue('SELECT 1 FROM photos WHERE file_name = ?', fileName) !== undefined;
+}
+
 async function deleteOrphanFiles(services: Services, orgId: string): Promise<void> {
   const directory = getPhotoDirectory(services.config, orgId);
-  const fileNames = existsSync(directory) ? await readdir(directory) : [];
-  const referencedNames = new Set(
-    readAsSystem(services, orgId, ({ db }) =>
-      db.queryColumn<string>('SELECT file_name FROM photos'),
-    ),
-  );
-  for (const fileName of fileNames.filter((name) => !referencedNames.has(name))) {
-    const filePath = path.join(directory, fileName);
+  if (!existsSync(directory)) {
+    return;
+  }
+  // opendir reads a few entries per turn of the event loop, so requests are served in between.
+  for await (const { name } of await opendir(directory)) {
+    if (readAsSystem(services, orgId, (context) => isFileReferenced(context, name))) {
+      continue;
+    }
+    const filePath = path.join(directory, name);
     const { mtimeMs } = await stat(filePath);
     if (services.clock.now() - mtimeMs > ORPHAN_FILE_LIFETIME_MS) {
       await rm(filePath);
