@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomUUID, scryptSync } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -14,14 +14,20 @@ import { writeAsSystem } from '@server/core/transactions';
 import { Database } from '@server/db/database';
 import { FEATURES } from '@server/features';
 import { insertAccount } from '@server/features/auth/accounts';
-import { hashPassword } from '@server/features/auth/passwords';
 import { createOrganization } from '@server/features/organizations/createOrganization';
 
 import { createApiClient } from './apiClient';
 
-/** Random per run. Hashed once, as scrypt would otherwise dominate the test time. */
+/** A stored hash states its cost. At the default one, scrypt would dominate the test time. */
+function createLowCostHash(password) {
+  const cost = 16;
+  const salt = randomUUID();
+  const key = scryptSync(password, salt, 32, { cost });
+  return ['scrypt', cost, salt, key.toString('base64url')].join('$');
+}
+
 export const PASSWORD = randomUUID();
-const passwordHashPromise = hashPassword(PASSWORD);
+const PASSWORD_HASH = createLowCostHash(PASSWORD);
 
 /** Runs with real time, plus an offset that a test can advance. */
 function createAdjustableClock() {
@@ -69,7 +75,7 @@ export async function startTestServer({
       email: `${randomUUID()}@example.org`,
       full_name: 'Elif Kaya',
       locale: 'en',
-      passwordHash: await passwordHashPromise,
+      passwordHash: PASSWORD_HASH,
       role: 'field',
       status: 'active',
       ...fields,
@@ -113,7 +119,7 @@ export async function startTestServer({
       const { admin, organization } = await createOrganization(running.services, name, {
         email: `${randomUUID()}@example.org`,
         full_name: 'Deniz Aksoy',
-        passwordHash: await passwordHashPromise,
+        passwordHash: PASSWORD_HASH,
       });
       return {
         ...organization,

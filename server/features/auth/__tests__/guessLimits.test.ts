@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { PASSWORD, startTestServer } from '@test/support/testServer';
 
+import { hashPassword } from '../passwords';
+
 const ATTACKER_ADDRESS = '203.0.113.7';
 const STATION_ADDRESS = '198.51.100.1';
 const MAX_FAILURES = 10;
@@ -40,10 +42,25 @@ async function countStatuses(requestCount, sendRequest) {
   return counts;
 }
 
-test('concurrent password guesses do not exceed the limit', async () => {
-  expect(await countStatuses(40, () => signInFrom(ATTACKER_ADDRESS, 'wrong'))).toEqual({
-    401: MAX_FAILURES,
-    429: 30,
+describe('with a full-cost hash, during which requests overlap', () => {
+  beforeEach(async () => {
+    dispatcher = await organization.addMember({
+      passwordHash: await hashPassword(PASSWORD),
+      role: 'dispatcher',
+    });
+  });
+
+  test('concurrent password guesses do not exceed the limit', async () => {
+    expect(await countStatuses(40, () => signInFrom(ATTACKER_ADDRESS, 'wrong'))).toEqual({
+      401: MAX_FAILURES,
+      429: 30,
+    });
+  });
+
+  test('correct passwords are not counted', async () => {
+    expect(await countStatuses(12, () => signInFrom(STATION_ADDRESS, PASSWORD))).toEqual({
+      200: 12,
+    });
   });
 });
 
@@ -52,10 +69,6 @@ test('the addresses of one IPv6 /64 share a limit', async () => {
     401: MAX_FAILURES,
     429: 1,
   });
-});
-
-test('correct passwords are not counted', async () => {
-  expect(await countStatuses(12, () => signInFrom(STATION_ADDRESS, PASSWORD))).toEqual({ 200: 12 });
 });
 
 describe('after an attacker has reached the limit', () => {
