@@ -1,7 +1,7 @@
-const moduleNameMapper = {
-  '^@/(.*)$': '<rootDir>/src/$1',
-  '^@(dev|domain|server|test|translations)/(.*)$': '<rootDir>/$1/$2',
-};
+const { availableParallelism } = require('node:os');
+
+/** A worker needs up to 1 GB, and a container can report more cores than it may use. */
+const MAX_WORKER_COUNT = 4;
 
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
@@ -20,35 +20,32 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+/** Tests that render components or call a phone adapter. */
+const REACT_NATIVE_TESTS = ['\\.test\\.tsx$', '/src/platform/phone/.*\\.test\\.ts$'];
+
+const createLibraryTransform = (parser) => [
+  '@swc/jest',
+  { inputSourceMap: false, jsc: { parser, transform: { react: { runtime: 'automatic' } } } },
+];
+
 module.exports = {
+  // The default leaves one core to the main process, which is idle.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   projects: [
-    // Everything that runs without React Native, including the app's runtime and store.
     {
       displayName: 'node',
-      setupFilesAfterEnv: ['<rootDir>/test/support/retryInCi.ts'],
-      moduleNameMapper,
-      testEnvironment: 'node',
-      testMatch: [
-        '<rootDir>/{bench,dev,domain,server,test,translations}/**/*.test.ts',
-        '<rootDir>/src/{data,runtime,sockets,store}/**/*.test.ts',
-      ],
-      transform: {
-        '\\.(js|tsx?)$': [
-          'babel-jest',
-          {
-            configFile: false,
-            presets: [
-              ['@babel/preset-env', { targets: { node: 'current' } }],
-              '@babel/preset-typescript',
-            ],
-          },
-        ],
+      moduleNameMapper: {
+        '^@/(.*)$': '<rootDir>/src/$1',
+        '^@(dev|domain|server|test|translations)/(.*)$': '<rootDir>/$1/$2',
       },
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{bench,dev,domain,server,src,test,translations}/**/*.test.ts'],
+      testPathIgnorePatterns: REACT_NATIVE_TESTS,
+      transform: { '\\.(js|ts)$': '@swc/jest' },
       transformIgnorePatterns: ['node_modules/(?!geodesy/)'],
     },
     {
       displayName: 'react-native',
-      setupFilesAfterEnv: ['<rootDir>/test/support/retryInCi.ts'],
       preset: '@react-native/jest-preset',
       resolver: '<rootDir>/jest.resolver.js',
       setupFiles: [
@@ -56,9 +53,20 @@ module.exports = {
         '@shopify/flash-list/jestSetup.js',
         '<rootDir>/test/support/native/setup.ts',
       ],
-      testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', '<rootDir>/test/**/*.test.tsx'],
-      testPathIgnorePatterns: ['<rootDir>/src/(data|runtime|sockets|store)/'],
-      transform: { '\\.mjs$': 'babel-jest' },
+      testRegex: REACT_NATIVE_TESTS,
+      // The app's own source goes through the preset's Babel, as in the phone's bundle. Babel would
+      // take about a minute for the libraries.
+      transform: {
+        // It declares a variable named `module`, which only Babel turns into valid CommonJS.
+        'node_modules/react-native-get-random-values/': 'babel-jest',
+        'node_modules/.*\\.m?js$': createLibraryTransform({
+          components: true,
+          enums: true,
+          jsx: true,
+          syntax: 'flow',
+        }),
+        'node_modules/.*\\.tsx?$': createLibraryTransform({ syntax: 'typescript' }),
+      },
       transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
     },
   ],

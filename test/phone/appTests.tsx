@@ -33,9 +33,12 @@ let server;
 configure({ asyncUtilTimeout: 15_000 });
 
 function renderRegisteredApp() {
-  const registerSpy = jest.spyOn(AppRegistry, 'registerComponent');
+  const registerComponent = jest.fn(AppRegistry.registerComponent);
+  jest
+    .spyOn(jest.requireActual('react-native'), 'AppRegistry', 'get')
+    .mockReturnValue({ ...AppRegistry, registerComponent });
   jest.requireActual('../../index');
-  const [, getComponent] = registerSpy.mock.lastCall;
+  const [, getComponent] = registerComponent.mock.lastCall;
   const RegisteredApp = getComponent();
   render(<RegisteredApp />);
 }
