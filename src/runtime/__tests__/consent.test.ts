@@ -154,6 +154,17 @@ test('of fixes queued across an ending, only the earlier ones leave the device',
   expect(listUploadedFixes(device)).toMatchObject([{ lat: 57.1 }]);
 });
 
+test('a fix queued after its operation closed is kept while another task is accepted', async () => {
+  const { operation } = await createAcceptedOperation(fixture.admin, [fixture.member]);
+  const { device, engagement } = await fixture.startEngagedDevice();
+  await device.goOffline();
+  await fixture.admin.post(`/operations/${operation.id}/close`);
+  await device.emitReadingAfter(MINUTE_MS);
+  await device.goOnline();
+  await device.waitForEmptyOutbox();
+  expect(await fixture.listStoredFixes()).toMatchObject([{ engagement_id: engagement.id }]);
+});
+
 test('queued fixes wait while sharing is off', async () => {
   const { device } = await fixture.startEngagedDevice();
   await device.goOffline();

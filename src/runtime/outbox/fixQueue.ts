@@ -9,7 +9,7 @@ import { selectCurrentMember } from '@/store/selectors/rows';
 import { outboxActions } from '@/store/slices/outbox';
 
 import type { SessionContext } from '../sessionContext';
-import { selectIsFixConsented } from './fixConsent';
+import { selectConsentedFix } from './fixConsent';
 import { findStepEndMs, type ForwardStep } from './forwardStep';
 import { RecordStorage } from './recordStorage';
 import type { Upload, UploadAttempt } from './upload';
@@ -135,9 +135,7 @@ export class FixQueue {
       this.inFlight.add(record);
     }
     try {
-      const fixes = records
-        .map(({ fix }) => fix)
-        .filter((fix) => selectIsFixConsented(store.getState(), fix));
+      const fixes = records.flatMap(({ fix }) => selectConsentedFix(store.getState(), fix) ?? []);
       if (fixes.length > 0) {
         await postFixes(attempt.api, fixes);
       }
