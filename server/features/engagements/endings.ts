@@ -6,7 +6,7 @@ import {
   type EngagementEnd,
 } from '@domain/engagements';
 import type { Timestamp } from '@domain/fields';
-import { createStatusPatch } from '@domain/tasks';
+import { createStatusPatch, getRadioRecorderId } from '@domain/tasks';
 import { clampTimestamp } from '@domain/time';
 import { ApiError } from '@server/core/apiError';
 import { defineChangeHandler } from '@server/core/changeHandlers';
@@ -42,12 +42,16 @@ export function endEngagements(
 ): void {
   for (const engagement of engagements) {
     const task = engagement.task_id === null ? null : getRow(context, 'tasks', engagement.task_id);
-    const lastChangeAt = task?.updated_at ?? engagement.accepted_at ?? engagement.offered_at;
+    const startedAt = engagement.accepted_at ?? engagement.offered_at;
+    // A status that a dispatcher recorded is no sign of the member's consent.
+    const lastChangeAt =
+      task && !getRadioRecorderId(task, task.status) ? task.updated_at : startedAt;
     const withdrawnAt = resolveWithdrawalTime(context, requestedAt, engagement.id);
     const endedAt = clampTimestamp(withdrawnAt, lastChangeAt, context.now);
     if (task !== null) {
       const status = reason === 'task_completed' ? 'completed' : 'cancelled';
-      updateRow(context, 'tasks', task.id, createStatusPatch(status, endedAt));
+      const finishedAt = clampTimestamp(endedAt, task.updated_at, context.now);
+      updateRow(context, 'tasks', task.id, createStatusPatch(status, finishedAt));
     }
     updateRow(context, 'engagements', engagement.id, createEndPatch(reason, endedAt));
   }

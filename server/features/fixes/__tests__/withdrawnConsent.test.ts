@@ -77,3 +77,8 @@ test("a dispatcher's backdated cancellation deletes no fix", async () => {
   getSuccessBody(await postStatus(admin, 'cancelled'));
   expect(await member.listItems('/fixes')).toHaveLength(2);
 });
+
+test('a status recorded by radio does not postpone a backdated Leave', async () => {
+  getSuccessBody(await admin.post(`/tasks/${task.id}/status`, { status: 'on_scene' }));
+  expect(getSuccessBody(await postLeave(member)).ended_at).toBe(tappedAt);
+});
