@@ -10,7 +10,10 @@ interface MapLink {
   getParameter: (name: string) => string;
 }
 
-/** Lists the parts of a link that may hold "latitude,longitude": pins first, the viewport last. */
+/**
+ * Lists the parts of a link that may hold "latitude,longitude", pins first. A link with a route or
+ * with search text never yields its viewport, which can be far from the location that it names.
+ */
 type ListPointTexts = (link: MapLink) => string[];
 
 const LINK_PATTERN = /\b(?:geo: ?|https?:\/\/|(?:[a-z]{1,20}\.){1,3}[a-z]{2,6}\/)(?:, |\S)+/i;
@@ -34,7 +37,7 @@ function stripLabel(text: string): string {
 
 const listGeoUriPoints: ListPointTexts = ({ address, getParameter }) => {
   const pair = findLastPair(address, /^geo: ?([^,]+),([^,;]+)/gi);
-  // "geo:0,0?q=…" is the convention for a URI whose place is in its query.
+  // "geo:0,0?q=…" is the convention for a URI whose location is in its query.
   return [stripLabel(getParameter('q')), /[1-9]/.test(pair) ? pair : ''];
 };
 
@@ -44,32 +47,41 @@ const listGooglePoints: ListPointTexts = ({ address, getParameter }) => {
       getParameter('destination'),
       getParameter('daddr'),
       findLastPair(address, /\/([^/@]+)\/?(?:@.*)?$/g),
-      reversePair(findLastPair(address, /!2m2!1d([\d.-]+)!2d([\d.-]+)/g)),
+      // "!1m" starts each stop, so a pair before one is not the destination's.
+      reversePair(findLastPair(address, /!2m2!1d([\d.-]+)!2d([\d.-]+)(?=!|$)(?!.*!1m)/g)),
     ];
   }
-  return [
-    findLastPair(address, /!3d([\d.-]+)!4d([\d.-]+)/g),
-    findLastPair(address, /\/(?:place|search)\/([^/]+)/g),
-    stripLabel(getParameter('q')),
-    ...['query', 'viewpoint', 'll', 'center'].map(getParameter),
-    findLastPair(address, /@([\d.-]+),([\d.-]+)/g),
-  ];
+  const searchText =
+    findLastPair(address, /\/(?:place|search)\/([^/@]+)/g) ||
+    stripLabel(getParameter('q')) ||
+    getParameter('query');
+  const viewport =
+    ['viewpoint', 'll', 'center'].map(getParameter).find(Boolean) ??
+    findLastPair(address, /@([\d.-]+),([\d.-]+)/g);
+  return [findLastPair(address, /!3d([\d.-]+)!4d([\d.-]+)/g), searchText || viewport];
 };
 
 const listApplePoints: ListPointTexts = ({ getParameter }) => {
   const destination = getParameter('destination') || getParameter('daddr');
-  return destination ? [destination] : ['coordinate', 'q', 'll', 'center'].map(getParameter);
+  if (destination !== '') {
+    return [destination];
+  }
+  // With `ll`, `q` is only the pin's label.
+  const searchText = getParameter('q') || getParameter('query');
+  return [getParameter('coordinate'), getParameter('ll'), searchText || getParameter('center')];
 };
 
 const listOpenStreetMapPoints: ListPointTexts = ({ fragment, getParameter }) => {
+  if (getParameter('to') !== '') {
+    return [getParameter('to')];
+  }
   if (getParameter('route') !== '') {
     return getParameter('route').split(';').slice(-1);
   }
   return [
     `${getParameter('mlat')},${getParameter('mlon')}`,
     `${getParameter('lat')},${getParameter('lon')}`,
-    getParameter('query'),
-    findLastPair(fragment, /map=[\d.]+\/([\d.-]+)\/([\d.-]+)/g),
+    getParameter('query') || findLastPair(fragment, /map=[\d.]+\/([\d.-]+)\/([\d.-]+)/g),
   ];
 };
 
@@ -82,8 +94,7 @@ const listYandexPoints: ListPointTexts = ({ getParameter }) => {
     reversePair(getParameter('whatshere[point]')),
     reversePair(getParameter('poi[point]')),
     ...getParameter('pt').split('~').map(reversePair),
-    getParameter('text'),
-    reversePair(getParameter('ll')),
+    getParameter('text') || reversePair(getParameter('ll')),
   ];
 };
 

@@ -49,13 +49,22 @@ test.each([
   "https://www.google.com.tr/maps/place/41%C2%B000'29.5%22N+28%C2%B058'42.2%22E/@41.1,28.8,12z",
   'https://www.google.com/maps/search/?api=1&query=41.0082%2C28.9784',
   'https://www.google.com/maps/dir/40.9,29.1/41.0082,28.9784/@41.1,28.8,12z/data=!3m1!4b1',
+  'https://www.google.com/maps/dir/?api=1&origin=40.9,29.1&destination=41.0082%2C28.9784',
+  'https://www.google.com/maps/dir//Ayasofya/@41.1,28.8,12z/data=!4m8!4m7!1m0!1m5!1m1!1s0x1:0x2!2m2!1d28.9784!2d41.0082',
+  'https://www.google.com/maps/@?api=1&map_action=map&center=41.0082%2C28.9784&zoom=12',
   'Konum: https://maps.google.com/?q=41.0082,28.9784',
   'maps.google.com/maps?q=loc:41.0082, 28.9784',
   'https://maps.apple.com/?ll=41.0082,28.9784&q=Dropped%20Pin',
   'https://maps.apple.com/place?coordinate=41.0082,28.9784&name=Gate',
+  'https://maps.apple.com/?ll=41.0082,28.9784&q=12%2034',
+  'https://maps.apple.com/search?query=41.0082,28.9784&center=41.1,28.8',
+  'https://maps.apple.com/directions?source=40.9,29.1&destination=41.0082,28.9784',
+  'https://www.openstreetmap.org/directions?from=40.9,29.1&to=41.0082%2C28.9784#map=12/41.1/28.8',
+  'https://www.openstreetmap.org/directions?route=40.9%2C29.1%3B41.0082%2C28.9784',
   'https://www.openstreetmap.org/#map=17/41.0082/28.9784',
   'https://www.openstreetmap.org/?mlat=41.0082&mlon=28.9784#map=12/41.1/28.8',
   'https://yandex.com.tr/harita/11508/istanbul/?ll=28.9784%2C41.0082&z=16',
+  'https://yandex.com/maps/?ll=28.8,41.1&rtext=40.9,29.1~41.0082,28.9784',
   'https://yandex.com/maps/?ll=28.8,41.1&pt=28.9784,41.0082,pm2rdm',
   'https://yandex.com.tr/harita/?ll=28.8%2C41.1&whatshere%5Bpoint%5D=28.9784%2C41.0082',
 ])('parses %j', (text) => {
@@ -102,10 +111,24 @@ test.each([
   ['https://yandex.com.tr/harita/-/CDabcXYZ', 'short_link'],
   ['geo:0,0?q=Taksim', 'link_without_point'],
   ['https://www.google.com/maps/dir/40.9,29.1/Taksim/@41.1,28.8,12z', 'link_without_point'],
+  [
+    'https://www.google.com/maps/dir/Moda/Taksim/@41.1,28.8,12z/data=!4m8!4m7!1m5!1m1!1s0x1:0x2!2m2!1d29.1!2d40.9!1m0',
+    'link_without_point',
+  ],
   ['https://www.google.com/maps/place/%C2', 'link_without_point'],
   ['https://example.org/?ll=41.1,28.9', 'link_without_point'],
 ])('refuses %j with %s', (text, expectedError) => {
   expect(parseCoordinates(text).error).toBe(expectedError);
+});
+
+test.each([
+  'https://www.google.com/maps/search/Taksim/@41.1,28.8,12z',
+  'https://maps.google.com/?q=Taksim&ll=41.1,28.8',
+  'https://maps.apple.com/search?query=Taksim&center=41.1,28.8',
+  'https://www.openstreetmap.org/search?query=Taksim#map=12/41.1/28.8',
+  'https://yandex.com.tr/harita/?ll=28.8,41.1&text=Taksim',
+])('does not use the viewport of the search link %j', (text) => {
+  expect(parseCoordinates(text).error).toBe('link_without_point');
 });
 
 const createDegreesArbitrary = (limit) =>
