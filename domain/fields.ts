@@ -108,6 +108,6 @@ export interface Page<Item> {
   next: z.output<typeof nextPageCursorSchema>;
 }
 
-export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+export function createPageSchema<Item>(itemSchema: z.core.$ZodType<Item>): z.ZodType<Page<Item>> {
   return z.object({ items: z.array(itemSchema), next: nextPageCursorSchema });
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { errorBodySchema } from '@domain/errors';
 import { idSchema } from '@domain/fields';
-import type { Replies } from '@server/http/replies';
+import type { Replies, ReplySchema } from '@server/http/replies';
 import type { Route } from '@server/http/route';
 
 import { convertComponentSchemas, convertSchema } from './jsonSchemas';
@@ -17,7 +17,7 @@ const ACCESS_DESCRIPTIONS: Record<Route['access'], string> = {
   signed_in: 'Requires a session; the member need not be active.',
 };
 
-function buildJsonContent(schema: z.ZodType): JsonObject {
+function buildJsonContent(schema: z.core.$ZodType): JsonObject {
   return { 'application/json': { schema: convertSchema(schema) } };
 }
 
@@ -40,10 +40,12 @@ function buildRequestBody({ body, bodyMediaType }: Route): JsonObject | undefine
   return bodyMediaType ? { content: { [bodyMediaType]: {} }, required: true } : undefined;
 }
 
-export function findJsonReplySchema(replies: Replies, status: 200 | 201): undefined | z.ZodType {
+export function findJsonReplySchema(replies: Replies, status: 200 | 201): ReplySchema | undefined {
   const returnedSchema = replies[status];
   const rawSchema = status === 200 ? replies.raw?.jsonSchema : undefined;
-  return returnedSchema && rawSchema ? returnedSchema.or(rawSchema) : (returnedSchema ?? rawSchema);
+  return returnedSchema && rawSchema
+    ? z.union([returnedSchema, rawSchema])
+    : (returnedSchema ?? rawSchema);
 }
 
 function buildResponses({ replies }: Route): JsonObject {

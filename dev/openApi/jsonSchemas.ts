@@ -27,7 +27,7 @@ function omitDocumentKeywords({ $defs, $id, $schema, ...keywords }: JsonSchema):
 }
 
 /** Each part of `schema` that has an `id` becomes a reference to its component. */
-export function convertSchema(schema: z.ZodType): JsonSchema {
+export function convertSchema(schema: z.core.$ZodType): JsonSchema {
   const json = JSON.stringify(omitDocumentKeywords(z.toJSONSchema(schema, CONVERSION_OPTIONS)));
   return JSON.parse(json.replaceAll('#/$defs/', COMPONENT_PREFIX)) as JsonSchema;
 }

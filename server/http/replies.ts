@@ -2,13 +2,16 @@ import type { z } from 'zod';
 
 import type { Created } from '@server/core/rowWrites';
 
+/** Zod's base type, because comparing each schema with `z.ZodType` slows the type check. */
+export type ReplySchema = z.core.$ZodType;
+
 /** A route's success replies. They type its handler and describe the API; no reply is parsed. */
 export interface Replies {
-  200?: z.ZodType;
+  200?: ReplySchema;
   /** The handler wraps this one in `Created`. */
-  201?: z.ZodType;
+  201?: ReplySchema;
   /** A 200 that the handler writes to the response itself: JSON, or a file of one of `mediaTypes`. */
-  raw?: { jsonSchema?: z.ZodType; mediaTypes?: string[] };
+  raw?: { jsonSchema?: ReplySchema; mediaTypes?: string[] };
 }
 
 type ReplyValue<Declared extends Replies> =
