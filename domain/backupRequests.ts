@@ -16,6 +16,7 @@ import { copiedFixEngagementSchema, fixInputSchema, type FixInput } from './fixe
 import { coordinatesSchema, getTarget } from './geo';
 import { MAX_TITLE_LENGTH } from './incidents';
 import { isFinalStatus, type Task, type TaskInput } from './tasks';
+import { truncateText } from './text';
 
 export const MIN_BACKUP_COUNT = 1;
 export const MAX_BACKUP_COUNT = 10;
@@ -143,7 +144,7 @@ export function buildBackupTaskDetails(
     priority,
     target_lat,
     target_lng,
-    title: Array.from(title).slice(0, MAX_TITLE_LENGTH).join(''),
+    title: truncateText(title, MAX_TITLE_LENGTH),
     type,
   };
 }

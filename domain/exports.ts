@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { LOCALES } from './members';
 import type { Operation } from './operations';
+import { truncateText } from './text';
 
 export const EXPORT_FORMATS = ['pdf', 'csv', 'geojson', 'gpx'] as const;
 /** At four bytes a character, the whole name stays below the 255 bytes that file systems allow. */
@@ -30,7 +31,6 @@ export function buildExportFileName(
   format: ExportFormat,
 ): string {
   const date = DateTime.fromISO(opened_at, { zone: timeZone }).toISODate();
-  const truncatedTitle = Array.from(title).slice(0, MAX_FILE_TITLE_LENGTH).join('');
-  const words = truncatedTitle.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const words = truncateText(title, MAX_FILE_TITLE_LENGTH).match(/[\p{L}\p{N}]+/gu) ?? [];
   return `${[date, ...words].join('-')}.${format}`;
 }

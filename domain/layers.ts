@@ -63,7 +63,6 @@ const SKIP_CAUSES = [
 const WARNING_CAUSES = ['far_from_home', 'looks_swapped', 'no_name_column'] as const;
 
 export type SkipCause = (typeof SKIP_CAUSES)[number];
-export type WarningCause = (typeof WARNING_CAUSES)[number];
 
 const importIssueSchema = z
   .object({

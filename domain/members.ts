@@ -11,7 +11,7 @@ import {
 } from './fields';
 
 export const ROLES = ['field', 'dispatcher', 'admin'] as const;
-export const MEMBER_STATUSES = ['pending', 'active', 'rejected', 'suspended'] as const;
+const MEMBER_STATUSES = ['pending', 'active', 'rejected', 'suspended'] as const;
 export const LOCALES = ['en', 'tr'] as const;
 export const MAX_REASON_LENGTH = 500;
 

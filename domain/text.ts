@@ -16,3 +16,8 @@ export function matchesSearch(text: string, query: string): boolean {
     .split(/\s+/)
     .every((word) => foldedText.includes(word));
 }
+
+/** `maxLength` counts code points, so that no surrogate pair is split. */
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('');
+}

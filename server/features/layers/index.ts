@@ -16,8 +16,8 @@ import { defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
 import { deleteContent, orphanContentJob, readContent, writeContent } from './content';
+import { runConversionJob } from './conversionJob';
 import { createLayer, findHome, requireFeatures } from './layers';
-import type { ConversionInput, ConversionOutput } from './parsing/convertLayerFile';
 import { sendGzippedJson } from './sendGzippedJson';
 
 export const layersCollection: Collection<'layers'> = {
@@ -46,20 +46,12 @@ export const layersFeature: Feature = {
       handle: async ({ id, query, request, response, runRead, runWrite, services }) => {
         const name = query.layer_name ?? query.name;
         const isPreview = query.preview === '1';
-        const bytes = await readBinaryBody(request, response, MAX_LAYER_FILE_BYTES);
-        // Cloning a large file would block the event loop. A small one shares Node's buffer pool.
-        const transferList = bytes.length > Buffer.poolSize ? [bytes.buffer as ArrayBuffer] : [];
-        const input: ConversionInput = {
-          bytes,
+        const { gzippedJson, report } = await runConversionJob(services, {
+          bytes: await readBinaryBody(request, response, MAX_LAYER_FILE_BYTES),
           fileName: query.name,
           home: runRead(findHome),
           previewFields: isPreview ? { id, name } : null,
-        };
-        const { gzippedJson, report } = await services.workers.runJob<ConversionOutput>(
-          'importLayer',
-          input,
-          transferList,
-        );
+        });
         if (isPreview) {
           return sendGzippedJson(request, response, services.logger, [gzippedJson]);
         }

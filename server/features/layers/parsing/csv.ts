@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { foldCase } from '@domain/text';
 import { ApiError } from '@server/core/apiError';
 
-import { parseDegrees } from './degrees';
+import { parseDegreesCell } from './degrees';
 import { checkItemCount, type SourceFile, type SourceItem } from './sourceItems';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -94,7 +94,7 @@ function parseRow(cells: string[], row: number, header: Header): SourceItem {
   }
   return {
     geometry: {
-      coordinates: [parseDegrees(lngText, 'lng'), parseDegrees(latText, 'lat')],
+      coordinates: [parseDegreesCell(lngText, 'lng'), parseDegreesCell(latText, 'lat')],
       type: 'Point',
     },
     label: header.nameIndex === undefined ? '' : (cells[header.nameIndex] ?? ''),

@@ -10,7 +10,7 @@ export function isDecimalNumber(text: string): boolean {
 }
 
 /** Reads a spreadsheet cell of decimal degrees, such as "-37,21" or "37.21° K". Returns NaN otherwise. */
-export function parseDegrees(cell: string, axis: 'lat' | 'lng'): number {
+export function parseDegreesCell(cell: string, axis: 'lat' | 'lng'): number {
   // A leading apostrophe is how a spreadsheet marks a number as text.
   const text = cell.replace(/^'/, '').replace(/^[–−]/, '-').replace(',', '.').toUpperCase();
   const hemisphereSign = SIGN_BY_HEMISPHERE[axis][text.slice(-1)];
