@@ -16,6 +16,14 @@ const LIFECYCLE_EVENTS = ['disconnect', 'disconnecting', 'error'];
 const EVENTS_WITHOUT_ACK = ['fix:pause'];
 const INACTIVE_ACTORS = ['pending', 'rejected', 'suspended'];
 
+// Reads share one fixture, and run first because its rows change when their ETA is refreshed.
+const ACCESS_CASES = ACCESS_TABLE.map(([request, policy, body]) => ({
+  body,
+  isRead: request.startsWith('GET'),
+  policy,
+  request,
+})).sort((a, b) => Number(b.isRead) - Number(a.isRead));
+
 let server, organizationTables, populatedFixture;
 beforeAll(async () => {
   server = await startAccessServer();
@@ -84,11 +92,11 @@ test('the snapshot that the table reads has a row of every collection', async ()
   ).toEqual([]);
 });
 
-test.each(ACCESS_TABLE.map(([request, policy, body]) => ({ body, policy, request })))(
+test.each(ACCESS_CASES)(
   '$request follows its policy and its declared replies',
-  async ({ body, policy, request }) => {
+  async ({ body, isRead, policy, request }) => {
     const statuses = {};
-    let fixture = request.startsWith('GET') ? populatedFixture : undefined;
+    let fixture = isRead ? populatedFixture : undefined;
     for (const actorName of Object.keys(policy)) {
       fixture ??= await createAccessFixture(server);
       const { actors, foreignOrganization, organization } = fixture;
