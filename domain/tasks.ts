@@ -134,6 +134,11 @@ export function getRadioRecorderId(task: Task, status: TaskStatus): null | strin
   return radioStatus ? task[`${radioStatus}_recorded_by`] : null;
 }
 
+/** A task for several people is stored as one row per assignee. Those rows share this key. */
+export function getTaskGroupKey({ operation_id, target_lat, target_lng, title }: Task): string {
+  return JSON.stringify([operation_id, target_lat, target_lng, title]);
+}
+
 export function canReassignTask(task: Pick<Task, 'sos_id' | 'status'>): boolean {
   return !task.sos_id && (task.status === 'declined' || !isFinalStatus(task.status));
 }

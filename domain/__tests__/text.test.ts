@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { foldCase, matchesSearch } from '../text';
+import { foldCase, matchesSearch, truncateLabel } from '../text';
 
 fc.configureGlobal({ numRuns: 500, seed: 1 });
 
@@ -29,4 +29,18 @@ test.each([
   ['isil kaya', false],
 ])('the query %j matches "Işıl Çelik": %s', (query, isMatch) => {
   expect(matchesSearch('Işıl Çelik', query)).toBe(isMatch);
+});
+
+test('a label at the limit is unchanged', () => {
+  expect(truncateLabel('ğ'.repeat(28))).toBe('ğ'.repeat(28));
+});
+
+test('a longer label ends in an ellipsis', () => {
+  expect(truncateLabel('Fire in the old paper mill behind the station')).toBe(
+    'Fire in the old paper mill…',
+  );
+});
+
+test('truncation never splits a surrogate pair', () => {
+  expect(truncateLabel('🔥'.repeat(29))).toBe(`${'🔥'.repeat(27)}…`);
 });

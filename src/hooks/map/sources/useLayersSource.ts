@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { truncateLabel } from '@domain/text';
 import type { ThemeColors } from '@/assets/theme/colors';
 import { useLayerContents } from '@/hooks/layers/useLayerContents';
 import { useRows } from '@/hooks/rows/useRows';
@@ -72,7 +73,10 @@ export function useLayersSource(): MapSource {
       const layerName = layers.find(({ id }) => id === layerId)?.name;
       return features.map(({ geometry, properties: { label }, type }) => ({
         geometry,
-        properties: { id: [label, layerName].filter(Boolean).join(' · '), label },
+        properties: {
+          id: [label, layerName].filter(Boolean).join(' · '),
+          label: truncateLabel(label),
+        },
         type,
       }));
     });

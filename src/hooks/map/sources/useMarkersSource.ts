@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { fromLatLngPair } from '@domain/geo';
 import { getMarkerIcon } from '@domain/mapFeatures';
+import { truncateLabel } from '@domain/text';
 import type { ThemeColors } from '@/assets/theme/colors';
 import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapLayer, MapSource } from '@/platform/map';
@@ -63,7 +64,7 @@ export function useMarkersSource(): MapSource {
           id,
           imageId: `marker:${getMarkerIcon(icon)}`,
           isUnsent,
-          label: isUnsent ? `${label}\n${t('common.unsent')}` : label,
+          label: [truncateLabel(label), isUnsent && t('common.unsent')].filter(Boolean).join('\n'),
         }),
       ),
     );

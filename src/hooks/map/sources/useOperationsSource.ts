@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { getTarget } from '@domain/geo';
+import { truncateLabel } from '@domain/text';
 import { useStoreSelector } from '@/hooks/runtime/useStoreSelector';
 import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapSource } from '@/platform/map';
@@ -16,7 +17,10 @@ export function useOperationsSource(): MapSource {
 
   return useMemo(() => {
     const features = operations.map((operation) =>
-      createPointFeature(getTarget(operation), { id: operation.id, label: operation.title }),
+      createPointFeature(getTarget(operation), {
+        id: operation.id,
+        label: truncateLabel(operation.title),
+      }),
     );
     return {
       data: { features, type: 'FeatureCollection' },

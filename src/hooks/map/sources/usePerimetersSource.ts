@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fromLatLngPair, type Coordinates } from '@domain/geo';
+import { truncateLabel } from '@domain/text';
 import type { ThemeColors } from '@/assets/theme/colors';
 import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapLayer, MapSource } from '@/platform/map';
@@ -53,10 +54,10 @@ function createLayers(colors: ThemeColors): MapLayer[] {
       filter: ['has', 'label'],
       id: 'perimeters-label',
       layout: {
-        'text-anchor': 'bottom',
         'text-field': ['get', 'label'],
-        'text-offset': [0, -0.3],
+        'text-radial-offset': 0.5,
         'text-size': 12,
+        'text-variable-anchor': ['bottom', 'bottom-right', 'bottom-left', 'top'],
       },
       paint: createLabelPaint(colors.danger, colors),
       type: 'symbol',
@@ -81,7 +82,7 @@ export function usePerimetersSource(): MapSource {
       // A Set, because an unnamed hazard zone has its type as its label.
       const labelLines = new Set([
         isHazard && t('mapTools.types.hazard_zone'),
-        label,
+        truncateLabel(label),
         isUnsent && t('common.unsent'),
       ]);
       return [

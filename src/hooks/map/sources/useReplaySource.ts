@@ -1,6 +1,7 @@
 import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 
+import { truncateLabel } from '@domain/text';
 import { isPositionStale } from '@domain/units';
 import type { ThemeColors } from '@/assets/theme/colors';
 import { listSegmentsUntil, type ReplayTrack } from '@/hooks/replay/replayTracks';
@@ -44,7 +45,7 @@ export function useReplaySource(tracks: readonly ReplayTrack[], timeMs: number):
       }
       const team = member.team_id ? teams[member.team_id] : undefined;
       const color = getUnitColor('live', team, colors);
-      const name = formatShortName(member.full_name);
+      const name = truncateLabel(formatShortName(member.full_name));
       const markerProperties = isPositionStale(lastPoint.timeMs, timeMs)
         ? { color: colors.stale, label: `${name} · ${formatClockTime(lastPoint.timeMs)}` }
         : { color, label: name };

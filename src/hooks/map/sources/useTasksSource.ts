@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
 import { getTarget } from '@domain/geo';
-import { isFinalStatus } from '@domain/tasks';
+import { getTaskGroupKey, isFinalStatus } from '@domain/tasks';
+import { truncateLabel } from '@domain/text';
 import type { ThemeColors } from '@/assets/theme/colors';
 import { useRows } from '@/hooks/rows/useRows';
 import { useAppearance } from '@/hooks/theme/useAppearance';
@@ -44,9 +45,17 @@ export function useTasksSource(): MapSource {
   const tasks = useRows('tasks');
 
   return useMemo(() => {
-    const features = tasks
-      .filter(({ sos_id, status }) => !sos_id && status !== 'on_scene' && !isFinalStatus(status))
-      .map((task) => createPointFeature(getTarget(task), { id: task.id, label: task.title }));
+    const pendingTasks = tasks.filter(
+      ({ sos_id, status }) => !sos_id && status !== 'on_scene' && !isFinalStatus(status),
+    );
+    const labelledIdByGroupKey = new Map(
+      pendingTasks.map((task) => [getTaskGroupKey(task), task.id]),
+    );
+    const features = pendingTasks.map((task) => {
+      const isLabelled = labelledIdByGroupKey.get(getTaskGroupKey(task)) === task.id;
+      const label = isLabelled ? truncateLabel(task.title) : '';
+      return createPointFeature(getTarget(task), { id: task.id, label });
+    });
     return {
       data: { features, type: 'FeatureCollection' },
       id: TASKS_SOURCE_ID,

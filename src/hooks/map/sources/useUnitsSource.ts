@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { truncateLabel } from '@domain/text';
 import { SECOND_MS } from '@domain/time';
 import { getPositionState, getUnitPosition } from '@domain/unitPositions';
 import type { Unit } from '@domain/units';
@@ -84,7 +85,7 @@ export function useUnitsSource(units: readonly Unit[]): MapSource {
       return createPointFeature(position, {
         color: getUnitColor(staleIds.has(unit.id) ? 'stale' : 'live', team, colors),
         id: unit.id,
-        label: formatShortName(member?.full_name ?? ''),
+        label: truncateLabel(formatShortName(member?.full_name ?? '')),
       });
     });
     return {
