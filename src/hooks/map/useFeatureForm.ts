@@ -16,10 +16,11 @@ import {
 import { useSubmitOnce } from '@/hooks/dispatch/useSubmitOnce';
 import { pickChangedFields } from '@/hooks/forms/changedFields';
 import { useZodForm } from '@/hooks/forms/useZodForm';
+import { useOpenOperations } from '@/hooks/operations/useOperations';
 import { useCommand } from '@/hooks/outbox/useCommand';
 import { useCreateId } from '@/hooks/runtime/useCreateId';
 
-import type { FeatureDraft } from './featureDraft';
+import { findDefaultOperationId, type FeatureDraft } from './featureDraft';
 
 const formSchema = featureDetailsSchema.extend({
   label: createTextSchema(0, MAX_FEATURE_LABEL_LENGTH),
@@ -35,13 +36,16 @@ export interface FeatureForm {
   submitForm: () => void;
 }
 
-function getInitialValues({ editedFeature, kind }: FeatureDraft): FeatureDetails {
+function getInitialValues(
+  { editedFeature, kind }: FeatureDraft,
+  operationId: null | string,
+): FeatureDetails {
   return {
     address: editedFeature?.address ?? null,
     icon: kind === 'marker' ? getMarkerIcon(editedFeature?.icon) : null,
     is_hazard: editedFeature?.is_hazard ?? false,
     label: editedFeature?.label ?? '',
-    operation_id: editedFeature?.operation_id ?? null,
+    operation_id: operationId,
   };
 }
 
@@ -56,7 +60,8 @@ export function useFeatureForm(
   const addFeature = useCommand('addFeature');
   const updateFeature = useCommand('updateFeature');
   const [id] = useState(useCreateId());
-  const initialValues = getInitialValues(draft);
+  const openOperations = useOpenOperations();
+  const initialValues = getInitialValues(draft, findDefaultOperationId(draft, openOperations));
   const { control, formState, handleSubmit } = useZodForm(formSchema, initialValues);
   const { isSubmitting, submitOnce } = useSubmitOnce(onSaved);
   const [icon, is_hazard] = useWatch({ control, name: ['icon', 'is_hazard'] });
