@@ -1,11 +1,13 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { UNSYNCED_SEQ } from '@domain/fields';
 import { groupOffers, type TimelineEntry } from '@domain/timeline';
 import type { RequestError } from '@/data/requestError';
 import { fetchTimelineEntries } from '@/data/services/timeline';
 
 import type { ApiQuery } from '../requests/useApiQuery';
+import { useRow } from '../rows/useRows';
 import { useRuntime } from '../runtime/useRuntime';
 import { useStoreSelector } from '../runtime/useStoreSelector';
 
@@ -21,7 +23,9 @@ export function useTimeline(operationId: string): ApiQuery<TimelineEntry[]> {
   const queryClient = useQueryClient();
   // A snapshot may follow a restore, after which entry ids repeat.
   const snapshotAt = useStoreSelector((state) => state.cache.replica.snapshotAt);
+  const isStored = useRow('operations', operationId)?.seq !== UNSYNCED_SEQ;
   const { data, error, isLoading, refetch } = useQuery<TimelineEntry[], RequestError>({
+    enabled: isStored,
     queryFn: async ({ queryKey }) => {
       const loadedEntries = queryClient.getQueryData<TimelineEntry[]>(queryKey) ?? [];
       const { api } = sessions.getSession();
