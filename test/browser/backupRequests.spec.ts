@@ -20,8 +20,9 @@ test('acceptance check 9: a request for 2 reaches the dispatcher, and assigning 
   await memberPage.getByRole('button', { name: 'Send request' }).click();
 
   await dispatcherPage.getByRole('button', { name: 'Needs you' }).click();
-  const requestCard = dispatcherPage.getByRole('group', { name: 'Elif Kaya' });
-  await expect(requestCard).toContainText('0 of 2 assigned');
+  const requestCard = dispatcherPage.getByRole('group', { name: /^Backup: \d/ });
+  await expect(requestCard).toContainText('Backup: 0 of 2');
+  await expect(requestCard).toContainText('Elif Kaya');
   await expect(requestCard).toContainText('1.2 km from the target');
   await expectNoAxeViolations(dispatcherPage);
   await requestCard.getByRole('button', { exact: true, name: 'Assign' }).click();
@@ -31,7 +32,7 @@ test('acceptance check 9: a request for 2 reaches the dispatcher, and assigning 
   await expect(backupPage.getByRole('dialog', { name: 'Backup: Water supply' })).toContainText(
     'Heavy smoke <b>upstairs</b>',
   );
-  await expect(requestCard).toContainText('1 of 2 assigned');
+  await expect(requestCard).toContainText('Backup: 1 of 2');
   await expect(memberPage.getByRole('group', { name: 'Backup request' })).toContainText('1 of 2');
   expect(await backupMember.listItems('/tasks')).toMatchObject([
     { backup_of: task.id, status: 'offered' },

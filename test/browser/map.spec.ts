@@ -77,7 +77,7 @@ test('acceptance check 4: after Accept, the dispatcher map shows the unit with t
   const card = await openUnitCard(dispatcherPage, 'Elif Kaya');
   const [unit] = await organization.admin.listItems('/units');
   await expect(card).toContainText(
-    new RegExp(`Last fix ${unit.recorded_at.slice(11, 16)} · (just now|\\d+ s ago)`),
+    new RegExp(`Last position ${unit.recorded_at.slice(11, 16)} · (just now|\\d+ s ago)`),
   );
 });
 
@@ -92,7 +92,7 @@ test('acceptance check 5: switching sharing off stops uploads, and the card show
   await memberPage.clock.install();
   await memberPage.getByRole('button', { exact: true, name: 'Accept' }).click();
   const card = await openUnitCard(dispatcherPage, 'Elif Kaya');
-  await expect(card).toContainText('Last fix');
+  await expect(card).toContainText('Last position');
 
   await memberPage.getByRole('switch', { name: 'Location sharing' }).click();
 

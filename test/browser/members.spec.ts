@@ -75,7 +75,7 @@ test('search ignores accents, and sorts matches in the reader’s language', asy
   const page = await openApp(admin, { path: '/settings/members' });
 
   await page.getByRole('searchbox').fill('OZTURK');
-  const rows = page.getByRole('button', { name: 'Ekip yok' });
+  const rows = page.getByRole('button', { name: 'Ekibi yok' });
   await expect(rows).toHaveCount(2);
   // Recycled rows are not in document order.
   const firstBox = await rows.filter({ hasText: 'Cem' }).boundingBox();

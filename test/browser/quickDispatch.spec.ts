@@ -47,10 +47,12 @@ test('a double-tapped "Assign nearest" offers one backup task', async ({
   const page = await openApp(admin, { path: '/tasks' });
 
   await page.getByRole('button', { name: 'Needs you' }).click();
-  await page.getByRole('button', { name: 'Assign nearest · approx. 2 min' }).dblclick();
+  await expect(page.getByText('Can Demir approx. 2 min')).toBeVisible();
+  await page.getByRole('button', { name: 'Assign nearest' }).dblclick();
 
-  await expect(page.getByText('1 of 2 assigned')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Assign nearest · approx. 17 min' })).toBeEnabled();
+  await expect(page.getByText('Backup: 1 of 2')).toBeVisible();
+  await expect(page.getByText('Mert Işık approx. 17 min')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Assign nearest' })).toBeEnabled();
   const tasks = await admin.listItems('/tasks');
   expect(tasks.filter(({ backup_of }) => backup_of === task.id)).toMatchObject([
     { assignee_id: nearMember.id },

@@ -1,7 +1,7 @@
 export const backup = {
   alreadyOpen: 'You already have an open request. This one asks for more people in addition.',
   assign: 'Assign',
-  assignNearest: 'Assign nearest · {{eta}}',
+  assignNearest: 'Assign nearest',
   assignTitle: 'Assign backup',
   cancel: {
     action: 'Cancel request',
@@ -9,6 +9,8 @@ export const backup = {
     message: 'Nobody else will be sent. Anyone already assigned keeps their task.',
     title: 'Cancel this backup request?',
   },
+  cardTitle: 'Backup: {{assigned}} of {{requested}}',
+  choose: 'Choose',
   fields: { count: 'People needed', note: 'Note (optional)' },
   forMember: 'Backup for {{name}}',
   position: {

@@ -21,6 +21,7 @@ export const desk = {
     },
     noBaseMap: 'The map shows no streets until MAPBOX_TOKEN or MAP_STYLE_URL is set on the server.',
     team: { action: 'Create a team', hint: 'Its station is used to find the nearest unit.' },
+    timeZone: { action: 'Set your time zone', hint: 'Until then, exported records are in UTC.' },
     title: 'Before the first call',
   },
   shortcuts: {

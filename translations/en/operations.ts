@@ -25,7 +25,7 @@ export const operations = {
   loadOlder: 'Show older',
   new: 'New',
   notPaged: 'Nobody is paged until this operation has been sent.',
-  opened: 'Opened by {{name}} · {{time}}',
+  opened: 'Opened by {{name}}\n{{time}}',
   people: {
     dispatcher: { empty: 'Nobody has been added.', title: 'People' },
     field: { empty: 'You have not been added to this operation.', title: 'Your answer' },

@@ -25,10 +25,9 @@ export const paging = {
   },
   withdraw: {
     action: 'Withdraw',
-    message_one:
-      '{{name}} will no longer be asked to join “{{title}}”. You can add them again later.',
+    message_one: '{{name}} will no longer be paged for “{{title}}”. You can page them again later.',
     message_other:
-      'The {{count}} people who have not answered will no longer be asked to join “{{title}}”. You can add them again later.',
+      'The {{count}} people who have not answered will no longer be paged for “{{title}}”. You can page them again later.',
     title: 'Withdraw the offer?',
   },
 };

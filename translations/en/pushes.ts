@@ -7,7 +7,7 @@ export const pushes = {
     },
   },
   alertTitle: { critical: 'Critical alert', info: 'Alert · Info', warning: 'Alert · Warning' },
-  backup: { body: '{{title}} · Units needed: {{missingCount}}', title: '{{name}} needs backup' },
+  backup: { body: '{{title}} · People needed: {{missingCount}}', title: '{{name}} needs backup' },
   dropout: {
     bodyWithReason: '{{title}} · Reason: {{reason}}',
     declined: '{{name}} declined',

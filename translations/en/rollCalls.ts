@@ -10,7 +10,7 @@ export const rollCalls = {
   ended: 'Ended',
   evacuationPushTitle: 'Evacuate, then answer the roll call',
   lastContact: 'Last contact {{age}}',
-  lastPosition: 'Last position {{age}}: {{coordinates}}',
+  lastPosition: 'Last position {{age}}\n{{coordinates}}',
   missingNames: 'No answer: {{names}}',
   nobodyAsked: 'There was nobody to ask',
   noContact: 'Last contact unknown',

@@ -5,7 +5,7 @@ export const units = {
   empty: 'No units',
   emptyHint: 'Members appear here once they accept an operation or a task.',
   eta: 'ETA {{eta}}',
-  lastFix: 'Last fix {{time}} · {{age}}',
+  lastFix: 'Last position {{time}} · {{age}}',
   noTask: 'No task',
   noTeam: 'No team',
   openTask: 'Open task',

@@ -3,7 +3,7 @@ import type { backup as english } from '../en/backup';
 export const backup: typeof english = {
   alreadyOpen: 'Zaten açık bir talebiniz var. Bu taleple ek personel istersiniz.',
   assign: 'Personel ata',
-  assignNearest: 'En yakını ata · {{eta}}',
+  assignNearest: 'En yakını ata',
   assignTitle: 'Destek ata',
   cancel: {
     action: 'Talebi iptal et',
@@ -11,6 +11,8 @@ export const backup: typeof english = {
     message: 'Başka kimse gönderilmeyecek. Atanmış olanların görevi sürer.',
     title: 'Destek talebi iptal edilsin mi?',
   },
+  cardTitle: 'Destek: {{assigned}}/{{requested}} kişi',
+  choose: 'Kişi seç',
   fields: { count: 'Gereken personel', note: 'Not (isteğe bağlı)' },
   forMember: '{{name}} için destek',
   position: {

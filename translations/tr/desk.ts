@@ -10,7 +10,7 @@ export const desk: typeof english = {
     'Haritada ok tuşları kaydırır, + ve − ölçeği değiştirir, Enter ortadaki noktayı seçer. Siz yazarken kısayollar çalışmaz; Esc ile alandan çıkarsınız.',
   moreOperations: '{{operationCount}} açık operasyon daha',
   new: 'Yeni',
-  newMarkerHere: 'Burada yeni işaret',
+  newMarkerHere: 'Buraya işaret koy',
   noMatch: 'Eşleşen birim yok',
   noMatchHint: 'Aramayı veya filtreleri değiştirin.',
   notLive: 'Canlı konum yok',
@@ -18,12 +18,16 @@ export const desk: typeof english = {
     approval: { action: 'Başvuruları incele', hint: 'Onayınızı bekleyen başvuru var.' },
     homeView: { action: 'Bölgeyi seç', hint: 'Herkesin haritası orada açılır.' },
     invitation: {
-      action: 'Üyeleri davet et',
+      action: 'Personeli davet et',
       hint: 'Bağlantıyı paylaşın, sonra başvuruları onaylayın.',
     },
     noBaseMap:
       'Sunucuda MAPBOX_TOKEN veya MAP_STYLE_URL ayarlanana kadar haritada sokaklar görünmez.',
     team: { action: 'Ekip oluştur', hint: 'En yakın birim, ekibin istasyonuna göre bulunur.' },
+    timeZone: {
+      action: 'Saat dilimini seç',
+      hint: 'Seçilene kadar olay raporlarında UTC kullanılır.',
+    },
     title: 'İlk ihbardan önce',
   },
   shortcuts: {

@@ -2,7 +2,7 @@ import type { exportFiles as english } from '../en/exportFiles';
 
 export const exportFiles: typeof english = {
   actions: {
-    csv: 'Zaman çizelgesi (CSV)',
+    csv: 'Olay akışı (CSV)',
     geojson: 'İzler (GeoJSON)',
     gpx: 'İzler (GPX)',
     pdf: 'Rapor (PDF)',
@@ -11,7 +11,7 @@ export const exportFiles: typeof english = {
     answer: 'Yanıt',
     event: 'Olay',
     finished: 'Bitiş',
-    member: 'Üye',
+    member: 'Personel',
     offered: 'Çağrı',
     onScene: 'Olay yerinde',
     status: 'Durum',
@@ -46,15 +46,15 @@ export const exportFiles: typeof english = {
     summary: 'Özet',
     target: 'Koordinatlar',
     tasks: 'Görevler',
-    timeline: 'Zaman çizelgesi',
+    timeline: 'Olay akışı',
     timeZone: 'Saat dilimi: {{timeZone}}',
     title: 'Olay raporu',
     type: 'Tür',
   },
   retention:
-    'Konumlar, üyenin katılımı bittikten sonra {{days}} gün saklanır. İzleri bu süre dolmadan dışa aktarın.',
+    'Konumlar, personelin katılımı bittikten sonra {{days}} gün saklanır. İzleri bu süre dolmadan dışa aktarın.',
   saved: 'Kaydedildi: {{fileName}}',
   saveFailed: 'Dosya bu cihaza kaydedilemedi. Boş alanı kontrol edip tekrar deneyin.',
   title: 'Dışa aktar',
-  tooLarge: 'Bu operasyon seçilen biçim için çok büyük. En az yeri zaman çizelgesi (CSV) kaplar.',
+  tooLarge: 'Bu operasyon seçilen biçim için çok büyük. En az yeri olay akışı (CSV) kaplar.',
 };

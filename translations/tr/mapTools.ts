@@ -18,10 +18,10 @@ export const mapTools: typeof english = {
     editTitle: 'İşareti düzenle',
     hint: 'Haritada işaretin yerine dokunun.',
     newTitle: 'Yeni işaret',
-    typeCoordinates: 'Koordinat yaz',
+    typeCoordinates: 'Koordinat gir',
   },
-  newOperationHere: 'Burada yeni operasyon',
-  newTaskHere: 'Burada yeni görev',
+  newOperationHere: 'Burada operasyon aç',
+  newTaskHere: 'Buraya görev ver',
   perimeter: {
     changePoints: 'Yeniden çiz',
     deleteTitle: 'Bu çevre hattı silinsin mi?',

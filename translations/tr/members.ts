@@ -7,11 +7,11 @@ export const members: typeof english = {
     action: 'Onayla',
     done: '{{name}} onaylandı.',
   },
-  everyone: 'Herkes · {{memberCount}}',
+  everyone: 'Tüm üyeler · {{memberCount}}',
   member: 'Üye',
   noMatches: 'Üye bulunamadı',
   noMatchesHint: 'Başka bir ad, e-posta veya ekip deneyin.',
-  noTeam: 'Ekip yok',
+  noTeam: 'Ekibi yok',
   ownRoleWarning:
     'Artık üyeleri yönetemeyeceksiniz. Bunu yalnızca başka bir yönetici geri alabilir.',
   pendingCount_one: '{{count}} başvuru bekliyor',

@@ -27,7 +27,7 @@ export const operations: typeof english = {
   loadOlder: 'Daha eskileri göster',
   new: 'Yeni',
   notPaged: 'Bu operasyon gönderilene kadar kimse çağrılmaz.',
-  opened: '{{name}} açtı · {{time}}',
+  opened: '{{name}} açtı\n{{time}}',
   people: {
     dispatcher: { empty: 'Kimse eklenmedi.', title: 'Personel' },
     field: { empty: 'Bu operasyona eklenmediniz.', title: 'Yanıtınız' },

@@ -1,20 +1,20 @@
 import type { organization as english } from '../en/organization';
 
 export const organization: typeof english = {
-  hint: 'Davetler, ana görünüm ve saat dilimi',
+  hint: 'Davetler, açılış görünümü ve saat dilimi',
   homeView: {
-    hint: 'Haritayı bölgenize kaydırıp yakınlaştırın. Süren bir iş yokken herkesin haritası burada açılır.',
-    noMap: 'Ana görünümü haritayı gösterebilen bir cihazda belirleyin.',
+    hint: 'Haritayı bölgenize kaydırıp yakınlaştırın. Devam eden olay yokken herkesin haritası burada açılır.',
+    noMap: 'Açılış görünümünü, haritayı gösterebilen bir cihazda belirleyin.',
     save: 'Bu görünümü kullan',
-    summary: 'Süren bir iş yokken gösterilir',
-    title: 'Ana görünüm',
+    summary: 'Devam eden olay yokken gösterilir',
+    title: 'Açılış görünümü',
     unset: 'Henüz belirlenmedi',
   },
   invite: {
     copied: 'Davet bağlantısı kopyalandı.',
     copy: 'Bağlantıyı kopyala',
     failed: 'İşlem başarısız oldu. Bağlantıyı seçip kendiniz kopyalayın.',
-    hint: 'Kişiler bu kod veya bağlantıyla kaydolur. Her başvuruyu yine siz onaylarsınız.',
+    hint: 'Personel bu kod veya bağlantıyla kaydolur. Her başvuruyu yine siz onaylarsınız.',
     message:
       'Kerteriz’de {{name}} kurumuna katılın. Kurum kodu: {{code}}\n\nUygulamada: {{appLink}}\nTarayıcıda: {{webLink}}',
     share: 'Daveti paylaş',

@@ -24,9 +24,9 @@ export const paging: typeof english = {
   withdraw: {
     action: 'Geri çek',
     message_one:
-      '{{name}} artık “{{title}}” için çağrılmayacak. Daha sonra yeniden ekleyebilirsiniz.',
+      '{{name}} artık “{{title}}” için çağrılmayacak. Daha sonra yeniden çağırabilirsiniz.',
     message_other:
-      'Yanıt vermeyen {{count}} kişi artık “{{title}}” için çağrılmayacak. Daha sonra yeniden ekleyebilirsiniz.',
+      'Yanıt vermeyen {{count}} kişi artık “{{title}}” için çağrılmayacak. Daha sonra yeniden çağırabilirsiniz.',
     title: 'Çağrı geri çekilsin mi?',
   },
 };

@@ -7,7 +7,7 @@ export const replay: typeof english = {
   noMap: 'Tekrarı, haritayı gösterebilen bir cihazda açın.',
   notices: {
     empty: 'Bu operasyona ait konum yok.',
-    expired: 'Konumlar, üyenin katılımı bittikten 30 gün sonra silinir; izler eksik olabilir.',
+    expired: 'Konumlar, personelin katılımı bittikten 30 gün sonra silinir; izler eksik olabilir.',
     truncated:
       'Konum sayısı çok fazla olduğu için bazı birimler eksik. Tümünü görmek için izleri dışa aktarın.',
   },

@@ -4,7 +4,7 @@ export const teams: typeof english = {
   color: 'Haritadaki renk',
   colors: {
     blue: 'Mavi',
-    gold: 'Altın',
+    gold: 'Sarı',
     green: 'Yeşil',
     orange: 'Turuncu',
     pink: 'Pembe',

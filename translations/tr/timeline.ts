@@ -3,7 +3,7 @@ import type { timeline as english } from '../en/timeline';
 export const timeline: typeof english = {
   byRadio: 'Telsizle, kaydeden: {{actor}}',
   empty: 'Henüz bir kayıt yok.',
-  groupedOffers: '{{count}} üyeye çağrı gönderildi',
+  groupedOffers: '{{count}} personele çağrı gönderildi',
   kinds: {
     alert_sent: '{{actor}} uyarı gönderdi: {{text}}',
     backup_assigned: '{{member}} için destek atandı',
@@ -19,9 +19,9 @@ export const timeline: typeof english = {
     marker_changed: '“{{text}}” işareti değiştirildi',
     marker_removed: '“{{text}}” işareti kaldırıldı',
     member_accepted: '{{member}} operasyona katıldı',
-    member_declined: '{{member}} operasyonu reddetti',
+    member_declined: '{{member}} çağrıyı reddetti',
     member_left: '{{member}} operasyondan ayrıldı',
-    member_offered: '{{member}} için çağrı gönderildi',
+    member_offered: '{{member}} çağrıldı',
     member_removed: '{{member}} operasyondan çıkarıldı',
     operation_closed: '{{actor}} operasyonu kapattı',
     operation_edited: '{{actor}} operasyonu düzenledi',
@@ -35,8 +35,8 @@ export const timeline: typeof english = {
     roll_call_not_ok: 'Yoklama: {{member}} yardım istiyor',
     roll_call_ok: 'Yoklama: {{member}} iyi',
     roll_call_started: '{{actor}} yoklama başlattı',
-    sos_acknowledged: '{{actor}}, {{member}} adlı üyenin SOS çağrısını aldı',
-    sos_cleared: '{{actor}}, {{member}} adlı üyenin SOS çağrısını kapattı',
+    sos_acknowledged: '{{actor}}, {{member}} adlı personelin SOS çağrısını aldı',
+    sos_cleared: '{{actor}}, {{member}} adlı personelin SOS çağrısını kapattı',
     sos_raised: '{{member}} için SOS çağrısı açıldı',
     task_accepted: '{{member}}, “{{task}}” görevini kabul etti',
     task_cancelled: '{{member}} için “{{task}}” görevi iptal edildi',
@@ -51,5 +51,5 @@ export const timeline: typeof english = {
   },
   outdated: 'Yeni kayıtlar eksik olabilir.',
   receivedLate: '{{duration}} sonra ulaştı',
-  title: 'Zaman çizelgesi',
+  title: 'Olay akışı',
 };

@@ -1,7 +1,7 @@
-import { createEndPatch } from '@domain/engagements';
 import type { OfferIds } from '@domain/paging';
 
 import { postOfferRepeat, postOfferWithdrawal } from '../services/paging';
+import { overlayEndedEngagements } from './endingOverlay';
 import type { WriteDefinition } from './writeDefinition';
 
 export const repeatOffers: WriteDefinition<OfferIds> = {
@@ -25,7 +25,7 @@ export const withdrawOffers: WriteDefinition<OfferIds> = {
     for (const id of ids) {
       const offer = rows.engagements[id];
       if (offer?.state === 'offered') {
-        Object.assign(offer, createEndPatch('offer_withdrawn', queuedAt));
+        overlayEndedEngagements(rows, [offer], 'offer_withdrawn', queuedAt);
       }
     }
   },

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { truncateLabel } from '@domain/text';
+
 import { useRowTable } from '../rows/useRows';
 import { useFormatters } from '../text/useFormatters';
 
@@ -17,6 +19,7 @@ export function useNameListFormatter(): (
       .map((id) => members[id]?.full_name || t('common.formerMember'))
       .sort(compareNames)
       .slice(0, maxNameCount)
+      .map(truncateLabel)
       .join(', ');
     const omittedCount = memberIds.length - maxNameCount;
     return omittedCount > 0 ? `${names} +${omittedCount}` : names;

@@ -11,6 +11,7 @@ import { AttentionList } from '@/components/organisms/AttentionList';
 import { OperationTimeline } from '@/components/organisms/OperationTimeline';
 import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useConsoleColumns } from '@/hooks/theme/useConsoleColumns';
+import { TasksBadge } from '@/screens/Tasks/TasksBadge';
 
 type Props = { operation: Operation | undefined };
 
@@ -35,7 +36,7 @@ export function AttentionPanel({ operation }: Props): ReactElement {
         },
       ]}
     >
-      <ScreenHeader title={t('attention.title')} />
+      <ScreenHeader actions={<TasksBadge />} title={t('attention.title')} />
       <View style={[styles.section, styles.attention]}>
         <AttentionList />
       </View>

@@ -7,11 +7,10 @@ import { MAX_DESCRIPTION_LENGTH } from '@domain/tasks';
 import { FormChipGroup } from '@/components/molecules/FormChipGroup';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { APPEARANCE_BY_INCIDENT_TYPE } from '@/components/molecules/IncidentIcon';
-import { useHasKeyboard } from '@/hooks/keyboard/useShortcut';
-import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 
 import type { TaskFormValues } from './formValues';
 import { TargetField } from './TargetField';
+import { useShouldAutoFocus } from './useShouldAutoFocus';
 
 type Props = {
   /** Shown right under the title and the target. */
@@ -23,8 +22,7 @@ type Props = {
 export function IncidentFields({ children, hasDescription = false }: Props): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<TaskFormValues>();
-  const hasKeyboard = useHasKeyboard();
-  const isWide = useIsWideWindow();
+  const shouldAutoFocus = useShouldAutoFocus();
   const typeOptions = INCIDENT_TYPES.map((type) => ({
     icon: APPEARANCE_BY_INCIDENT_TYPE[type].icon,
     label: t(`labels.incidentType.${type}`),
@@ -38,8 +36,7 @@ export function IncidentFields({ children, hasDescription = false }: Props): Rea
   return (
     <>
       <FormTextField
-        // Without the focus, typing the title would trigger the letter shortcuts.
-        autoFocus={hasKeyboard && isWide}
+        autoFocus={shouldAutoFocus}
         characterLimit={MAX_TITLE_LENGTH}
         control={control}
         label={t('dispatch.fields.title')}

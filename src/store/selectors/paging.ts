@@ -3,15 +3,16 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getSubjectId, type Engagement } from '@domain/engagements';
 import type { Operation } from '@domain/operations';
 import { isOverdueOffer } from '@domain/paging';
-import type { Task } from '@domain/tasks';
+import { getTaskGroupKey, type Task } from '@domain/tasks';
 
 import type { RootState } from '../createStore';
 import { selectRows, selectRowTable } from './rows';
 
-/** The overdue offers of one task or operation. */
+/** The overdue offers of one operation, or of one task with all its assignees. */
 export interface OverdueGroup {
   /** Oldest first. */
   offers: [Engagement, ...Engagement[]];
+  /** That of the oldest offer. */
   subject: Operation | Task;
 }
 
@@ -39,17 +40,21 @@ export const selectOverdueGroups = createSelector(
     const offers = engagements
       .filter(isOverdueOffer)
       .sort((a, b) => Date.parse(a.offered_at) - Date.parse(b.offered_at));
-    const groupsBySubjectId = new Map<string, OverdueGroup>();
+    const groupsByKey = new Map<string, OverdueGroup>();
     for (const offer of offers) {
       const subjectId = getSubjectId(offer);
       const subject = offer.task_id === null ? operations[subjectId] : tasks[subjectId];
-      const group = groupsBySubjectId.get(subjectId);
+      if (subject === undefined) {
+        continue;
+      }
+      const key = 'assignee_id' in subject ? getTaskGroupKey(subject) : subjectId;
+      const group = groupsByKey.get(key);
       if (group) {
         group.offers.push(offer);
-      } else if (subject) {
-        groupsBySubjectId.set(subjectId, { offers: [offer], subject });
+      } else {
+        groupsByKey.set(key, { offers: [offer], subject });
       }
     }
-    return [...groupsBySubjectId.values()];
+    return [...groupsByKey.values()];
   },
 );

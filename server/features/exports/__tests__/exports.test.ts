@@ -87,7 +87,7 @@ test('the file name holds only the letters and digits of the title', async () =>
 describe('CSV', () => {
   test('starts with a byte-order mark and the header in the requested language', async () => {
     expect(await renderText({ format: 'csv', locale: 'tr' })).toMatch(
-      /^\uFEFFZaman;Saat dilimi;Üye;Görev;Olay\r\n/,
+      /^\uFEFFZaman;Saat dilimi;Personel;Görev;Olay\r\n/,
     );
   });
 
@@ -176,7 +176,7 @@ describe('tracks', () => {
 describe('PDF', () => {
   test('keeps Turkish letters', async () => {
     const text = await downloadPdfText('tr');
-    expect(text).toContain('Zaman çizelgesi');
+    expect(text).toContain('Olay akışı');
     expect(text).toContain(TASK_TITLE);
   });
 

@@ -18,7 +18,7 @@ type Props = {
   /** Makes the heading a button that opens the subject. */
   onPress?: () => void;
   primaryAction?: Action;
-  secondaryAction?: Action;
+  secondaryActions?: Action[];
   subtitle: string;
   title: string;
   tone: Tone;
@@ -29,7 +29,7 @@ export function AttentionCard({
   icon,
   onPress,
   primaryAction,
-  secondaryAction,
+  secondaryActions = [],
   subtitle,
   title,
   tone,
@@ -43,12 +43,12 @@ export function AttentionCard({
         title={title}
       />
       {children}
-      {(primaryAction ?? secondaryAction) && (
+      {(primaryAction !== undefined || secondaryActions.length > 0) && (
         <View style={styles.actions}>
           {primaryAction && <Button {...primaryAction} style={styles.action} />}
-          {secondaryAction && (
-            <Button {...secondaryAction} style={styles.action} variant="secondary" />
-          )}
+          {secondaryActions.map((action) => (
+            <Button {...action} key={action.label} style={styles.action} variant="secondary" />
+          ))}
         </View>
       )}
     </Card>
@@ -56,6 +56,6 @@ export function AttentionCard({
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -3,6 +3,8 @@ import { useState, useTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@domain/tasks';
+import { truncateLabel } from '@domain/text';
+import { AppText } from '@/components/atoms/AppText';
 import { AttentionCard } from '@/components/molecules/AttentionCard';
 import { ConfirmSheet } from '@/components/molecules/ConfirmSheet';
 import { useTaskEngagement } from '@/hooks/engagements/useTaskEngagement';
@@ -36,11 +38,14 @@ export function DeclinedTaskCard({ task }: Props): ReactElement {
         label: t('taskDetail.reassign'),
         onPress: () => navigation.navigate('ReassignTask', { taskId: task.id }),
       }}
-      secondaryAction={{ label: t('paging.dismiss.action'), onPress: () => setIsConfirming(true) }}
-      subtitle={[name, task.title, reason].filter(Boolean).join(' · ')}
+      secondaryActions={[
+        { label: t('paging.dismiss.action'), onPress: () => setIsConfirming(true) },
+      ]}
+      subtitle={[name, task.title].map(truncateLabel).join(' · ')}
       title={t('attention.kinds.declined_task')}
       tone="warning"
     >
+      {reason ? <AppText numberOfLines={3}>{reason}</AppText> : null}
       <ConfirmSheet
         confirmLabel={t('paging.dismiss.action')}
         loading={isSaving}

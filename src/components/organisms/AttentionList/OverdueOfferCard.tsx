@@ -4,12 +4,14 @@ import { useState, useTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getOverdueKind } from '@domain/paging';
+import { truncateLabel } from '@domain/text';
 import { SECOND_MS } from '@domain/time';
 import { AttentionCard } from '@/components/molecules/AttentionCard';
 import { ConfirmSheet } from '@/components/molecules/ConfirmSheet';
 import type { OverdueGroup } from '@/hooks/engagements/useUnansweredOffers';
 import { useIsDoubleTapWindow } from '@/hooks/gestures/useIsDoubleTapWindow';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useOperationUnitCount } from '@/hooks/operations/useOperationUnitCount';
 import { useCommand } from '@/hooks/outbox/useCommand';
 import { useIsUnsent } from '@/hooks/outbox/useIsUnsent';
 import { useRow } from '@/hooks/rows/useRows';
@@ -28,6 +30,7 @@ export function OverdueOfferCard({ group: { offers, subject } }: Props): ReactEl
   const [oldestOffer] = offers;
   const elapsedMs = useNow(SECOND_MS) - Date.parse(oldestOffer.offered_at);
   const name = useRow('members', oldestOffer.member_id)?.full_name ?? t('common.formerMember');
+  const unitCount = useOperationUnitCount(subject.id);
   const isUnsent = useIsUnsent(oldestOffer.id);
   const isDoubleTapWindow = useIsDoubleTapWindow(oldestOffer.paged_again_at ?? '');
   const repeatOffers = useCommand('repeatOffers');
@@ -37,7 +40,11 @@ export function OverdueOfferCard({ group: { offers, subject } }: Props): ReactEl
   const { id, title } = subject;
   const isTask = oldestOffer.task_id !== null;
   const kind = getOverdueKind(offers);
-  const textValues = { count: offers.length, name, title };
+  const textValues = {
+    count: offers.length,
+    name: truncateLabel(name),
+    title: truncateLabel(title),
+  };
 
   const submitCommand = (runCommand: typeof repeatOffers): void => {
     startSaving(async () => {
@@ -58,6 +65,21 @@ export function OverdueOfferCard({ group: { offers, subject } }: Props): ReactEl
     label: t('paging.withdraw.action'),
     onPress: (): void => setIsConfirming(true),
   };
+  const addPeopleAction = {
+    label: t('dispatch.addPeople'),
+    onPress: (): void => navigation.navigate('AddRecipients', { operationId: id }),
+  };
+  const taskActions = [
+    reassignAction,
+    pageAgainAction,
+    ...(offers.length > 1 ? [withdrawAction] : []),
+  ];
+  const operationActions = [
+    ...(unitCount === 0 ? [addPeopleAction] : []),
+    pageAgainAction,
+    withdrawAction,
+  ];
+  const [primaryAction, ...secondaryActions] = isTask ? taskActions : operationActions;
 
   return (
     <AttentionCard
@@ -67,8 +89,8 @@ export function OverdueOfferCard({ group: { offers, subject } }: Props): ReactEl
           ? navigation.navigate('Task', { taskId: id })
           : navigation.navigate('Operation', { operationId: id })
       }
-      primaryAction={isTask ? reassignAction : pageAgainAction}
-      secondaryAction={isTask ? pageAgainAction : withdrawAction}
+      primaryAction={primaryAction}
+      secondaryActions={secondaryActions}
       subtitle={`${t('paging.overdue', textValues)} · ${formatElapsedTime(elapsedMs)}`}
       title={t(`attention.kinds.${kind}`)}
       tone={getAttentionTone(kind)}

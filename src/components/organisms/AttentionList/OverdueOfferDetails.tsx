@@ -1,6 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Clock from 'lucide-react-native/icons/clock';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,17 +9,22 @@ import { SECOND_MS } from '@domain/time';
 import { InfoLine } from '@/components/atoms/InfoLine';
 import { useReceiptHistory } from '@/hooks/engagements/useReceiptHistory';
 import type { OverdueGroup } from '@/hooks/engagements/useUnansweredOffers';
+import { useNameListFormatter } from '@/hooks/members/useNameListFormatter';
 import { useFormatters } from '@/hooks/text/useFormatters';
 import { useNow } from '@/hooks/time/useNow';
 
 type Props = { isUnsent: boolean; offers: OverdueGroup['offers'] };
 
+const MAX_NAME_COUNT = 3;
+
 export function OverdueOfferDetails({ isUnsent, offers }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
+  const formatNames = useNameListFormatter();
   const nowMs = useNow(SECOND_MS);
   const [oldestOffer] = offers;
   const latestReceipt = useReceiptHistory(oldestOffer).at(-1);
+  const memberIds = offers.map(({ member_id }) => member_id);
   const deliveredCount = offers.filter(({ delivered_at }) => delivered_at !== null).length;
   const receiptSummary =
     offers.length === 1
@@ -27,6 +33,14 @@ export function OverdueOfferDetails({ isUnsent, offers }: Props): ReactElement {
 
   return (
     <>
+      {offers.length > 1 && (
+        <InfoLine
+          color="mutedText"
+          icon={Users}
+          size="small"
+          text={formatNames(memberIds, MAX_NAME_COUNT)}
+        />
+      )}
       {deliveredCount > 0 && receiptSummary !== undefined && (
         <InfoLine color="mutedText" icon={CheckCheck} size="small" text={receiptSummary} />
       )}

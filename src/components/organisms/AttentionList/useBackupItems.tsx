@@ -1,11 +1,11 @@
-import { BackupRequestCard } from '@/components/organisms/BackupRequestCard';
 import { useOpenBackupRequests } from '@/hooks/backup/useOpenBackupRequests';
 
 import type { AttentionItem } from './attentionItem';
+import { OpenBackupCard } from './OpenBackupCard';
 
 export function useBackupItems(): AttentionItem[] {
   return useOpenBackupRequests().map((request) => ({
-    card: <BackupRequestCard placement="list" request={request} />,
+    card: <OpenBackupCard request={request} />,
     id: request.id,
     kind: 'backup',
     since: request.created_at,

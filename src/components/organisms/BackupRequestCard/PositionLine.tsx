@@ -15,9 +15,23 @@ export function PositionLine({ request, task }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatClockTime, formatDistance } = useFormatters();
   if (request.position_recorded_at === null) {
-    return <InfoLine icon={MapPinOff} text={t('backup.position.target')} />;
+    return (
+      <InfoLine
+        color="mutedText"
+        icon={MapPinOff}
+        size="small"
+        text={t('backup.position.target')}
+      />
+    );
   }
   const distance = formatDistance(getDistanceMeters(request, getTarget(task)));
   const time = formatClockTime(request.position_recorded_at);
-  return <InfoLine icon={MapPin} text={t('backup.position.fix', { distance, time })} />;
+  return (
+    <InfoLine
+      color="mutedText"
+      icon={MapPin}
+      size="small"
+      text={t('backup.position.fix', { distance, time })}
+    />
+  );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Operation } from '@domain/operations';
+import { truncateLabel } from '@domain/text';
 import { Banner } from '@/components/molecules/Banner';
 import { ConfirmSheet } from '@/components/molecules/ConfirmSheet';
 import { useSubmitOnce } from '@/hooks/dispatch/useSubmitOnce';
@@ -27,7 +28,7 @@ export function EvacuationSheet({ onClose, operation }: Props): ReactElement {
       message={t('alerts.evacuation.confirmMessage')}
       onClose={onClose}
       onConfirm={() => void submitOnce(() => orderEvacuation(operation))}
-      title={t('alerts.evacuation.confirmTitle', { title })}
+      title={t('alerts.evacuation.confirmTitle', { title: truncateLabel(title) })}
       visible
     >
       <Banner message={t('alerts.evacuation.body', { title })} shape="rounded" tone="danger" />

@@ -1,4 +1,3 @@
-import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -43,7 +42,6 @@ export function ExportActions({ operation }: Props): ReactElement {
         {EXPORT_FORMATS.map((format) => (
           <Button
             disabled={pendingFormat !== null}
-            icon={Download}
             key={format}
             label={t(`exportFiles.actions.${format}`)}
             loading={pendingFormat === format}
@@ -62,6 +60,6 @@ export function ExportActions({ operation }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { flexBasis: 140, flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '40%', paddingHorizontal: SPACING.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HazardEntry } from '@domain/hazards';
+import { truncateLabel } from '@domain/text';
 import { SECOND_MS } from '@domain/time';
 import { AttentionCard } from '@/components/molecules/AttentionCard';
 import { useCommand } from '@/hooks/outbox/useCommand';
@@ -28,8 +29,8 @@ export function HazardEntryCard({ entry }: Props): ReactElement {
         label: t('hazards.acknowledge'),
         onPress: () => void acknowledgeHazardEntry(entry),
       }}
-      subtitle={`${t('hazards.entry.body', { label, time })} · ${age}`}
-      title={t('hazards.entry.title', { name })}
+      subtitle={`${t('hazards.entry.body', { label: truncateLabel(label), time })} · ${age}`}
+      title={t('hazards.entry.title', { name: truncateLabel(name) })}
       tone="danger"
     />
   );

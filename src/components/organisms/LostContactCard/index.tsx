@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { truncateLabel } from '@domain/text';
 import { getUnitPosition } from '@domain/unitPositions';
 import { InfoLine } from '@/components/atoms/InfoLine';
 import { AttentionCard } from '@/components/molecules/AttentionCard';
@@ -36,13 +37,15 @@ export function LostContactCard({ memberId }: Props): null | ReactElement {
           ? { label: t('desk.showOnMap'), onPress: () => showUnitOnMap(memberId) }
           : undefined
       }
-      secondaryAction={
+      secondaryActions={
         taskId
-          ? { label: t('units.openTask'), onPress: () => navigation.navigate('Task', { taskId }) }
-          : undefined
+          ? [{ label: t('units.openTask'), onPress: () => navigation.navigate('Task', { taskId }) }]
+          : []
       }
-      subtitle={`${teamName ?? t('units.noTeam')} · ${unit.task_title ?? t('units.noTask')}`}
-      title={t('contact.lostTitle', { name: fullName })}
+      subtitle={[teamName ?? t('units.noTeam'), unit.task_title ?? t('units.noTask')]
+        .map(truncateLabel)
+        .join(' · ')}
+      title={t('contact.lostTitle', { name: truncateLabel(fullName) })}
       tone="danger"
     >
       {position && <InfoLine icon={LocateFixed} text={formatCoordinates(position)} />}

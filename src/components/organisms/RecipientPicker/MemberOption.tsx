@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { truncateLabel } from '@domain/text';
 import { Avatar } from '@/components/atoms/Avatar';
 import { Pill } from '@/components/atoms/Pill';
 import { CheckRow } from '@/components/molecules/CheckRow';
@@ -32,10 +33,10 @@ export function MemberOption({
   const travelSummary = useSuggestionSummary(member.suggestion);
   const isBusy = unit !== undefined || member.suggestion?.busy === true;
   const details = [
-    team?.name ?? t('recipients.noTeam'),
+    team ? truncateLabel(team.name) : t('recipients.noTeam'),
     isConnected !== undefined &&
       t(isConnected ? 'recipients.connected' : 'recipients.disconnected'),
-    unit?.task_title ?? operation?.title,
+    truncateLabel(unit?.task_title ?? operation?.title ?? ''),
   ]
     .filter(Boolean)
     .join(' · ');

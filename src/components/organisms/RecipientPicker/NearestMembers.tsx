@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Coordinates } from '@domain/geo';
+import { SPACING } from '@/assets/theme/metrics';
 import { AppText } from '@/components/atoms/AppText';
 import { rankMembers } from '@/hooks/dispatch/rankMembers';
 import { useConnectedMemberIds } from '@/hooks/dispatch/useConnectedMemberIds';
@@ -37,7 +38,7 @@ export function NearestMembers({ selection, target }: Props): ReactElement {
   }
 
   return (
-    <View aria-label={t('suggestions.title')} role="group">
+    <View aria-label={t('suggestions.title')} role="group" style={styles.list}>
       <AppText color="mutedText" variant="label">
         {t('suggestions.title')}
       </AppText>
@@ -59,3 +60,7 @@ export function NearestMembers({ selection, target }: Props): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.sm },
+});

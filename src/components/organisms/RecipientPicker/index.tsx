@@ -77,7 +77,6 @@ export function RecipientPicker({ mode = 'multiple', selection, target }: Props)
           ...buildSection(t('recipients.teams'), teams),
           ...buildSection(t('recipients.members'), others),
         ]}
-        ItemSeparatorComponent={null}
         ListEmptyComponent={
           <EmptyState
             hint={t(query === '' ? 'recipients.emptyHint' : 'recipients.noMatchHint')}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UNSYNCED_SEQ } from '@domain/fields';
+import { truncateLabel } from '@domain/text';
 import { SECOND_MS } from '@domain/time';
 import { AppText } from '@/components/atoms/AppText';
 import { AttentionCard } from '@/components/molecules/AttentionCard';
@@ -35,7 +36,10 @@ export function RollCallCard({ rollCall }: Props): ReactElement {
     <AttentionCard
       icon={ListChecks}
       onPress={() => navigation.navigate('RollCall', { operationId: operation_id })}
-      subtitle={[operation?.title, formatAge(nowMs - Date.parse(started_at))]
+      subtitle={[
+        operation && truncateLabel(operation.title),
+        formatAge(nowMs - Date.parse(started_at)),
+      ]
         .filter(Boolean)
         .join(' · ')}
       title={`${t('rollCalls.title')}: ${status}`}

@@ -43,7 +43,7 @@ export function UnitCard({ memberId, onClose }: Props): null | ReactElement {
       <View style={styles.row}>
         <Avatar name={fullName} ringColor={color} />
         <View style={styles.text}>
-          <AppText role="heading" variant="subheading">
+          <AppText numberOfLines={2} role="heading" variant="subheading">
             {fullName}
           </AppText>
           <AppText color="mutedText" variant="caption">

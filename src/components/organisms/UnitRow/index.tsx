@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { truncateLabel } from '@domain/text';
 import { ColorDot } from '@/components/atoms/ColorDot';
 import { Pill } from '@/components/atoms/Pill';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -30,7 +31,13 @@ export function UnitRow({ bearing, memberId, onPress }: Props): null | ReactElem
     contactAge &&
     contactAge !== lastFix?.age &&
     t('contact.inContact', { age: contactAge });
-  const subtitleParts = [bearing, teamName, eta && t('units.eta', { eta }), lastFix?.age, contact];
+  const subtitleParts = [
+    bearing,
+    teamName && truncateLabel(teamName),
+    eta && t('units.eta', { eta }),
+    lastFix?.age,
+    contact,
+  ];
   const statePill =
     positionState === 'live' ? (
       unit.task_status && <TaskStatusPill status={unit.task_status} />
@@ -40,6 +47,7 @@ export function UnitRow({ bearing, memberId, onPress }: Props): null | ReactElem
   return (
     <ListRow
       leading={<ColorDot color={color} />}
+      maxTitleLines={2}
       onPress={onPress}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       title={fullName}

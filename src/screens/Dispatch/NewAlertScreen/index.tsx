@@ -20,6 +20,7 @@ import { useRows } from '@/hooks/rows/useRows';
 import { useFormatters } from '@/hooks/text/useFormatters';
 
 import { DispatcherGate } from '../DispatcherGate';
+import { useShouldAutoFocus } from '../useShouldAutoFocus';
 
 const alertFormSchema = alertInputSchema.omit({ id: true });
 
@@ -27,6 +28,7 @@ function NewAlertForm(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { compareNames } = useFormatters();
+  const shouldAutoFocus = useShouldAutoFocus();
   const sendAlert = useCommand('sendAlert');
   const teamOptions = useRows('teams')
     .map(({ color, id, name }) => ({ dotColor: color, label: name, value: id }))
@@ -59,6 +61,7 @@ function NewAlertForm(): ReactElement {
       title={t('alerts.newAlert')}
     >
       <FormTextField
+        autoFocus={shouldAutoFocus}
         characterLimit={MAX_ALERT_LENGTH}
         control={control}
         label={t('alerts.fields.body')}

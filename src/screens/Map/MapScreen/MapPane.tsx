@@ -33,7 +33,7 @@ const SOS_DIAMETER = 64;
 /** The attribution in the map's bottom right corner. */
 const ATTRIBUTION_HEIGHT = 36;
 const BUTTON_COLUMN_WIDTH = SOS_DIAMETER + SPACING.lg;
-const TOOLBAR_MIN_WIDTH = 440;
+const TOOLBAR_MIN_WIDTH = 490;
 
 /** The map with its controls: a tab on a phone, and the middle column of a wide window. */
 export function MapPane(): ReactElement {

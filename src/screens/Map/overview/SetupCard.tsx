@@ -22,6 +22,7 @@ export function SetupCard(): null | ReactElement {
   const hasApplicant = members.some(({ status }) => status === 'pending');
   const steps = [
     { isDue: organization?.home_lat === null, name: 'homeView', screen: 'HomeView' },
+    { isDue: organization?.time_zone === 'UTC', name: 'timeZone', screen: 'TimeZone' },
     { isDue: teamCount === 0, name: 'team', screen: 'NewTeam' },
     { isDue: members.length === 1, name: 'invitation', screen: 'Organization' },
     { isDue: hasApplicant, name: 'approval', screen: 'Members' },

@@ -11,6 +11,8 @@ import { SectionTitle } from '@/components/atoms/SectionTitle';
 import { Banner } from '@/components/molecules/Banner';
 import { CheckRow } from '@/components/molecules/CheckRow';
 import { ChipGroup } from '@/components/molecules/ChipGroup';
+import { DiscardSheet } from '@/components/molecules/DiscardSheet';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useMemberUpdate } from '@/hooks/members/useMemberUpdate';
 import { useRows } from '@/hooks/rows/useRows';
 import { useCurrentMember } from '@/hooks/session/useCurrentMember';
@@ -27,6 +29,8 @@ export function RoleAndTeamForm({ member }: Props): ReactElement {
   // Only touched fields are sent, so that saving does not undo another admin's change.
   const [patch, setPatch] = useState<MemberPatch>({});
   const { role = member.role, team_id = member.team_id } = patch;
+  const isDirty = role !== member.role || team_id !== member.team_id;
+  const guard = useDiscardGuard(isDirty);
 
   const roleOptions = ROLES.map((value) => (
     <CheckRow
@@ -70,12 +74,13 @@ export function RoleAndTeamForm({ member }: Props): ReactElement {
       )}
       <FieldError message={errorMessage} />
       <Button
-        disabled={role === member.role && team_id === member.team_id}
+        disabled={!isDirty}
         label={t('common.save')}
         loading={isPending}
         onPress={() => void savePatch()}
         size="large"
       />
+      <DiscardSheet guard={guard} />
     </>
   );
 }

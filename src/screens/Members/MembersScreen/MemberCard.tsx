@@ -23,6 +23,7 @@ export function MemberCard({ member }: Props): ReactElement {
       <ListRow
         chevron={isActive}
         leading={<Avatar name={member.full_name} ringColor={team?.color} />}
+        maxTitleLines={2}
         subtitle={`${t(`labels.role.${member.role}`)} · ${team?.name ?? t('members.noTeam')}`}
         title={member.full_name}
         trailing={!isActive && <MemberStatusPill status={member.status} />}

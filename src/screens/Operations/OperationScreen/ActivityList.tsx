@@ -18,7 +18,7 @@ import { useFormatters } from '@/hooks/text/useFormatters';
 import { listLatestOffers } from './answers';
 import { PersonRow } from './PersonRow';
 
-type Props = { header: ReactElement; operation: Operation };
+type Props = { footer: ReactElement; header: ReactElement; operation: Operation };
 
 interface ListItem {
   element: ReactElement;
@@ -26,7 +26,7 @@ interface ListItem {
 }
 
 /** The operation's people and tasks. The server gives a field member only their own. */
-export function ActivityList({ header, operation }: Props): ReactElement {
+export function ActivityList({ footer, header, operation }: Props): ReactElement {
   const { t } = useTranslation();
   const { compareNames } = useFormatters();
   const audience = useHasRole('dispatcher') ? 'dispatcher' : 'field';
@@ -72,6 +72,7 @@ export function ActivityList({ header, operation }: Props): ReactElement {
   return (
     <VirtualList
       data={[...buildSection('people', personRows), ...buildSection('tasks', taskRows)]}
+      ListFooterComponent={footer}
       ListHeaderComponent={header}
       renderItem={({ item }) => item.element}
     />

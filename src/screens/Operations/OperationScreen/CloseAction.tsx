@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Operation } from '@domain/operations';
 import { isFinalStatus } from '@domain/tasks';
+import { truncateLabel } from '@domain/text';
 import { useOperationTasks } from '@/hooks/operations/useOperationRows';
 import { useCommand } from '@/hooks/outbox/useCommand';
 
@@ -23,7 +24,7 @@ export function CloseAction({ operation }: Props): ReactElement {
       label={t('operations.close.action')}
       message={`${t('operations.close.tasks', { count: unfinishedCount })} ${t('operations.close.message')}`}
       onConfirm={() => closeOperation(operation)}
-      title={t('operations.close.title', { title: operation.title })}
+      title={t('operations.close.title', { title: truncateLabel(operation.title) })}
     >
       <CloseWarnings operationId={operation.id} />
     </ConfirmedAction>

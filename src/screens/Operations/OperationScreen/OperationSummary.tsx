@@ -9,12 +9,8 @@ import type { Operation } from '@domain/operations';
 import { Card } from '@/components/atoms/Card';
 import { InfoLine } from '@/components/atoms/InfoLine';
 import { APPEARANCE_BY_INCIDENT_TYPE } from '@/components/molecules/IncidentIcon';
-import { NavigateButton } from '@/components/organisms/NavigateButton';
-import { TargetMap } from '@/components/organisms/TargetMap';
 import { useRow } from '@/hooks/rows/useRows';
 import { useFormatters } from '@/hooks/text/useFormatters';
-
-import { SaveSurroundingsButton } from './SaveSurroundingsButton';
 
 type Props = { operation: Operation };
 
@@ -22,32 +18,22 @@ export function OperationSummary({ operation }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatCoordinates, formatDateTime } = useFormatters();
   const opener = useRow('members', operation.opened_by);
-  const target = getTarget(operation);
 
   return (
-    <>
-      <TargetMap target={target} />
-      {operation.status === 'open' && (
-        <>
-          <NavigateButton target={target} />
-          <SaveSurroundingsButton operation={operation} />
-        </>
-      )}
-      <Card>
-        <InfoLine
-          icon={APPEARANCE_BY_INCIDENT_TYPE[operation.type].icon}
-          text={t(`labels.incidentType.${operation.type}`)}
-        />
-        {operation.address ? <InfoLine icon={MapPin} text={operation.address} /> : null}
-        <InfoLine icon={Crosshair} text={formatCoordinates(target)} />
-        <InfoLine
-          icon={CalendarClock}
-          text={t('operations.opened', {
-            name: opener?.full_name ?? t('common.formerMember'),
-            time: formatDateTime(operation.opened_at),
-          })}
-        />
-      </Card>
-    </>
+    <Card>
+      <InfoLine
+        icon={APPEARANCE_BY_INCIDENT_TYPE[operation.type].icon}
+        text={t(`labels.incidentType.${operation.type}`)}
+      />
+      {operation.address ? <InfoLine icon={MapPin} text={operation.address} /> : null}
+      <InfoLine icon={Crosshair} text={formatCoordinates(getTarget(operation))} />
+      <InfoLine
+        icon={CalendarClock}
+        text={t('operations.opened', {
+          name: opener?.full_name ?? t('common.formerMember'),
+          time: formatDateTime(operation.opened_at),
+        })}
+      />
+    </Card>
   );
 }

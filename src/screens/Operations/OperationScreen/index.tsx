@@ -17,6 +17,7 @@ import { ActivityList } from './ActivityList';
 import { ChannelLink } from './ChannelLink';
 import { CloseAction } from './CloseAction';
 import { LeaveAction } from './LeaveAction';
+import { OperationMap } from './OperationMap';
 import { OperationSummary } from './OperationSummary';
 import { RecordLink } from './RecordLink';
 import { SafetyActions } from './SafetyActions';
@@ -26,6 +27,9 @@ function OperationDetail({ operation }: { operation: Operation }): ReactElement 
   const navigation = useAppNavigation();
   const canDispatch = useHasRole('dispatcher') && operation.status === 'open';
   const params = { operationId: operation.id };
+  // While dispatching, these follow the people and tasks, so that the answers are in view.
+  const map = <OperationMap operation={operation} />;
+  const recordLink = <RecordLink operationId={operation.id} />;
 
   return (
     <AppScreen
@@ -68,15 +72,22 @@ function OperationDetail({ operation }: { operation: Operation }): ReactElement 
       title={t('operations.detailTitle')}
     >
       <ActivityList
+        footer={
+          <View style={styles.listFooter}>
+            {canDispatch && map}
+            {canDispatch && recordLink}
+            <LeaveAction operation={operation} />
+            {canDispatch && <CloseAction operation={operation} />}
+          </View>
+        }
         header={
           <View style={styles.summary}>
             <OperationCard operation={operation} />
             {canDispatch && <SafetyActions operation={operation} />}
+            {!canDispatch && map}
             <OperationSummary operation={operation} />
             <ChannelLink operation={operation} />
-            <RecordLink operationId={operation.id} />
-            <LeaveAction operation={operation} />
-            {canDispatch && <CloseAction operation={operation} />}
+            {!canDispatch && recordLink}
           </View>
         }
         operation={operation}
@@ -101,5 +112,6 @@ export function OperationScreen({ route }: ScreenProps<'Operation'>): ReactEleme
 const styles = StyleSheet.create({
   action: { flexGrow: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  listFooter: { gap: SPACING.md, paddingTop: SPACING.xl },
   summary: { gap: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
+import { SectionTitle } from '@/components/atoms/SectionTitle';
 import { ExportActions } from '@/components/organisms/ExportActions';
 import { OperationTimeline } from '@/components/organisms/OperationTimeline';
 import { AppScreen } from '@/components/templates/AppScreen';
@@ -30,6 +31,7 @@ export function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
                   onPress={() => navigation.navigate('Replay', { operationId })}
                 />
                 <UnitTimesSection operationId={operationId} />
+                <SectionTitle title={t('exportFiles.title')} />
                 <ExportActions operation={operation} />
               </>
             }

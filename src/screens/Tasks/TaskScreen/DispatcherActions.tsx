@@ -46,6 +46,6 @@ export function DispatcherActions({ task }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

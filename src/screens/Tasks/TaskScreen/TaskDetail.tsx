@@ -46,7 +46,7 @@ export function TaskDetail({ task }: Props): ReactElement {
       title={t('taskDetail.title')}
     >
       {backupRequests.map((request) => (
-        <BackupRequestCard key={request.id} placement="task" request={request} />
+        <BackupRequestCard key={request.id} request={request} task={task} />
       ))}
       <TargetMap target={getTarget(task)} task={task} />
       {!isFinalStatus(task.status) && <NavigateButton target={getTarget(task)} />}
