@@ -57,6 +57,13 @@ export const sosInputSchema = z.object({
 });
 export type SosInput = z.output<typeof sosInputSchema>;
 
+export const sosClearanceSchema = z.object({
+  at: timestampSchema
+    .optional()
+    .describe('When the sender withdrew it. Ignored from another member.'),
+});
+export type SosClearance = z.output<typeof sosClearanceSchema>;
+
 export type SosStatus = 'acknowledged' | 'sent' | 'unsent';
 
 export function getSosStatus({ acknowledged_at, seq }: Sos): SosStatus {

@@ -1,4 +1,4 @@
-import { sosInputSchema, sosSchema } from '@domain/sos';
+import { sosClearanceSchema, sosInputSchema, sosSchema } from '@domain/sos';
 import { sosSharingSchema } from '@domain/sosTasks';
 import { taskSchema } from '@domain/tasks';
 import type { Collection } from '@server/core/collection';
@@ -52,8 +52,9 @@ export const sosFeature: Feature = {
       summary: 'Clear an SOS as a dispatcher, or withdraw your own',
       access: 'field',
       rateLimit: 'sosRequests',
+      body: sosClearanceSchema,
       replies: { 200: sosSchema },
-      handle: ({ id, runWrite }) => runWrite((context) => clearSos(context, id)),
+      handle: ({ body, id, runWrite }) => runWrite((context) => clearSos(context, id, body)),
     }),
     defineRoute({
       method: 'post',

@@ -1,6 +1,6 @@
 import type { Timestamp } from '@domain/fields';
 import type { Member } from '@domain/members';
-import { buildSos, listCoveredSos, type Sos, type SosInput } from '@domain/sos';
+import { buildSos, listCoveredSos, type Sos, type SosClearance, type SosInput } from '@domain/sos';
 import { clampTimestamp, createLaterTimestamp } from '@domain/time';
 import type { MemberWriteContext, ReadContext } from '@server/core/context';
 import { getRow, selectRows } from '@server/core/rowReads';
@@ -57,12 +57,19 @@ export function acknowledgeSos(context: MemberWriteContext, id: string): Sos {
   return getRow(context, 'sos', id);
 }
 
-export function clearSos(context: MemberWriteContext, id: string): Sos {
+export function clearSos(
+  context: MemberWriteContext,
+  id: string,
+  { at = context.now }: SosClearance,
+): Sos {
   const sos = getVisibleRow(context, 'sos', id);
-  if (sos.member_id !== context.caller.id) {
+  const isSender = sos.member_id === context.caller.id;
+  if (!isSender) {
     requireRole(context.caller, 'dispatcher');
   }
-  const patch = { cleared_at: context.now, cleared_by: context.caller.id };
+  // The SOS task ends at `cleared_at`, which deletes later fixes, so only the sender may backdate it.
+  const clearedAt = isSender ? clampTimestamp(at, sos.raised_at, context.now) : context.now;
+  const patch = { cleared_at: clearedAt, cleared_by: context.caller.id };
   for (const coveredSos of listCoveredSos(sos, listOpenSos(context, sos.member_id))) {
     eraseWithdrawnPosition(context, updateRow(context, 'sos', coveredSos.id, patch));
   }

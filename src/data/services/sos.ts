@@ -1,4 +1,4 @@
-import type { Sos, SosInput } from '@domain/sos';
+import type { Sos, SosClearance, SosInput } from '@domain/sos';
 import type { SosSharing } from '@domain/sosTasks';
 import type { Task } from '@domain/tasks';
 import { SECOND_MS } from '@domain/time';
@@ -25,6 +25,6 @@ export function postSosAcknowledgement(api: ApiClient, id: string): Promise<Sos>
   return api.sendRequest({ method: 'post', url: `/sos/${id}/acknowledge` });
 }
 
-export function postSosClearance(api: ApiClient, id: string): Promise<Sos> {
-  return api.sendRequest({ method: 'post', url: `/sos/${id}/clear` });
+export function postSosClearance(api: ApiClient, id: string, data: SosClearance): Promise<Sos> {
+  return api.sendRequest({ data, method: 'post', url: `/sos/${id}/clear` });
 }

@@ -1,4 +1,4 @@
-import { buildSos, listCoveredSos, type SosInput } from '@domain/sos';
+import { buildSos, listCoveredSos, type SosClearance, type SosInput } from '@domain/sos';
 import { buildSosEngagement, buildSosTask, type SosSharing } from '@domain/sosTasks';
 import type { RowTables } from '@/types/rows';
 
@@ -64,12 +64,12 @@ export const acknowledgeSos: WriteDefinition<{ id: string }> = {
   },
 };
 
-export const clearSos: WriteDefinition<{ id: string; isWithdrawal: boolean }> = {
+export const clearSos: WriteDefinition<{ id: string; isWithdrawal: boolean } & SosClearance> = {
   priority: 'urgent',
   hasSideEffects: true,
   withdrawsConsent: ({ isWithdrawal }) => isWithdrawal,
   listChangedIds: ({ id }) => [id],
-  sendWrite: async (api, { id }) => ({ sos: [await postSosClearance(api, id)] }),
+  sendWrite: async (api, { at, id }) => ({ sos: [await postSosClearance(api, id, { at })] }),
   applyOverlay: (rows, { id }, { author, queuedAt }) => {
     const sos = rows.sos[id];
     if (!sos) {

@@ -51,9 +51,10 @@ export async function acknowledgeSos(runtime: Runtime, sos: Sos): Promise<void> 
 /** One write for each covered SOS, because unsent ones can reach the server in any order. */
 export async function clearSos(runtime: Runtime, sos: Sos): Promise<void> {
   const { memberId, outbox } = runtime.sessions.getSession();
+  const at = toTimestamp(runtime.clock.now());
   const isWithdrawal = sos.member_id === memberId;
   const payloads = listCoveredSos(sos, selectRows(runtime.store.getState(), 'sos')).map(
-    ({ id }) => ({ id, isWithdrawal }),
+    ({ id }) => ({ at, id, isWithdrawal }),
   );
   await outbox.enqueueWrites('clearSos', payloads, getSenderName(runtime, sos));
 }
