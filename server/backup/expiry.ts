@@ -7,9 +7,10 @@ import { FIX_RETENTION_MS } from '@domain/fixes';
 import { DAY_MS, HOUR_MS, toTimestamp } from '@domain/time';
 import type { Job } from '@server/core/jobs';
 
-export const MIGRATION_BACKUPS_DIRECTORY_NAME = 'backups';
-export const MIGRATION_BACKUP_LIFETIME_MS = 7 * DAY_MS;
-const BACKUP_NAME_PATTERN = /^schema-\d+(\.partial)?$/;
+/** Holds the copy made before a migration, and the data that a restore replaced. */
+export const AUTOMATIC_BACKUPS_DIRECTORY_NAME = 'backups';
+export const AUTOMATIC_BACKUP_LIFETIME_MS = 7 * DAY_MS;
+const BACKUP_NAME_PATTERN = /^(schema-\d+(\.partial)?|replaced-[\d.T-]+Z)$/;
 
 const EXPIRING_IDS = '(SELECT id FROM engagements WHERE ended_at <= @cutoff)';
 const ERASURE_SQL_BY_TABLE = {
@@ -29,7 +30,7 @@ const ERASURE_SQL_BY_TABLE = {
 
 /** Deletes from a migration backup made at `nowMs` the positions whose retention ends before it expires. */
 export function deleteExpiringPositions(copy: Connection, nowMs: number): void {
-  const cutoff = toTimestamp(nowMs + MIGRATION_BACKUP_LIFETIME_MS - FIX_RETENTION_MS);
+  const cutoff = toTimestamp(nowMs + AUTOMATIC_BACKUP_LIFETIME_MS - FIX_RETENTION_MS);
   const findTable = copy.prepare('SELECT 1 FROM sqlite_schema WHERE name = ?');
   copy.pragma('secure_delete = ON');
   for (const [table, sql] of Object.entries(ERASURE_SQL_BY_TABLE)) {
@@ -40,16 +41,16 @@ export function deleteExpiringPositions(copy: Connection, nowMs: number): void {
   }
 }
 
-export const migrationBackupExpiryJob: Job = {
-  name: 'delete-expired-migration-backups',
+export const automaticBackupExpiryJob: Job = {
+  name: 'delete-expired-automatic-backups',
   intervalMs: HOUR_MS,
   run: async ({ clock, config }) => {
-    const parentDirectory = path.join(config.DATA_DIR, MIGRATION_BACKUPS_DIRECTORY_NAME);
+    const parentDirectory = path.join(config.DATA_DIR, AUTOMATIC_BACKUPS_DIRECTORY_NAME);
     const names = existsSync(parentDirectory) ? await readdir(parentDirectory) : [];
     for (const name of names.filter((candidate) => BACKUP_NAME_PATTERN.test(candidate))) {
       const directory = path.join(parentDirectory, name);
       const { mtimeMs } = await stat(directory);
-      if (clock.now() - mtimeMs >= MIGRATION_BACKUP_LIFETIME_MS) {
+      if (clock.now() - mtimeMs >= AUTOMATIC_BACKUP_LIFETIME_MS) {
         await rm(directory, { force: true, recursive: true });
       }
     }

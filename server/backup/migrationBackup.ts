@@ -7,7 +7,7 @@ import { getSchemaVersion, listPendingMigrations } from '@server/db/migrate';
 import { runWithConnection } from './connection';
 import { createBackup } from './createBackup';
 import { DATABASE_FILE_NAME, flushPath } from './dataFiles';
-import { deleteExpiringPositions, MIGRATION_BACKUPS_DIRECTORY_NAME } from './expiry';
+import { AUTOMATIC_BACKUPS_DIRECTORY_NAME, deleteExpiringPositions } from './expiry';
 
 /**
  * If the database needs migrations, backs it up to `backups/schema-<version>`. There is one backup
@@ -26,7 +26,7 @@ export function backUpBeforeMigration(dataDirectory: string): void {
     }
     const outputDirectory = path.join(
       dataDirectory,
-      MIGRATION_BACKUPS_DIRECTORY_NAME,
+      AUTOMATIC_BACKUPS_DIRECTORY_NAME,
       `schema-${version}`,
     );
     const stagingDirectory = `${outputDirectory}.partial`;

@@ -8,6 +8,7 @@ import { applyMigrations } from '@server/db/migrate';
 
 import { runWithConnection } from './connection';
 import { copyFiles, DATABASE_FILE_NAME, flushPath, PHOTOS_DIRECTORY_NAME } from './dataFiles';
+import { AUTOMATIC_BACKUPS_DIRECTORY_NAME } from './expiry';
 import { verifyManifest } from './manifest';
 
 /** Exists while the data directory may hold a mix of replaced and restored files. */
@@ -48,12 +49,13 @@ function swapDataEntries(stagingDirectory: string, dataDirectory: string): null 
   const timestamp = new Date().toISOString().replaceAll(':', '-');
   const replacedDirectory =
     listDataEntries(dataDirectory).length > 0
-      ? path.join(dataDirectory, `replaced-${timestamp}`)
+      ? path.join(dataDirectory, AUTOMATIC_BACKUPS_DIRECTORY_NAME, `replaced-${timestamp}`)
       : null;
   writeFileSync(markerPath, '');
   flushPath(dataDirectory);
   if (replacedDirectory !== null) {
     moveDataEntries(dataDirectory, replacedDirectory);
+    flushPath(path.dirname(replacedDirectory));
   }
   moveDataEntries(stagingDirectory, dataDirectory);
   rmSync(markerPath);

@@ -11,7 +11,7 @@ import { buildFix, createAcceptedTask } from '@test/support/scenarios';
 import { startTestServer } from '@test/support/testServer';
 
 import { createBackup } from '../createBackup';
-import { deleteExpiringPositions, MIGRATION_BACKUP_LIFETIME_MS } from '../expiry';
+import { AUTOMATIC_BACKUP_LIFETIME_MS, deleteExpiringPositions } from '../expiry';
 
 let backupDirectory, dataDirectory, organization, server;
 beforeEach(async () => {
@@ -32,11 +32,13 @@ test.each([
   ['schema-1', -MINUTE_MS, true],
   ['schema-1', MINUTE_MS, false],
   ['schema-1.partial', MINUTE_MS, false],
+  ['replaced-2027-01-08T21-30-00.000Z', -MINUTE_MS, true],
+  ['replaced-2027-01-08T21-30-00.000Z', MINUTE_MS, false],
   ['manual', MINUTE_MS, true],
 ])('backups/%s, %d ms after the lifetime, exists: %s', async (name, overdueMs, isKept) => {
   const directory = path.join(dataDirectory, 'backups', name);
   mkdirSync(path.join(directory, 'photos'), { recursive: true });
-  server.clock.advanceTime(MIGRATION_BACKUP_LIFETIME_MS + overdueMs);
+  server.clock.advanceTime(AUTOMATIC_BACKUP_LIFETIME_MS + overdueMs);
   await server.runJobs();
   expect(existsSync(directory)).toBe(isKept);
 });
@@ -54,7 +56,7 @@ test.each([
   }
   await member.post(`/tasks/${task.id}/status`, { status: 'completed' });
 
-  const nowMs = server.clock.now() + FIX_RETENTION_MS - MIGRATION_BACKUP_LIFETIME_MS - marginMs;
+  const nowMs = server.clock.now() + FIX_RETENTION_MS - AUTOMATIC_BACKUP_LIFETIME_MS - marginMs;
   createBackup(dataDirectory, backupDirectory, (copy) => deleteExpiringPositions(copy, nowMs));
 
   const bytes = readFileSync(path.join(backupDirectory, 'kerteriz.sqlite'));

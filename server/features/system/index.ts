@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import { clientConfigSchema } from '@domain/clientConfig';
-import { migrationBackupExpiryJob } from '@server/backup/expiry';
+import { automaticBackupExpiryJob } from '@server/backup/expiry';
 import { definePublicRoute, defineRoute } from '@server/http/route';
 
 import type { Feature } from '../feature';
 import { expiryJob } from './housekeeping';
 
 export const systemFeature: Feature = {
-  jobs: [expiryJob, migrationBackupExpiryJob],
+  jobs: [expiryJob, automaticBackupExpiryJob],
   routes: [
     definePublicRoute({
       method: 'get',
