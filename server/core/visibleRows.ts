@@ -5,6 +5,7 @@ import type { SqlValue } from '@server/db/database';
 import { ApiError } from './apiError';
 import { getAudienceCondition } from './audience';
 import type { MemberReadContext } from './context';
+import { createPage } from './pages';
 import { createNotFoundError, selectRows } from './rowReads';
 
 const CURSOR_SEPARATOR = '_';
@@ -89,12 +90,10 @@ export function listVisibleRows<Name extends CollectionName>(
     },
     `ORDER BY ${sortColumn} DESC, id DESC LIMIT ?`,
   );
-  const pageRows = rows.slice(0, limit);
-  const lastRow = rows.length > limit ? pageRows.at(-1) : undefined;
-  return {
-    items: presentRows(context, name, pageRows),
-    next: lastRow ? [lastRow[sortColumn], lastRow.id].join(CURSOR_SEPARATOR) : null,
-  };
+  const { items, next } = createPage(rows, limit, (row) =>
+    [row[sortColumn], row.id].join(CURSOR_SEPARATOR),
+  );
+  return { items: presentRows(context, name, items), next };
 }
 
 function createCursorFilter(sortColumn: string, cursor: string): RowFilter {

@@ -15,7 +15,7 @@ import { createWebAppRouter } from './webApp';
 
 // A plain end(): Express's json() spends more time on content negotiation than a fix takes to store.
 function sendJson(response: Response, status: number, body: unknown): void {
-  const json = JSON.stringify(body ?? {});
+  const json = JSON.stringify(body);
   response.writeHead(status, {
     [API_REPLY_HEADER]: '1',
     'Cache-Control': 'no-store',

@@ -5,6 +5,7 @@ import type { Page, PageQuery } from '@domain/fields';
 import { clampTimestamp } from '@domain/time';
 import { ApiError } from '@server/core/apiError';
 import type { MemberWriteContext, ReadContext, WriteContext } from '@server/core/context';
+import { createPage } from '@server/core/pages';
 import { getRow, selectRows } from '@server/core/rowReads';
 import { insertRow, insertRows, updateRow } from '@server/core/rowWrites';
 
@@ -45,12 +46,11 @@ export function listReceipts(
     after,
     limit + 1,
   );
-  const items = receipts.slice(0, limit);
-  const lastItem = receipts.length > limit ? items.at(-1) : undefined;
-  return {
-    items,
-    next: lastItem ? `${Number(lastItem.acknowledged_at !== null)}${lastItem.member_id}` : null,
-  };
+  return createPage(
+    receipts,
+    limit,
+    ({ acknowledged_at, member_id }) => `${Number(acknowledged_at !== null)}${member_id}`,
+  );
 }
 
 export function acknowledgeAlert(

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { idSchema, pageQuerySchema, timestampSchema, type Page } from '@domain/fields';
 import type { PositionFix } from '@domain/fixes';
 import type { MemberReadContext } from '@server/core/context';
+import { createPage } from '@server/core/pages';
 import { requireRole } from '@server/core/sessions';
 
 export const historyQuerySchema = pageQuerySchema.extend({
@@ -28,6 +29,5 @@ export function listFixHistory(
     after,
     limit + 1,
   );
-  const items = fixes.slice(0, limit);
-  return { items, next: fixes.length > limit ? (items.at(-1)?.recorded_at ?? null) : null };
+  return createPage(fixes, limit, ({ recorded_at }) => recorded_at);
 }

@@ -1,6 +1,7 @@
 import type { Page, PageQuery, Timestamp } from '@domain/fields';
 import type { PositionFix } from '@domain/fixes';
 import type { ReadContext } from '@server/core/context';
+import { createPage } from '@server/core/pages';
 
 import { getRetentionCutoff } from '../fixes/retention';
 
@@ -63,9 +64,5 @@ export function listOperationFixes(
       break;
     }
   }
-  const lastFix = fixes.length > limit ? fixes[limit - 1] : undefined;
-  return {
-    items: fixes.slice(0, limit),
-    next: lastFix ? lastFix.member_id + CURSOR_SEPARATOR + lastFix.recorded_at : null,
-  };
+  return createPage(fixes, limit, (fix) => fix.member_id + CURSOR_SEPARATOR + fix.recorded_at);
 }
