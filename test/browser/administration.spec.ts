@@ -50,7 +50,7 @@ test('an admin sets the name, time zone and home view', async ({
   openApp,
   organization: { admin },
 }) => {
-  const page = await openApp(admin, { path: '/settings/organization' });
+  const page = await openApp(admin, { hasRealMap: true, path: '/settings/organization' });
   await page.getByRole('textbox', { name: 'Organization name' }).fill('İzmir İtfaiyesi');
   await page.getByRole('button', { exact: true, name: 'Save' }).click();
 

@@ -13,6 +13,8 @@ import {
 const MAP_LABEL = 'Command map';
 const DESK_VIEWPORT = { height: 900, width: 1440 };
 
+test.use({ hasRealMap: true });
+
 test('a unit found by keyboard is followed with its trail', async ({
   openApp,
   organization,

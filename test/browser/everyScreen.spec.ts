@@ -55,6 +55,7 @@ for (const { area, viewer } of TOURS) {
     test.slow();
     const incident = await seedTurkishIncident(server);
     const page = await openApp(incident[viewer], {
+      hasRealMap: true,
       locale: 'tr',
       viewport: { height: 740, width: 360 },
     });

@@ -25,6 +25,8 @@ import {
 
 const MAP_LABEL = 'Command map';
 
+test.use({ hasRealMap: true });
+
 function listUnitFeatures(page: Page) {
   return listMapFeatures(page, MAP_LABEL, 'units');
 }

@@ -6,6 +6,8 @@ import { expect, listMapFeatures, test } from './support/fixtures';
 
 const MAP_LABEL = 'Command map';
 
+test.use({ hasRealMap: true });
+
 test('a fix changes the identity of the units source only', async ({
   openApp,
   organization,

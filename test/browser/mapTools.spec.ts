@@ -24,6 +24,8 @@ import {
 const MAP_LABEL = 'Command map';
 const CORNERS = buildCorners(4).map(fromLatLngPair);
 
+test.use({ hasRealMap: true });
+
 // An otherwise empty map centers on the last operation.
 test.beforeEach(async ({ organization: { admin } }) => {
   const { id } = await openOperation(admin, { target_lat: START.lat, target_lng: START.lng });

@@ -68,7 +68,7 @@ test('the console dispatches in four clicks without scrolling', async ({
   getSuccessBody(
     await admin.patch('/organization', { home_lat: START.lat, home_lng: START.lng, home_zoom: 14 }),
   );
-  const page = await openApp(admin, { viewport: { height: 900, width: 1440 } });
+  const page = await openApp(admin, { hasRealMap: true, viewport: { height: 900, width: 1440 } });
 
   await longPressMapAt(page, 'Command map', START);
   await page.getByRole('button', { name: 'New task here' }).click();

@@ -130,7 +130,7 @@ test('a report opens from the command map, and its author moves the pin', async 
 }) => {
   const operation = await openOperation(organization.admin);
   const report = await createReport(organization.admin, { operation_id: operation.id });
-  const page = await openApp(organization.admin);
+  const page = await openApp(organization.admin, { hasRealMap: true });
   await expect(async () => {
     await clickMapAt(page, 'Command map', report);
     await expect(getButton(page, /^Report Deniz/)).toBeVisible({ timeout: 2000 });

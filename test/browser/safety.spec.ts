@@ -34,7 +34,7 @@ test('an offline member is warned in a hazard zone, and the dispatcher is told o
 }) => {
   await createFeature(organization.admin, buildHazardZoneInput({ is_hazard: false }));
   const memberPage = await openSharingApp(openApp, organization);
-  const page = await openApp(organization.admin, { reducedMotion: 'reduce' });
+  const page = await openApp(organization.admin, { hasRealMap: true, reducedMotion: 'reduce' });
   await expect(async () => {
     await clickMapAt(page, MAP_LABEL, getPositionOutsideZone(-110));
     await page.getByRole('button', { exact: true, name: 'Edit' }).click({ timeout: 2000 });

@@ -9,10 +9,13 @@ import {
 import { createBrowserPlatform } from '@/platform/browser';
 
 import { mountApp } from '../../../web/mountApp';
+import { BlankMapView } from './BlankMapView';
 import { observeMapView, type MapState } from './observeMapView';
 
 declare global {
   interface Window {
+    /** Set by the `openApp` fixture. */
+    isMapBlank?: boolean;
     mapStates: Set<MapState>;
     /** Exposed by the `openApp` fixture. */
     popInitialToken: () => Promise<string | undefined>;
@@ -32,7 +35,8 @@ async function startApp() {
   if (token !== undefined) {
     await platform.secrets.writeToken(token);
   }
-  mountApp({ ...platform, MapView: observeMapView(platform.MapView, window.mapStates) });
+  const MapView = window.isMapBlank ? BlankMapView : platform.MapView;
+  mountApp({ ...platform, MapView: observeMapView(MapView, window.mapStates) });
 }
 
 void startApp();

@@ -22,12 +22,18 @@ type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 interface OpenAppOptions extends Omit<BrowserContextOptions, 'geolocation' | 'permissions'> {
   geolocation?: { accuracyMeters?: number; lat: number; lng: number };
+  hasRealMap?: Fixtures['hasRealMap'];
   isLocationGranted?: boolean;
   /** A screen's address below /app, such as `/tasks`. */
   path?: string;
 }
 
 interface Fixtures {
+  /**
+   * Draws maps with MapLibre, as presses and viewports require. Otherwise a map is blank, and only
+   * records its sources. Set it with `test.use({ hasRealMap })`, or in one call of `openApp`.
+   */
+  hasRealMap: boolean;
   /** Opens the app in a new browser context: signed in as `member`, or signed out without one. */
   openApp: (member?: { locale: string; token: string }, options?: OpenAppOptions) => Promise<Page>;
   organization: Awaited<ReturnType<TestServer['createOrganization']>>;
@@ -37,12 +43,19 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  openApp: async ({ browser, server }, provide) => {
+  hasRealMap: [false, { option: true }],
+  openApp: async ({ browser, hasRealMap: hasRealMapByDefault, server }, provide) => {
     const contexts = [];
     const pageErrors = [];
 
     await provide(async (member, options = {}) => {
-      const { geolocation = START, isLocationGranted = true, path = '/', ...overrides } = options;
+      const {
+        geolocation = START,
+        hasRealMap = hasRealMapByDefault,
+        isLocationGranted = true,
+        path = '/',
+        ...overrides
+      } = options;
       const context = await browser.newContext({
         baseURL: server.url,
         // Spares the server from compressing the bundle again for each context.
@@ -57,6 +70,9 @@ export const test = baseTest.extend<Fixtures>({
       // Only the first page load gets the token, so a reload does not undo a sign-out.
       const initialTokens = member ? [member.token] : [];
       await context.exposeFunction('popInitialToken', () => initialTokens.pop());
+      await context.addInitScript((isMapBlank) => {
+        window.isMapBlank = isMapBlank;
+      }, !hasRealMap);
 
       const page = await context.newPage();
       await setLocationGranted(page, isLocationGranted);

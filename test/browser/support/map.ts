@@ -34,7 +34,10 @@ export async function listMapFeatures(page: Page, label: string, sourceId?: stri
 }
 
 /** Waits until the map has loaded and finished moving to its camera. */
-export function getMapViewport(page: Page, label: string) {
+export async function getMapViewport(page: Page, label: string) {
+  if (await page.evaluate(() => window.isMapBlank)) {
+    throw new Error(`The map labelled "${label}" has no viewport unless hasRealMap is true`);
+  }
   return readMapState(page, label, 'viewport');
 }
 
