@@ -38,7 +38,7 @@ module.exports = {
         '^@/(.*)$': '<rootDir>/src/$1',
         '^@(dev|domain|server|test|translations)/(.*)$': '<rootDir>/$1/$2',
       },
-      testEnvironment: 'node',
+      testEnvironment: '<rootDir>/jest.environment.js',
       testMatch: ['<rootDir>/{bench,dev,domain,server,src,test,translations}/**/*.test.ts'],
       testPathIgnorePatterns: REACT_NATIVE_TESTS,
       transform: { '\\.(js|ts)$': '@swc/jest' },
@@ -53,6 +53,8 @@ module.exports = {
         '@shopify/flash-list/jestSetup.js',
         '<rootDir>/test/support/native/setup.ts',
       ],
+      testEnvironment: '<rootDir>/jest.environment.js',
+      testEnvironmentOptions: { customExportConditions: ['react-native', 'require'] },
       testRegex: REACT_NATIVE_TESTS,
       // The app's own source goes through the preset's Babel, as in the phone's bundle. Babel would
       // take about a minute for the libraries.

@@ -1,5 +1,4 @@
 /**
- * @jest-environment node
  * @jest-environment-options {"customExportConditions": ["android", "react-native", "require"]}
  */
 
