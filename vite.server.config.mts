@@ -27,8 +27,9 @@ export default defineConfig({
   plugins: [
     {
       name: 'copy-migrations',
-      writeBundle: () => {
-        cpSync('server/db/migrations', 'dist/server/migrations', { recursive: true });
+      writeBundle() {
+        const { outDir } = this.environment.config.build;
+        cpSync('server/db/migrations', path.join(outDir, 'migrations'), { recursive: true });
       },
     },
   ],

@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { request as createRequest } from 'node:http';
@@ -12,8 +14,22 @@ import { startServerInDirectory } from '@test/support/dataDirectory';
 import { buildMessageInput } from '@test/support/messages';
 import { spawnServer } from '@test/support/serverProcess';
 
-// Each start compiles the server.
 jest.setTimeout(120_000);
+
+// Inside the project, because the build loads its libraries from node_modules.
+const buildDirectory = path.resolve(`.cache/server-${randomUUID()}`);
+const nodeArguments = [path.join(buildDirectory, 'main.js')];
+beforeAll(() => {
+  execFileSync('npx', [
+    'vite',
+    'build',
+    '-c',
+    'vite.server.config.mts',
+    '--outDir',
+    buildDirectory,
+  ]);
+});
+afterAll(() => rmSync(buildDirectory, { force: true, recursive: true }));
 
 const directory = mkdtempSync(path.join(tmpdir(), 'kerteriz-test-'));
 const createDataDirectory = () => mkdtempSync(path.join(directory, 'data-'));
@@ -24,14 +40,14 @@ async function startSeededProcess(environment = {}) {
   const seedServer = await startServerInDirectory(DATA_DIR);
   const { admin } = await seedServer.createOrganization();
   await seedServer.stop();
-  const server = spawnServer({ DATA_DIR, ...environment });
+  const server = spawnServer({ DATA_DIR, ...environment }, nodeArguments);
   return { ...server, admin, DATA_DIR, url: await server.waitForUrl() };
 }
 
 test('a DATA_DIR that cannot be created stops the start with a message', async () => {
   const DATA_DIR = path.join(directory, 'file');
   writeFileSync(DATA_DIR, '');
-  expect(await spawnServer({ DATA_DIR }).exited).toEqual({
+  expect(await spawnServer({ DATA_DIR }, nodeArguments).exited).toEqual({
     exitCode: 1,
     output: expect.stringContaining(`DATA_DIR ${DATA_DIR} is not writable`),
   });
@@ -52,7 +68,9 @@ describe('a running server', () => {
 
   test('makes a second server on its PORT exit with a message', async () => {
     const PORT = new URL(server.url).port;
-    expect(await spawnServer({ DATA_DIR: createDataDirectory(), PORT }).exited).toEqual({
+    expect(
+      await spawnServer({ DATA_DIR: createDataDirectory(), PORT }, nodeArguments).exited,
+    ).toEqual({
       exitCode: 1,
       output: expect.stringContaining(`PORT ${PORT} is already in use`),
     });
@@ -112,7 +130,7 @@ describe('SIGTERM', () => {
 });
 
 test('SIGKILL under load loses no acknowledged fix, message or photo', async () => {
-  expect(await runCrashRounds(createDataDirectory(), 3)).toMatchObject({
+  expect(await runCrashRounds(createDataDirectory(), 3, nodeArguments)).toMatchObject({
     integrity: 'ok',
     missingKeys: [],
   });

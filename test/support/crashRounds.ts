@@ -107,7 +107,7 @@ async function listMissingWrites(url, { acknowledged, admin, jpeg, writers }) {
 }
 
 /** Kills a loaded server `killCount` times, then reads every acknowledged write back through the API. */
-export async function runCrashRounds(dataDirectory, killCount, nodeArguments?) {
+export async function runCrashRounds(dataDirectory, killCount, nodeArguments) {
   const state = {
     ...(await seedWriters(dataDirectory)),
     acknowledged: { fixes: [], messages: [], photos: [] },

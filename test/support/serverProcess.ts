@@ -7,8 +7,8 @@ import { waitUntil } from './waitUntil';
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const START_TIMEOUT_MS = 60_000;
 
-/** Runs the production entry in its own process. `nodeArguments` can name the build instead. */
-export function spawnServer(environment, nodeArguments = ['--import', 'tsx', 'server/main.ts']) {
+/** Runs a server in its own process. `nodeArguments` ends with its entry file. */
+export function spawnServer(environment, nodeArguments) {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: PROJECT_DIRECTORY,
     env: { PORT: '0', ...environment },
