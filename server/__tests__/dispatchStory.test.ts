@@ -1,11 +1,7 @@
 import { createAcceptedTask, openOperation, uploadFix } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpServer();
 
 test('a unit is listed from its first fix until its operation closes', async () => {
   const { addMember, admin } = await server.createOrganization();

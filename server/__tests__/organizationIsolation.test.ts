@@ -3,21 +3,18 @@ import { buildErrorReply } from '@test/support/apiErrors';
 import {
   createAcceptedOperation,
   createAcceptedTask,
+  createOrganizationWithMember,
   createTeam,
   openOperation,
   uploadFix,
 } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 import { waitUntil } from '@test/support/waitUntil';
 
-let server, organization, admin, member, foreignOrganization, foreignAdmin, team, task, engagement;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member, foreignOrganization, foreignAdmin, team, task, engagement;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
   foreignOrganization = await server.createOrganization();
   foreignAdmin = foreignOrganization.admin;
   team = await createTeam(admin);
@@ -25,7 +22,6 @@ beforeEach(async () => {
   ({ engagement, task } = await createAcceptedTask(admin, member, { operation_id: operation.id }));
   await uploadFix(server, member, engagement);
 });
-afterAll(() => server.stop());
 
 test("acceptance check 11: a member of organization A gets none of organization B's fixes", async () => {
   const path = `/fixes?member_id=${member.id}`;

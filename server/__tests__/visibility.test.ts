@@ -2,19 +2,19 @@ import { randomUUID } from 'node:crypto';
 
 import { EVENT_BY_COLLECTION } from '@domain/sync';
 import { buildErrorReply } from '@test/support/apiErrors';
-import { createAcceptedTask, offerTask, openOperation } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  createAcceptedTask,
+  createOrganizationWithMember,
+  offerTask,
+  openOperation,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, member;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
 });
-afterAll(() => server.stop());
 
 /** Runs `changeRows` and returns the rows of a collection as `viewer` receives them from `source`. */
 async function observeRows(source, viewer, collectionName, changeRows) {

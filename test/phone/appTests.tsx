@@ -31,6 +31,8 @@ const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')]
 let server;
 
 configure({ asyncUtilTimeout: 15_000 });
+// React captures a stack for each element, which is slow at Jest's depth of 100.
+Error.stackTraceLimit = 10;
 
 function renderRegisteredApp() {
   const registerComponent = jest.fn(AppRegistry.registerComponent);

@@ -1,6 +1,7 @@
-import { startTestServer } from './testServer';
+import { createOrganizationWithMember } from './scenarios';
+import { setUpServer } from './serverFixture';
 
-/** Gives each test a new `server`, `organization`, `admin` and field `member`. */
+/** Gives each test a new `organization`, `admin` and field `member` on the file's `server`. */
 export function setUpPushFixture() {
   const fixture = {
     /** Connects `member`'s session, and returns the pushes that it is sent. */
@@ -13,13 +14,10 @@ export function setUpPushFixture() {
       socket.close();
       return socket.listEvents('push');
     },
+    server: setUpServer(),
   };
   beforeEach(async () => {
-    const server = await startTestServer();
-    const organization = await server.createOrganization();
-    const member = await organization.addMember();
-    Object.assign(fixture, { admin: organization.admin, member, organization, server });
+    Object.assign(fixture, await createOrganizationWithMember(fixture.server));
   });
-  afterEach(() => fixture.server.stop());
   return fixture;
 }

@@ -2,6 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { buildOperationInput, buildTaskInput, getSuccessBody, START } from './apiClient';
 
+/** A new organization with its admin and one field member, whose fields are `memberFields`. */
+export async function createOrganizationWithMember(server, memberFields?) {
+  const organization = await server.createOrganization();
+  const member = await organization.addMember(memberFields);
+  return { admin: organization.admin, member, organization };
+}
+
 // Setup steps that go through the public API and throw if it refuses.
 
 export async function createTeam(admin, overrides = {}) {

@@ -1,12 +1,11 @@
-import { execFile } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import { selectSharingState } from '@/store/selectors/sharing';
 import { parseConfig } from '@server/config';
 import { lockDataDirectory, openDatabase } from '@server/dataDirectory';
+import { runAdminCommand } from '@test/support/adminCommand';
 import { getSuccessBody } from '@test/support/apiClient';
 import { startServerInDirectory } from '@test/support/dataDirectory';
 import { startTestDevice } from '@test/support/device/testDevice';
@@ -43,12 +42,6 @@ afterEach(async () => {
   rmSync(directory, { recursive: true });
 });
 
-function runAdminCommand(...commandArguments) {
-  return promisify(execFile)('npm', ['run', '-s', 'admin', '--', ...commandArguments], {
-    env: { ...process.env, DATA_DIR: dataDirectory },
-  });
-}
-
 async function runWhileStopped(work) {
   await server.stop();
   try {
@@ -79,9 +72,9 @@ function getPhotoFile(parentDirectory, { id }) {
 }
 
 test("the commands move a running server's photos to an empty DATA_DIR, byte for byte", async () => {
-  await runAdminCommand('backup', backupDirectory);
+  await runAdminCommand(dataDirectory, ['backup', backupDirectory]);
   dataDirectory = path.join(directory, 'new host');
-  await runWhileStopped(() => runAdminCommand('restore', backupDirectory));
+  await runWhileStopped(() => runAdminCommand(dataDirectory, ['restore', backupDirectory]));
   const downloads = await Promise.all(
     photos.map((photo) => downloadPhoto(server, admin, photo.path)),
   );
@@ -139,9 +132,9 @@ describe('restore', () => {
 
   test('is refused while a server holds DATA_DIR', async () => {
     const releaseLock = lockDataDirectory(parseConfig({ DATA_DIR: dataDirectory }));
-    await expect(runAdminCommand('restore', backupDirectory).finally(releaseLock)).rejects.toThrow(
-      'in use by a running server',
-    );
+    await expect(
+      runAdminCommand(dataDirectory, ['restore', backupDirectory]).finally(releaseLock),
+    ).rejects.toThrow('in use by a running server');
   });
 
   test.each([

@@ -1,27 +1,25 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
-import { parseConfig } from '@server/config';
-import { openDatabase } from '@server/dataDirectory';
 import { listOrgIds } from '@server/db/unscoped';
+import { runAdminCommand } from '@test/support/adminCommand';
 import { createApiClient } from '@test/support/apiClient';
-import { PASSWORD, startTestServer } from '@test/support/testServer';
+import { startServerInDirectory } from '@test/support/dataDirectory';
+import { PASSWORD } from '@test/support/testServer';
 
 // Each test starts npm and compiles the command.
 jest.setTimeout(90_000);
 
-let server, environment;
+let server, dataDirectory;
 beforeAll(async () => {
-  environment = { DATA_DIR: mkdtempSync(path.join(tmpdir(), 'kerteriz-test-')) };
-  server = await startTestServer({ db: openDatabase(parseConfig(environment)), environment });
+  dataDirectory = mkdtempSync(path.join(tmpdir(), 'kerteriz-test-'));
+  server = await startServerInDirectory(dataDirectory);
 });
 afterAll(async () => {
   await server.stop();
-  rmSync(environment.DATA_DIR, { recursive: true });
+  rmSync(dataDirectory, { recursive: true });
 });
 
 function runCreateOrg(email, standardInput) {
@@ -33,13 +31,7 @@ function runCreateOrg(email, standardInput) {
     '--admin-email',
     email,
   ];
-  const execution = promisify(execFile)(
-    'npm',
-    ['run', '-s', 'admin', '--', 'create-org', '--json', ...options],
-    { env: { ...process.env, ...environment } },
-  );
-  execution.child.stdin.end(standardInput);
-  return execution;
+  return runAdminCommand(dataDirectory, ['create-org', '--json', ...options], standardInput);
 }
 
 test('the new admin can sign in to the running server', async () => {

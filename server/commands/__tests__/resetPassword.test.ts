@@ -1,12 +1,9 @@
-import { execFile } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
-import { parseConfig } from '@server/config';
-import { openDatabase } from '@server/dataDirectory';
-import { startTestServer } from '@test/support/testServer';
+import { runAdminCommand } from '@test/support/adminCommand';
+import { startServerInDirectory } from '@test/support/dataDirectory';
 import { waitUntil } from '@test/support/waitUntil';
 
 // Each run starts npm and compiles the command.
@@ -14,21 +11,15 @@ jest.setTimeout(90_000);
 
 const NEW_PASSWORD = 'yeni şifre 2027';
 
-let server, environment, member, socket, otherSocket;
+let server, dataDirectory, member, socket, otherSocket;
 
 function runResetPassword(email) {
-  const execution = promisify(execFile)(
-    'npm',
-    ['run', '-s', 'admin', '--', 'reset-password', '--email', email],
-    { env: { ...process.env, ...environment } },
-  );
-  execution.child.stdin.end(`${NEW_PASSWORD}\n`);
-  return execution;
+  return runAdminCommand(dataDirectory, ['reset-password', '--email', email], `${NEW_PASSWORD}\n`);
 }
 
 beforeAll(async () => {
-  environment = { DATA_DIR: mkdtempSync(path.join(tmpdir(), 'kerteriz-test-')) };
-  server = await startTestServer({ db: openDatabase(parseConfig(environment)), environment });
+  dataDirectory = mkdtempSync(path.join(tmpdir(), 'kerteriz-test-'));
+  server = await startServerInDirectory(dataDirectory);
   const organization = await server.createOrganization();
   member = await organization.addMember();
   socket = await server.connectSocket(member);
@@ -37,7 +28,7 @@ beforeAll(async () => {
 });
 afterAll(async () => {
   await server.stop();
-  rmSync(environment.DATA_DIR, { recursive: true });
+  rmSync(dataDirectory, { recursive: true });
 });
 
 test('the new password signs in', async () => {

@@ -1,18 +1,20 @@
-import { createAcceptedOperation, createAcceptedTask, uploadFix } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  createAcceptedOperation,
+  createAcceptedTask,
+  createOrganizationWithMember,
+  uploadFix,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
 const STATEMENT_METHODS = ['execute', 'queryColumn', 'queryRow', 'queryRows', 'queryValue'];
 const HISTORY_ACCESS_PATTERN =
   /^(SCAN|SEARCH) (main\.)?(engagements|fixes|idempotency_keys|operations|sharing_pauses|tasks)\b/;
 
-let server, admin, member;
+const server = setUpServer();
+let admin, member;
 beforeAll(async () => {
-  server = await startTestServer();
-  const organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member } = await createOrganizationWithMember(server));
 });
-afterAll(() => server.stop());
 
 /** The plan steps by which the statements of `sendRequests` access tables that grow with history. */
 async function listPlanSteps(sendRequests) {

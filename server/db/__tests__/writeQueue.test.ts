@@ -1,16 +1,15 @@
 import { updateRow } from '@server/core/rowWrites';
 import { writeAsSystem } from '@server/core/transactions';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, members;
+const server = setUpServer();
+let organization, members;
 beforeAll(async () => {
-  server = await startTestServer();
   organization = await server.createOrganization();
 });
 beforeEach(async () => {
   members = await Promise.all([1, 2, 3].map(() => organization.addMember({ full_name: 'Before' })));
 });
-afterAll(() => server.stop());
 
 function submitRename(member, afterUpdate?, options?) {
   return writeAsSystem(

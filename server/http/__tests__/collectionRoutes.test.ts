@@ -1,17 +1,12 @@
 import { SECOND_MS } from '@domain/time';
-import { offerTask, openOperation } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { createOrganizationWithMember, offerTask, openOperation } from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, member;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
 });
-afterAll(() => server.stop());
 
 test('paging lists rows with equal sort values once each', async () => {
   const members = await Promise.all([1, 2, 3, 4, 5].map(() => organization.addMember()));

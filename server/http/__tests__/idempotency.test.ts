@@ -2,18 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { buildOperationInput, buildTaskInput } from '@test/support/apiClient';
 import { buildErrorReply } from '@test/support/apiErrors';
-import { startTestServer } from '@test/support/testServer';
+import { createOrganizationWithMember } from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, member;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
 });
-afterAll(() => server.stop());
 
 const KEY_HEADER = { 'Idempotency-Key': randomUUID() };
 

@@ -1,17 +1,14 @@
 import { buildOperationInput, buildTaskInput } from '@test/support/apiClient';
 import { buildErrorReply } from '@test/support/apiErrors';
 import { openOperation } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin;
 beforeEach(async () => {
   organization = await server.createOrganization();
   admin = organization.admin;
 });
-afterAll(() => server.stop());
 
 async function postRawBody(path, body) {
   const response = await fetch(server.url + path, {

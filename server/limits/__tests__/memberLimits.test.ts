@@ -2,17 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_SOCKETS_PER_SESSION } from '@server/realtime/socketLimits';
 import { buildMessageInput } from '@test/support/messages';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, member;
+const server = setUpServer();
+let organization, member;
 beforeAll(async () => {
-  server = await startTestServer();
   organization = await server.createOrganization();
 });
 beforeEach(async () => {
   member = await organization.addMember();
 });
-afterAll(() => server.stop());
 
 function exhaustRequestBudget() {
   const limit = server.services.limits.memberRequests;

@@ -3,22 +3,23 @@ import { io } from 'socket.io-client';
 
 import { decodeFixFrame } from '@domain/fixFrames';
 import { buildOperationInput, START } from '@test/support/apiClient';
-import { createAcceptedTask, offerTask, openOperation, uploadFix } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  createAcceptedTask,
+  createOrganizationWithMember,
+  offerTask,
+  openOperation,
+  uploadFix,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 import { waitUntil } from '@test/support/waitUntil';
 
-let server, organization, admin, dispatcher, member, socket;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, dispatcher, member, socket;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
   dispatcher = await organization.addMember({ role: 'dispatcher' });
-  member = await organization.addMember();
   socket = await server.connectSocket(dispatcher);
 });
-afterAll(() => server.stop());
 
 /** Moves the admin's unit, and resolves once `socket` would have received the frame. */
 async function broadcastFix() {

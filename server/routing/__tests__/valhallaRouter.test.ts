@@ -1,11 +1,15 @@
-import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { runAdminCommand } from '@test/support/adminCommand';
+
 import { estimateTravel } from '../estimateTravel';
 import { getRoadGraphFile } from '../roadGraph';
 import { loadRouter } from '../valhallaRouter';
+
+// The roads command starts npm and compiles its source.
+jest.setTimeout(90_000);
 
 const FROM = { lat: 57.69, lng: 11.95 };
 const CORNER = { lat: 57.7, lng: 11.95 };
@@ -28,16 +32,13 @@ const hasValhallaBinaries = ['darwin-arm64', 'linux-arm64', 'linux-x64'].include
     if (content !== undefined) {
       writeFileSync(extractFile, content);
     }
-    return spawnSync('npm', ['run', '-s', 'admin', '--', 'roads', extractFile], {
-      encoding: 'utf8',
-      env: { ...process.env, DATA_DIR: dataDirectory },
-    });
+    return runAdminCommand(dataDirectory, ['roads', extractFile]);
   }
 
-  beforeAll(() => {
+  beforeAll(async () => {
     dataDirectory = mkdtempSync(path.join(tmpdir(), 'kerteriz-test-'));
     graphDirectory = path.join(dataDirectory, 'roads');
-    expect(runRoadsCommand('Muğla roads.osm', ROAD_XML)).toMatchObject({ status: 0 });
+    await runRoadsCommand('Muğla roads.osm', ROAD_XML);
     router = loadRouter(graphDirectory, logger);
   });
   afterAll(() => rmSync(dataDirectory, { force: true, recursive: true }));
@@ -69,10 +70,10 @@ const hasValhallaBinaries = ['darwin-arm64', 'linux-arm64', 'linux-x64'].include
     ['missing.osm', undefined, 'No file at'],
     ['truncated.osm', ROAD_XML.slice(0, 100), 'expected a complete OpenStreetMap extract'],
     ['empty.osm', '<osm version="0.6"></osm>', /contains (no )?roads/],
-  ])('refuses %s and keeps the previous graph', (fileName, content, expectedMessage) => {
+  ])('refuses %s and keeps the previous graph', async (fileName, content, expectedMessage) => {
     const previousGraph = readFileSync(getRoadGraphFile(graphDirectory));
-    expect(runRoadsCommand(fileName, content)).toMatchObject({
-      status: 1,
+    await expect(runRoadsCommand(fileName, content)).rejects.toMatchObject({
+      code: 1,
       stderr: expect.stringMatching(expectedMessage),
     });
     expect(readdirSync(graphDirectory)).toEqual(['tiles.tar']);
@@ -80,7 +81,7 @@ const hasValhallaBinaries = ['darwin-arm64', 'linux-arm64', 'linux-x64'].include
   });
 
   test('keeps routing after the graph is rebuilt', async () => {
-    expect(runRoadsCommand('update.osm', ROAD_XML)).toMatchObject({ status: 0 });
+    await runRoadsCommand('update.osm', ROAD_XML);
     const estimates = await Promise.all(
       Array.from({ length: 8 }, () => estimateTravel({ logger, router }, FROM, TO)),
     );

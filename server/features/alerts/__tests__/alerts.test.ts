@@ -3,12 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@domain/time';
 import { buildErrorReply } from '@test/support/apiErrors';
 import { createTeam } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, team, teamMember, otherMember;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, team, teamMember, otherMember;
 beforeEach(async () => {
   organization = await server.createOrganization();
   admin = organization.admin;
@@ -16,7 +14,6 @@ beforeEach(async () => {
   teamMember = await organization.addMember({ team_id: team.id });
   otherMember = await organization.addMember();
 });
-afterAll(() => server.stop());
 
 function sendAlert(overrides = {}, sender = admin) {
   return sender.post('/alerts', {

@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildErrorReply } from '@test/support/apiErrors';
-import { PASSWORD, startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
+import { PASSWORD } from '@test/support/testServer';
 
-let server, organization, admin;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin;
 beforeEach(async () => {
   organization = await server.createOrganization();
   admin = organization.admin;
 });
-afterAll(() => server.stop());
 
 function registerMember(overrides = {}) {
   return server.anonymous.post('/auth/register', {

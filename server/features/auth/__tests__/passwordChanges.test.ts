@@ -1,17 +1,17 @@
 import { buildErrorReply } from '@test/support/apiErrors';
-import { PASSWORD, startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
+import { PASSWORD } from '@test/support/testServer';
 
 const CHANGE = { current_password: PASSWORD, new_password: '8 chars!' };
 
-let server, organization, member;
+const server = setUpServer();
+let organization, member;
 beforeAll(async () => {
-  server = await startTestServer();
   organization = await server.createOrganization();
 });
 beforeEach(async () => {
   member = await organization.addMember();
 });
-afterAll(() => server.stop());
 
 test('the new password signs in', async () => {
   await member.post('/me/password', CHANGE);

@@ -1,17 +1,14 @@
 import { DAY_MS } from '@domain/time';
 import { buildErrorReply } from '@test/support/apiErrors';
-import { startTestServer } from '@test/support/testServer';
+import { createOrganizationWithMember } from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 import { waitUntil } from '@test/support/waitUntil';
 
-let server, organization, member;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, member;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  member = await organization.addMember();
+  ({ member, organization } = await createOrganizationWithMember(server));
 });
-afterAll(() => server.stop());
 
 test('a token is not stored in clear text', () => {
   const session = server.db.queryRow('SELECT * FROM main.sessions WHERE member_id = ?', member.id);

@@ -4,8 +4,14 @@ import { FIX_RETENTION_MS } from '@domain/fixes';
 import { getTarget } from '@domain/geo';
 import { MINUTE_MS } from '@domain/time';
 import { getSuccessBody, START, TARGET } from '@test/support/apiClient';
-import { buildFix, createAcceptedTask, uploadFix } from '@test/support/scenarios';
-import { PASSWORD, startTestServer } from '@test/support/testServer';
+import {
+  buildFix,
+  createAcceptedTask,
+  createOrganizationWithMember,
+  uploadFix,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
+import { PASSWORD } from '@test/support/testServer';
 
 const FIX_POSITION = { ...START, position_source: 'fix' };
 const TARGET_POSITION = {
@@ -14,17 +20,12 @@ const TARGET_POSITION = {
   position_source: 'target',
 };
 
-let server, admin, member, task, engagement;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let admin, member, task, engagement;
 beforeEach(async () => {
-  const organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member } = await createOrganizationWithMember(server));
   ({ engagement, task } = await createAcceptedTask(admin, member));
 });
-afterAll(() => server.stop());
 
 async function requestBackup(fix?) {
   return getSuccessBody(

@@ -3,22 +3,23 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@domain/time';
 import { buildTaskInput } from '@test/support/apiClient';
 import { buildErrorReply } from '@test/support/apiErrors';
-import { acceptOffer, createAcceptedTask, offerTask, openOperation } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  acceptOffer,
+  createAcceptedTask,
+  createOrganizationWithMember,
+  offerTask,
+  openOperation,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, member, task, requestId;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member, task, requestId;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
   const operation = await openOperation(admin);
   ({ task } = await createAcceptedTask(admin, member, { operation_id: operation.id }));
   requestId = randomUUID();
 });
-afterAll(() => server.stop());
 
 function requestBackup(overrides = {}, requester = member) {
   return requester.post('/backup-requests', {

@@ -1,24 +1,23 @@
 import { HOUR_MS, MINUTE_MS } from '@domain/time';
 import { buildErrorReply } from '@test/support/apiErrors';
-import { createAcceptedOperation, createAcceptedTask } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  createAcceptedOperation,
+  createAcceptedTask,
+  createOrganizationWithMember,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, dispatcher, member, operationEngagement, taskEngagement;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, dispatcher, member, operationEngagement, taskEngagement;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
   dispatcher = await organization.addMember({ role: 'dispatcher' });
-  member = await organization.addMember();
   const { engagements, operation } = await createAcceptedOperation(admin, [member]);
   operationEngagement = engagements[0];
   ({ engagement: taskEngagement } = await createAcceptedTask(admin, member, {
     operation_id: operation.id,
   }));
 });
-afterAll(() => server.stop());
 
 function leaveEngagement({ id }, body = {}) {
   return member.post(`/engagements/${id}/end`, body);

@@ -2,21 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { HOUR_MS, MINUTE_MS, toTimestamp } from '@domain/time';
 import { buildErrorReply } from '@test/support/apiErrors';
-import { offerTask } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { createOrganizationWithMember, offerTask } from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, member, engagement;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member, engagement;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
   ({ engagement } = await offerTask(admin, member));
   server.clock.advanceTime(HOUR_MS);
 });
-afterAll(() => server.stop());
 
 function respondToOffer(response, client = member) {
   return client.post(`/engagements/${engagement.id}/respond`, response);

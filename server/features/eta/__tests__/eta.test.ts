@@ -3,7 +3,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { NO_ETA } from '@domain/eta';
 import { getTarget } from '@domain/geo';
 import { getSuccessBody, START, TARGET } from '@test/support/apiClient';
-import { createAcceptedTask, uploadFix } from '@test/support/scenarios';
+import {
+  createAcceptedTask,
+  createOrganizationWithMember,
+  uploadFix,
+} from '@test/support/scenarios';
 import { startTestServer } from '@test/support/testServer';
 import { waitUntil } from '@test/support/waitUntil';
 
@@ -64,8 +68,7 @@ beforeEach(async () => {
   findRoute = jest.fn(async (from, to) => buildEstimate(from, to));
   const clock = { getTimestamp: () => new Date(nowMs).toISOString(), now: () => nowMs };
   server = await startTestServer({ clock, router: { findRoute } });
-  organization = await server.createOrganization();
-  member = await organization.addMember();
+  ({ member, organization } = await createOrganizationWithMember(server));
   ({ engagement, task } = await createAcceptedTask(organization.admin, member));
 });
 afterEach(() => server.stop());

@@ -10,17 +10,17 @@ import { getSuccessBody } from '@test/support/apiClient';
 import { downloadExport, extractPdfText } from '@test/support/exports';
 import { createJpeg, createReport, uploadPhoto } from '@test/support/reports';
 import { buildFix, createAcceptedTask, openOperation, uploadFix } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
 import { readExportJob } from '../readExportJob';
 import { renderExport } from '../renderExport';
 
 const TASK_TITLE = 'Çatıyı soğut; İĞŞÖÜ';
 
-let server, organization, admin, member, operation, engagement, task;
+const server = setUpServer();
+let organization, admin, member, operation, engagement, task;
 
 beforeEach(async () => {
-  server = await startTestServer();
   organization = await server.createOrganization();
   admin = organization.admin;
   getSuccessBody(await admin.patch('/organization', { time_zone: 'Europe/Istanbul' }));
@@ -31,8 +31,6 @@ beforeEach(async () => {
     title: TASK_TITLE,
   }));
 });
-
-afterEach(() => server.stop());
 
 async function downloadBytes(query) {
   const { bytes, status } = await downloadExport(server, admin, operation, query);

@@ -5,23 +5,19 @@ import { writeAsSystem } from '@server/core/transactions';
 import {
   createAcceptedOperation,
   createAcceptedTask,
+  createOrganizationWithMember,
   offerTask,
   uploadFix,
 } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, member, engagement;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member, engagement;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
   ({ engagement } = await createAcceptedTask(admin, member));
   server.clock.advanceTime(HOUR_MS);
 });
-afterAll(() => server.stop());
 
 function getTimeAfterAcceptance(offsetMs) {
   return toTimestamp(Date.parse(engagement.accepted_at) + offsetMs);

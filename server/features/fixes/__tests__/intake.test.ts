@@ -1,20 +1,20 @@
 import { HOUR_MS, SECOND_MS, toTimestamp } from '@domain/time';
 import { buildErrorReply } from '@test/support/apiErrors';
-import { buildFix, createAcceptedTask, uploadFix } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  buildFix,
+  createAcceptedTask,
+  createOrganizationWithMember,
+  uploadFix,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, member, engagement;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member, engagement;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
   ({ engagement } = await createAcceptedTask(admin, member));
   server.clock.advanceTime(HOUR_MS);
 });
-afterAll(() => server.stop());
 
 /** One fix per second, newest first. */
 function buildFixes(fixCount) {

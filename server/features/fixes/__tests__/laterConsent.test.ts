@@ -1,13 +1,11 @@
 import { MINUTE_MS } from '@domain/time';
 import { getSuccessBody } from '@test/support/apiClient';
 import { createAcceptedOperation, createAcceptedTask, uploadFix } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
 // `tablet` is offline at `tappedAt`, and `phone` records. Both are sessions of one member.
-let server, admin, phone, tablet, operation, engagement, tappedAt;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let admin, phone, tablet, operation, engagement, tappedAt;
 beforeEach(async () => {
   const organization = await server.createOrganization();
   admin = organization.admin;
@@ -20,7 +18,6 @@ beforeEach(async () => {
   tappedAt = server.clock.getTimestamp();
   await recordFix(2);
 });
-afterAll(() => server.stop());
 
 async function recordFix(lat) {
   server.clock.advanceTime(MINUTE_MS);

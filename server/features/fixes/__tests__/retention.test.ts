@@ -1,17 +1,19 @@
 import { DAY_MS, MINUTE_MS } from '@domain/time';
 import { listDeletionBatchSizes } from '@test/support/deletionBatches';
-import { buildFix, createAcceptedTask, uploadFix } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  buildFix,
+  createAcceptedTask,
+  createOrganizationWithMember,
+  uploadFix,
+} from '@test/support/scenarios';
+import { setUpServerPerTest } from '@test/support/serverFixture';
 
-let server, admin, member, engagement, task;
+const server = setUpServerPerTest();
+let admin, member, engagement, task;
 beforeEach(async () => {
-  server = await startTestServer();
-  const organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member } = await createOrganizationWithMember(server));
   ({ engagement, task } = await createAcceptedTask(admin, member));
 });
-afterEach(() => server.stop());
 
 const cancelTask = () => admin.post(`/tasks/${task.id}/status`, { status: 'cancelled' });
 

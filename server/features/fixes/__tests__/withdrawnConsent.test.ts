@@ -1,17 +1,17 @@
 import { MAX_WITHDRAWN_FIX_AGE_MS } from '@domain/fixes';
 import { MINUTE_MS } from '@domain/time';
 import { getSuccessBody } from '@test/support/apiClient';
-import { createAcceptedTask, uploadFix } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  createAcceptedTask,
+  createOrganizationWithMember,
+  uploadFix,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, admin, member, recordingSession, engagement, task, tappedAt;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let admin, member, recordingSession, engagement, task, tappedAt;
 beforeEach(async () => {
-  const organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member } = await createOrganizationWithMember(server));
   recordingSession = await server.signInMember(member);
   ({ engagement, task } = await createAcceptedTask(admin, member));
   server.clock.advanceTime(MINUTE_MS);
@@ -20,7 +20,6 @@ beforeEach(async () => {
   server.clock.advanceTime(MINUTE_MS);
   await uploadFix(server, recordingSession, engagement);
 });
-afterAll(() => server.stop());
 
 const postLeave = (caller) => caller.post(`/engagements/${engagement.id}/end`, { at: tappedAt });
 const postStatus = (caller, status) =>

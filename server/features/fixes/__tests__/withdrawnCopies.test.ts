@@ -5,14 +5,12 @@ import { getSuccessBody, START } from '@test/support/apiClient';
 import { buildHazardZoneInput, INSIDE_ZONE } from '@test/support/hazards';
 import { buildReportInput, createReport } from '@test/support/reports';
 import { buildFix, createAcceptedTask, uploadFix } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 import { waitUntil } from '@test/support/waitUntil';
 
 // `tablet` is offline at `tappedAt`, and `phone` records. Both are sessions of one member.
-let server, admin, phone, tablet, engagement, task, tappedAt, earlierReport;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let admin, phone, tablet, engagement, task, tappedAt, earlierReport;
 beforeEach(async () => {
   const organization = await server.createOrganization();
   admin = organization.admin;
@@ -23,7 +21,6 @@ beforeEach(async () => {
   tappedAt = server.clock.getTimestamp(MINUTE_MS);
   server.clock.advanceTime(2 * MINUTE_MS);
 });
-afterAll(() => server.stop());
 
 const getRow = async (path) => getSuccessBody(await admin.get(path));
 const postWithFix = async (path, fields?) =>

@@ -5,16 +5,15 @@ import { DAY_MS } from '@domain/time';
 import { readAsSystem } from '@server/core/transactions';
 import { expectExactMatch } from '@test/support/access/declaredReplies';
 import { buildHydrantCsv, createLayer, HYDRANT_CSV, uploadLayer } from '@test/support/layers';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServerPerTest } from '@test/support/serverFixture';
 
 import { writeContent } from '../content';
 
-let server, admin;
+const server = setUpServerPerTest();
+let admin;
 beforeEach(async () => {
-  server = await startTestServer();
   ({ admin } = await server.createOrganization());
 });
-afterEach(() => server.stop());
 
 function countChunks() {
   return readAsSystem(server.services, admin.org_id, ({ db }) =>

@@ -5,19 +5,15 @@ import {
   buildPerimeterInput,
   createFeature,
 } from '@test/support/mapFeatures';
-import { openOperation } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { createOrganizationWithMember, openOperation } from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, dispatcher, member;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, dispatcher, member;
 beforeEach(async () => {
-  organization = await server.createOrganization();
+  ({ member, organization } = await createOrganizationWithMember(server));
   dispatcher = await organization.addMember({ role: 'dispatcher' });
-  member = await organization.addMember();
 });
-afterAll(() => server.stop());
 
 describe('POST /features', () => {
   test.each([

@@ -2,21 +2,26 @@ import { randomUUID } from 'node:crypto';
 
 import { getSuccessBody } from '@test/support/apiClient';
 import { buildErrorReply } from '@test/support/apiErrors';
-import { createAcceptedTask, uploadFix } from '@test/support/scenarios';
-import { PASSWORD, startTestServer } from '@test/support/testServer';
+import {
+  createAcceptedTask,
+  createOrganizationWithMember,
+  uploadFix,
+} from '@test/support/scenarios';
+import { setUpServerPerTest } from '@test/support/serverFixture';
+import { PASSWORD } from '@test/support/testServer';
 import { waitUntil } from '@test/support/waitUntil';
 
 const LATITUDE = 57.612_345;
 const IDEMPOTENCY_HEADER = { 'Idempotency-Key': 'key' };
 
-let server, organization, admin, member;
+const server = setUpServerPerTest();
+let organization, admin, member;
 beforeEach(async () => {
-  server = await startTestServer();
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember({ email: 'cagla@example.org', full_name: 'Çağla Öz' });
+  ({ admin, member, organization } = await createOrganizationWithMember(server, {
+    email: 'cagla@example.org',
+    full_name: 'Çağla Öz',
+  }));
 });
-afterEach(() => server.stop());
 
 function listTablesContaining(text) {
   return server.db

@@ -1,17 +1,16 @@
 import { buildErrorReply } from '@test/support/apiErrors';
-import { createAcceptedTask, openOperation } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  createAcceptedTask,
+  createOrganizationWithMember,
+  openOperation,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, member;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
 });
-afterAll(() => server.stop());
 
 function patchMember({ id }, patch) {
   return admin.patch(`/members/${id}`, patch);

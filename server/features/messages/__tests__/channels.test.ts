@@ -10,14 +10,12 @@ import {
   offerTask,
   openOperation,
 } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
 import { listChannelMemberIds } from '../channels';
 
-let server, organization, admin, member, team, socket;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member, team, socket;
 beforeEach(async () => {
   organization = await server.createOrganization();
   admin = organization.admin;
@@ -25,7 +23,6 @@ beforeEach(async () => {
   member = await organization.addMember({ team_id: team.id });
   socket = await server.connectSocket(member);
 });
-afterAll(() => server.stop());
 
 const patchMember = (patch) => admin.patch(`/members/${member.id}`, patch);
 

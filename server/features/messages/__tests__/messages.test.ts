@@ -1,22 +1,21 @@
 import { buildErrorReply } from '@test/support/apiErrors';
 import { buildMessageInput, fillChannel, sendMessage } from '@test/support/messages';
-import { createAcceptedOperation, createTeam } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  createAcceptedOperation,
+  createOrganizationWithMember,
+  createTeam,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 import { waitUntil } from '@test/support/waitUntil';
 
-let server, organization, admin, member, channelId, path;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member, channelId, path;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
   channelId = organization.id;
   path = `/channels/${channelId}/messages`;
 });
 afterEach(() => jest.restoreAllMocks());
-afterAll(() => server.stop());
 
 describe('POST /channels/:id/messages', () => {
   test.each([

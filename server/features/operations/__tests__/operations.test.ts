@@ -5,23 +5,19 @@ import { buildErrorReply } from '@test/support/apiErrors';
 import {
   createAcceptedOperation,
   createAcceptedTask,
+  createOrganizationWithMember,
   createTeam,
   offerTask,
   openOperation,
 } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, dispatcher, member;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, dispatcher, member;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
   dispatcher = await organization.addMember({ role: 'dispatcher' });
-  member = await organization.addMember();
 });
-afterAll(() => server.stop());
 
 function closeOperation({ id }) {
   return dispatcher.post(`/operations/${id}/close`);

@@ -1,15 +1,13 @@
 import { buildErrorReply } from '@test/support/apiErrors';
-import { PASSWORD, startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
+import { PASSWORD } from '@test/support/testServer';
 
-let server, organization, admin;
-beforeAll(async () => {
-  server = await startTestServer({ environment: { PUBLIC_URL: 'https://kerteriz.example.org/' } });
-});
+const server = setUpServer({ environment: { PUBLIC_URL: 'https://kerteriz.example.org/' } });
+let organization, admin;
 beforeEach(async () => {
   organization = await server.createOrganization();
   admin = organization.admin;
 });
-afterAll(() => server.stop());
 
 function registerWithCode(organization_code) {
   return server.anonymous.post('/auth/register', {

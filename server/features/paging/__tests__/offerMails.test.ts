@@ -1,4 +1,4 @@
-import { offerTask } from '@test/support/scenarios';
+import { createOrganizationWithMember, offerTask } from '@test/support/scenarios';
 import { startTestServer } from '@test/support/testServer';
 
 let server, admin, member, engagement, sentMails, isMailServerDown;
@@ -19,9 +19,7 @@ beforeEach(async () => {
   sentMails = [];
   isMailServerDown = false;
   server = await startTestServer({ mailer: { sendMail } });
-  const organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember({ locale: 'tr' });
+  ({ admin, member } = await createOrganizationWithMember(server, { locale: 'tr' }));
   ({ engagement } = await offerTask(admin, member, {
     address: 'Vasagatan 12',
     title: 'Fire at Vasagatan 12',

@@ -18,15 +18,14 @@ import {
   uploadPhoto,
   UPRIGHT_JPEG_DESCRIPTION,
 } from '@test/support/reports';
-import { startTestServer } from '@test/support/testServer';
+import { createOrganizationWithMember } from '@test/support/scenarios';
+import { setUpServerPerTest } from '@test/support/serverFixture';
 
-let server, organization, member;
+const server = setUpServerPerTest();
+let organization, member;
 beforeEach(async () => {
-  server = await startTestServer();
-  organization = await server.createOrganization();
-  member = await organization.addMember();
+  ({ member, organization } = await createOrganizationWithMember(server));
 });
-afterEach(() => server.stop());
 
 /** Also signs the member in again, because their session may have expired. */
 async function runJobsAfter(durationMs) {

@@ -22,7 +22,11 @@ function sendOrganizationPush() {
   );
 }
 
-const countRows = (table) => fixture.server.db.queryValue(`SELECT count(*) FROM main.${table}`);
+const countRows = (table) =>
+  fixture.server.db.queryValue(
+    `SELECT count(*) FROM main.${table} WHERE org_id = ?`,
+    fixture.organization.id,
+  );
 
 test('a push reaches more sockets than one batch holds', async () => {
   const sockets = await Promise.all(

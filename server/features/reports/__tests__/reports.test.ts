@@ -4,18 +4,22 @@ import { HOUR_MS, MINUTE_MS } from '@domain/time';
 import { getSuccessBody, START, TARGET } from '@test/support/apiClient';
 import { buildErrorReply } from '@test/support/apiErrors';
 import { buildReportInput, createJpeg, createReport, uploadPhoto } from '@test/support/reports';
-import { buildFix, createAcceptedOperation, createAcceptedTask } from '@test/support/scenarios';
-import { PASSWORD, startTestServer } from '@test/support/testServer';
+import {
+  buildFix,
+  createAcceptedOperation,
+  createAcceptedTask,
+  createOrganizationWithMember,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
+import { PASSWORD } from '@test/support/testServer';
 
 const PIN = { lat: 57.71, lng: 11.98 };
 
-let server, organization, member;
+const server = setUpServer();
+let organization, member;
 beforeEach(async () => {
-  server = await startTestServer();
-  organization = await server.createOrganization();
-  member = await organization.addMember();
+  ({ member, organization } = await createOrganizationWithMember(server));
 });
-afterEach(() => server.stop());
 
 /** Also signs the member in again, because their session may have expired. */
 async function runJobsAfter(durationMs) {

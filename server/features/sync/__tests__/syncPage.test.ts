@@ -2,20 +2,21 @@ import { insertRow } from '@server/core/rowWrites';
 import { writeAsSystem } from '@server/core/transactions';
 import { buildOperationInput } from '@test/support/apiClient';
 import { fillChannel } from '@test/support/messages';
-import { createAcceptedTask, createTeam, offerTask, openOperation } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  createAcceptedTask,
+  createOrganizationWithMember,
+  createTeam,
+  offerTask,
+  openOperation,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, member, firstPage;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member, firstPage;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
   firstPage = await readPage();
 });
-afterAll(() => server.stop());
 
 async function readPage(cursor?) {
   const { body } = await member.get(cursor === undefined ? '/sync' : `/sync?cursor=${cursor}`);

@@ -1,13 +1,9 @@
 import { DAY_MS } from '@domain/time';
 import { writeAsSystem } from '@server/core/transactions';
 import { listDeletionBatchSizes } from '@test/support/deletionBatches';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServerPerTest } from '@test/support/serverFixture';
 
-let server;
-beforeEach(async () => {
-  server = await startTestServer();
-});
-afterEach(() => server.stop());
+const server = setUpServerPerTest();
 
 test.each([
   ['idempotency_keys', 'request_key, created_at, member_id, result_json', "member_id, 'null'"],

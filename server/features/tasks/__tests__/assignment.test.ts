@@ -2,21 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { MINUTE_MS } from '@domain/time';
 import { buildErrorReply } from '@test/support/apiErrors';
-import { offerTask } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { createOrganizationWithMember, offerTask } from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, member, substitute, task, engagement;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member, substitute, task, engagement;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
   substitute = await organization.addMember();
   ({ engagement, task } = await offerTask(admin, member, { description: 'North gate' }));
 });
-afterAll(() => server.stop());
 
 function reassignTask(assignee, id = randomUUID()) {
   return admin.post(`/tasks/${task.id}/reassign`, { assignee_id: assignee.id, id });

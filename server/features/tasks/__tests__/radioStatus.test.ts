@@ -1,15 +1,14 @@
 import { buildErrorReply } from '@test/support/apiErrors';
 import { createAcceptedTask, offerTask } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, dispatcher, member;
+const server = setUpServer();
+let dispatcher, member;
 beforeEach(async () => {
-  server = await startTestServer();
   const organization = await server.createOrganization();
   dispatcher = await organization.addMember({ role: 'dispatcher' });
   member = await organization.addMember();
 });
-afterEach(() => server.stop());
 
 const setStatus = (client, task, status) => client.post(`/tasks/${task.id}/status`, { status });
 

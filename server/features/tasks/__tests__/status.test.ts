@@ -1,20 +1,20 @@
 import { HOUR_MS, MINUTE_MS, toTimestamp } from '@domain/time';
 import { buildErrorReply } from '@test/support/apiErrors';
-import { createAcceptedTask, offerTask } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  createAcceptedTask,
+  createOrganizationWithMember,
+  offerTask,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, dispatcher, member, task;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, dispatcher, member, task;
 beforeEach(async () => {
-  organization = await server.createOrganization();
+  ({ member, organization } = await createOrganizationWithMember(server));
   dispatcher = await organization.addMember({ role: 'dispatcher' });
-  member = await organization.addMember();
   ({ task } = await createAcceptedTask(dispatcher, member));
   server.clock.advanceTime(HOUR_MS);
 });
-afterAll(() => server.stop());
 
 function setStatus(client, status, updated_at?) {
   return client.post(`/tasks/${task.id}/status`, { status, updated_at });

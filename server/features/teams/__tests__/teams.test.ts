@@ -2,18 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { buildErrorReply } from '@test/support/apiErrors';
 import { createTeam } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, team;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, team;
 beforeEach(async () => {
   organization = await server.createOrganization();
   admin = organization.admin;
   team = await createTeam(admin, { station_lat: 57.7, station_lng: 11.9 });
 });
-afterAll(() => server.stop());
 
 test('a patch changes only the fields that it names', async () => {
   expect(await admin.patch(`/teams/${team.id}`, { name: 'Ladder 2' })).toMatchObject({

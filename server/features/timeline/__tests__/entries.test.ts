@@ -15,15 +15,16 @@ import {
   createTeam,
   uploadFix,
 } from '@test/support/scenarios';
-import { PASSWORD, startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
+import { PASSWORD } from '@test/support/testServer';
 
 const { t } = createI18n('en');
 /** The opening, the grouped offers and two acceptances. */
 const SETUP_LINE_COUNT = 4;
 
-let server, admin, member, colleague, operation, engagements;
+const server = setUpServer();
+let admin, member, colleague, operation, engagements;
 beforeEach(async () => {
-  server = await startTestServer();
   const organization = await server.createOrganization();
   admin = organization.admin;
   member = await organization.addMember({ full_name: 'Elif Kaya' });
@@ -31,7 +32,6 @@ beforeEach(async () => {
   ({ engagements, operation } = await createAcceptedOperation(admin, [member, colleague]));
   server.clock.advanceTime(SECOND_MS);
 });
-afterEach(() => server.stop());
 
 const listEntries = (query = '') => admin.listItems(`/operations/${operation.id}/timeline${query}`);
 const createTask = () =>
@@ -172,7 +172,9 @@ test.each(["UPDATE main.timeline_entries SET text = ''", 'DELETE FROM main.timel
   'the database refuses %s',
   async (sql) => {
     await expect(
-      writeAsSystem(server.services, operation.org_id, ({ db }) => db.execute(sql)),
+      writeAsSystem(server.services, operation.org_id, ({ db, orgId }) =>
+        db.execute(`${sql} WHERE org_id = ?`, orgId),
+      ),
     ).rejects.toMatchObject({
       message: 'timeline_entries is append-only',
     });

@@ -1,10 +1,10 @@
 import { DAY_MS, SECOND_MS } from '@domain/time';
 import { createAcceptedOperation, createAcceptedTask, uploadFix } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, admin, member, colleague, operation, engagements;
+const server = setUpServer();
+let admin, member, colleague, operation, engagements;
 beforeEach(async () => {
-  server = await startTestServer();
   const organization = await server.createOrganization();
   admin = organization.admin;
   member = await organization.addMember({ full_name: 'Elif Kaya' });
@@ -12,7 +12,6 @@ beforeEach(async () => {
   ({ engagements, operation } = await createAcceptedOperation(admin, [member, colleague]));
   server.clock.advanceTime(SECOND_MS);
 });
-afterEach(() => server.stop());
 
 async function recordFix(client, engagement, lat) {
   server.clock.advanceTime(SECOND_MS);

@@ -1,19 +1,19 @@
 import { HOUR_MS, MINUTE_MS } from '@domain/time';
-import { createAcceptedOperation, createAcceptedTask, uploadFix } from '@test/support/scenarios';
-import { startTestServer } from '@test/support/testServer';
+import {
+  createAcceptedOperation,
+  createAcceptedTask,
+  createOrganizationWithMember,
+  uploadFix,
+} from '@test/support/scenarios';
+import { setUpServer } from '@test/support/serverFixture';
 
-let server, organization, admin, member, engagement;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServer();
+let organization, admin, member, engagement;
 beforeEach(async () => {
-  organization = await server.createOrganization();
-  admin = organization.admin;
-  member = await organization.addMember();
+  ({ admin, member, organization } = await createOrganizationWithMember(server));
   ({ engagement } = await createAcceptedTask(admin, member));
   server.clock.advanceTime(HOUR_MS);
 });
-afterAll(() => server.stop());
 
 const NO_POSITION = { lat: null, lng: null, recorded_at: null };
 

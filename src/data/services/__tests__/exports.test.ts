@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { startTestServer } from '@test/support/testServer';
+import { setUpServer } from '@test/support/serverFixture';
 
 import { createApiClient } from '../../apiClient';
 import { fetchExport } from '../exports';
 
-let server;
-beforeEach(async () => {
-  server = await startTestServer();
-});
-afterEach(() => server.stop());
+const server = setUpServer();
 
 test("a refused export rejects with the server's error code", async () => {
   const { admin } = await server.createOrganization();
