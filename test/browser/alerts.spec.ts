@@ -31,3 +31,18 @@ test('a critical alert missed offline covers the screen, across a restart, until
   await expect(dialog).toBeHidden();
   await expect.poll(() => member.get('/sync')).toMatchObject({ body: { alert_receipts: [] } });
 });
+
+test('text typed after the alert shortcut goes into the alert', async ({
+  openApp,
+  organization,
+}) => {
+  const page = await openApp(organization.admin, { viewport: { height: 900, width: 1440 } });
+  const textField = page.getByRole('textbox', { name: 'Alert text' });
+  await expect(page.getByText('Nothing needs you')).toBeVisible();
+
+  await page.keyboard.press('a');
+  await expect(textField).toBeVisible();
+  await page.keyboard.type('no entry');
+
+  await expect(textField).toHaveValue('no entry');
+});

@@ -1,6 +1,6 @@
 import { ESCALATION_DELAY_MS } from '@domain/paging';
 
-import { offerTask } from '../support/scenarios';
+import { createTeam, offerTask, openOperation } from '../support/scenarios';
 import { expect, expectNoAxeViolations, setOffline, test } from './support/fixtures';
 
 test('an offer to a member who is offline escalates, and is reassigned to one who is off duty', async ({
@@ -52,4 +52,26 @@ test('a dismissed task leaves Needs you', async ({ openApp, organization }) => {
   await expect
     .poll(() => organization.admin.listItems('/tasks'))
     .toMatchObject([{ dismissed_at: expect.any(String) }]);
+});
+
+test('a task for a team returns to its operation, which lists one task per member', async ({
+  openApp,
+  organization: { addMember, admin },
+}) => {
+  const team = await createTeam(admin);
+  await Promise.all(Array.from({ length: 3 }, () => addMember({ team_id: team.id })));
+  const operation = await openOperation(admin, { team_ids: [team.id] });
+  const page = await openApp(admin, {
+    path: `/map/operation/${operation.id}`,
+    viewport: { height: 1200, width: 1440 },
+  });
+  await expect(page.getByText('This operation has no tasks.')).toBeVisible();
+
+  await page.getByRole('button', { name: 'New task' }).first().click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Roof check');
+  await page.getByRole('button', { name: 'Choose people' }).click();
+  await page.getByRole('checkbox', { name: team.name }).click();
+  await page.getByRole('button', { name: 'Page 3 people' }).click();
+
+  await expect(page.getByRole('button', { name: /^Roof check.* sent, / })).toHaveCount(3);
 });

@@ -1,13 +1,20 @@
-import { useDeferredValue, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** Returns the memoized `value`, but holds back changes until a covered screen is shown again. */
 export function useHeldWhileCovered<Item>(value: readonly Item[]): readonly Item[] {
   const isVisible = useIsScreenVisible();
-  // Follows one render later, after the effects of the uncovered screen have run.
-  const wasVisible = useDeferredValue(isVisible);
+  const [wasVisible, setWasVisible] = useState(isVisible);
   const [heldValue, setHeldValue] = useState(value);
+
+  // Follows after the effects of the uncovered screen have run. Not `useDeferredValue`: React may
+  // discard that render, and FlashList, which mutates while rendering, would keep its row indexes.
+  useEffect(() => {
+    const timer = setTimeout(() => setWasVisible(isVisible));
+    return (): void => clearTimeout(timer);
+  }, [isVisible]);
+
   if (isVisible && wasVisible && heldValue !== value) {
     setHeldValue(value);
   }
