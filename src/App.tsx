@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { ToastHost } from '@/components/molecules/ToastHost';
 import { ColorSchemeProvider } from '@/components/templates/ColorSchemeProvider';
 import { useSessionQueryClient } from '@/hooks/requests/useSessionQueryClient';
 import { RuntimeContext } from '@/hooks/runtime/useRuntime';
@@ -22,7 +21,6 @@ function AppContent(): ReactElement {
     <QueryClientProvider client={queryClient}>
       <ColorSchemeProvider colorScheme={preferences.colorScheme}>
         <RootNavigator />
-        <ToastHost />
       </ColorSchemeProvider>
     </QueryClientProvider>
   );

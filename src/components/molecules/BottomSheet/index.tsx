@@ -100,9 +100,9 @@ export function BottomSheet({
           <ScrollArea contentContainerStyle={styles.section}>{children}</ScrollArea>
           {footer ? <View style={styles.section}>{footer}</View> : null}
         </MotiView>
+        <ToastHost layer="sheet" style={!hasTopBar && { top: insets.top }} />
       </KeyboardAvoidingView>
       <DoubleTapGuard contentKey={title} />
-      <ToastHost />
     </SheetWindow>
   );
 }

@@ -1,18 +1,24 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_DIALOG_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/assets/theme/metrics';
+import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
 import { Banner } from '@/components/molecules/Banner';
-import { registerToastHost, type Toast } from '@/hooks/toasts/displayToast';
+import { useIsScreenVisible } from '@/hooks/navigation/useIsScreenVisible';
+import {
+  clearLatestToast,
+  registerToastHost,
+  type Toast,
+  type ToastLayer,
+} from '@/hooks/toasts/displayToast';
 
 import { ToastCard } from './ToastCard';
 
+type Props = { layer?: ToastLayer; style?: StyleProp<ViewStyle> };
+
 function ToastMessage({ message: toast }: { message: Toast }): ReactElement {
-  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.toast, { marginTop: insets.top }, !toast.onPress && styles.passThrough]}>
+    <View style={[styles.toast, !toast.onPress && styles.passThrough]}>
       {toast.title === undefined ? (
         <Banner message={toast.message} tone={toast.tone} />
       ) : (
@@ -22,24 +28,29 @@ function ToastMessage({ message: toast }: { message: Toast }): ReactElement {
   );
 }
 
-/** Mount it once, after the app's content. */
-export function ToastHost(): ReactElement {
+/** Shows toasts at the top of its parent. Mount it last, in a view without header or banners. */
+export function ToastHost({ layer = 'screen', style }: Props): null | ReactElement {
+  const isVisible = useIsScreenVisible();
   const [isPressable, setIsPressable] = useState(false);
   const registerHost = useCallback(
     (flashMessage: FlashMessage) =>
       registerToastHost((toast, duration) => {
         const handlePress = (): void => {
+          clearLatestToast();
           flashMessage.hideMessage();
           toast.onPress?.();
         };
         setIsPressable(toast.onPress !== undefined);
         flashMessage.showMessage({ ...toast, duration, onPress: toast.onPress && handlePress });
-      }),
-    [],
+      }, layer),
+    [layer],
   );
+  if (!isVisible) {
+    return null;
+  }
 
   return (
-    <View style={[styles.overlay, isPressable && styles.belowHeader]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay, style]}>
       <View style={[styles.column, !isPressable && styles.passThrough]}>
         <FlashMessage MessageComponent={ToastMessage} position="top" ref={registerHost} />
       </View>
@@ -48,17 +59,8 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  belowHeader: { marginTop: MIN_TOUCH_SIZE + SPACING.md },
   column: { maxWidth: MAX_DIALOG_WIDTH, width: '100%' },
-  overlay: {
-    alignItems: 'center',
-    left: 0,
-    pointerEvents: 'box-none',
-    position: 'absolute',
-    right: 0,
-    top: 0,
-  },
-  // A toast covers the header, whose buttons must keep working.
+  overlay: { alignItems: 'center', pointerEvents: 'box-none' },
   passThrough: { pointerEvents: 'none' },
   toast: { padding: SPACING.sm },
 });

@@ -32,7 +32,7 @@ export function AppScreen({ hasSosBanner = true, ...props }: Props): ReactElemen
           <ConnectionBanner hasActions={name !== 'UnsentItems'} />
         </>
       }
-      hasTabBar
+
       headerAccessory={!isBesideMap && <SosButton />}
       onBack={isTabRoot ? undefined : goBack}
     />

@@ -8,6 +8,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { BrandMark } from '@/components/atoms/BrandMark';
 import { Card } from '@/components/atoms/Card';
 import { ScrollArea } from '@/components/atoms/ScrollArea';
+import { ToastHost } from '@/components/molecules/ToastHost';
 import { useAppearance } from '@/hooks/theme/useAppearance';
 
 type Props = {
@@ -27,26 +28,29 @@ export function CenteredCardLayout({ children, footer, subtitle, title }: Props)
       style={[styles.fill, { backgroundColor: colors.page }]}
     >
       <SafeAreaView style={styles.fill}>
-        <ScrollArea contentContainerStyle={styles.content}>
-          <View style={styles.brand}>
-            <BrandMark />
-            <AppText variant="title">{t('common.appName')}</AppText>
-          </View>
-          <Card style={styles.card}>
-            <View style={styles.group}>
-              <AppText align="center" role="heading" variant="heading">
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText align="center" color="mutedText">
-                  {subtitle}
-                </AppText>
-              ) : null}
+        <View style={styles.fill}>
+          <ScrollArea contentContainerStyle={styles.content}>
+            <View style={styles.brand}>
+              <BrandMark />
+              <AppText variant="title">{t('common.appName')}</AppText>
             </View>
-            {children}
-          </Card>
-          {footer ? <View style={styles.group}>{footer}</View> : null}
-        </ScrollArea>
+            <Card style={styles.card}>
+              <View style={styles.group}>
+                <AppText align="center" role="heading" variant="heading">
+                  {title}
+                </AppText>
+                {subtitle ? (
+                  <AppText align="center" color="mutedText">
+                    {subtitle}
+                  </AppText>
+                ) : null}
+              </View>
+              {children}
+            </Card>
+            {footer ? <View style={styles.group}>{footer}</View> : null}
+          </ScrollArea>
+          <ToastHost />
+        </View>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

@@ -6,6 +6,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/assets/theme/metrics';
 import { Divider } from '@/components/atoms/Divider';
 import { ScrollArea } from '@/components/atoms/ScrollArea';
 import { ScreenHeader } from '@/components/molecules/ScreenHeader';
+import { ToastHost } from '@/components/molecules/ToastHost';
 import { useAppearance } from '@/hooks/theme/useAppearance';
 import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 
@@ -15,8 +16,6 @@ type Props = {
   children: ReactNode;
   /** The main action, pinned above the keyboard. */
   footer?: ReactNode;
-  /** Pass false outside the tabs, where the screen must clear the home indicator itself. */
-  hasTabBar?: boolean;
   /** Keeps the header's right corner, however the title and actions wrap. */
   headerAccessory?: ReactNode;
   headerActions?: ReactNode;
@@ -32,7 +31,7 @@ export function ScreenLayout({
   banner,
   children,
   footer,
-  hasTabBar = true,
+
   headerAccessory,
   headerActions,
   onBack,
@@ -42,12 +41,11 @@ export function ScreenLayout({
 }: Props): ReactElement {
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWideWindow();
+  const isBesideMap = useIsWideWindow();
   const isTabRoot = onBack === undefined;
-  const isBesideMap = hasTabBar && isWide;
   const safeAreaPadding = {
     // On a narrow window, the tab bar already covers the bottom inset.
-    paddingBottom: hasTabBar && !isWide ? 0 : insets.bottom,
+    paddingBottom: isBesideMap ? insets.bottom : 0,
     paddingLeft: isBesideMap ? 0 : insets.left,
     paddingRight: isBesideMap ? 0 : insets.right,
     paddingTop: insets.top,
@@ -76,13 +74,17 @@ export function ScreenLayout({
         </View>
         {!isTabRoot && <Divider />}
         {banner}
-        {scrollable ? (
-          <ScrollArea contentContainerStyle={[bodyStyle, styles.scrollContent]}>
-            {children}
-          </ScrollArea>
-        ) : (
-          <View style={[bodyStyle, styles.fill]}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {scrollable ? (
+            <ScrollArea contentContainerStyle={[bodyStyle, styles.scrollContent]}>
+              {children}
+            </ScrollArea>
+          ) : (
+            <View style={[bodyStyle, styles.fill]}>{children}</View>
+          )}
+          {/* Beside the map, toasts show on the map. */}
+          {!isBesideMap && <ToastHost />}
+        </View>
         {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
+import { ToastHost } from '@/components/molecules/ToastHost';
 import { CommandMap } from '@/components/organisms/CommandMap';
 import { SosButton } from '@/components/organisms/SosButton';
 import { useShortcut } from '@/hooks/keyboard/useShortcut';
@@ -143,6 +144,13 @@ export function MapPane(): ReactElement {
       >
         <BottomPanel hasToolbar={hasToolbar} selection={selection} tools={tools} />
       </View>
+      <ToastHost
+        style={{
+          left: isWide ? 0 : safeArea.left + SPACING.sm,
+          right: safeArea.right + BUTTON_COLUMN_WIDTH,
+          top: safeArea.top + topHeight - SPACING.sm,
+        }}
+      />
       {isUnitListOpen && (
         <UnitsSheet onClose={() => setIsUnitListOpen(false)} onSelect={showListedUnit} />
       )}
