@@ -15,9 +15,9 @@ import { useAppArea } from '@/hooks/session/useAppArea';
 import { useAppearance } from '@/hooks/theme/useAppearance';
 
 import { ActiveMemberArea } from './ActiveMemberArea';
-import { LINKING } from './linking';
 import { INACTIVE_MEMBER_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 import { ScreenStack } from './ScreenStack';
+import { useLinking } from './useLinking';
 
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +34,7 @@ export function RootNavigator(): ReactElement {
   );
   const navigation = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
+  const linking = useLinking(navigation, area === 'active');
   usePushNavigation(navigation, isReady && area === 'active');
   usePushToasts(navigation);
 
@@ -47,7 +48,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer
       documentTitle={{ formatter: () => t('common.appName') }}
-      linking={LINKING}
+      linking={linking}
       onReady={() => setIsReady(true)}
       ref={navigation}
       theme={theme}

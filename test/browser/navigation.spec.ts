@@ -40,6 +40,18 @@ test('the address follows signing in and out', async ({ openApp, organization })
   await expect(page).toHaveURL('/app/sign-in');
 });
 
+test('an address opened while signed out opens after signing in', async ({
+  openApp,
+  organization,
+}) => {
+  const page = await openApp(undefined, { path: '/settings/privacy' });
+
+  await submitSignIn(page, organization.admin.email);
+
+  await expect(page.getByRole('heading', { name: 'Privacy' })).toBeVisible();
+  await expect(page).toHaveURL('/app/settings/privacy');
+});
+
 test('Back after a session has ended stays on sign-in', async ({ openApp, organization }) => {
   const page = await openApp(organization.admin, { path: '/settings' });
   await page.getByRole('button', { name: 'Members' }).click();
