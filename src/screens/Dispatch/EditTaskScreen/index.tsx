@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isFinalStatus } from '@domain/tasks';
-import { RowLoader } from '@/components/templates/RowLoader';
 import { useCommand } from '@/hooks/outbox/useCommand';
+import { TaskLoader } from '@/screens/Tasks/TaskLoader';
 import type { ScreenProps } from '@/types/navigation';
 
 import { DispatcherGate } from '../DispatcherGate';
@@ -15,7 +15,7 @@ export function EditTaskScreen({ route }: ScreenProps<'EditTask'>): ReactElement
   const title = t('dispatch.editTask');
   return (
     <DispatcherGate title={title}>
-      <RowLoader collection="tasks" id={route.params.taskId} title={title}>
+      <TaskLoader id={route.params.taskId} title={title}>
         {(task) => (
           <EditForm
             blockingError={isFinalStatus(task.status) ? t('errors.task_finished') : undefined}
@@ -25,7 +25,7 @@ export function EditTaskScreen({ route }: ScreenProps<'EditTask'>): ReactElement
             title={title}
           />
         )}
-      </RowLoader>
+      </TaskLoader>
     </DispatcherGate>
   );
 }

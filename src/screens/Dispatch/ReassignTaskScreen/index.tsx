@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { getTarget } from '@domain/geo';
 import { canReassignTask, type Task } from '@domain/tasks';
-import { RowLoader } from '@/components/templates/RowLoader';
 import { useRecipientSelection } from '@/hooks/dispatch/useRecipientSelection';
 import { useSubmitOnce } from '@/hooks/dispatch/useSubmitOnce';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useCommand } from '@/hooks/outbox/useCommand';
 import { useCreateId } from '@/hooks/runtime/useCreateId';
 import { useReplacementTask } from '@/hooks/tasks/useReplacementTask';
+import { TaskLoader } from '@/screens/Tasks/TaskLoader';
 import type { ScreenProps } from '@/types/navigation';
 
 import { DispatcherGate } from '../DispatcherGate';
@@ -59,9 +59,9 @@ export function ReassignTaskScreen({ route }: ScreenProps<'ReassignTask'>): Reac
   const title = t('dispatch.reassignTask');
   return (
     <DispatcherGate title={title}>
-      <RowLoader collection="tasks" id={route.params.taskId} title={title}>
+      <TaskLoader id={route.params.taskId} title={title}>
         {(task) => <ReassignTaskForm key={task.id} task={task} />}
-      </RowLoader>
+      </TaskLoader>
     </DispatcherGate>
   );
 }

@@ -21,7 +21,6 @@ import { DiscardSheet } from '@/components/molecules/DiscardSheet';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { NumberStepper } from '@/components/molecules/NumberStepper';
 import { AppScreen } from '@/components/templates/AppScreen';
-import { RowLoader } from '@/components/templates/RowLoader';
 import { useOpenBackupRequests } from '@/hooks/backup/useOpenBackupRequests';
 import { useSubmitOnce } from '@/hooks/dispatch/useSubmitOnce';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
@@ -30,6 +29,8 @@ import { useIsDoubleTapWindow } from '@/hooks/gestures/useIsDoubleTapWindow';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useCommand } from '@/hooks/outbox/useCommand';
 import type { ScreenProps } from '@/types/navigation';
+
+import { TaskLoader } from '../TaskLoader';
 
 function RequestBackupForm({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
@@ -97,8 +98,8 @@ function RequestBackupForm({ task }: { task: Task }): ReactElement {
 export function RequestBackupScreen({ route }: ScreenProps<'RequestBackup'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <RowLoader collection="tasks" id={route.params.taskId} title={t('backup.request')}>
+    <TaskLoader id={route.params.taskId} title={t('backup.request')}>
       {(task) => <RequestBackupForm key={task.id} task={task} />}
-    </RowLoader>
+    </TaskLoader>
   );
 }
