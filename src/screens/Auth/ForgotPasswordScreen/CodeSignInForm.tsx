@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_CODES_PER_HOUR, MIN_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH } from '@domain/auth';
+import { MAX_CODES_PER_HOUR, SIGN_IN_CODE_LENGTH } from '@domain/auth';
 import { Button } from '@/components/atoms/Button';
 import { Banner } from '@/components/molecules/Banner';
 import { FormTextField } from '@/components/molecules/FormTextField';
+import { NewPasswordField } from '@/components/molecules/NewPasswordField';
 import { useCodeSignInForm, type CodeRecipient } from '@/hooks/auth/useRecoveryForms';
 
 type Props = { recipient: CodeRecipient };
@@ -25,16 +26,7 @@ export function CodeSignInForm({ recipient }: Props): ReactElement {
         label={t('account.recovery.code')}
         name="code"
       />
-      <FormTextField
-        autoComplete="new-password"
-        control={control}
-        enterKeyHint="go"
-        hint={`${t('auth.passwordHint', { minimum: MIN_PASSWORD_LENGTH })} ${t('account.password.hint')}`}
-        label={t('account.password.new')}
-        name="new_password"
-        onSubmitEditing={submitForm}
-        secureTextEntry
-      />
+      <NewPasswordField control={control} name="new_password" onSubmitEditing={submitForm} />
       {formError !== undefined && <Banner message={formError} tone="danger" />}
       <Button
         label={t('account.recovery.submit')}

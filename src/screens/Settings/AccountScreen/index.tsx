@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MIN_PASSWORD_LENGTH } from '@domain/auth';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { Banner } from '@/components/molecules/Banner';
 import { FormTextField } from '@/components/molecules/FormTextField';
+import { NewPasswordField } from '@/components/molecules/NewPasswordField';
 import { DeleteAccountButton } from '@/components/organisms/DeleteAccountButton';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { usePasswordForm } from '@/hooks/auth/usePasswordForm';
@@ -29,16 +29,7 @@ export function AccountScreen(): ReactElement {
           name="current_password"
           secureTextEntry
         />
-        <FormTextField
-          autoComplete="new-password"
-          control={control}
-          enterKeyHint="go"
-          hint={`${t('auth.passwordHint', { minimum: MIN_PASSWORD_LENGTH })} ${t('account.password.hint')}`}
-          label={t('account.password.new')}
-          name="new_password"
-          onSubmitEditing={submitForm}
-          secureTextEntry
-        />
+        <NewPasswordField control={control} name="new_password" onSubmitEditing={submitForm} />
         {formError !== undefined && <Banner message={formError} tone="danger" />}
         <Button label={t('account.password.change')} loading={isSubmitting} onPress={submitForm} />
       </Card>
