@@ -10,9 +10,9 @@ import { isPositionStale } from '@domain/units';
 import { AppText } from '@/components/atoms/AppText';
 import { InfoLine } from '@/components/atoms/InfoLine';
 import { EmergencyNotice } from '@/components/molecules/EmergencyNotice';
-import { MiniMap } from '@/components/organisms/MiniMap';
 import { NavigateButton } from '@/components/organisms/NavigateButton';
 import { SosStatusBanner } from '@/components/organisms/SosBanner/SosStatusBanner';
+import { TargetMap } from '@/components/organisms/TargetMap';
 import { useSosSummary } from '@/hooks/sos/useSosSummary';
 import { useFormatters } from '@/hooks/text/useFormatters';
 import { useNow } from '@/hooks/time/useNow';
@@ -47,7 +47,7 @@ export function SosDetails({ hasMap, sos }: Props): ReactElement {
       )}
       {position && !isOwn && (
         <>
-          {hasMap && <MiniMap height={MAP_HEIGHT} target={position} />}
+          {hasMap && <TargetMap height={MAP_HEIGHT} target={position} />}
           <NavigateButton target={position} />
         </>
       )}

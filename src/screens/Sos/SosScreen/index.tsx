@@ -9,6 +9,7 @@ import { SosCard } from '@/components/organisms/SosCard';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { useConnection } from '@/hooks/session/useConnection';
 import { useOpenSos } from '@/hooks/sos/useOpenSos';
+import { useIsWideWindow } from '@/hooks/theme/useIsWideWindow';
 
 /** Each map holds a graphics context, of which a device has few. */
 const MAX_MAP_COUNT = 3;
@@ -17,6 +18,8 @@ export function SosScreen(): ReactElement {
   const { t } = useTranslation();
   const { status } = useConnection();
   const { ownSos, receivedSos } = useOpenSos();
+  // A wide window's own map can show one position, and needs no mini maps.
+  const mapCount = useIsWideWindow() ? 1 : MAX_MAP_COUNT;
   const emptyStateByStatus = {
     connecting: <SkeletonList />,
     offline: <EmptyState icon={CloudOff} title={t('errors.no_connection')} tone="warning" />,
@@ -26,7 +29,7 @@ export function SosScreen(): ReactElement {
     <AppScreen hasSosBanner={false} title={t('sos.title')}>
       {ownSos && <SosCard key={ownSos.id} sos={ownSos} />}
       {receivedSos.map((sos, index) => (
-        <SosCard hasMap={index < MAX_MAP_COUNT} key={sos.id} sos={sos} />
+        <SosCard hasMap={index < mapCount} key={sos.id} sos={sos} />
       ))}
       {!ownSos && receivedSos.length === 0 && emptyStateByStatus[status]}
     </AppScreen>
