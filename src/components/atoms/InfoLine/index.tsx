@@ -12,15 +12,27 @@ type Props = {
   icon: LucideIcon;
   /** Defaults to `color`, or to the muted shade if that is unset. */
   iconColor?: ForegroundColor;
+  maxLines?: number;
   size?: 'regular' | 'small';
   text: string;
 };
 
-export function InfoLine({ color, icon, iconColor, size = 'regular', text }: Props): ReactElement {
+export function InfoLine({
+  color,
+  icon,
+  iconColor,
+  maxLines,
+  size = 'regular',
+  text,
+}: Props): ReactElement {
   return (
     <View style={[styles.row, styles[size]]}>
       <Icon color={iconColor ?? color ?? 'mutedText'} icon={icon} size={size} />
-      <AppText color={color} variant={size === 'small' ? 'caption' : 'body'}>
+      <AppText
+        color={color}
+        numberOfLines={maxLines}
+        variant={size === 'small' ? 'caption' : 'body'}
+      >
         {text}
       </AppText>
     </View>

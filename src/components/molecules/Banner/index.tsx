@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/assets/theme/colors';
 import { RADIUS, SPACING } from '@/assets/theme/metrics';
@@ -17,10 +17,12 @@ type Props = {
   message: string;
   /** `strip` spans the screen under a header; `rounded` sits among cards or over the map. */
   shape?: 'rounded' | 'strip';
-  /** `small` is for a status that stays on screen, where height is scarce. */
+  /** `small` is for a status that stays on screen, where height is scarce. It truncates. */
   size?: 'regular' | 'small';
   tone?: Tone;
 };
+
+const SMALL_LINE_COUNT = 2;
 
 export function Banner({
   action,
@@ -31,6 +33,7 @@ export function Banner({
   tone = 'accent',
 }: Props): ReactElement {
   const { colors } = useAppearance();
+  const { fontScale } = useWindowDimensions();
   return (
     // The tint is translucent, so an opaque layer keeps the text readable over the map.
     <View
@@ -46,7 +49,13 @@ export function Banner({
           role={tone === 'danger' ? 'alert' : 'status'}
           style={[styles.message, styles[size]]}
         >
-          <InfoLine color={tone} icon={icon ?? ICON_BY_TONE[tone]} size={size} text={message} />
+          <InfoLine
+            color={tone}
+            icon={icon ?? ICON_BY_TONE[tone]}
+            maxLines={size === 'small' ? Math.ceil(SMALL_LINE_COUNT * fontScale) : undefined}
+            size={size}
+            text={message}
+          />
         </View>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
@@ -71,8 +80,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: SPACING.lg,
   },
-  message: { flexBasis: 180, flexGrow: 1 },
-  regular: { paddingVertical: SPACING.md },
+  message: { flexGrow: 1 },
+  regular: { flexBasis: 180, paddingVertical: SPACING.md },
   rounded: { borderRadius: RADIUS.control, borderWidth: 1, overflow: 'hidden' },
-  small: { paddingVertical: SPACING.sm },
+  small: { flexBasis: 150, paddingVertical: 6 },
 });

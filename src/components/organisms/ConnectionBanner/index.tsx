@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HOUR_MS, MINUTE_MS } from '@domain/time';
@@ -12,7 +12,7 @@ import { useConnection } from '@/hooks/session/useConnection';
 import { useFormatters } from '@/hooks/text/useFormatters';
 import { useNow } from '@/hooks/time/useNow';
 
-type Props = Pick<ComponentProps<typeof Banner>, 'shape'> & {
+type Props = {
   /** False on the screen that the actions open. */
   hasActions?: boolean;
 };
@@ -21,7 +21,7 @@ type Props = Pick<ComponentProps<typeof Banner>, 'shape'> & {
 const MAX_CLOCK_TIME_AGE_MS = 12 * HOUR_MS;
 
 /** Says when the screen may be out of date, and when something has not been sent. */
-export function ConnectionBanner({ hasActions = true, shape = 'strip' }: Props): ReactElement {
+export function ConnectionBanner({ hasActions = true }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatClockTime, formatDateTime } = useFormatters();
   const navigation = useAppNavigation();
@@ -53,7 +53,7 @@ export function ConnectionBanner({ hasActions = true, shape = 'strip' }: Props):
           action={waitingAction}
           icon={CloudOff}
           message={time ? t('connection.offline', { time }) : t('connection.offlineWithoutSync')}
-          shape={shape}
+          shape="strip"
           size="small"
           tone="warning"
         />
@@ -63,7 +63,7 @@ export function ConnectionBanner({ hasActions = true, shape = 'strip' }: Props):
           action={waitingAction}
           icon={RefreshCw}
           message={t('connection.connecting', { time })}
-          shape={shape}
+          shape="strip"
           size="small"
           tone="neutral"
         />
@@ -73,7 +73,7 @@ export function ConnectionBanner({ hasActions = true, shape = 'strip' }: Props):
           action={waitingAction}
           icon={Clock}
           message={t('connection.sendingDelayed')}
-          shape={shape}
+          shape="strip"
           size="small"
           tone="warning"
         />
@@ -84,7 +84,7 @@ export function ConnectionBanner({ hasActions = true, shape = 'strip' }: Props):
             hasActions ? { label: t('connection.review'), onPress: openUnsentItems } : undefined
           }
           message={t('connection.needsDecision', { count: undecidedCount })}
-          shape={shape}
+          shape="strip"
           size="small"
           tone="danger"
         />

@@ -24,7 +24,7 @@ export function SosBar({ hasStatus }: Props): ReactElement {
     <View style={[styles.bar, padding, { backgroundColor: colors.scrim }]}>
       {ownSos && hasStatus && (
         <View style={styles.status}>
-          <SosStatusBanner sos={ownSos} />
+          <SosStatusBanner size="small" sos={ownSos} />
         </View>
       )}
       <SosButton />

@@ -4,7 +4,7 @@ import type { Sos } from '@domain/sos';
 import { Banner } from '@/components/molecules/Banner';
 import { useSosSummary } from '@/hooks/sos/useSosSummary';
 
-type Props = Pick<ComponentProps<typeof Banner>, 'action' | 'shape'> & { sos: Sos };
+type Props = Pick<ComponentProps<typeof Banner>, 'action' | 'shape' | 'size'> & { sos: Sos };
 
 export function SosStatusBanner({ sos, ...bannerProps }: Props): ReactElement {
   const { statusText, tone } = useSosSummary(sos);

@@ -1,5 +1,5 @@
 import Siren from 'lucide-react-native/icons/siren';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/molecules/Banner';
@@ -9,10 +9,8 @@ import { useOpenSos } from '@/hooks/sos/useOpenSos';
 
 import { SosStatusBanner } from './SosStatusBanner';
 
-type Props = Pick<ComponentProps<typeof Banner>, 'shape'>;
-
 /** Shows for as long as an SOS is open, and leads back to it. */
-export function SosBanner({ shape = 'strip' }: Props): ReactElement {
+export function SosBanner(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { ownSos, receivedSos } = useOpenSos();
@@ -21,13 +19,14 @@ export function SosBanner({ shape = 'strip' }: Props): ReactElement {
   const action = { label: t('sos.open'), onPress: () => navigation.navigate('Sos') };
   return (
     <>
-      {ownSos && <SosStatusBanner action={action} shape={shape} sos={ownSos} />}
+      {ownSos && <SosStatusBanner action={action} shape="strip" size="small" sos={ownSos} />}
       {memberCount > 0 && (
         <Banner
           action={action}
           icon={Siren}
           message={memberCount === 1 ? t('sos.from', { name }) : t('sos.several', { memberCount })}
-          shape={shape}
+          shape="strip"
+          size="small"
           tone="danger"
         />
       )}

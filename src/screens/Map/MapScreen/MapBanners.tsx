@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
+import { MAX_DIALOG_WIDTH, RADIUS, SPACING } from '@/assets/theme/metrics';
 import { ConnectionBanner } from '@/components/organisms/ConnectionBanner';
 import { HazardBanner } from '@/components/organisms/HazardBanner';
 import { SosBanner } from '@/components/organisms/SosBanner';
@@ -19,9 +19,11 @@ export function MapBanners(): ReactElement {
   return (
     <View style={styles.banners}>
       {!hasOpenSos && !isInHazardZone && <OperationBanner />}
-      <SosBanner shape="rounded" />
-      <HazardBanner shape="rounded" />
-      <ConnectionBanner shape="rounded" />
+      <View style={styles.statuses}>
+        <SosBanner />
+        <HazardBanner />
+        <ConnectionBanner />
+      </View>
     </View>
   );
 }
@@ -33,4 +35,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
     width: '100%',
   },
+  statuses: { borderRadius: RADIUS.control, overflow: 'hidden' },
 });
