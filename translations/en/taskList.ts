@@ -8,7 +8,6 @@ export const taskList = {
   filter: 'Filter by status',
   finished: 'Finished',
   newTask: 'New task',
-  notSynced: 'Tasks will load when the connection returns.',
   open: 'Open',
   operations: 'Operations',
 };

@@ -2,8 +2,9 @@ import type { connection as english } from '../en/connection';
 
 export const connection: typeof english = {
   connecting: 'Bağlanıyor — son eşitleme {{time}}',
-  needsDecision_one: '{{count}} öğe gönderilmedi',
-  needsDecision_other: '{{count}} öğe gönderilmedi',
+  needsDecision_one: '{{count}} kayıt gönderilmedi',
+  needsDecision_other: '{{count}} kayıt gönderilmedi',
+  notSynced: 'Bu ekran bağlantı gelince yüklenecek.',
   offline: 'Çevrimdışı — son eşitleme {{time}}',
   offlineWithoutSync: 'Çevrimdışı — henüz eşitlenmedi',
   review: 'İncele',

@@ -10,7 +10,6 @@ export const taskList: typeof english = {
   filter: 'Duruma göre filtrele',
   finished: 'Bitenler',
   newTask: 'Yeni görev',
-  notSynced: 'Görevler bağlantı gelince yüklenecek.',
   open: 'Açık',
   operations: 'Operasyonlar',
 };

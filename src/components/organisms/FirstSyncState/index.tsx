@@ -1,7 +1,8 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '@/components/molecules/ErrorState';
+import { EmptyState } from '@/components/molecules/EmptyState';
 import { SkeletonList } from '@/components/molecules/SkeletonList';
 import { useConnection } from '@/hooks/session/useConnection';
 
@@ -10,7 +11,12 @@ export function FirstSyncState(): ReactElement {
   const { t } = useTranslation();
   const { status } = useConnection();
   return status === 'offline' ? (
-    <ErrorState message={t('errors.no_connection')} />
+    <EmptyState
+      hint={t('connection.notSynced')}
+      icon={CloudOff}
+      title={t('errors.no_connection')}
+      tone="warning"
+    />
   ) : (
     <SkeletonList />
   );

@@ -8,13 +8,14 @@ import type { Report } from '@domain/reports';
 import { SPACING } from '@/assets/theme/metrics';
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { SkeletonList } from '@/components/molecules/SkeletonList';
 import { VirtualList } from '@/components/molecules/VirtualList';
+import { FirstSyncState } from '@/components/organisms/FirstSyncState';
 import { HistoryFooter } from '@/components/organisms/HistoryFooter';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useHasReportDraft } from '@/hooks/reports/useReportDraft';
 import { useReports } from '@/hooks/reports/useReports';
+import { useRefusedReports } from '@/hooks/reports/useUnsentReports';
 import { useRowHistory } from '@/hooks/rows/useRowHistory';
 import { useConnection } from '@/hooks/session/useConnection';
 
@@ -28,16 +29,16 @@ function renderReport({ item }: { item: Report }): ReactElement {
   return <ReportCard report={item} />;
 }
 
-function EmptyList(): ReactElement {
+function EmptyList(): null | ReactElement {
   const { t } = useTranslation();
-  const { lastSyncAt, status } = useConnection();
-  if (lastSyncAt !== null) {
-    return <EmptyState hint={t('reports.emptyHint')} icon={FileText} title={t('reports.empty')} />;
+  const { lastSyncAt } = useConnection();
+  const hasDraft = useHasReportDraft();
+  const hasRefusedReports = useRefusedReports().length > 0;
+  if (lastSyncAt === null) {
+    return <FirstSyncState />;
   }
-  return status === 'offline' ? (
-    <ErrorState message={t('errors.no_connection')} />
-  ) : (
-    <SkeletonList />
+  return hasDraft || hasRefusedReports ? null : (
+    <EmptyState hint={t('reports.emptyHint')} icon={FileText} title={t('reports.empty')} />
   );
 }
 

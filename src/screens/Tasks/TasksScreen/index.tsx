@@ -1,11 +1,9 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { EmptyState } from '@/components/molecules/EmptyState';
-import { SkeletonList } from '@/components/molecules/SkeletonList';
+import { FirstSyncState } from '@/components/organisms/FirstSyncState';
 import { AppScreen } from '@/components/templates/AppScreen';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useConnection } from '@/hooks/session/useConnection';
@@ -17,18 +15,7 @@ export function TasksScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isDispatcher = useHasRole('dispatcher');
-  const { lastSyncAt, status } = useConnection();
-  const placeholder =
-    status === 'offline' ? (
-      <EmptyState
-        hint={t('taskList.notSynced')}
-        icon={CloudOff}
-        title={t('errors.no_connection')}
-        tone="warning"
-      />
-    ) : (
-      <SkeletonList />
-    );
+  const { lastSyncAt } = useConnection();
 
   return (
     <AppScreen
@@ -44,7 +31,7 @@ export function TasksScreen(): ReactElement {
       scrollable={false}
       title={t('tabs.tasks')}
     >
-      {lastSyncAt === null ? placeholder : <TaskList />}
+      {lastSyncAt === null ? <FirstSyncState /> : <TaskList />}
     </AppScreen>
   );
 }
