@@ -76,7 +76,7 @@ test("an evacuation missed offline shows the order in the reader's language, the
   await memberPage.getByRole('button', { name: 'Henüz çıkmadım' }).click();
   await expect(memberPage.getByRole('dialog')).toBeHidden();
   await memberPage.reload();
-  await memberPage.getByRole('button', { name: 'Yardım gerek' }).click();
+  await memberPage.getByRole('button', { name: 'Yardım istiyorum' }).click();
   await expect(memberPage.getByRole('dialog', { name: 'SOS çağrınız' })).toBeVisible();
   await expect.poll(() => admin.listItems('/sos')).toMatchObject([{ member_id: cagla.id }]);
 });

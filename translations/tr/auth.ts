@@ -18,17 +18,17 @@ export const auth: typeof english = {
     label: 'Sunucu adresi',
   },
   sessionExpired:
-    'Oturumunuz sona erdi. Yeniden giriş yapın; gönderilmemiş öğeler bu cihazda duruyor.',
+    'Oturumunuz sona erdi. Yeniden giriş yapın; gönderilmemiş kayıtlar bu cihazda duruyor.',
   signIn: 'Giriş yap',
   signOut: {
     action: 'Çıkış yap',
     discard: 'Sil ve çıkış yap',
     lostFixes_one: 'Gönderilmemiş {{count}} konum silinecek.',
     lostFixes_other: 'Gönderilmemiş {{count}} konum silinecek.',
-    lostItems_one: 'Gönderilmemiş {{count}} öğe silinecek.',
-    lostItems_other: 'Gönderilmemiş {{count}} öğe silinecek.',
+    lostItems_one: 'Gönderilmemiş {{count}} kayıt silinecek.',
+    lostItems_other: 'Gönderilmemiş {{count}} kayıt silinecek.',
     message: 'Yeniden giriş yapana kadar bu cihaza görev gelmez ve bu cihazdan konum paylaşılmaz.',
-    moreItems: 've {{itemCount}} öğe daha',
+    moreItems: 've {{itemCount}} kayıt daha',
     title: 'Çıkış yapılsın mı?',
   },
   waiting: {
@@ -52,7 +52,7 @@ export const auth: typeof english = {
       message: 'Sunucu hesabınızı doğruladığında uygulama açılır.',
       title: 'Hesabınız kontrol ediliyor',
     },
-    unsent_one: 'Gönderilmemiş {{count}} öğe bu cihazda saklanıyor.',
-    unsent_other: 'Gönderilmemiş {{count}} öğe bu cihazda saklanıyor.',
+    unsent_one: 'Gönderilmemiş {{count}} kayıt bu cihazda saklanıyor.',
+    unsent_other: 'Gönderilmemiş {{count}} kayıt bu cihazda saklanıyor.',
   },
 };

@@ -1,7 +1,7 @@
 import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
-  alreadyOpen: 'Zaten açık bir talebiniz var. Bu taleple ek personel istersiniz.',
+  alreadyOpen: 'Zaten açık bir talebiniz var. Bu talep, ona ek olarak personel ister.',
   assign: 'Personel ata',
   assignNearest: 'En yakını ata',
   assignTitle: 'Destek ata',
@@ -17,8 +17,8 @@ export const backup: typeof english = {
   forMember: '{{name}} için destek',
   position: {
     fix: 'Hedefe {{distance}} uzaklıkta (saat {{time}})',
-    hint: 'Konumunuz sevk görevlilerine yalnızca paylaşıyorsanız iletilir. Aksi hâlde görevin hedefi iletilir.',
-    target: 'Konum paylaşılmadı: görevin hedefi kullanılıyor',
+    hint: 'Konumunuz sevk görevlilerine yalnızca paylaşıyorsanız iletilir. Paylaşmıyorsanız görev yeri iletilir.',
+    target: 'Konum paylaşılmadı: görev yeri kullanılıyor',
   },
   progress: '{{assigned}}/{{requested}} kişi atandı',
   request: 'Destek iste',

@@ -10,7 +10,7 @@ export const hazards: typeof english = {
   inside: 'Tehlike bölgesinde veya sınırındasınız: {{label}}',
   switchHint: 'Konum paylaşan personel girince alarm çalar, sevk görevlilerine haber verilir',
   warning: {
-    body: '“{{label}}” adlı alana girdiniz. Görevlendirilmediyseniz buradan çıkın.',
+    body: '“{{label}}” adlı alana girdiniz. Burada görevli değilseniz alanı terk edin.',
     confirm: 'Anlaşıldı',
     title: 'Tehlike bölgesi',
   },

@@ -12,6 +12,6 @@ export const offers: typeof english = {
   declineTask: 'Görev reddedilsin mi?',
   newOperation: 'Yeni operasyon · {{type}}',
   newTask: 'Yeni görev · {{type}}',
-  queuePosition: '1 / {{offerCount}}',
+  queuePosition: '{{offerCount}} çağrıdan ilki',
   reason: 'Gerekçe (isteğe bağlı)',
 };

@@ -22,7 +22,7 @@ export const pushes: typeof english = {
   offerBody: '{{title}} · Öncelik {{priority}}',
   standDown: {
     accept_refused: {
-      body: '“{{title}}” için kabulünüz geçerli olmadı. Sevk görevlisine danışmadan devam etmeyin.',
+      body: '“{{title}}” için kabulünüz kaydedilemedi. Sevk görevlisine danışmadan devam etmeyin.',
       title: 'Kabulünüz kaydedilmedi',
     },
     operation_closed: {

@@ -62,11 +62,11 @@ export const readiness: typeof english = {
   limits: {
     android:
       'Android telefon yeniden başlatıldığında veya uygulama zorla durdurulduğunda Kerteriz’i tekrar açın.',
-    browser: 'Tarayıcı yalnızca Kerteriz bir sekmede açıkken çalar.',
-    ios: 'iPhone yalnızca Kerteriz ekrandayken veya konumunuzu paylaşırken çalar.',
+    browser: 'Tarayıcıya yalnızca Kerteriz bir sekmede açıkken çağrı gelir.',
+    ios: 'iPhone’a yalnızca Kerteriz ekrandayken veya konumunuz paylaşılırken çağrı gelir.',
     reason:
       'Çağrılar Apple veya Google üzerinden değil, doğrudan kurumunuzun sunucusundan gelir. Telsizinizi veya çağrı cihazınızı yanınızda bulundurun.',
-    title: 'Kerteriz ne zaman çalamaz?',
+    title: 'Çağrı alamayacağınız durumlar',
   },
   settingsUnavailable: 'Bu sayfa açılamadı. Telefonunuzun ayarlarını kendiniz açın.',
   status: { failed: 'Eksik', passed: 'Hazır', unknown: 'Bilinmiyor' },

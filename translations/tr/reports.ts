@@ -1,7 +1,7 @@
 import type { reports as english } from '../en/reports';
 
 export const reports: typeof english = {
-  bodyLabel: 'Ne oldu?',
+  bodyLabel: 'Rapor metni',
   bodyPlaceholder: 'Ne gördünüz, ne yaptınız, ne gerekiyor',
   detailTitle: 'Rapor',
   draft: {
@@ -42,12 +42,12 @@ export const reports: typeof english = {
     forAuthor: {
       member: 'Konumunuz',
       pin: 'Seçtiğiniz nokta',
-      target: 'Hedef nokta, sizin konumunuz değil',
+      target: 'Olay yeri (sizin konumunuz değil)',
     },
     forReader: {
       member: 'Raporu yazanın konumu',
       pin: 'Raporu yazanın seçtiği nokta',
-      target: 'Hedef nokta, raporu yazanın konumu değil',
+      target: 'Olay yeri (raporu yazanın konumu değil)',
     },
     movePin: 'Noktayı taşı',
     none: 'Konum yok',

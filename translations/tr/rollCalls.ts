@@ -22,11 +22,11 @@ export const rollCalls: typeof english = {
   progress: '{{okCount}}/{{totalCount}} kişi iyi',
   prompt: {
     evacuationHint: 'Tahliye emri verildi. Bölgeden çıkınca “İyiyim” yanıtını verin.',
-    hint: '“Yardım gerek” kurumunuzda SOS çağrısı başlatır. Acil çağrı numaralarını aramaz.',
-    needHelp: 'Yardım gerek',
+    hint: '“Yardım istiyorum” kurumunuzda SOS çağrısı başlatır. Acil çağrı numaralarını aramaz.',
+    needHelp: 'Yardım istiyorum',
     ok: 'İyiyim',
     postpone: 'Henüz çıkmadım',
-    title: 'Yoklama: iyi misiniz?',
+    title: 'Yoklama: İyi misiniz?',
   },
   radio: {
     action: 'Telsiz yanıtını kaydet',

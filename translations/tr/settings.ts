@@ -3,7 +3,7 @@ import type { settings as english } from '../en/settings';
 export const settings: typeof english = {
   darkTheme: 'Koyu',
   emergencyNotice:
-    'Kerteriz hiçbir zaman acil çağrı numaralarını aramaz. Acil bir durumda bulunduğunuz yerin acil çağrı numarasını arayın.',
+    'Kerteriz, 112 gibi acil çağrı numaralarını hiçbir zaman aramaz. Acil durumda kendiniz arayın.',
   language: 'Dil',
   lightTheme: 'Açık',
   membersHint: 'Başvurular, roller ve ekipler',
