@@ -10,7 +10,7 @@ export const background: typeof english = {
     online: 'Ulaşılabilir durumdasınız',
   },
   notSharing: 'Bu cihaz konumunuzu paylaşmıyor.',
-  recordingOffline: 'Konumunuz kaydediliyor, bağlantı gelince gönderilecek.',
+  recordingOffline: 'Konumunuz kaydediliyor, sonra iletilecek.',
   sharing: 'Konumunuz kurumunuzla paylaşılıyor.',
   stayReachable: 'Ulaşılabilir kal',
   stayReachableOff: 'Çağrılar yalnızca uygulama ekrandayken veya konumunuz paylaşılırken çalar.',

@@ -82,7 +82,8 @@ export function MapButtons({ children, onOpenUnits, onRecenter }: Props): ReactE
           onPress={onOpenUnits}
         />
       )}
-      {!isWide && operationCount > 0 && (
+      {/* The banner opens a single operation. */}
+      {!isWide && operationCount > 1 && (
         <CountButton
           count={operationCount}
           icon={Siren}

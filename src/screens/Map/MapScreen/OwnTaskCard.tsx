@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getTarget } from '@domain/geo';
-import { isTravelStatus, type Task } from '@domain/tasks';
+import { type Task } from '@domain/tasks';
 import { SPACING } from '@/assets/theme/metrics';
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
-import { ListRow } from '@/components/molecules/ListRow';
-import { TaskStatusPill } from '@/components/molecules/TaskStatusPill';
 import { NavigateButton } from '@/components/organisms/NavigateButton';
 import { NextStatusButton } from '@/components/organisms/NextStatusButton';
 import { SharingNotice } from '@/components/organisms/SharingNotice';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { useIsUnsent } from '@/hooks/outbox/useIsUnsent';
-import { useTravelSummary } from '@/hooks/units/useTravelSummary';
+
+import { OwnTaskSummary } from './OwnTaskSummary';
 
 type Props = {
   task: Task;
@@ -24,23 +22,11 @@ type Props = {
 export function OwnTaskCard({ task }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isUnsent = useIsUnsent(task.id);
-  // The row keeps its ETA while an arrival is unsent.
-  const travelSummary = useTravelSummary(isTravelStatus(task.status) ? task : undefined);
-  const subtitleParts = [travelSummary ?? task.address, isUnsent && t('common.unsent')];
 
   return (
     <Card aria-label={task.title} style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.summary}>
-          <ListRow
-            maxTitleLines={1}
-            onPress={() => navigation.navigate('Task', { taskId: task.id })}
-            subtitle={subtitleParts.filter(Boolean).join(' · ')}
-            title={task.title}
-            trailing={<TaskStatusPill status={task.status} />}
-          />
-        </View>
+        <OwnTaskSummary task={task} />
         <NavigateButton iconOnly target={getTarget(task)} />
       </View>
       <View style={styles.actions}>
@@ -63,5 +49,4 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: SPACING.md },
   header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   nextStatus: { flexGrow: 1 },
-  summary: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/atoms/IconButton';
 import { SaveAreaSheet } from '@/components/organisms/SaveAreaSheet';
 import { useOfflineMaps } from '@/hooks/offlineMaps/useOfflineMaps';
+import { useConnection } from '@/hooks/session/useConnection';
 import { useFormatters } from '@/hooks/text/useFormatters';
 import { displayToast } from '@/hooks/toasts/displayToast';
 import type { MapViewport } from '@/platform/map';
@@ -15,6 +16,7 @@ export function SaveViewportButton({ viewportRef }: Props): null | ReactElement 
   const { t } = useTranslation();
   const { formatCoordinates } = useFormatters();
   const offlineMaps = useOfflineMaps();
+  const isOffline = useConnection().status === 'offline';
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   if (offlineMaps === null) {
     return null;
@@ -29,12 +31,14 @@ export function SaveViewportButton({ viewportRef }: Props): null | ReactElement 
 
   return (
     <>
-      <IconButton
-        icon={Download}
-        label={t('offlineMaps.save')}
-        onPress={openSheet}
-        variant="surface"
-      />
+      {!isOffline && (
+        <IconButton
+          icon={Download}
+          label={t('offlineMaps.save')}
+          onPress={openSheet}
+          variant="surface"
+        />
+      )}
       {viewport && (
         <SaveAreaSheet
           bounds={viewport}
