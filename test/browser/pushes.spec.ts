@@ -75,6 +75,7 @@ test("a message's toast opens its channel, which then gets no toasts", async ({
   await sendMessage('Hydrant 4 is dry');
   await toast.click();
   await expect(toast).toBeHidden();
+  await expect(page).toHaveURL(`/app/messages/channel/${organization.id}`);
   const firstAckedSeq = getAckedSeq();
   await sendMessage('Use hydrant 5');
 

@@ -30,7 +30,13 @@ export function usePushNavigation(navigation: Navigation, canNavigate: boolean):
       return;
     }
     store.dispatch(pushesActions.changed({ pendingTarget: null }));
-    if (!isTargetOpen(navigation, target)) {
+    if (isTargetOpen(navigation, target)) {
+      return;
+    }
+    if (target.screen === 'Channel') {
+      // A thread stays open, so in the current tab it would hide the map and the next status.
+      navigation.navigate('messages', { ...target, initial: false });
+    } else {
       // `navigate` would reuse an open screen of the same name, with the text typed into it.
       navigation.dispatch(StackActions.push(target.screen, target.params));
     }
