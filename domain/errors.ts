@@ -44,6 +44,21 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 
+const FINAL_REFUSAL_CODES = new Set<string>([
+  'backup_request_cancelled',
+  'engagement_closed',
+  'operation_closed',
+  'status_backward',
+  'status_outdated',
+  'task_finished',
+  'task_reassigned',
+] satisfies ErrorCode[]);
+
+/** True if `code` names a state that a row never leaves, so that no retry can succeed. */
+export function isFinalRefusal(code: string): boolean {
+  return FINAL_REFUSAL_CODES.has(code);
+}
+
 export const errorBodySchema = z
   .object({
     error: z.object({

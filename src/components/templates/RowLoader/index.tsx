@@ -29,7 +29,10 @@ export function RowLoader<Name extends CollectionName>({
   return (
     <AppScreen title={title}>
       {error ? (
-        <ErrorState message={t(`errors.${error.code}`)} onRetry={refetch} />
+        <ErrorState
+          message={t(`errors.${error.code}`)}
+          onRetry={error.code === 'not_found' ? undefined : refetch}
+        />
       ) : (
         <SkeletonList />
       )}

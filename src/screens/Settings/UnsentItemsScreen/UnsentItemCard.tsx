@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isFinalRefusal } from '@domain/errors';
 import { SECOND_MS } from '@domain/time';
 import { SPACING } from '@/assets/theme/metrics';
 import { AppText } from '@/components/atoms/AppText';
@@ -28,6 +29,7 @@ export function UnsentItemCard({ disabled, item, onDiscard }: Props): ReactEleme
   const nowMs = useNow(SECOND_MS);
   const retryItem = useCommand('retryUnsentItem');
   const state = item.state === 'refused' || item.state === 'unconfirmed' ? item.state : 'waiting';
+  const canRetry = item.error_code === null || !isFinalRefusal(item.error_code);
   const reason = item.error_code === null ? undefined : t(`errors.${item.error_code}`);
 
   return (
@@ -59,12 +61,14 @@ export function UnsentItemCard({ disabled, item, onDiscard }: Props): ReactEleme
             style={styles.action}
             variant="secondary"
           />
-          <Button
-            disabled={disabled}
-            label={t(state === 'refused' ? 'common.retry' : 'unsentItems.send')}
-            onPress={() => void retryItem(item.id)}
-            style={styles.action}
-          />
+          {canRetry && (
+            <Button
+              disabled={disabled}
+              label={t(state === 'refused' ? 'common.retry' : 'unsentItems.send')}
+              onPress={() => void retryItem(item.id)}
+              style={styles.action}
+            />
+          )}
         </View>
       )}
     </Card>
