@@ -32,7 +32,7 @@ test('a held SOS alarms the dispatcher and a colleague who was offline, until it
   await senderPage.mouse.up();
   await ownDialog.getByRole('button', { name: 'Share from this device' }).click();
 
-  await expect(dispatcherPage.getByRole('dialog', ALARM)).toContainText('Position from');
+  await expect(dispatcherPage.getByRole('dialog', ALARM)).toContainText('Last position');
   await dispatcherPage.getByRole('button', { name: 'Acknowledge' }).click();
   await expect(ownDialog).toContainText('SOS acknowledged by Deniz Aksoy');
   await expect.poll(() => listMapFeatures(dispatcherPage, 'Command map', 'sos')).toHaveLength(1);

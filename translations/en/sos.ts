@@ -23,7 +23,7 @@ export const sos = {
     unsent: 'SOS not sent yet',
   },
   ownTitle: 'Your SOS',
-  position: 'Position from {{age}}',
+  position: 'Last position {{age}}',
   raised: 'Raised {{age}}',
   retrying: 'Kerteriz tries again every few seconds. Use your radio too.',
   sendNow: 'Send SOS now',

@@ -27,7 +27,7 @@ export const account: typeof english = {
     codeHint:
       '{{length}} rakam. Yalnızca en yeni kod geçerlidir; saatte en fazla {{limit}} kod gönderilir.',
     forgot: 'Şifremi unuttum',
-    hint: 'Yeni bir şifre belirleyebilmeniz için e-posta adresinize bir kod göndereceğiz.',
+    hint: 'E-posta adresinize, yeni şifre belirlemeniz için bir kod göndereceğiz.',
     requestAgain: 'Yeni kod iste',
     send: 'Kod gönder',
     sent: '{{email}} adresine ait bir hesap varsa kod gönderiliyor. Kod {{minutes}} dakika geçerlidir.',

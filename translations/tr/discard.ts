@@ -4,5 +4,5 @@ export const discard: typeof english = {
   cancel: 'Düzenlemeye devam et',
   confirm: 'Kaydetmeden çık',
   message: 'Girdiğiniz bilgiler kaydedilmedi.',
-  title: 'Kaydetmeden çıkılsın mı?',
+  title: 'Kaydetmeden çıkıyor musunuz?',
 };

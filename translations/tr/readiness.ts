@@ -69,7 +69,7 @@ export const readiness: typeof english = {
     title: 'Çağrı alamayacağınız durumlar',
   },
   settingsUnavailable: 'Bu sayfa açılamadı. Telefonunuzun ayarlarını kendiniz açın.',
-  status: { failed: 'Eksik', passed: 'Hazır', unknown: 'Bilinmiyor' },
+  status: { failed: 'Hazır değil', passed: 'Hazır', unknown: 'Bilinmiyor' },
   summary: {
     failed_one: 'Giderilmesi gereken {{count}} eksik var',
     failed_other: 'Giderilmesi gereken {{count}} eksik var',

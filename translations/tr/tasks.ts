@@ -5,7 +5,7 @@ export const tasks: typeof english = {
     action: 'Görevi tamamla',
     dismiss: 'Henüz değil',
     message: '“{{title}}” tamamlandı olarak işaretlenecek. Bu işlem geri alınamaz.',
-    title: 'Görev tamamlansın mı?',
+    title: 'Görev bitti mi?',
   },
   eta: {
     current: 'varış {{duration}}',

@@ -7,21 +7,31 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useAppearance } from '@/hooks/theme/useAppearance';
+
 import { revealFocusedInput } from './revealFocusedInput';
 
 type Props = {
   children: ReactNode;
   contentContainerStyle?: StyleProp<ViewStyle>;
+  /** Draws a line where overflowing content meets the footer. */
+  isAboveFooter?: boolean;
 };
 
 const SCROLL_THROTTLE_MS = 100;
 
 /** A vertical ScrollView that takes the keyboard focus while it overflows, so arrow keys scroll it. */
-export function ScrollArea({ children, contentContainerStyle }: Props): ReactElement {
+export function ScrollArea({
+  children,
+  contentContainerStyle,
+  isAboveFooter = false,
+}: Props): ReactElement {
+  const { colors } = useAppearance();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetYRef = useRef(0);
+  const isOverflowing = contentHeight > viewportHeight;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setViewportHeight(layout.height);
@@ -42,7 +52,13 @@ export function ScrollArea({ children, contentContainerStyle }: Props): ReactEle
       }}
       ref={scrollViewRef}
       scrollEventThrottle={SCROLL_THROTTLE_MS}
-      tabIndex={contentHeight > viewportHeight ? 0 : undefined}
+      style={
+        isAboveFooter && {
+          borderBottomColor: isOverflowing ? colors.line : 'transparent',
+          borderBottomWidth: 1,
+        }
+      }
+      tabIndex={isOverflowing ? 0 : undefined}
     >
       {children}
     </ScrollView>

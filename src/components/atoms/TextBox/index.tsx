@@ -64,7 +64,11 @@ export function TextBox({
 
 const styles = StyleSheet.create({
   // Phones grow a multiline input by default.
-  autoGrow: { maxHeight: 124, ...Platform.select({ web: { fieldSizing: 'content' } }) },
+  autoGrow: {
+    maxHeight: 124,
+    paddingVertical: 14,
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
   box: { alignItems: 'center', borderRadius: RADIUS.control, borderWidth: 1, flexDirection: 'row' },
   focused: { outlineStyle: 'solid', outlineWidth: 1 },
   input: {

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/assets/theme/colors';
 import { RADIUS, SPACING } from '@/assets/theme/metrics';
+import { FONT_FAMILY } from '@/assets/theme/typography';
 import { AppText } from '@/components/atoms/AppText';
 import { InfoLine } from '@/components/atoms/InfoLine';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -36,12 +37,7 @@ export function Banner({
   const { fontScale } = useWindowDimensions();
   return (
     // The tint is translucent, so an opaque layer keeps the text readable over the map.
-    <View
-      style={[
-        shape === 'rounded' && styles.rounded,
-        { backgroundColor: colors.page, borderColor: colors[tone] },
-      ]}
-    >
+    <View style={[styles[shape], { backgroundColor: colors.page, borderColor: colors[tone] }]}>
       <View style={[styles.content, { backgroundColor: colors.tint[tone] }]}>
         <View
           accessible
@@ -59,7 +55,11 @@ export function Banner({
         </View>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <AppText color={tone} style={styles.actionLabel} variant="label">
+            <AppText
+              color={tone}
+              style={styles.actionLabel}
+              variant={size === 'small' ? 'caption' : 'label'}
+            >
               {action.label}
             </AppText>
           </Touchable>
@@ -70,8 +70,8 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  action: { justifyContent: 'center', maxWidth: '100%' },
-  actionLabel: { textDecorationLine: 'underline' },
+  action: { alignItems: 'flex-end', justifyContent: 'center', maxWidth: '100%' },
+  actionLabel: { fontFamily: FONT_FAMILY.semiBold, textDecorationLine: 'underline' },
   content: {
     alignItems: 'center',
     columnGap: SPACING.md,
@@ -84,4 +84,6 @@ const styles = StyleSheet.create({
   regular: { flexBasis: 180, paddingVertical: SPACING.md },
   rounded: { borderRadius: RADIUS.control, borderWidth: 1, overflow: 'hidden' },
   small: { flexBasis: 150, paddingVertical: 6 },
+  // Separates adjacent strips of one tone.
+  strip: { paddingBottom: 1 },
 });

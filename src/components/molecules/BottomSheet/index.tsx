@@ -48,6 +48,7 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
   const hasTopBar = useContext(SheetTopBarContext) !== null;
+  const hasFooter = Boolean(footer);
   if (!visible) {
     return null;
   }
@@ -97,8 +98,13 @@ export function BottomSheet({
               />
             )}
           </View>
-          <ScrollArea contentContainerStyle={styles.section}>{children}</ScrollArea>
-          {footer ? <View style={styles.section}>{footer}</View> : null}
+          <ScrollArea
+            contentContainerStyle={[styles.section, hasFooter && styles.aboveFooter]}
+            isAboveFooter={hasFooter}
+          >
+            {children}
+          </ScrollArea>
+          {hasFooter && <View style={[styles.section, styles.footer]}>{footer}</View>}
         </MotiView>
         <ToastHost layer="sheet" style={!hasTopBar && { top: insets.top }} />
       </KeyboardAvoidingView>
@@ -108,6 +114,7 @@ export function BottomSheet({
 }
 
 const styles = StyleSheet.create({
+  aboveFooter: { paddingBottom: SPACING.sm },
   centered: { justifyContent: 'center' },
   closeButton: { marginRight: -SPACING.md },
   container: { alignItems: 'center', flex: 1, justifyContent: 'flex-end' },
@@ -118,6 +125,7 @@ const styles = StyleSheet.create({
     maxWidth: MAX_DIALOG_WIDTH,
     paddingBottom: SPACING.sm,
   },
+  footer: { paddingTop: SPACING.md },
   header: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
   section: {
     gap: SPACING.md,

@@ -19,7 +19,7 @@ export function ToastCard({ toast: { message, onPress, title, tone } }: Props): 
         <AppText numberOfLines={1} variant="label">
           {title}
         </AppText>
-        <AppText color="mutedText" numberOfLines={2}>
+        <AppText color="mutedText" numberOfLines={3}>
           {message}
         </AppText>
       </View>

@@ -37,7 +37,7 @@ export function CriticalAlert({ alert, onDismiss, remainingCount }: Props): Reac
       {/* Takes the keyboard focus, so that a member who is typing cannot press the button by accident. */}
       <View style={[styles.window, { backgroundColor: colors.dangerFill }]} tabIndex={-1}>
         <Card style={[styles.card, { marginBottom: insets.bottom, marginTop: insets.top }]}>
-          <ScrollArea contentContainerStyle={styles.content}>
+          <ScrollArea contentContainerStyle={styles.content} isAboveFooter>
             <AlertLevelIcon level="critical" size="large" />
             <AppText color="danger" role="heading" variant="heading">
               {title}

@@ -15,8 +15,8 @@ const MAP_HEIGHT = 150;
 export function OfferDetails({ offer: { operation, subject, task } }: Props): ReactElement {
   return (
     <>
-      {task?.description ? <AppText color="mutedText">{task.description}</AppText> : null}
       <TargetLine incident={subject} />
+      {task?.description ? <AppText color="mutedText">{task.description}</AppText> : null}
       {task && operation && <InfoLine icon={Siren} text={operation.title} />}
       <MiniMap height={MAP_HEIGHT} target={getTarget(subject)} />
     </>

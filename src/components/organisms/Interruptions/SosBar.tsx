@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
+import { BrandMark } from '@/components/atoms/BrandMark';
 import { SosStatusBanner } from '@/components/organisms/SosBanner/SosStatusBanner';
 import { SosButton } from '@/components/organisms/SosButton';
 import { useOpenSos } from '@/hooks/sos/useOpenSos';
@@ -18,14 +19,16 @@ export function SosBar({ hasStatus }: Props): ReactElement {
   const padding = {
     paddingLeft: insets.left + SPACING.lg,
     paddingRight: insets.right + SPACING.lg,
-    paddingTop: insets.top + SPACING.lg,
+    paddingTop: insets.top + SPACING.sm,
   };
   return (
-    <View style={[styles.bar, padding, { backgroundColor: colors.scrim }]}>
-      {ownSos && hasStatus && (
+    <View style={[styles.bar, padding, { backgroundColor: colors.page }]}>
+      {ownSos && hasStatus ? (
         <View style={styles.status}>
           <SosStatusBanner size="small" sos={ownSos} />
         </View>
+      ) : (
+        <BrandMark size={32} />
       )}
       <SosButton />
     </View>
@@ -34,9 +37,10 @@ export function SosBar({ hasStatus }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: {
+    alignItems: 'center',
     flexDirection: 'row',
     gap: SPACING.md,
-    justifyContent: 'flex-end',
+    justifyContent: 'space-between',
     paddingBottom: SPACING.sm,
   },
   status: { flex: 1, maxWidth: MAX_DIALOG_WIDTH },

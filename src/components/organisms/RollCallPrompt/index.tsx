@@ -40,7 +40,11 @@ export function RollCallPrompt({ answer, onPostpone, rollCall }: Props): ReactEl
       footer={
         <>
           {rollCall.alert_id !== null && (
-            <Button label={t('rollCalls.prompt.postpone')} onPress={onPostpone} variant="ghost" />
+            <Button
+              label={t('rollCalls.prompt.postpone')}
+              onPress={onPostpone}
+              variant="secondary"
+            />
           )}
           <Button
             label={t('rollCalls.prompt.ok')}

@@ -14,6 +14,7 @@ import { useUnansweredTaskOffer } from '@/hooks/engagements/useUnansweredOffers'
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useIsUnsent } from '@/hooks/outbox/useIsUnsent';
 import { useRow } from '@/hooks/rows/useRows';
+import { useHasRole } from '@/hooks/session/useCurrentMember';
 import { useTaskEta } from '@/hooks/tasks/useTaskEta';
 import { useFormatters } from '@/hooks/text/useFormatters';
 import { useNow } from '@/hooks/time/useNow';
@@ -31,6 +32,10 @@ export function TaskCard({ task }: Props): ReactElement {
   const eta = useTaskEta(task);
   const isUnsent = useIsUnsent(task.id);
   const offerProgress = useOfferProgress(useUnansweredTaskOffer(task.id));
+  // A field member's list holds only their own tasks.
+  const subject = useHasRole('dispatcher')
+    ? (assignee?.full_name ?? t('common.formerMember'))
+    : t(`labels.incidentType.${task.type}`);
   const timing = eta
     ? t(`tasks.eta.${eta.kind}`, { replace: eta })
     : formatAge(nowMs - Date.parse(task.updated_at));
@@ -39,7 +44,8 @@ export function TaskCard({ task }: Props): ReactElement {
     <Card onPress={() => navigation.navigate('Task', { taskId: task.id })}>
       <ListRow
         leading={<IncidentIcon type={task.type} />}
-        subtitle={`${assignee?.full_name ?? t('common.formerMember')} · ${offerProgress ?? timing}`}
+        maxTitleLines={3}
+        subtitle={`${subject} · ${offerProgress ?? timing}`}
         title={task.title}
         trailing={<TaskStatusPill status={task.status} />}
       />

@@ -76,7 +76,10 @@ export function ScreenLayout({
         {banner}
         <View style={styles.fill}>
           {scrollable ? (
-            <ScrollArea contentContainerStyle={[bodyStyle, styles.scrollContent]}>
+            <ScrollArea
+              contentContainerStyle={[bodyStyle, styles.scrollContent]}
+              isAboveFooter={Boolean(footer)}
+            >
               {children}
             </ScrollArea>
           ) : (
@@ -92,13 +95,13 @@ export function ScreenLayout({
 }
 
 const styles = StyleSheet.create({
-  accessory: { marginLeft: -SPACING.sm, paddingRight: SPACING.lg, paddingTop: SPACING.xs },
+  accessory: { alignSelf: 'center', marginLeft: -SPACING.sm, paddingRight: SPACING.lg },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   column: { alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH, width: '100%' },
   fill: { flex: 1 },
   footer: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
   header: { flexDirection: 'row' },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
-  tabRootAccessory: { paddingTop: SPACING.lg },
+  tabRootAccessory: { alignSelf: 'flex-start', paddingTop: SPACING.lg },
   tabRootBody: { paddingTop: SPACING.sm },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/assets/theme/metrics';
 import { Button } from '@/components/atoms/Button';
 import { Banner } from '@/components/molecules/Banner';
 import { FormTextField } from '@/components/molecules/FormTextField';
@@ -39,16 +41,25 @@ export function SignInScreen(): ReactElement {
       />
       {formError !== undefined && <Banner message={formError} tone="danger" />}
       <Button label={t('auth.signIn')} loading={isSubmitting} onPress={submitForm} size="large" />
-      <Button
-        label={t('account.recovery.forgot')}
-        onPress={() => openScreen('ForgotPassword')}
-        variant="ghost"
-      />
-      <Button
-        label={t('auth.createAccount')}
-        onPress={() => openScreen('Register')}
-        variant="ghost"
-      />
+      <View style={styles.links}>
+        <Button
+          label={t('account.recovery.forgot')}
+          onPress={() => openScreen('ForgotPassword')}
+          style={styles.link}
+          variant="ghost"
+        />
+        <Button
+          label={t('auth.createAccount')}
+          onPress={() => openScreen('Register')}
+          style={styles.link}
+          variant="ghost"
+        />
+      </View>
     </CenteredCardLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { flexGrow: 1, paddingHorizontal: 0 },
+  links: { columnGap: SPACING.lg, flexDirection: 'row', flexWrap: 'wrap' },
+});

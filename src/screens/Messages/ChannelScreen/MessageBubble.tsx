@@ -29,7 +29,7 @@ function SenderLine({ sender }: { sender: Member | undefined }): ReactElement {
   return (
     <View style={styles.line}>
       {team && <ColorDot color={team.color} />}
-      <AppText color="accent" variant="caption">
+      <AppText color="accent" numberOfLines={2} variant="caption">
         {[sender?.full_name ?? t('common.formerMember'), affiliation].filter(Boolean).join(' · ')}
       </AppText>
     </View>

@@ -33,7 +33,13 @@ export function ReportCard({ report }: Props): ReactElement {
         <View style={styles.texts}>
           <AppText numberOfLines={3}>{report.body}</AppText>
           {operation && (
-            <InfoLine color="mutedText" icon={Siren} size="small" text={operation.title} />
+            <InfoLine
+              color="mutedText"
+              icon={Siren}
+              maxLines={2}
+              size="small"
+              text={operation.title}
+            />
           )}
           {photoCount > 0 && (
             <InfoLine

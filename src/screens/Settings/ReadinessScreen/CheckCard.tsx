@@ -46,7 +46,9 @@ export function CheckCard({ check: { name, status } }: Props): ReactElement {
         title={title}
         trailing={<Pill icon={icon} label={t(`readiness.status.${status}`)} tone={tone} />}
       />
-      <AppText color="mutedText">{t(`readiness.checks.${name}.consequence`)}</AppText>
+      {hasFailed && (
+        <AppText color="mutedText">{t(`readiness.checks.${name}.consequence`)}</AppText>
+      )}
       {hasFailed && instruction ? <AppText>{instruction}</AppText> : null}
       {hasFailed && action && <Button {...action} aria-label={`${action.label}: ${title}`} />}
     </Card>

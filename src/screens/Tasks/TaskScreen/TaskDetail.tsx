@@ -37,7 +37,8 @@ export function TaskDetail({ task }: Props): ReactElement {
     <AppScreen
       footer={
         canAdvance ? (
-          <AssigneeActions backupRequestCount={backupRequests.length} task={task} />
+          // The key restarts the double-tap guards: the buttons appear where a request was submitted.
+          <AssigneeActions key={backupRequests.length} task={task} />
         ) : (
           dispatcherActions
         )
@@ -49,8 +50,8 @@ export function TaskDetail({ task }: Props): ReactElement {
         <BackupRequestCard key={request.id} request={request} task={task} />
       ))}
       <TargetMap target={getTarget(task)} task={task} />
-      {!isFinalStatus(task.status) && <NavigateButton target={getTarget(task)} />}
       <SummaryCard task={task} />
+      {!isFinalStatus(task.status) && <NavigateButton target={getTarget(task)} />}
       {isDispatcher && !isAssignee && <RadioStatusButton task={task} />}
       <DetailsCard task={task} />
       <Timeline task={task} />
