@@ -1,3 +1,5 @@
+import { API_REPLY_HEADER } from '@domain/apiReplies';
+
 import {
   createJpeg,
   createReport,
@@ -146,4 +148,21 @@ test('a report opens from the command map, and its author moves the pin', async 
   await expect
     .poll(() => organization.admin.listItems('/reports'))
     .toMatchObject([{ lat: 57.71, lng: 11.98 }]);
+});
+
+test('a refused report replaces the empty state', async ({ openApp, organization }) => {
+  const page = await openApp(await organization.addMember(), { path: '/reports/new-report' });
+  await page.route('/reports', (route) =>
+    route.fulfill({
+      headers: { [API_REPLY_HEADER]: '1' },
+      json: { error: { code: 'invalid_input', message: 'Refused' } },
+      status: 400,
+    }),
+  );
+
+  await page.getByRole('textbox', { name: 'What happened?' }).fill(BODY);
+  await getButton(page, 'Send report').click();
+
+  await expect(page.getByText('Report not sent')).toBeVisible();
+  await expect(page.getByText('No reports')).toBeHidden();
 });

@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
+import { sendMessage } from '@test/support/messages';
 import { createAcceptedOperation, offerTask } from '@test/support/scenarios';
 
 import {
   expect,
   expectNoAxeViolations,
   listMapFeatures,
+  openScreen,
   setOffline,
   test,
 } from './support/fixtures';
@@ -78,4 +82,33 @@ test('an SOS raised offline by keyboard, over an offer, survives a restart and i
   await dialog.getByRole('button', { name: 'Withdraw SOS' }).click();
   await expect.poll(() => admin.listItems('/sos')).toMatchObject([{ cleared_by: member.id }]);
   expect(await admin.listItems('/units')).toEqual([]);
+});
+
+test('every address of an SOS task opens the SOS screen', async ({ openApp, organization }) => {
+  const { admin } = organization;
+  const [sosId, taskId] = [randomUUID(), randomUUID()];
+  await admin.post('/sos', { id: sosId });
+  await admin.post(`/sos/${sosId}/share`, { engagement_id: randomUUID(), task_id: taskId });
+  const page = await openApp(admin, { path: '/tasks' });
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  for (const suffix of ['', '/edit', '/reassign', '/request-backup']) {
+    await openScreen(page, `/tasks/task/${taskId}${suffix}`);
+    await expect(page.getByRole('group', { name: 'Your SOS' }), suffix).toBeVisible();
+  }
+});
+
+test('a toast leaves the SOS banner uncovered', async ({ openApp, organization }) => {
+  const member = await organization.addMember();
+  await member.post('/sos', { id: randomUUID() });
+  const page = await openApp(member, { path: '/tasks' });
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await sendMessage(organization.admin, organization.id);
+
+  const toast = page.getByRole('button', { name: /^Message ·/ });
+  const bannerBox = await page.getByRole('button', { name: 'View' }).boundingBox();
+  await expect
+    .poll(async () => (await toast.boundingBox()).y)
+    .toBeGreaterThan(bannerBox.y + bannerBox.height);
 });

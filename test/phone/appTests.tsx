@@ -92,14 +92,19 @@ export function defineAppTests(platform) {
     expect(Platform.OS).toBe(platform);
   });
 
-  test('signing in and accepting an offer stores a fix on the server', async () => {
-    const { admin, dispatcher, url } = server;
+  test('signing in follows the link that was opened before', async () => {
+    const { admin, url } = server;
     await user.paste(await screen.findByLabelText('Server address'), url);
     await user.paste(screen.getByLabelText('Email'), admin.email);
     await user.paste(screen.getByLabelText('Password'), admin.password);
+    await openLink('map/privacy');
     await pressControl('button', 'Sign in');
-    await screen.findByRole('tab', { name: 'Map' });
 
+    expect(await screen.findByRole('heading', { name: 'Privacy' })).toBeTruthy();
+  }, 60_000);
+
+  test('accepting an offer stores a fix on the server', async () => {
+    const { admin, dispatcher } = server;
     const { engagement } = await offerTask(dispatcher, admin);
     await pressControl('button', 'Accept');
     await pressControl('button', 'Continue');
