@@ -2,7 +2,7 @@ import type { sharing as english } from '../en/sharing';
 
 export const sharing: typeof english = {
   active: 'Konumunuz paylaşılıyor: {{titles}}',
-  allow: 'Konuma izin ver',
+  allow: 'İzin ver',
   blockedByBrowser:
     'Konumunuz paylaşılamıyor. Tarayıcının adres çubuğundaki site ayarlarından konuma izin verin.',
   foregroundOnly:

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   message: { flexGrow: 1 },
-  regular: { flexBasis: 180, paddingVertical: SPACING.md },
+  regular: { flexBasis: 160, paddingVertical: SPACING.md },
   rounded: { borderRadius: RADIUS.control, borderWidth: 1, overflow: 'hidden' },
   small: { flexBasis: 150, paddingVertical: 6 },
   // Separates adjacent strips of one tone.

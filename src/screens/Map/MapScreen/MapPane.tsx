@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_DIALOG_WIDTH, SPACING } from '@/assets/theme/metrics';
+import { MAX_DIALOG_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/assets/theme/metrics';
 import { ToastHost } from '@/components/molecules/ToastHost';
 import { CommandMap } from '@/components/organisms/CommandMap';
 import { SosButton } from '@/components/organisms/SosButton';
@@ -34,6 +34,8 @@ const SOS_DIAMETER = 64;
 /** The attribution in the map's bottom right corner. */
 const ATTRIBUTION_HEIGHT = 36;
 const BUTTON_COLUMN_WIDTH = SOS_DIAMETER + SPACING.lg;
+/** With less height between the top and bottom panels, the buttons wrap into a second column. */
+const SINGLE_COLUMN_MIN_HEIGHT = 320;
 const TOOLBAR_MIN_WIDTH = 490;
 
 /** The map with its controls: a tab on a phone, and the middle column of a wide window. */
@@ -45,6 +47,8 @@ export function MapPane(): ReactElement {
   const hasToolbar = isWide && size.width >= TOOLBAR_MIN_WIDTH;
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
+  const freeHeight = size.height - safeArea.top - topHeight - bottomHeight;
+  const secondColumnWidth = freeHeight < SINGLE_COLUMN_MIN_HEIGHT ? MIN_TOUCH_SIZE : 0;
   const [isUnitListOpen, setIsUnitListOpen] = useState(false);
   const { focus, pointRequest, selection, tools, viewportRef } = useMapWorkspace();
   const {
@@ -101,7 +105,7 @@ export function MapPane(): ReactElement {
           insets={{
             bottom: bottomHeight,
             bottomRight: hasToolbar ? safeArea.bottom : bottomHeight,
-            right: safeArea.right + BUTTON_COLUMN_WIDTH,
+            right: safeArea.right + BUTTON_COLUMN_WIDTH + secondColumnWidth,
             top: safeArea.top + topHeight,
           }}
           onLongPress={handleLongPress}
