@@ -32,3 +32,13 @@ test('the next status stays on the map of a small offline phone with long titles
   await expect(page.getByText(LONG_TITLE.repeat(2))).toBeVisible();
   await expect(nextStatusButton).toBeInViewport({ ratio: 1 });
 });
+
+test('a title of one long word wraps inside the prompt', async ({ openApp, organization }) => {
+  const member = await organization.addMember();
+  const title = LONG_TITLE.replaceAll(' ', '');
+  await offerTask(organization.admin, member, { title });
+
+  const page = await openApp(member, { path: '/tasks', viewport: { height: 640, width: 360 } });
+
+  await expect(page.getByRole('heading', { name: title })).toBeInViewport({ ratio: 1 });
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ForegroundColor } from '@/assets/theme/colors';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/assets/theme/typography';
@@ -29,6 +29,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  // Without this, text in a row overflows instead of wrapping.
-  text: { flexShrink: 1 },
+  // Text wraps instead of overflowing its row. Phones break an overlong word by default.
+  text: { flexShrink: 1, ...Platform.select({ web: { overflowWrap: 'anywhere' } }) },
 });

@@ -24,6 +24,7 @@ type Props = {
 };
 
 const SMALL_LINE_COUNT = 2;
+const MAX_SHORT_MESSAGE_LENGTH = 50;
 
 export function Banner({
   action,
@@ -43,7 +44,11 @@ export function Banner({
           accessible
           aria-live="polite"
           role={tone === 'danger' ? 'alert' : 'status'}
-          style={[styles.message, styles[size]]}
+          style={[
+            styles.message,
+            styles[size],
+            size === 'regular' && message.length > MAX_SHORT_MESSAGE_LENGTH && styles.long,
+          ]}
         >
           <InfoLine
             color={tone}
@@ -80,6 +85,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: SPACING.lg,
   },
+  // On a phone, this moves the action under the message.
+  long: { flexBasis: 200 },
   message: { flexGrow: 1 },
   regular: { flexBasis: 160, paddingVertical: SPACING.md },
   rounded: { borderRadius: RADIUS.control, borderWidth: 1, overflow: 'hidden' },
