@@ -101,6 +101,7 @@ export function defineAppTests(platform) {
     await pressControl('button', 'Sign in');
 
     expect(await screen.findByRole('heading', { name: 'Privacy' })).toBeTruthy();
+    await pressControl('button', 'Back');
   }, 60_000);
 
   test('accepting an offer stores a fix on the server', async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getTarget } from '@domain/geo';
-import { type Task } from '@domain/tasks';
+import type { Task } from '@domain/tasks';
 import { SPACING } from '@/assets/theme/metrics';
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
