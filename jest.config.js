@@ -3,6 +3,11 @@ const { availableParallelism } = require('node:os');
 /** A worker needs up to 1 GB, and a container can report more cores than it may use. */
 const MAX_WORKER_COUNT = 4;
 
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@(dev|domain|server|test|translations)/(.*)$': '<rootDir>/$1/$2',
+};
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@bam.tech',
@@ -23,7 +28,7 @@ const UNTRANSPILED_PACKAGES = [
 /** Tests that render components or call a phone adapter. */
 const REACT_NATIVE_TESTS = ['\\.test\\.tsx$', '/src/platform/phone/.*\\.test\\.ts$'];
 
-const createLibraryTransform = (parser) => [
+const createSwcTransform = (parser) => [
   '@swc/jest',
   { inputSourceMap: false, jsc: { parser, transform: { react: { runtime: 'automatic' } } } },
 ];
@@ -34,10 +39,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      moduleNameMapper: {
-        '^@/(.*)$': '<rootDir>/src/$1',
-        '^@(dev|domain|server|test|translations)/(.*)$': '<rootDir>/$1/$2',
-      },
+      moduleNameMapper,
       testEnvironment: '<rootDir>/jest.environment.js',
       testMatch: ['<rootDir>/{bench,dev,domain,server,src,test,translations}/**/*.test.ts'],
       testPathIgnorePatterns: REACT_NATIVE_TESTS,
@@ -46,6 +48,7 @@ module.exports = {
     },
     {
       displayName: 'react-native',
+      moduleNameMapper,
       preset: '@react-native/jest-preset',
       resolver: '<rootDir>/jest.resolver.js',
       setupFiles: [
@@ -56,21 +59,22 @@ module.exports = {
       testEnvironment: '<rootDir>/jest.environment.js',
       testEnvironmentOptions: { customExportConditions: ['react-native', 'require'] },
       testRegex: REACT_NATIVE_TESTS,
-      // The app's own source goes through the preset's Babel, as in the phone's bundle. Babel would
-      // take about a minute for the libraries.
+      // The app's .ts files go through the preset's Babel, as in the phone's bundle. Babel would
+      // take about a minute for the components and the libraries.
       transform: {
         // It declares a variable named `module`, which only Babel turns into valid CommonJS.
         'node_modules/react-native-get-random-values/': 'babel-jest',
-        'node_modules/.*\\.m?js$': createLibraryTransform({
+        'node_modules/.*\\.m?js$': createSwcTransform({
           components: true,
           enums: true,
           jsx: true,
           syntax: 'flow',
         }),
-        'node_modules/.*\\.tsx?$': createLibraryTransform({ syntax: 'typescript' }),
+        '(node_modules/.*\\.ts|\\.tsx)$': createSwcTransform({ syntax: 'typescript' }),
       },
       transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
     },
   ],
+  testSequencer: '<rootDir>/jest.sequencer.js',
   testTimeout: 30_000,
 };

@@ -19,11 +19,12 @@ import { createOrganization } from '@server/features/organizations/createOrganiz
 import { createApiClient } from './apiClient';
 
 /** A stored hash states its cost. At the default one, scrypt would dominate the test time. */
+export const LOW_SCRYPT_COST = 16;
+
 function createLowCostHash(password) {
-  const cost = 16;
   const salt = randomUUID();
-  const key = scryptSync(password, salt, 32, { cost });
-  return ['scrypt', cost, salt, key.toString('base64url')].join('$');
+  const key = scryptSync(password, salt, 32, { cost: LOW_SCRYPT_COST });
+  return ['scrypt', LOW_SCRYPT_COST, salt, key.toString('base64url')].join('$');
 }
 
 export const PASSWORD = randomUUID();

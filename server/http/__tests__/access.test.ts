@@ -1,3 +1,5 @@
+import '@test/support/lowCostScrypt';
+
 import { Socket } from 'socket.io';
 
 import { HTTP_STATUS_BY_ERROR_CODE } from '@domain/errors';

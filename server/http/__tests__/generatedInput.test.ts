@@ -1,3 +1,5 @@
+import '@test/support/lowCostScrypt';
+
 import fc from 'fast-check';
 import { pino } from 'pino';
 import { z } from 'zod';

@@ -39,3 +39,6 @@ jest.mock('react-native/Libraries/Utilities/codegenNativeComponent', () =>
 
 // The preset doubles this module only under the name that Android uses.
 NativeModules.NativeAnimatedTurboModule = NativeModules.NativeAnimatedModule;
+
+// The preset's mock function would record each of React's millions of calls.
+performance.now = Date.now;
