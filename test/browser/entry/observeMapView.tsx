@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ComponentType } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ComponentType } from 'react';
 
 import type { MapCamera, MapSource, MapViewport, MapViewProps } from '@/platform/map';
 
@@ -15,6 +15,7 @@ export function observeMapView(MapView: ComponentType<MapViewProps>, mapStates: 
   return function ObservedMapView(props: MapViewProps) {
     const { accessibilityLabel: label, camera, onViewportChange, sources } = props;
     const state = useRef<MapState>({ camera, label, sources }).current;
+    const appliedCameraRef = useRef(camera);
 
     useLayoutEffect(() => {
       mapStates.add(state);
@@ -28,8 +29,15 @@ export function observeMapView(MapView: ComponentType<MapViewProps>, mapStates: 
       Object.assign(state, { camera, label, sources, viewport });
     }, [camera, label, sources, state]);
 
+    // The map applies a camera in an effect. Until then, its viewport belongs to the previous one.
+    useEffect(() => {
+      appliedCameraRef.current = camera;
+    }, [camera]);
+
     const handleViewportChange = (viewport: MapViewport) => {
-      state.viewport = viewport;
+      if (appliedCameraRef.current === state.camera) {
+        state.viewport = viewport;
+      }
       onViewportChange?.(viewport);
     };
 

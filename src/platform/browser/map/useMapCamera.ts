@@ -44,9 +44,11 @@ export function useMapCamera(map: MapLibreMap | null, props: MapViewProps): void
       return;
     }
     const subscription = map.on('moveend', () => {
-      // Deferred, so that a resize just before a camera move does not report the old center.
+      // A resize or an interrupted move also fires this event, just before the next move starts.
       queueMicrotask(() => {
-        reportViewport(getViewport(map));
+        if (!map.isMoving()) {
+          reportViewport(getViewport(map));
+        }
       });
     });
     const resizeObserver = new ResizeObserver(() => {
