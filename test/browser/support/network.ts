@@ -6,21 +6,34 @@ export const LOOPBACK_PERMISSION = 'local-network-access';
 interface NetworkState {
   appFileRouting?: Promise<void>;
   isOffline: boolean;
-  webSockets: WebSocketRoute[];
+  webSocketProxies: ReturnType<typeof proxyWebSocket>[];
 }
 
 const networkStates = new WeakMap<BrowserContext, NetworkState>();
 
+function proxyWebSocket(pageSocket: WebSocketRoute) {
+  const serverSocket = pageSocket.connectToServer();
+  const closed = new Promise((resolve) => {
+    serverSocket.onClose((code, reason) => resolve(pageSocket.close({ code, reason })));
+  });
+  return {
+    close: async () => {
+      await serverSocket.close();
+      await closed;
+    },
+  };
+}
+
 /** Offline mode leaves WebSockets open, so they are proxied for `setOffline` to close. */
 export async function routeWebSockets(context: BrowserContext) {
-  const state: NetworkState = { isOffline: false, webSockets: [] };
+  const state: NetworkState = { isOffline: false, webSocketProxies: [] };
   networkStates.set(context, state);
 
   await context.routeWebSocket(/./, async (webSocket) => {
     if (state.isOffline) {
       await webSocket.close();
     } else {
-      state.webSockets.push(webSocket, webSocket.connectToServer());
+      state.webSocketProxies.push(proxyWebSocket(webSocket));
     }
   });
 }
@@ -42,8 +55,9 @@ export async function setOffline(page: Page, isOffline: boolean) {
   // A routed page load is slow, so only a context that goes offline is routed.
   await (state.appFileRouting ??= routeAppFiles(context));
   state.isOffline = isOffline;
-  await context.setOffline(isOffline);
   if (isOffline) {
-    await Promise.all(state.webSockets.splice(0).map((webSocket) => webSocket.close()));
+    // Closed first: in offline mode, a closing WebSocket can keep Chromium in a busy loop.
+    await Promise.all(state.webSocketProxies.splice(0).map((proxy) => proxy.close()));
   }
+  await context.setOffline(isOffline);
 }
