@@ -1,17 +1,36 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
+import type axe from 'axe-core';
+
+declare global {
+  interface Window {
+    axe?: typeof axe;
+  }
+}
 
 const FAILING_IMPACTS = ['critical', 'serious'];
+// The `region` rule is slow, and its impact is only moderate.
+const AXE_OPTIONS: axe.RunOptions = {
+  resultTypes: ['violations'],
+  rules: { region: { enabled: false } },
+};
 // A toast fades in and out on its own timer, and its contrast counts only at full opacity.
 const OPAQUE_TOAST_CSS = '[style*="opacity"]:has([aria-live]) { opacity: 1 !important; }';
 
-export async function expectNoAxeViolations(page: Page) {
+async function injectAxe(page: Page) {
+  // The Content Security Policy would block a script tag.
+  await page.evaluate(await readFile(require.resolve('axe-core/axe.min.js'), 'utf8'));
   await page.addStyleTag({ content: OPAQUE_TOAST_CSS });
-  // The default mode opens a second page to merge the results of iframes, which the app has none of.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+}
+
+export async function expectNoAxeViolations(page: Page) {
+  if (await page.evaluate(() => window.axe === undefined)) {
+    await injectAxe(page);
+  }
+  const violations = await page.evaluate(
+    async (options) => (await window.axe.run(options)).violations,
+    AXE_OPTIONS,
+  );
   const failures = violations
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) =>
