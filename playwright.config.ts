@@ -4,6 +4,10 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './test/browser/support/chromium';
 
 const MAX_WORKER_COUNT = 4;
+// Most pages live for seconds, too briefly to repay V8's optimizing compilers.
+const V8_FLAGS = '--js-flags=--no-opt --no-maglev';
+
+const { args, executablePath } = getChromiumLaunchOptions();
 
 export default defineConfig({
   expect: { timeout: 15_000, toPass: { timeout: 30_000 } },
@@ -16,7 +20,7 @@ export default defineConfig({
   timeout: 120_000,
   use: {
     actionTimeout: 15_000,
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions: { args: [...args, V8_FLAGS], executablePath },
     screenshot: 'only-on-failure',
     timezoneId: 'UTC',
   },
