@@ -62,7 +62,10 @@ test("a message's toast opens its channel, which then gets no toasts", async ({
   organization,
   server,
 }) => {
-  const page = await openApp(await organization.addMember(), { path: '/tasks' });
+  const page = await openApp(await organization.addMember(), {
+    hasPressableToasts: true,
+    path: '/tasks',
+  });
   const toast = page.getByRole('button', { name: /^Message · Harbour Fire Brigade/ });
   const getAckedSeq = () => server.db.queryValue('SELECT max(push_seq) FROM main.push_acks');
   const sendMessage = (body) =>

@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import type axe from 'axe-core';
 
+import { OPAQUE_TOAST_CSS } from './toasts';
+
 declare global {
   interface Window {
     axe?: typeof axe;
@@ -14,8 +16,6 @@ const AXE_OPTIONS: axe.RunOptions = {
   resultTypes: ['violations'],
   rules: { region: { enabled: false } },
 };
-// A toast fades in and out on its own timer, and its contrast counts only at full opacity.
-const OPAQUE_TOAST_CSS = '[style*="opacity"]:has([aria-live]) { opacity: 1 !important; }';
 
 async function injectAxe(page: Page) {
   // The Content Security Policy would block a script tag.

@@ -8,6 +8,7 @@ import { setGeolocation, setLocationGranted } from './geolocation';
 import { routeWebSockets } from './network';
 import { watchPageErrors } from './pageErrors';
 import { TEST_BUILD_DIRECTORY } from './testBuild';
+import { disableToastPresses } from './toasts';
 
 export { expect };
 export { expectNoAxeViolations } from './accessibility';
@@ -22,6 +23,8 @@ type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 interface OpenAppOptions extends Omit<BrowserContextOptions, 'geolocation' | 'permissions'> {
   geolocation?: { accuracyMeters?: number; lat: number; lng: number };
+  /** By default, clicks pass through toasts. */
+  hasPressableToasts?: boolean;
   hasRealMap?: Fixtures['hasRealMap'];
   isLocationGranted?: boolean;
   /** A screen's address below /app, such as `/tasks`. */
@@ -51,6 +54,7 @@ export const test = baseTest.extend<Fixtures>({
     await provide(async (member, options = {}) => {
       const {
         geolocation = START,
+        hasPressableToasts = false,
         hasRealMap = hasRealMapByDefault,
         isLocationGranted = true,
         path = '/',
@@ -73,6 +77,9 @@ export const test = baseTest.extend<Fixtures>({
       await context.addInitScript((isMapBlank) => {
         window.isMapBlank = isMapBlank;
       }, !hasRealMap);
+      if (!hasPressableToasts) {
+        await disableToastPresses(context);
+      }
 
       const page = await context.newPage();
       await setLocationGranted(page, isLocationGranted);
