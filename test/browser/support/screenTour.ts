@@ -52,9 +52,11 @@ export async function seedTurkishIncident(server, organization?) {
   return { admin, applicant, member, params };
 }
 
-/** Returns the path pattern and the address of each registered screen of `area`. */
+/** Waits for the app to load, then returns the path pattern and address of each screen of `area`. */
 export async function listScreens(page: Page, area: keyof Window['screenPaths'], params) {
   await expect(page.getByRole('button').first()).toBeVisible();
+  // The first sync and the map's code arrive after the first screen.
+  await page.waitForLoadState('networkidle');
   const patterns = await page.evaluate((name) => window.screenPaths[name], area);
   return patterns.map((pattern) => ({
     path: `/${pattern}`.replaceAll(/:(\w+)/g, (_match, name) => {
