@@ -1,3 +1,4 @@
+const { clearTimeout } = require('node:timers');
 const { TestEnvironment } = require('jest-environment-node');
 
 /**

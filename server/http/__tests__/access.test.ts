@@ -4,6 +4,8 @@ import { Socket } from 'socket.io';
 
 import { HTTP_STATUS_BY_ERROR_CODE } from '@domain/errors';
 import { COLLECTION_NAMES } from '@domain/sync';
+import { renderExport } from '@server/features/exports/renderExport';
+import { convertLayerFile } from '@server/features/layers/parsing/convertLayerFile';
 import {
   createAccessFixture,
   createPopulatedFixture,
@@ -17,6 +19,7 @@ import { expectDeclaredReply, ROUTE_BY_KEY } from '@test/support/access/declared
 const LIFECYCLE_EVENTS = ['disconnect', 'disconnecting', 'error'];
 const EVENTS_WITHOUT_ACK = ['fix:pause'];
 const INACTIVE_ACTORS = ['pending', 'rejected', 'suspended'];
+const WORKER_JOBS = { importLayer: convertLayerFile, renderExport };
 
 // Reads share one fixture, and run first because its rows change when their ETA is refreshed.
 const ACCESS_CASES = ACCESS_TABLE.map(([request, policy, body]) => ({
@@ -29,6 +32,10 @@ const ACCESS_CASES = ACCESS_TABLE.map(([request, policy, body]) => ({
 let server, organizationTables, populatedFixture;
 beforeAll(async () => {
   server = await startAccessServer();
+  // Access is decided before a job starts, and each worker would compile its sources again.
+  jest
+    .spyOn(server.services.workers, 'runJob')
+    .mockImplementation(async (entryName, input) => WORKER_JOBS[entryName](input));
   organizationTables = server.db.queryColumn(
     `SELECT tables.name FROM main.sqlite_schema AS tables, pragma_table_info(tables.name, 'main') AS columns
      WHERE tables.type = 'table' AND columns.name = 'org_id'`,

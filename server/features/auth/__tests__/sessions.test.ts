@@ -5,9 +5,9 @@ import { setUpServer } from '@test/support/serverFixture';
 import { waitUntil } from '@test/support/waitUntil';
 
 const server = setUpServer();
-let organization, member;
+let member;
 beforeEach(async () => {
-  ({ member, organization } = await createOrganizationWithMember(server));
+  ({ member } = await createOrganizationWithMember(server));
 });
 
 test('a token is not stored in clear text', () => {

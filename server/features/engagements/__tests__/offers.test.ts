@@ -6,9 +6,9 @@ import { createOrganizationWithMember, offerTask } from '@test/support/scenarios
 import { setUpServer } from '@test/support/serverFixture';
 
 const server = setUpServer();
-let organization, admin, member, engagement;
+let admin, member, engagement;
 beforeEach(async () => {
-  ({ admin, member, organization } = await createOrganizationWithMember(server));
+  ({ admin, member } = await createOrganizationWithMember(server));
   ({ engagement } = await offerTask(admin, member));
   server.clock.advanceTime(HOUR_MS);
 });

@@ -8,9 +8,9 @@ import {
 import { setUpServer } from '@test/support/serverFixture';
 
 const server = setUpServer();
-let organization, admin, member, engagement;
+let admin, member, engagement;
 beforeEach(async () => {
-  ({ admin, member, organization } = await createOrganizationWithMember(server));
+  ({ admin, member } = await createOrganizationWithMember(server));
   ({ engagement } = await createAcceptedTask(admin, member));
   server.clock.advanceTime(HOUR_MS);
 });
