@@ -11,6 +11,11 @@ const fixture = setUpDeviceFixture();
 const patchMember = (patch) => fixture.admin.patch(`/members/${fixture.member.id}`, patch);
 const getReplica = (device) => device.getState().cache.replica;
 
+async function changeStatus(device, status) {
+  await patchMember({ status });
+  await device.waitForRow('members', fixture.member.id, (member) => member.status === status);
+}
+
 test('reconnecting brings what changed while offline', async () => {
   const device = await fixture.startDevice();
   await device.goOffline();
@@ -51,10 +56,42 @@ test("a demotion removes other members' tasks", async () => {
 test('a suspension wipes the cache even if no request succeeds afterwards', async () => {
   const { device, task } = await fixture.startEngagedDevice();
   device.network.holdRequest(/^GET \/me/);
-  await patchMember({ status: 'suspended' });
-  await device.waitForRow('members', fixture.member.id, ({ status }) => status === 'suspended');
+  await changeStatus(device, 'suspended');
   expect(countRows(getReplica(device).rows)).toBe(1);
   expect([...device.storage.entries.values()].join()).not.toContain(task.title);
+});
+
+test('a sync reply from before a brief suspension does not leave the cache empty', async () => {
+  const operation = await openOperation(fixture.admin);
+  const device = await fixture.startDevice();
+  const hold = device.network.holdReply(/^GET \/sync/);
+  const synced = device.syncAndPersist();
+  await hold.waitUntilHeld();
+  await changeStatus(device, 'suspended');
+  await changeStatus(device, 'active');
+  hold.release();
+  await synced;
+  expect(device.listRows('operations')).toEqual([operation]);
+});
+
+test('a refusal from a suspension that has since ended does not leave the cache empty', async () => {
+  const operation = await openOperation(fixture.admin);
+  const device = await fixture.startDevice();
+  device.network.failRequest(/^GET \/sync/, 'member_inactive');
+  await device.syncAndPersist();
+  expect(device.listRows('operations')).toEqual([operation]);
+});
+
+test('a snapshot from before a suspension does not refill the cache', async () => {
+  const device = await fixture.startDevice();
+  const snapshotHold = device.network.holdReply(/^GET \/sync/);
+  const profileHold = device.network.holdRequest(/^GET \/me/);
+  await patchMember({ role: 'dispatcher' });
+  await snapshotHold.waitUntilHeld();
+  await changeStatus(device, 'suspended');
+  snapshotHold.release();
+  await profileHold.waitUntilHeld();
+  expect(countRows(getReplica(device).rows)).toBe(1);
 });
 
 test("an approval brings the organization's data", async () => {

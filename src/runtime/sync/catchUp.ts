@@ -13,16 +13,22 @@ import type { SessionContext } from '../sessionContext';
 /** Past this growth the cache is replaced by a snapshot, which keeps it bounded. */
 const MAX_ROWS_BEYOND_SNAPSHOT = 1000;
 
+function isMemberActive({ store }: SessionContext): boolean {
+  return selectCurrentMember(store.getState())?.status === 'active';
+}
+
+function getStoredCursor({ store }: SessionContext): null | string {
+  return store.getState().cache.replica.cursor;
+}
+
 async function loadProfile({ api, store }: SessionContext): Promise<void> {
   const { member, organization } = await fetchProfile(api);
   store.dispatch(sessionActions.organizationNameReceived(organization.name));
   store.dispatch(cacheActions.resetToMember(member));
 }
 
-async function loadPage(
-  { api, clock, store }: SessionContext,
-  cursor: null | string,
-): Promise<SyncPage> {
+async function loadPage(context: SessionContext, cursor: null | string): Promise<SyncPage> {
+  const { api, clock, store } = context;
   const sentAtMs = clock.now();
   const page = await fetchSyncPage(api, cursor);
   const correctionMs = getClockCorrectionMs({
@@ -33,7 +39,10 @@ async function loadPage(
   const offsetMs = store.getState().session.clockOffsetMs + correctionMs;
   // Before the page, because `watchForwardSteps` reads the time of the previous sync.
   store.dispatch(sessionActions.clockOffsetMeasured(offsetMs));
-  store.dispatch(cacheActions.syncPageReceived(page));
+  // A suspension may have emptied the cache during the request.
+  if (isMemberActive(context) && (page.snapshot || getStoredCursor(context) === cursor)) {
+    store.dispatch(cacheActions.syncPageReceived(page));
+  }
   return page;
 }
 
@@ -52,20 +61,21 @@ async function loadChanges(context: SessionContext): Promise<void> {
 
 /** Brings the cache up to date. A member who is not active keeps only their own profile. */
 export async function catchUpCache(context: SessionContext): Promise<void> {
-  const isActive = (): boolean =>
-    selectCurrentMember(context.store.getState())?.status === 'active';
-  if (!isActive()) {
+  if (!isMemberActive(context)) {
     await loadProfile(context);
   }
-  if (!isActive()) {
-    return;
-  }
-  try {
-    await loadChanges(context);
-  } catch (error) {
-    if (toRequestError(error).code !== 'member_inactive') {
-      throw error;
+  while (isMemberActive(context)) {
+    try {
+      await loadChanges(context);
+    } catch (error) {
+      if (toRequestError(error).code !== 'member_inactive') {
+        throw error;
+      }
+      await loadProfile(context);
     }
-    await loadProfile(context);
+    // Null after a suspension that began or ended during this run, which needs a snapshot.
+    if (getStoredCursor(context) !== null) {
+      return;
+    }
   }
 }
