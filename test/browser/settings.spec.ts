@@ -63,7 +63,10 @@ test('signing out first names the unsent items that would be lost', async ({
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });
 
-test('a refused item gives the reason and can be discarded', async ({ openApp, organization }) => {
+test('a refused item gives the reason, and can only be discarded if that is final', async ({
+  openApp,
+  organization,
+}) => {
   const member = await organization.addMember();
   const { task } = await createAcceptedTask(organization.admin, member);
   const page = await openApp(member, { path: `/tasks/task/${task.id}` });
@@ -76,6 +79,7 @@ test('a refused item gives the reason and can be discarded', async ({ openApp, o
   await page.getByRole('button', { name: 'Review' }).click();
   const item = page.getByRole('group', { name: 'Task status: En route' });
   await expect(item).toContainText(en.errors.status_backward);
+  await expect(item.getByRole('button')).toHaveText(['Discard']);
   await item.getByRole('button', { name: 'Discard' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByText('What you do offline waits here')).toBeVisible();

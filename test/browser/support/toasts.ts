@@ -1,7 +1,7 @@
 import type { BrowserContext } from '@playwright/test';
 
-// react-native-flash-message animates the inline opacity of each toast's container.
-const TOAST_SELECTOR = '[style*="opacity"]:has([aria-live])';
+// react-native-flash-message animates the inline opacity and offset of each toast's container.
+const TOAST_SELECTOR = '[style*="opacity"][style*="translateY"]:has([aria-live])';
 
 /** A toast fades on its own timer, and axe must not measure its contrast halfway. */
 export const OPAQUE_TOAST_CSS = `${TOAST_SELECTOR} { opacity: 1 !important; }`;
