@@ -6,7 +6,7 @@ type Props = { joinCode: string };
 
 export function TestLogins({ joinCode }: Props): ReactElement {
   const entries = [
-    ['Join code', joinCode],
+    ['Organization code', joinCode],
     ['Admin', ACCOUNTS.ayse.email],
     ['Dispatcher', ACCOUNTS.deniz.email],
     ['Field member', ACCOUNTS.elif.email],

@@ -5,10 +5,10 @@ import type { DriveStatus } from '../../control/demoState';
 import type { FrameControlProps } from './frameControl';
 
 const LABELS: Record<DriveStatus, string> = {
-  arrived: 'At the target',
+  arrived: 'Arrived',
   driving: 'Driving…',
-  no_target: 'Drive to target',
-  parked: 'Drive to target',
+  no_target: 'Drive',
+  parked: 'Drive',
 };
 
 export function DriveControl({ frame: { driveStatus }, name }: FrameControlProps): ReactElement {
