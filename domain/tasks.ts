@@ -139,6 +139,16 @@ export function getTaskGroupKey({ operation_id, target_lat, target_lng, title }:
   return JSON.stringify([operation_id, target_lat, target_lng, title]);
 }
 
+/** The assignee of `task`, and whoever has an unfinished task of the same group. */
+export function listGroupAssigneeIds(task: Task, tasks: readonly Task[]): string[] {
+  const groupKey = getTaskGroupKey(task);
+  const otherTasks = tasks.filter(
+    (other) =>
+      other.id !== task.id && !isFinalStatus(other.status) && getTaskGroupKey(other) === groupKey,
+  );
+  return [task, ...otherTasks].map(({ assignee_id }) => assignee_id);
+}
+
 export function canReassignTask(task: Pick<Task, 'sos_id' | 'status'>): boolean {
   return !task.sos_id && (task.status === 'declined' || !isFinalStatus(task.status));
 }

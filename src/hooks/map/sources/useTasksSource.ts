@@ -4,7 +4,7 @@ import { getTarget } from '@domain/geo';
 import { getTaskGroupKey, isFinalStatus } from '@domain/tasks';
 import { truncateLabel } from '@domain/text';
 import type { ThemeColors } from '@/assets/theme/colors';
-import { useRows } from '@/hooks/rows/useRows';
+import { useRows, useRowTable } from '@/hooks/rows/useRows';
 import { useAppearance } from '@/hooks/theme/useAppearance';
 import type { MapLayer, MapSource } from '@/platform/map';
 
@@ -28,7 +28,8 @@ function createLayers(colors: ThemeColors): MapLayer[] {
       id: 'tasks-label',
       layout: {
         'text-field': ['get', 'label'],
-        'text-radial-offset': 0.9,
+        // Clears the operation's larger ring.
+        'text-radial-offset': ['case', ['get', 'isAtOperation'], 2, 0.9],
         'text-size': 12,
         'text-variable-anchor': ['bottom', 'left', 'right', 'top'],
       },
@@ -43,6 +44,7 @@ function createLayers(colors: ThemeColors): MapLayer[] {
 export function useTasksSource(): MapSource {
   const { colors } = useAppearance();
   const tasks = useRows('tasks');
+  const operations = useRowTable('operations');
 
   return useMemo(() => {
     const pendingTasks = tasks.filter(
@@ -54,7 +56,10 @@ export function useTasksSource(): MapSource {
     const features = pendingTasks.map((task) => {
       const isLabelled = labelledIdByGroupKey.get(getTaskGroupKey(task)) === task.id;
       const label = isLabelled ? truncateLabel(task.title) : '';
-      return createPointFeature(getTarget(task), { id: task.id, label });
+      const operation = task.operation_id ? operations[task.operation_id] : undefined;
+      const isAtOperation =
+        operation?.target_lat === task.target_lat && operation.target_lng === task.target_lng;
+      return createPointFeature(getTarget(task), { id: task.id, isAtOperation, label });
     });
     return {
       data: { features, type: 'FeatureCollection' },
@@ -62,5 +67,5 @@ export function useTasksSource(): MapSource {
       isPressable: true,
       layers: createLayers(colors),
     };
-  }, [colors, tasks]);
+  }, [colors, operations, tasks]);
 }

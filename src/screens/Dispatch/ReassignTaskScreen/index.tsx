@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getTarget } from '@domain/geo';
-import { canReassignTask, type Task } from '@domain/tasks';
+import { canReassignTask, listGroupAssigneeIds, type Task } from '@domain/tasks';
 import { useRecipientSelection } from '@/hooks/dispatch/useRecipientSelection';
 import { useSubmitOnce } from '@/hooks/dispatch/useSubmitOnce';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useCommand } from '@/hooks/outbox/useCommand';
+import { useRows } from '@/hooks/rows/useRows';
 import { useCreateId } from '@/hooks/runtime/useCreateId';
 import { useReplacementTask } from '@/hooks/tasks/useReplacementTask';
 import { TaskLoader } from '@/screens/Tasks/TaskLoader';
@@ -21,7 +22,7 @@ function ReassignTaskForm({ task }: { task: Task }): ReactElement {
   const reassignTask = useCommand('reassignTask');
   const [replacementId] = useState(useCreateId());
   const isReassigned = useReplacementTask(task.id) !== undefined;
-  const selection = useRecipientSelection([task.assignee_id]);
+  const selection = useRecipientSelection(listGroupAssigneeIds(task, useRows('tasks')));
   const { isSubmitting, submitOnce } = useSubmitOnce(() => {
     navigation.popTo('Task', { taskId: replacementId });
   });
