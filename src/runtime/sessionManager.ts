@@ -84,6 +84,8 @@ export class SessionManager {
     await this.platform.secrets.writeToken(token);
     this.current?.session.stop();
     this.store.dispatch(cacheActions.resetToMember(member));
+    // Items left by an expired session go out during the start, and their fixes need the member's consent.
+    this.store.dispatch(sessionActions.memberIdentified({ memberId: member.id, serverUrl }));
     await this.openSession(serverUrl, member.id, token);
     await this.store.flushState();
   }

@@ -38,18 +38,21 @@ export function updateProfile(
 /** Ends the open pauses. Returns false, and changes nothing, if the member has switched since. */
 function recordSwitchOn(context: MemberWriteContext, tappedAt: Timestamp): boolean {
   const { caller, db } = context;
+  // A session's own switches are ordered by their taps. The fix of an SOS can overtake both, and
+  // move `started_at` past the switch-on.
   const hasLaterSwitch = db.queryValue(
-    'SELECT 1 FROM sharing_pauses WHERE member_id = ? AND coalesce(ended_at, started_at) > ?',
-    caller.id,
-    tappedAt,
+    `SELECT 1 FROM sharing_pauses
+     WHERE member_id = @memberId
+       AND coalesce(ended_at, iif(session_id = @sessionId, tapped_at, started_at)) > @tappedAt`,
+    { memberId: caller.id, sessionId: caller.session_id, tappedAt },
   );
   if (hasLaterSwitch) {
     return false;
   }
   db.execute(
-    'UPDATE main.sharing_pauses SET ended_at = ? WHERE member_id = ? AND ended_at IS NULL',
-    tappedAt,
-    caller.id,
+    `UPDATE main.sharing_pauses SET started_at = min(started_at, @tappedAt), ended_at = @tappedAt
+     WHERE member_id = @memberId AND ended_at IS NULL`,
+    { memberId: caller.id, tappedAt },
   );
   recordConsent(context, tappedAt);
   return true;
@@ -65,9 +68,9 @@ function recordSwitchOff(context: MemberWriteContext, tappedAt: Timestamp): bool
   };
   if (pause.endedAt === null || pause.startedAt < pause.endedAt) {
     db.execute(
-      `INSERT INTO main.sharing_pauses (org_id, member_id, started_at, ended_at)
-       VALUES (@orgId, @memberId, @startedAt, @endedAt)`,
-      { ...pause, memberId: caller.id, orgId },
+      `INSERT INTO main.sharing_pauses (org_id, member_id, session_id, tapped_at, started_at, ended_at)
+       VALUES (@orgId, @memberId, @sessionId, @tappedAt, @startedAt, @endedAt)`,
+      { ...pause, memberId: caller.id, orgId, sessionId: caller.session_id, tappedAt },
     );
     deleteWithdrawnFixes(context, caller.id, pause, null);
   }

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import { selectSharingState } from '@/store/selectors/sharing';
-import { START } from '@test/support/apiClient';
+import { createApiClient, START } from '@test/support/apiClient';
 import { setUpDeviceFixture } from '@test/support/device/deviceFixture';
 import { waitUntil } from '@test/support/waitUntil';
 
@@ -36,6 +36,30 @@ test('an unsent SOS keeps its fix across a restart', async () => {
   await device.restartApp();
   await reconnectDevice(device);
   expect(await fixture.admin.listItems('/sos')).toMatchObject([START]);
+});
+
+test('an unsent SOS keeps its fix across an expired session', async () => {
+  const { device } = await fixture.startEngagedDevice();
+  await device.goOffline();
+  await device.emitReadingAfter(SECOND_MS);
+  await device.runCommand('raiseSos');
+  await createApiClient(fixture.server.url, device.getStoredToken()).post('/auth/logout');
+  device.restoreNetwork();
+  await waitUntil(() => device.getState().session.phase === 'expired');
+  await device.signIn(fixture.member);
+  await device.waitForEmptyOutbox();
+  expect(device.network.listRequests(SOS_REQUEST).at(-1).body.fix).toMatchObject(START);
+});
+
+test('an SOS that overtakes a switch-off and a switch-on leaves sharing on', async () => {
+  const { device } = await fixture.startEngagedDevice();
+  await device.goOffline();
+  await device.runCommand('setSharingEnabled', false);
+  await device.runCommand('setSharingEnabled', true);
+  await device.emitReadingAfter(SECOND_MS);
+  await device.runCommand('raiseSos');
+  await reconnectDevice(device);
+  expect(selectSharingState(device.getState())).toBe('sharing');
 });
 
 test('the retry delay of an SOS does not grow', async () => {

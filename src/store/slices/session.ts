@@ -3,6 +3,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ClientConfig } from '@domain/clientConfig';
 import type { Member } from '@domain/members';
 
+interface SessionIdentity {
+  memberId: string;
+  serverUrl: string;
+}
+
 interface SessionState {
   clientConfig: ClientConfig;
   /** The server's clock minus the device's. */
@@ -56,10 +61,13 @@ export const { actions: sessionActions, reducer: sessionReducer } = createSlice(
     fallbackMemberChanged: (state, { payload }: PayloadAction<Member>) => {
       state.fallbackMember = payload;
     },
+    memberIdentified: (state, { payload }: PayloadAction<SessionIdentity>) => {
+      Object.assign(state, payload);
+    },
     organizationNameReceived: (state, { payload }: PayloadAction<string>) => {
       state.organizationName = payload;
     },
-    started: (state, { payload }: PayloadAction<{ memberId: string; serverUrl: string }>) => {
+    started: (state, { payload }: PayloadAction<SessionIdentity>) => {
       Object.assign(state, payload, { phase: 'signed_in' });
     },
   },
