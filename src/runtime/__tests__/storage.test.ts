@@ -36,6 +36,18 @@ describe('state stored by an older release', () => {
     expect(device.listRows('tasks')).toHaveLength(1);
   });
 
+  test('keeps an engaged member sharing without a withdrawal flag', async () => {
+    const { device } = await fixture.startEngagedDevice();
+    const { entries } = device.storage;
+    await device.goOffline();
+    device.killApp();
+    const flagKeys = [...entries.keys()].filter((key) => key.includes(':withdrawal-flag:'));
+    flagKeys.forEach((key) => entries.delete(key));
+    await device.launchApp();
+    expect(flagKeys).toHaveLength(2);
+    expect(device.isWatchingLocation()).toBe(true);
+  });
+
   test('gets the default of a missing preference', async () => {
     const device = await upgradeDevice('preferences', (slice) => delete slice.colorScheme);
     expect(device.getState().preferences.colorScheme).toBe('dark');
