@@ -43,6 +43,23 @@ export function listRowsAfterSeq(tables: RowTables, seq: number): RowBatch {
   );
 }
 
+/** Removes the rows that are older than the snapshot at `snapshotSeq` and absent from `tables`. */
+export function omitDroppedRows(batch: RowBatch, tables: RowTables, snapshotSeq: number): RowBatch {
+  return Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [
+      name,
+      (batch[name] ?? []).filter((row) => row.seq > snapshotSeq || row.id in tables[name]),
+    ]),
+  );
+}
+
+export function getHighestSeq(tables: RowTables): number {
+  return COLLECTION_NAMES.flatMap((name) => Object.values<SyncedRow>(tables[name])).reduce(
+    (highestSeq, { seq }) => Math.max(highestSeq, seq),
+    0,
+  );
+}
+
 export function countRows(tables: RowTables): number {
   return COLLECTION_NAMES.reduce(
     (rowCount, name) => rowCount + Object.keys(tables[name]).length,

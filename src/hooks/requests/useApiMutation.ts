@@ -16,7 +16,9 @@ export function useApiMutation<Input>(
   const { sessions, store } = useRuntime();
   return useMutation({
     mutationFn: async (input) => {
-      store.dispatch(cacheActions.rowsReceived(await sendWrite(sessions.getSession().api, input)));
+      store.dispatch(
+        cacheActions.replyRowsReceived(await sendWrite(sessions.getSession().api, input)),
+      );
     },
   });
 }

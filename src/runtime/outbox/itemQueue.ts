@@ -199,7 +199,7 @@ export class ItemQueue {
         this.updateItem(item.id, { state: 'stored' });
         this.synchronizer.runAfterSync(deleteItem);
       } else {
-        store.dispatch(cacheActions.rowsReceived(rows));
+        store.dispatch(cacheActions.replyRowsReceived(rows));
         deleteItem();
       }
     } catch (error) {

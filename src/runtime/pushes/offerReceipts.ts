@@ -56,7 +56,7 @@ export class OfferReceipts {
     this.inFlightKeys.add(key);
     try {
       const engagement = await postReceipt(this.context.api, offerId, receipt);
-      this.context.store.dispatch(cacheActions.rowsReceived({ engagements: [engagement] }));
+      this.context.store.dispatch(cacheActions.replyRowsReceived({ engagements: [engagement] }));
     } catch {
       // The row still lacks the receipt, so the next pass sends it again.
     } finally {

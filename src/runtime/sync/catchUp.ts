@@ -29,6 +29,7 @@ async function loadProfile({ api, store }: SessionContext): Promise<void> {
 
 async function loadPage(context: SessionContext, cursor: null | string): Promise<SyncPage> {
   const { api, clock, store } = context;
+  const rowsAtRequest = store.getState().cache.replica.rows;
   const sentAtMs = clock.now();
   const page = await fetchSyncPage(api, cursor);
   const correctionMs = getClockCorrectionMs({
@@ -41,7 +42,7 @@ async function loadPage(context: SessionContext, cursor: null | string): Promise
   store.dispatch(sessionActions.clockOffsetMeasured(offsetMs));
   // A suspension may have emptied the cache during the request.
   if (isMemberActive(context) && (page.snapshot || getStoredCursor(context) === cursor)) {
-    store.dispatch(cacheActions.syncPageReceived(page));
+    store.dispatch(cacheActions.syncPageReceived({ page, rowsAtRequest }));
   }
   return page;
 }
@@ -50,7 +51,7 @@ async function loadChanges(context: SessionContext): Promise<void> {
   const { cursor, epoch, rows, snapshotRowCount } = context.store.getState().cache.replica;
   const isOversized = countRows(rows) > snapshotRowCount + MAX_ROWS_BEYOND_SNAPSHOT;
   let page = await loadPage(context, isOversized ? null : cursor);
-  // The snapshot of a new epoch also discards socket events that overtook it.
+  // After a restore, the snapshot can also discard socket events that overtook it.
   if (epoch !== null && page.epoch !== epoch) {
     page = await loadPage(context, page.cursor);
   }

@@ -104,7 +104,7 @@ export class PositionFeed {
     }
     socket.emit('fix:resume', () => {
       fetchUnits(api).then(
-        ({ items }) => store.dispatch(cacheActions.rowsReceived({ units: items })),
+        ({ items }) => store.dispatch(cacheActions.replyRowsReceived({ units: items })),
         // Cached positions keep showing with their true age, and the next frames replace them.
         () => undefined,
       );

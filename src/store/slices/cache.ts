@@ -8,7 +8,14 @@ import type { RowTables } from '@/types/rows';
 
 import { fillMissingKeys } from '../fillMissingKeys';
 import { mergeEtas } from '../mergeEtas';
-import { countRows, createEmptyTables, listRowsAfterSeq, mergeRows } from '../mergeRows';
+import {
+  countRows,
+  createEmptyTables,
+  getHighestSeq,
+  listRowsAfterSeq,
+  mergeRows,
+  omitDroppedRows,
+} from '../mergeRows';
 import { sessionActions } from './session';
 
 interface Replica {
@@ -19,6 +26,12 @@ interface Replica {
   rows: RowTables;
   snapshotAt: null | Timestamp;
   snapshotRowCount: number;
+  snapshotSeq: number;
+}
+
+interface SyncReply {
+  page: SyncPage;
+  rowsAtRequest: RowTables;
 }
 
 /** One key, so that redux-persist always stores the cursor together with the rows that it covers. */
@@ -33,19 +46,22 @@ const EMPTY_REPLICA: Replica = {
   rows: createEmptyTables(),
   snapshotAt: null,
   snapshotRowCount: 0,
+  snapshotSeq: 0,
 };
 
 export const cacheActions = {
   etasReceived: createAction<EtaUpdate[]>('cache/etasReceived'),
   /** The socket was alive at this time, so every earlier event has been applied. */
   heartbeatRecorded: createAction<Timestamp>('cache/heartbeatRecorded'),
+  /** For a reply that may be older than the snapshot, which keeps no tombstones to outrank it. */
+  replyRowsReceived: createAction<RowBatch>('cache/replyRowsReceived'),
   /** Drops all organization data and keeps only the member's own row. */
   resetToMember: createAction<Member>('cache/resetToMember'),
   rowsReceived: createAction<RowBatch>('cache/rowsReceived'),
-  syncPageReceived: createAction<SyncPage>('cache/syncPageReceived'),
+  syncPageReceived: createAction<SyncReply>('cache/syncPageReceived'),
 };
 
-function applySyncPage(replica: Replica, page: SyncPage): Replica {
+function applySyncPage(replica: Replica, { page, rowsAtRequest }: SyncReply): Replica {
   const progress = {
     cursor: page.cursor,
     epoch: page.epoch,
@@ -54,19 +70,32 @@ function applySyncPage(replica: Replica, page: SyncPage): Replica {
   if (!page.snapshot) {
     return { ...replica, ...progress, rows: mergeRows(replica.rows, page) };
   }
-  // Socket events can overtake a snapshot. After a restore, though, a higher seq means nothing.
-  const overtakingRows =
-    replica.epoch === null || replica.epoch === page.epoch
-      ? listRowsAfterSeq(replica.rows, page.seq)
-      : {};
+  // Socket events can overtake a snapshot. A higher seq from before the request predates a restore.
+  const overtakingRows = listRowsAfterSeq(
+    replica.rows,
+    Math.max(page.seq, getHighestSeq(rowsAtRequest)),
+  );
   const rows = mergeRows(mergeRows(createEmptyTables(), page), overtakingRows);
-  return { ...progress, rows, snapshotAt: page.server_time, snapshotRowCount: countRows(rows) };
+  return {
+    ...progress,
+    rows,
+    snapshotAt: page.server_time,
+    snapshotRowCount: countRows(rows),
+    snapshotSeq: page.seq,
+  };
+}
+
+function applyRows(replica: Replica, batch: RowBatch): Replica {
+  const rows = mergeRows(replica.rows, batch);
+  return rows === replica.rows ? replica : { ...replica, rows };
 }
 
 function reduceReplica(replica: Replica, action: UnknownAction): Replica {
   if (cacheActions.rowsReceived.match(action)) {
-    const rows = mergeRows(replica.rows, action.payload);
-    return rows === replica.rows ? replica : { ...replica, rows };
+    return applyRows(replica, action.payload);
+  }
+  if (cacheActions.replyRowsReceived.match(action)) {
+    return applyRows(replica, omitDroppedRows(action.payload, replica.rows, replica.snapshotSeq));
   }
   if (cacheActions.etasReceived.match(action)) {
     return { ...replica, rows: mergeEtas(replica.rows, action.payload) };
