@@ -145,7 +145,7 @@ export default defineConfig(
   },
   {
     name: 'CommonJS configuration',
-    files: ['*.config.js', 'jest.*.js', '**/*.cjs'],
+    files: ['*.config.js', 'test/support/jest/*.js', '**/*.cjs'],
     languageOptions: { globals: { __dirname: 'readonly' }, sourceType: 'commonjs' },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

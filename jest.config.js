@@ -40,7 +40,7 @@ module.exports = {
     {
       displayName: 'node',
       moduleNameMapper,
-      testEnvironment: '<rootDir>/jest.environment.js',
+      testEnvironment: '<rootDir>/test/support/jest/environment.js',
       testMatch: ['<rootDir>/{bench,dev,domain,server,src,test,translations}/**/*.test.ts'],
       testPathIgnorePatterns: REACT_NATIVE_TESTS,
       transform: { '\\.(js|ts)$': '@swc/jest' },
@@ -50,13 +50,13 @@ module.exports = {
       displayName: 'react-native',
       moduleNameMapper,
       preset: '@react-native/jest-preset',
-      resolver: '<rootDir>/jest.resolver.js',
+      resolver: '<rootDir>/test/support/jest/resolver.js',
       setupFiles: [
         'react-native-gesture-handler/jestSetup.js',
         '@shopify/flash-list/jestSetup.js',
         '<rootDir>/test/support/native/setup.ts',
       ],
-      testEnvironment: '<rootDir>/jest.environment.js',
+      testEnvironment: '<rootDir>/test/support/jest/environment.js',
       testEnvironmentOptions: { customExportConditions: ['react-native', 'require'] },
       testRegex: REACT_NATIVE_TESTS,
       // The app's .ts files go through the preset's Babel, as in the phone's bundle. Babel would
@@ -75,6 +75,6 @@ module.exports = {
       transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
     },
   ],
-  testSequencer: '<rootDir>/jest.sequencer.js',
+  testSequencer: '<rootDir>/test/support/jest/sequencer.js',
   testTimeout: 30_000,
 };
