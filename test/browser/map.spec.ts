@@ -79,7 +79,7 @@ test('acceptance check 4: after Accept, the dispatcher map shows the unit with t
   const card = await openUnitCard(dispatcherPage, 'Elif Kaya');
   const [unit] = await organization.admin.listItems('/units');
   await expect(card).toContainText(
-    new RegExp(`Last position ${unit.recorded_at.slice(11, 16)} · (just now|\\d+ s ago)`),
+    new RegExp(`Last position ${unit.recorded_at.slice(11, 16)} · (just now|\\d+\\ss ago)`),
   );
 });
 
@@ -135,7 +135,7 @@ test('a press on a unit opens its card', async ({ openApp, organization, server 
     await expect(card).toBeVisible({ timeout: 2000 });
   }).toPass();
 
-  await expect(card).toContainText(/Water supply.*Accepted.*1\.2 km · ETA approx\. 2 min/);
+  await expect(card).toContainText(/Water supply.*Accepted.*1\.2\skm · ETA approx\. 2\smin/);
 });
 
 test('a press on overlapping features lists each of them', async ({

@@ -81,7 +81,7 @@ test('a unit that is offline for 5 minutes is raised to the dispatcher until it 
     .getByRole('dialog')
     .getByRole('button', { name: /Elif Kaya.*No contact/ })
     .click();
-  await expect(page.getByText(/Last contact .* 5 min ago/)).toBeVisible();
+  await expect(page.getByText(/Last contact .* 5\smin ago/)).toBeVisible();
   await expect(page.getByText(/Battery \d+%/)).toBeVisible();
 
   await openScreen(page, '/tasks/needs-you');

@@ -6,19 +6,22 @@ const english = createFormatters(createI18n('en').t, 'en', 'Europe/Istanbul');
 const turkish = createFormatters(createI18n('tr').t, 'tr', 'Europe/Istanbul');
 
 test.each([
-  [-5000, '0 s'],
-  [59_999, '59 s'],
-  [60_000, '1 min'],
-  [3_600_000, '1 h'],
-  [3_900_000, '1 h 5 min'],
-  [86_400_000, '1 d'],
-  [93_600_000, '1 d 2 h'],
+  [-5000, '0\u00A0s'],
+  [59_999, '59\u00A0s'],
+  [60_000, '1\u00A0min'],
+  [3_600_000, '1\u00A0h'],
+  [3_900_000, '1\u00A0h 5\u00A0min'],
+  [86_400_000, '1\u00A0d'],
+  [93_600_000, '1\u00A0d 2\u00A0h'],
 ])('formats a duration of %i ms as %s', (durationMs, expected) => {
   expect(english.formatDuration(durationMs)).toBe(expected);
 });
 
 test('formats an age in each language', () => {
-  expect([english.formatAge(4000), turkish.formatAge(4000)]).toEqual(['4 s ago', '4 sn önce']);
+  expect([english.formatAge(4000), turkish.formatAge(4000)]).toEqual([
+    '4\u00A0s ago',
+    '4\u00A0sn önce',
+  ]);
 });
 
 test('formats a negative age as just now', () => {
@@ -26,25 +29,25 @@ test('formats a negative age as just now', () => {
 });
 
 test.each([
-  [175, false, '3 min'],
-  [360, true, 'approx. 6 min'],
-  [10, false, '1 min'],
-  [3590, false, '1 h'],
+  [175, false, '3\u00A0min'],
+  [360, true, 'approx. 6\u00A0min'],
+  [10, false, '1\u00A0min'],
+  [3590, false, '1\u00A0h'],
   [null, null, null],
 ])('formats eta_seconds %s with eta_approx %s as %s', (eta_seconds, eta_approx, expected) => {
   expect(english.formatEta({ eta_approx, eta_seconds })).toBe(expected);
 });
 
 test.each([
-  [120.4, '120 m'],
-  [999.6, '1 km'],
-  [1760, '1.8 km'],
+  [120.4, '120\u00A0m'],
+  [999.6, '1\u00A0km'],
+  [1760, '1.8\u00A0km'],
 ])('formats %d meters as %s', (meters, expected) => {
   expect(english.formatDistance(meters)).toBe(expected);
 });
 
 test('uses a decimal comma for Turkish distances', () => {
-  expect(turkish.formatDistance(1760)).toBe('1,8 km');
+  expect(turkish.formatDistance(1760)).toBe('1,8\u00A0km');
 });
 
 test('keeps decimal points in Turkish coordinates', () => {

@@ -75,6 +75,8 @@ test.each(['<b>A & B</b>', '$t(common.save)', '{{minutes}}', '{{hours}}', '$& $1
   (text) => {
     const { t } = createI18n('en');
 
-    expect(t('formats.hoursAndMinutes', { hours: text, minutes: 5 })).toBe(`${text} h 5 min`);
+    expect(t('formats.hoursAndMinutes', { hours: text, minutes: 5 })).toBe(
+      `${text}\u00A0h 5\u00A0min`,
+    );
   },
 );

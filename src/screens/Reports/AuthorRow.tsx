@@ -20,6 +20,7 @@ export function AuthorRow({ report }: Props): ReactElement {
   return (
     <ListRow
       leading={<Avatar name={name} ringColor={team?.color} />}
+      maxTitleLines={2}
       subtitle={team ? `${time} · ${team.name}` : time}
       title={name}
     />
