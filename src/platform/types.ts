@@ -52,6 +52,14 @@ export interface Keyboard {
   watchKey: (key: string, listener: () => void) => Unsubscribe;
 }
 
+export type TabEvent = 'signedOut' | 'withdrawalQueued';
+
+/** A browser's tabs share one session and storage, but each has its own tracker. */
+export interface OtherTabs {
+  sendEvent: (event: TabEvent) => void;
+  watchEvent: (event: TabEvent, listener: () => void) => Unsubscribe;
+}
+
 export interface Device {
   createUuid: () => string;
   /** BCP 47 tags, most preferred first. */
@@ -92,6 +100,8 @@ export interface Platform {
   offlineMaps: null | OfflineMaps;
   /** Rejects if no maps app is installed. Null in a browser. */
   openMapsApp: ((target: Coordinates) => Promise<void>) | null;
+  /** Null on a phone. */
+  otherTabs: null | OtherTabs;
   permissions: Permissions;
   photos: Photos;
   secrets: SecretStorage;

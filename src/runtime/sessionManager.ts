@@ -34,7 +34,14 @@ export class SessionManager {
     private readonly store: AppStore,
     private readonly clock: Clock,
     private readonly i18n: I18n,
-  ) {}
+  ) {
+    // Offline, the server cannot tell this tab that consent ended in another.
+    platform.otherTabs?.watchEvent('signedOut', () => void this.closeSession('signed_out'));
+    platform.otherTabs?.watchEvent(
+      'withdrawalQueued',
+      () => void this.findSession()?.outbox.loadOtherTabItems(),
+    );
+  }
 
   /** Deletes the account on the server, then signs out. */
   async deleteAccount(): Promise<void> {
@@ -95,6 +102,7 @@ export class SessionManager {
     if (this.current !== null) {
       const { serverUrl, session, token } = this.current;
       session.stop();
+      this.platform.otherTabs?.sendEvent('signedOut');
       // If this fails, the token is gone from the device anyway, and expires unused on the server.
       postLogout(createApiClient(serverUrl, token)).catch(() => undefined);
       await session.outbox.discardEverything();

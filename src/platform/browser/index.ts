@@ -11,6 +11,7 @@ import { browserLocation } from './location';
 import { createConfiguredBaseMap } from './map/baseMap';
 import { createMapView } from './map/createMapView';
 import { createBrowserNotifications } from './notifications';
+import { createOtherTabs } from './otherTabs';
 import { createBrowserPermissions } from './permissions';
 import { createBrowserPhotos } from './photos';
 import { createBrowserSecrets } from './secrets';
@@ -36,6 +37,7 @@ export function createBrowserPlatform(databaseName = APP_DATABASE_NAME): Platfor
     notifications: createBrowserNotifications(),
     offlineMaps: null,
     openMapsApp: null,
+    otherTabs: createOtherTabs(databaseName),
     permissions: createBrowserPermissions(),
     photos: createBrowserPhotos(databaseName),
     secrets: createBrowserSecrets(databaseName),

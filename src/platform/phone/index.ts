@@ -42,6 +42,7 @@ export function createPhonePlatform(): Platform {
     notifications: createPhoneNotifications(installationStorage),
     offlineMaps: createPhoneOfflineMaps(),
     openMapsApp,
+    otherTabs: null,
     permissions:
       NativePlatform.OS === 'ios' ? iosPermissions : createAndroidPermissions(installationStorage),
     photos: phonePhotos,

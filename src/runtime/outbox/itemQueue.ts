@@ -63,6 +63,9 @@ export class ItemQueue {
       }
     }
     this.setItems([...this.items, ...items]);
+    if (items.some(isConsentWithdrawal)) {
+      this.context.platform.otherTabs?.sendEvent('withdrawalQueued');
+    }
   }
 
   async deleteItem(id: string): Promise<void> {
@@ -94,6 +97,20 @@ export class ItemQueue {
       await this.replaceLostWithdrawal();
     }
     await this.clearWithdrawalFlag();
+  }
+
+  /** Includes the writes that a withdrawal must follow. Both tabs send them, and the server deduplicates. */
+  async loadOtherTabItems(): Promise<void> {
+    const storedItems = await this.storage.loadRecords();
+    const newItems = storedItems.filter(
+      (item) =>
+        item.state === 'waiting' &&
+        // The other tab deletes a photo once it has uploaded it.
+        listItemPhotoIds(item).length === 0 &&
+        !this.items.some(({ id }) => id === item.id),
+    );
+    this.setItems([...this.items, ...newItems]);
+    this.lastOrdinal = Math.max(this.lastOrdinal, this.items.at(-1)?.ordinal ?? 0);
   }
 
   /** Sends a refused or unconfirmed item after all. */

@@ -79,6 +79,11 @@ export class Outbox {
     }
   }
 
+  async loadOtherTabItems(): Promise<void> {
+    await this.items.loadOtherTabItems();
+    this.scheduler.startDueUploads();
+  }
+
   async retryItem(id: string): Promise<void> {
     await this.items.requeueItem(id);
     this.scheduler.startDueUploads();

@@ -65,6 +65,7 @@ export function createTestHardware(
       notifications: notifications.adapter,
       offlineMaps: null,
       openMapsApp: null,
+      otherTabs: null,
       permissions: {
         getLocationGrants: async () => {
           const background = state.locationPermission === 'background';
