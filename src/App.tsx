@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ColorSchemeProvider } from '@/components/templates/ColorSchemeProvider';
+import { RenderBoundary } from '@/components/templates/RenderBoundary';
 import { useSessionQueryClient } from '@/hooks/requests/useSessionQueryClient';
 import { RuntimeContext } from '@/hooks/runtime/useRuntime';
 import { usePreferences } from '@/hooks/session/usePreferences';
@@ -20,7 +21,9 @@ function AppContent(): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
       <ColorSchemeProvider colorScheme={preferences.colorScheme}>
-        <RootNavigator />
+        <RenderBoundary>
+          <RootNavigator />
+        </RenderBoundary>
       </ColorSchemeProvider>
     </QueryClientProvider>
   );

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 
+import { RenderBoundary } from '@/components/templates/RenderBoundary';
 import { ScreenVisibilityContext } from '@/hooks/navigation/useIsScreenVisible';
 
 import type { ScreenEntry } from './screenEntry';
@@ -10,12 +11,16 @@ type Props = { screens: readonly ScreenEntry[] };
 
 const Stack = createNativeStackNavigator();
 
-function ScreenVisibilityProvider({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenVisibilityContext value={useIsFocused()}>{children}</ScreenVisibilityContext>;
+function ScreenContainer({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScreenVisibilityContext value={useIsFocused()}>
+      <RenderBoundary>{children}</RenderBoundary>
+    </ScreenVisibilityContext>
+  );
 }
 
 function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenVisibilityProvider>{children}</ScreenVisibilityProvider>;
+  return <ScreenContainer>{children}</ScreenContainer>;
 }
 
 /** The map can open another row in the screen that is showing, which must not keep its state. */
@@ -26,11 +31,7 @@ function renderRowScreenLayout({
   children: ReactNode;
   route: { params?: object };
 }): ReactElement {
-  return (
-    <ScreenVisibilityProvider key={JSON.stringify(route.params)}>
-      {children}
-    </ScreenVisibilityProvider>
-  );
+  return <ScreenContainer key={JSON.stringify(route.params)}>{children}</ScreenContainer>;
 }
 
 export function ScreenStack({ screens }: Props): ReactElement {

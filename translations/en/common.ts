@@ -11,6 +11,8 @@ export const common = {
   increase: 'Increase',
   loadFailed: 'Could not load',
   loading: 'Loading',
+  renderFailed: 'This screen could not be shown',
+  renderFailedHint: 'Kerteriz is still running, and keeps sending what you have queued.',
   retry: 'Try again',
   save: 'Save',
   search: 'Search',

@@ -13,6 +13,8 @@ export const common: typeof english = {
   increase: 'Artır',
   loadFailed: 'Yüklenemedi',
   loading: 'Yükleniyor',
+  renderFailed: 'Bu ekran gösterilemedi',
+  renderFailedHint: 'Kerteriz çalışıyor ve bekleyen kayıtlarınızı göndermeye devam ediyor.',
   retry: 'Tekrar dene',
   save: 'Kaydet',
   search: 'Ara',

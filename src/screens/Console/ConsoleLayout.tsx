@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RAIL_WIDTH } from '@/assets/theme/metrics';
 import { PRESSABLE_SOURCES } from '@/components/organisms/CommandMap/pressableSources';
+import { RenderBoundary } from '@/components/templates/RenderBoundary';
 import { MapFocusContext } from '@/hooks/map/useMapFocus';
 import { MapPointRequestContext } from '@/hooks/map/useMapPointRequest';
 import { MapWorkspaceContext, useMapWorkspaceState } from '@/hooks/map/useMapWorkspace';
@@ -46,8 +47,12 @@ export function ConsoleLayout({ children }: Props): ReactElement {
             <MapFocusContext value={isWide ? registerFocus : null}>{children}</MapFocusContext>
           </MapPointRequestContext>
         </View>
-        {isWide && <MapPane />}
-        {hasAttentionPanel && attentionPanel}
+        {isWide && (
+          <RenderBoundary>
+            <MapPane />
+          </RenderBoundary>
+        )}
+        {hasAttentionPanel && <RenderBoundary>{attentionPanel}</RenderBoundary>}
       </View>
       {tools.draft?.step === 'details' && <FeatureSheet draft={tools.draft} tools={tools} />}
     </MapWorkspaceContext>
