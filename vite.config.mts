@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { transformAsync } from '@babel/core';
+import typescriptPreset from '@babel/preset-typescript';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 
@@ -35,7 +36,7 @@ const workletsPlugin: Plugin = {
         configFile: false,
         filename,
         plugins: ['react-native-worklets/plugin'],
-        presets: ['@babel/preset-typescript'],
+        presets: [typescriptPreset],
         sourceMaps: true,
       }),
   },
