@@ -14,6 +14,7 @@ import { deviceStatusActions, type DeviceStatus } from '@/store/slices/deviceSta
 import { watchSelector } from '@/store/watchSelector';
 
 import { selectMonitoredZones, type HazardMonitor } from './hazardMonitor';
+import { watchForwardSteps } from './outbox/forwardStep';
 import type { Outbox } from './outbox/outbox';
 import type { SessionContext } from './sessionContext';
 import type { ClockMonitor } from './sync/clockMonitor';
@@ -56,6 +57,10 @@ export class Tracker {
         }
       }),
     );
+    // The last fix was stamped too late, and would postpone the next.
+    watchForwardSteps(context, () => {
+      this.lastQueued = null;
+    });
     context.addCleanup(() => {
       this.stopTracking();
     });

@@ -83,6 +83,14 @@ describe('a clock set forward while offline', () => {
     expect(await listErrorMinutes()).toEqual([0, 0]);
   });
 
+  test('does not delay the first fix after its correction', async () => {
+    device.setClockSkew(2 * MINUTE_MS);
+    await recordFix();
+    await device.goOnline();
+    await recordFix(2.5 * MINUTE_MS);
+    expect(await listErrorMinutes()).toEqual([0, 0, 0]);
+  });
+
   test('is not confused with an earlier period without readings', async () => {
     await recordFix(2 * HOUR_MS);
     device.setClockSkew(HOUR_MS);
