@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { request as createRequest, createServer } from 'node:http';
+import { request as createRequest, createServer, type IncomingMessage } from 'node:http';
 import { connect } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
@@ -44,8 +44,8 @@ export async function startFaultProxy(serverUrl) {
   const faults = [];
   const requests = [];
   const delayedForwards = [];
+  const pendingRequests = new Set<IncomingMessage>();
   let mode = 'online';
-  let pendingRequestCount = 0;
 
   // A handler takes the function that forwards the request. It resolves with a reply, or null for a reset.
   const handlerByMode = {
@@ -71,9 +71,9 @@ export async function startFaultProxy(serverUrl) {
   };
 
   const proxy = createServer(async (request, response) => {
-    pendingRequestCount += 1;
+    pendingRequests.add(request);
     const reply = await getReply(request).catch(() => null);
-    pendingRequestCount -= 1;
+    pendingRequests.delete(request);
     if (reply === null) {
       response.destroy();
     } else {
@@ -126,7 +126,8 @@ export async function startFaultProxy(serverUrl) {
         headers: { [API_REPLY_HEADER]: '1', 'content-type': 'application/json' },
         status: HTTP_STATUS_BY_ERROR_CODE[code],
       })),
-    hasPendingRequest: () => pendingRequestCount > 0,
+    /** Excludes Socket.IO's long polls: a socket that fell back to polling always has one pending. */
+    hasPendingRequest: () => [...pendingRequests].some(({ url }) => !url.startsWith('/socket.io/')),
     /** Returns `{ waitUntilHeld, release }`. The server has handled a held reply's request. */
     holdReply: (pattern) => {
       const hold = createHold();
