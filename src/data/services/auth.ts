@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@domain/time';
 import type { ApiClient } from '../apiClient';
 
 // The server hashes a few passwords at a time, so a whole station signing in at once has to queue.
-const HASHING_TIMEOUT_MS = MINUTE_MS;
+export const HASHING_TIMEOUT_MS = MINUTE_MS;
 
 export function postRegistration(api: ApiClient, data: Registration): Promise<SessionGrant> {
   return api.sendRequest({
