@@ -60,7 +60,9 @@ export const syncPageSchema = z
     cursor: z.string().describe('Opaque. Pass it to the next `GET /sync`.'),
     epoch: z
       .string()
-      .describe("Identifies the database's history. A restore changes it, and `seq` may repeat."),
+      .describe(
+        "Identifies the database's history. A restore changes it, and `seq` may then repeat. Erasing hazard entries also changes it.",
+      ),
     more: z.boolean(),
     seq: z.int().describe('The caller has caught up to this `seq` after applying the page.'),
     server_time: utcTimestampSchema,
