@@ -32,7 +32,6 @@ export function AppScreen({ hasSosBanner = true, ...props }: Props): ReactElemen
           <ConnectionBanner hasActions={name !== 'UnsentItems'} />
         </>
       }
-
       headerAccessory={!isBesideMap && <SosButton />}
       onBack={isTabRoot ? undefined : goBack}
     />

@@ -31,7 +31,6 @@ export function ScreenLayout({
   banner,
   children,
   footer,
-
   headerAccessory,
   headerActions,
   onBack,
